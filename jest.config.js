@@ -1,0 +1,33 @@
+const transformIgnorePatterns = [
+  'node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|nativewind|lucide-react-native|react-error-boundary|uuid)/)',
+];
+const roots = ['src', 'test', 'dev', 'scripts'];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'unit',
+      roots,
+      testMatch: ['**/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'app',
+      roots,
+      testMatch: ['**/*.test.tsx'],
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      // Loads the same library source files as Metro (the "react-native" field of package.json).
+      moduleNameMapper: {
+        '^(@gorhom/bottom-sheet|react-native-reanimated)$': '$1/src',
+        '^(react-native-gesture-handler)/(ReanimatedSwipeable)$':
+          '$1/src/components/$2',
+      },
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['./test/setup.js'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns,
+    },
+  ],
+};
