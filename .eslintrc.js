@@ -23,7 +23,7 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-vision-camera',
 ].map(name => ({ name, message: 'Import it only in src/services/native/.' }));
 
-const BARREL_MODULES = ['date-fns', 'lucide-react-native'].map(name => ({
+const BARREL_MODULES = ['date-fns', 'lucide-react-native', 'zod'].map(name => ({
   name,
   allowTypeImports: true,
   message: 'Metro bundles the whole barrel. Import the subpath.',
