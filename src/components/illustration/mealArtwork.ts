@@ -1,0 +1,80 @@
+import type { CookingMethod } from '../../domain/foods/types';
+import type { Idea } from '../../domain/ideas/types';
+import type { NightStatus } from '../../domain/planning/types';
+import type { ColorToken } from '../../theme/tokens';
+import { type Dish, EMPTY_PLATE, renderDishSvg } from './drawDish';
+import { type EmojiName, renderEmojiSvg } from './emoji';
+import { findMealIcon } from './findMealIcon';
+
+export interface PicturedMeal {
+  status: NightStatus;
+  mealName: string | null;
+  idea: Idea | null;
+}
+
+/** A dish, an icon, or an icon centred on a dish. */
+interface MealArtwork {
+  dish?: Dish;
+  icon?: { name: EmojiName; size: number };
+}
+
+/** From this size in points, an icon alone looks bare and is drawn on a plate. */
+const MIN_PLATED_ICON_SIZE = 120;
+
+const STATUS_ARTWORK: Record<
+  NightStatus,
+  { icon?: EmojiName; tint: ColorToken }
+> = {
+  meal: { tint: 'surfaceMuted' },
+  leftovers: { icon: 'takeout-box', tint: 'successSurface' },
+  eating_out: { icon: 'clinking-glasses', tint: 'infoSurface' },
+  no_plan: { icon: 'crescent-moon', tint: 'infoSurface' },
+  empty: { tint: 'accentSurface' },
+};
+
+const METHOD_TINTS: Record<CookingMethod, ColorToken> = {
+  stir_fry: 'accentSurface',
+  simmer: 'infoSurface',
+  pan_fry: 'warningSurface',
+  bake: 'successSurface',
+  assemble: 'successSurface',
+};
+
+/** Returns the background colour for the picture of a meal. */
+export function getMealTint({ status, idea }: PicturedMeal): ColorToken {
+  return status === 'meal' && idea
+    ? METHOD_TINTS[idea.method]
+    : STATUS_ARTWORK[status].tint;
+}
+
+export function getMealArtwork(
+  { status, mealName, idea }: PicturedMeal,
+  size: number,
+): MealArtwork {
+  if (status === 'meal' && idea) {
+    return { dish: idea };
+  }
+  const name =
+    status === 'meal' && mealName
+      ? findMealIcon(mealName)
+      : STATUS_ARTWORK[status].icon;
+  if (!name) {
+    return { dish: EMPTY_PLATE };
+  }
+  return size < MIN_PLATED_ICON_SIZE
+    ? { icon: { name, size: Math.round(size * 0.72) } }
+    : { dish: EMPTY_PLATE, icon: { name, size: Math.round(size * 0.48) } };
+}
+
+/** Returns the picture of `meal` as an SVG document in the light colour scheme. */
+export function renderMealSvg(meal: PicturedMeal, size: number): string {
+  const { dish, icon } = getMealArtwork(meal, size);
+  const elements = dish ? [renderDishSvg(dish, size)] : [];
+  if (icon) {
+    const offset = (size - icon.size) / 2;
+    elements.push(
+      `<g transform="translate(${offset} ${offset})">${renderEmojiSvg(icon.name, icon.size)}</g>`,
+    );
+  }
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 ${size} ${size}">${elements.join('')}</svg>`;
+}
