@@ -214,6 +214,8 @@ export interface FoodRef {
   gramsPerPiece: number;
   /** Dry weight of one piece of a food that absorbs water. */
   dryGramsPerPiece?: number;
+  /** Weight of one mushroom or one cabbage, for a countable food whose piece is another unit. */
+  gramsPerWhole?: number;
   kcalPer100g: number;
   vegetarian: boolean;
   /** Minutes of heat that cook the raw food, after `rawPreparation`, on the hob. */

@@ -1,0 +1,48 @@
+import { MEASURE_GRAMS, PACKAGE_GRAMS } from './measures';
+import type { Quantity } from './parseQuantity';
+import { MIN_PIECES, type FoodRef, type FoodState } from './types';
+
+/** Bounds the estimate for light foods, whose packages weigh less than PACKAGE_GRAMS. */
+const MAX_PIECES_PER_PACKAGE = 6;
+
+function calculatePiecesPerMeasure(
+  measure: string | undefined,
+  food: FoodRef,
+  state: FoodState,
+): number {
+  if (measure === undefined) {
+    return (food.gramsPerWhole ?? food.gramsPerPiece) / food.gramsPerPiece;
+  }
+  if (measure === food.unit) {
+    return 1;
+  }
+  const pieceGrams =
+    state === 'raw'
+      ? (food.dryGramsPerPiece ?? food.gramsPerPiece)
+      : food.gramsPerPiece;
+  const packageGrams = PACKAGE_GRAMS.get(measure);
+  return packageGrams
+    ? Math.min(packageGrams / pieceGrams, MAX_PIECES_PER_PACKAGE)
+    : (MEASURE_GRAMS.get(measure) ?? pieceGrams) / pieceGrams;
+}
+
+/**
+ * Returns `quantity` in whole pieces of `food`. A positive amount is at least one piece. The
+ * result is not limited to MAX_PIECES, and an amount of zero or less is returned unchanged.
+ */
+export function convertToPieces(
+  { amount, measure }: Quantity,
+  food: FoodRef | undefined,
+  state: FoodState | undefined,
+): number {
+  if (amount <= 0) {
+    return amount;
+  }
+  if (!food && measure !== undefined && MEASURE_GRAMS.has(measure)) {
+    return MIN_PIECES;
+  }
+  const piecesPerMeasure = food
+    ? calculatePiecesPerMeasure(measure, food, state ?? food.usualState)
+    : 1;
+  return Math.max(MIN_PIECES, Math.round(amount * piecesPerMeasure));
+}

@@ -1,0 +1,77 @@
+import { collapseWhitespace } from '../normalizeText';
+import { convertToPieces } from './convertToPieces';
+import { isDescriptor } from './descriptors';
+import { findFood } from './findFood';
+import { inferState } from './inferState';
+import { parseQuantity, type Quantity } from './parseQuantity';
+import { findFoodByTokens } from './phraseIndex';
+import { tokenize } from './tokenize';
+import { MIN_PIECES, type FoodRef, type FoodState } from './types';
+
+export interface FoodEntry {
+  /** The part of the typed text that this entry came from: "2 large eggs". */
+  sourceText: string;
+  /** `sourceText` without its quantity or state words: "large eggs". */
+  name: string;
+  quantity: Quantity | undefined;
+  /** `quantity` in pieces. It can be outside MIN_PIECES to MAX_PIECES, which the caller reports. */
+  pieces: number;
+  /** Undefined if the text gives no state. */
+  state: FoodState | undefined;
+  /** Undefined unless `name` is a certain match. */
+  food: FoodRef | undefined;
+  /** Whether the entry is oil, salt or water, which ideas include without confirmation. */
+  isBasic: boolean;
+}
+
+const BASIC_NAME_PATTERN =
+  /^((virgin|olive|vegetable|sunflower|rapeseed|canola|corn|peanut|groundnut|grapeseed|salad|cooking|nonstick) )*(oil|spray|oil spray)$|^((sea|kosher|table|rock) )*salt( flake| and (black )?pepper)?$|^((hot|warm|boiling|tap|ice) )?water$|^ice( cube)?$/;
+const STATE_WORD_PATTERN = /\b(left[ -]?overs?|(un)?cooked|raw|some)\b/gi;
+
+/** Returns whether `name` is plain cooking oil, salt or water. */
+export function isBasicName(name: string): boolean {
+  return BASIC_NAME_PATTERN.test(
+    tokenize(name)
+      .filter(token => !isDescriptor(token))
+      .join(' '),
+  );
+}
+
+/** Returns `entry` as `food`, with the pieces and state that its text means for that food. */
+export function resolveFoodEntry(
+  entry: Pick<FoodEntry, 'sourceText' | 'name' | 'quantity'>,
+  food: FoodRef | undefined,
+): FoodEntry {
+  const state = inferState(entry.sourceText, food);
+  return {
+    ...entry,
+    pieces: entry.quantity
+      ? convertToPieces(entry.quantity, food, state)
+      : MIN_PIECES,
+    state,
+    food,
+    isBasic: !food && isBasicName(entry.name),
+  };
+}
+
+/** Parses `sourceText` as one food with an optional quantity and state. */
+export function parseFoodEntry(sourceText: string): FoodEntry {
+  // The number in "five spice" or "half and half" is not a quantity.
+  const exactFood = findFoodByTokens(tokenize(sourceText));
+  const { name, quantity } = exactFood
+    ? { name: sourceText, quantity: undefined }
+    : parseQuantity(sourceText);
+  // The measure can decide the food: a tin of tomatoes is not a tomato.
+  const food =
+    (quantity?.measure
+      ? findFood(`${quantity.measure} of ${name}`)
+      : undefined) ?? findFood(name);
+  return resolveFoodEntry(
+    {
+      sourceText,
+      name: collapseWhitespace(name.replace(STATE_WORD_PATTERN, '')),
+      quantity,
+    },
+    food,
+  );
+}

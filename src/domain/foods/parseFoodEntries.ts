@@ -1,0 +1,176 @@
+import { collapseWhitespace } from '../normalizeText';
+import { isDescriptor } from './descriptors';
+import { parseFoodEntry, type FoodEntry } from './foodEntry';
+import { tokenize } from './tokenize';
+import type { FoodCategory, FoodGroup } from './types';
+
+export type { FoodEntry };
+
+export const MAX_ENTRY_LENGTH = 300;
+
+const MAX_WORDS_PER_FOOD = 7;
+const MAX_CONJUNCTIONS_PER_FOOD = 2;
+
+const LIST_MARKER_PATTERN = /^\s*(\d+[.)]\s|[-–*](?!\d))/gm;
+const EMOJI_PATTERN =
+  /[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2190-\u2BFF]|\uFE0F|[\u200B-\u200D]/g;
+const PUNCTUATION_PATTERN = /["“”#$:<=>@[\\\]^_`{}~*–—…]|\s-+(?!\d)/g;
+const FILLER_PATTERN =
+  /\b((i|we)(['’]ve| have)?( got)?(?= )|also|about|approx|maybe|just|please|left(?![ -]?over))\b/gi;
+const PARTLY_COOKED_PATTERN =
+  /\b(half|part|partly|partially|par|semi|under|un|not)[ -]?(cooked|boiled|baked)\b/gi;
+/** Excludes the punctuation of "1,5", "1.5" and "1/2". */
+const SEPARATOR_PATTERN = /[;\n\r\t|•!?，、]|[,./](?!\d)/;
+const CONJUNCTION_PATTERN = /(?:^| )(?:and|with|plus|&|\+)(?= |$)/i;
+
+/** Foods that commonly end a compound name: "banana bread", "almond butter", "cauliflower steak". */
+const COMPOUND_HEADS: (FoodCategory | FoodGroup)[] = [
+  'sauce',
+  'prepared',
+  'bread',
+  'sausage',
+  'patty',
+  'mince',
+  'red_meat',
+  'offal',
+  'nut',
+  'salad_leaf',
+  'dry_spice',
+];
+
+function cleanText(text: string): string {
+  return text
+    .replace(LIST_MARKER_PATTERN, '')
+    .replace(EMOJI_PATTERN, ' ')
+    .replace(PUNCTUATION_PATTERN, ' ')
+    .replace(FILLER_PATTERN, ' ')
+    .replace(PARTLY_COOKED_PATTERN, 'uncooked')
+    .replace(/\band a half\b/gi, '½')
+    .replace(/\b(lbs?|oz|tbsp|tsp)\./gi, '$1')
+    .replace(/×/g, ' x ')
+    .replace(/[&+]/g, ' $& ')
+    .replace(/(\D),/g, '$1, ');
+}
+
+function isRecognized(entry: FoodEntry): boolean {
+  return entry.food !== undefined || entry.isBasic;
+}
+
+/** Returns whether `text` has only a quantity or descriptors, such as "2" or "cooked". */
+function isModifier(text: string): boolean {
+  const entry = parseFoodEntry(text);
+  const tokens = tokenize(entry.name);
+  return (
+    !isRecognized(entry) &&
+    (entry.name === '' || (tokens.length > 0 && tokens.every(isDescriptor)))
+  );
+}
+
+function splitText(text: string, separator: RegExp): string[] {
+  return text
+    .split(separator)
+    .map(collapseWhitespace)
+    .filter(part => /[^\s()'’%-]/.test(part));
+}
+
+/** Splits at punctuation. A modifier stays with the food before it: "chicken (2, raw)". */
+function splitAtSeparators(text: string): string[] {
+  const segments: string[] = [];
+  for (const part of splitText(text, SEPARATOR_PATTERN)) {
+    const [firstPhrase] = part.split(CONJUNCTION_PATTERN);
+    const isContinuation =
+      segments.length > 0 &&
+      (isModifier(part) ||
+        (firstPhrase.endsWith(')') && isModifier(firstPhrase)));
+    segments.push(isContinuation ? `${segments.pop()} ${part}` : part);
+  }
+  return segments;
+}
+
+/** Returns the longest recognized entry at the end of `parts`, and the parts before it. */
+function parseLastEntry(
+  parts: string[],
+  separator: string,
+  maxPartCount: number,
+): { entry: FoodEntry; precedingParts: string[] } | undefined {
+  for (
+    let index = Math.max(0, parts.length - maxPartCount);
+    index < parts.length;
+    index += 1
+  ) {
+    const entry = parseFoodEntry(parts.slice(index).join(separator));
+    // In "eggs x3 rice", the count belongs to the preceding food.
+    const hasPrecedingCount =
+      (index > 0 && /^x\d*$/i.test(parts[index])) ||
+      /^x$/i.test(parts[index - 1] ?? '');
+    if (isRecognized(entry) && !hasPrecedingCount) {
+      return { entry, precedingParts: parts.slice(0, index) };
+    }
+  }
+  return undefined;
+}
+
+/**
+ * Returns the foods in `words`, or undefined unless every word belongs to one. It reads from the
+ * end so that a modifier joins the food after it: "chicken cooked rice" leaves the chicken raw.
+ */
+function parseWordList(words: string[]): FoodEntry[] | undefined {
+  if (words.length === 0) {
+    return [];
+  }
+  const match = parseLastEntry(words, ' ', MAX_WORDS_PER_FOOD);
+  const precedingEntries = match && parseWordList(match.precedingParts);
+  return precedingEntries && [...precedingEntries, match.entry];
+}
+
+function isPossibleCompound(entries: FoodEntry[]): boolean {
+  const { food, quantity } = entries[entries.length - 1];
+  return (
+    entries.length === 2 &&
+    !quantity &&
+    (!food ||
+      COMPOUND_HEADS.includes(food.category) ||
+      COMPOUND_HEADS.includes(food.group))
+  );
+}
+
+function parseUnseparatedText(text: string): FoodEntry[] {
+  const entries = parseWordList(text.split(' '));
+  return entries && !isPossibleCompound(entries)
+    ? entries
+    : [parseFoodEntry(text)];
+}
+
+/** Parses the phrases between conjunctions, rejoining those of one name: "mac and cheese". */
+function parsePhrases(phrases: string[]): FoodEntry[] {
+  if (phrases.length === 0) {
+    return [];
+  }
+  const match = parseLastEntry(phrases, ' and ', MAX_CONJUNCTIONS_PER_FOOD + 1);
+  if (match) {
+    return [...parsePhrases(match.precedingParts), match.entry];
+  }
+  const lastPhrase = phrases[phrases.length - 1];
+  return [
+    ...parsePhrases(phrases.slice(0, -1)),
+    ...parseUnseparatedText(lastPhrase),
+  ];
+}
+
+/** Returns one entry for each food in typed `text`, in order, including the unmatched ones. */
+export function parseFoodEntries(text: string): FoodEntry[] {
+  if (text.length > MAX_ENTRY_LENGTH) {
+    throw new RangeError(
+      `text must have at most ${MAX_ENTRY_LENGTH} characters, received ${text.length}`,
+    );
+  }
+  return splitAtSeparators(cleanText(text)).flatMap(segment =>
+    parsePhrases(splitText(segment, CONJUNCTION_PATTERN))
+      // "red" in "red and green peppers" is not a food.
+      .filter(
+        (entry, index, entries) =>
+          entry.name !== '' &&
+          (index === entries.length - 1 || !isModifier(entry.sourceText)),
+      ),
+  );
+}

@@ -1,0 +1,144 @@
+import { collapseWhitespace } from '../normalizeText';
+import { findMeasure } from './measures';
+
+export interface Quantity {
+  amount: number;
+  /** Canonical name of the typed measure (`g`, `tin`, `slice`), or undefined for a plain count. */
+  measure: string | undefined;
+}
+
+interface QuantifiedName {
+  name: string;
+  quantity: Quantity | undefined;
+}
+
+const NUMBER_WORDS =
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
+    ' ',
+  );
+const TENS_WORDS =
+  'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+
+/** Words whose values add up: "twenty five". */
+const ADDENDS = new Map([
+  ...NUMBER_WORDS.map((word, index) => [word, index] as const),
+  ...TENS_WORDS.map((word, index) => [word, 20 + index * 10] as const),
+  ['½', 1 / 2],
+  ['⅓', 1 / 3],
+  ['¼', 1 / 4],
+  ['¾', 3 / 4],
+]);
+
+/** Words that multiply the amount: "half a dozen". */
+const MULTIPLIERS = new Map(
+  Object.entries({
+    quarter: 0.25,
+    half: 0.5,
+    couple: 2,
+    pair: 2,
+    few: 3,
+    several: 3,
+    dozen: 12,
+    hundred: 100,
+  }),
+);
+
+const ARTICLES = ['a', 'an'];
+const LINKING_WORDS = [...ARTICLES, 'of', 'x'];
+
+function parseNumber(word: string): number | undefined {
+  const fraction = word.match(/^(\d+)\/([1-9]\d*)$/);
+  if (fraction) {
+    return Number(fraction[1]) / Number(fraction[2]);
+  }
+  // A comma before exactly three digits separates thousands. Any other is a decimal comma.
+  const decimal = word.replace(/,(?=\d{3}\b)/g, '').replace(',', '.');
+  return /^-?\d*\.?\d+$/.test(decimal) ? Number(decimal) : ADDENDS.get(word);
+}
+
+function isAmountWord(word: string): boolean {
+  return parseNumber(word) !== undefined || MULTIPLIERS.has(word);
+}
+
+function isQuantityWord(word: string): boolean {
+  return (
+    isAmountWord(word) ||
+    LINKING_WORDS.includes(word) ||
+    findMeasure(word) !== undefined
+  );
+}
+
+/** Returns the value of `words`, which is 1 if none of them is a number. */
+function calculateAmount(words: string[]): number {
+  const addends = words.flatMap(word => parseNumber(word) ?? []);
+  const sum =
+    addends.length > 0 ? addends.reduce((total, addend) => total + addend) : 1;
+  return words.reduce(
+    (product, word) => product * (MULTIPLIERS.get(word) ?? 1),
+    sum,
+  );
+}
+
+function buildQuantity(words: string[]): Quantity {
+  const measures = words.flatMap(word => findMeasure(word) ?? []);
+  const text = words.join(' ');
+  // The weight on a tin includes its liquid, so "2 x 400 g tins" counts tins.
+  const isTin = measures.includes('tin');
+  const factors = (isTin ? text.replace(/\S+ (g|oz|ml)\b/, '') : text).split(
+    /\bx\b/,
+  );
+  return {
+    amount: factors.reduce(
+      (product, factor) => product * calculateAmount(factor.split(' ')),
+      1,
+    ),
+    measure: isTin ? 'tin' : measures[0],
+  };
+}
+
+/** Returns the words of `text`, with numbers detached: "500g" and "x3" are two words each. */
+function splitQuantityWords(text: string): string[] {
+  const spacedText = text
+    .replace(/[()]/g, ' ')
+    .replace(/\d+ ?(?:-|to|or) ?(?=\d)/gi, '')
+    .replace(/(ty)-(?=[a-z])/gi, '$1 ')
+    .replace(/([a-z])(x\d)/gi, '$1 $2')
+    .replace(/([a-z])-?(?=\d)/gi, '$1 ')
+    .replace(/(\d)(?=[a-z])/gi, '$1 ')
+    .replace(/[½⅓¼¾]/g, ' $& ');
+  return collapseWhitespace(spacedText).split(' ');
+}
+
+function countLeadingQuantityWords(words: string[]): number {
+  const nameIndex = words.findIndex(word => !isQuantityWord(word));
+  return nameIndex === -1 ? words.length : nameIndex;
+}
+
+/** Returns the index at which the first quantity in `words` starts, or -1. */
+function findQuantityIndex(words: string[]): number {
+  if (isQuantityWord(words[0])) {
+    return 0;
+  }
+  return words.findIndex(
+    word => word === 'x' || parseNumber(word) !== undefined,
+  );
+}
+
+/** Splits `text` into its first quantity, before or after the food, and the remaining name. */
+export function parseQuantity(text: string): QuantifiedName {
+  const typedWords = splitQuantityWords(text);
+  const words = typedWords.map(word => word.toLowerCase());
+  const startIndex = findQuantityIndex(words);
+  if (startIndex === -1) {
+    return { name: typedWords.join(' '), quantity: undefined };
+  }
+  const endIndex =
+    startIndex + countLeadingQuantityWords(words.slice(startIndex));
+  return {
+    name: [
+      ...typedWords.slice(0, startIndex),
+      ...typedWords.slice(endIndex),
+    ].join(' '),
+    quantity: buildQuantity(words.slice(startIndex, endIndex)),
+  };
+}
