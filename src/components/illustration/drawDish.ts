@@ -1,16 +1,45 @@
 import { getItemFood } from '../../domain/foods/items';
 import type { ConfirmedItem } from '../../domain/foods/types';
-import type { Idea } from '../../domain/ideas/types';
+import type { DishPresentation, Idea } from '../../domain/ideas/types';
 import type { ColorScheme } from '../../theme/tokens';
-import { drawPiece } from './drawing/cutShapes';
-import { getPolarPoint } from './drawing/geometry';
+import {
+  drawFlatbread,
+  drawQuesadilla,
+  drawSandwich,
+  drawTacos,
+  drawToast,
+  drawWraps,
+} from './drawing/breadDishes';
+import {
+  drawEggsInSauce,
+  drawFriedEggs,
+  drawFrittata,
+  drawPanFry,
+  drawScramble,
+  drawSoup,
+  drawStew,
+  drawStirFry,
+} from './drawing/hobDishes';
 import {
   getPathAttributes,
+  type Layer,
   type PathAttributes,
   renderPathsSvg,
-  repeatLayers,
 } from './drawing/layers';
-import { drawPlate, drawWok } from './drawing/vessels';
+import {
+  drawGratin,
+  drawStuffedVegetables,
+  drawTart,
+  drawTraybake,
+} from './drawing/ovenDishes';
+import {
+  drawComposedBowl,
+  drawLettuceCups,
+  drawPatties,
+  drawPlatedMeal,
+  drawSalad,
+} from './drawing/platedDishes';
+import { getStyleColors, type Scene } from './drawing/scene';
 
 export type Dish = Pick<Idea, 'presentation' | 'style'> & {
   items: ConfirmedItem[];
@@ -22,27 +51,55 @@ export const EMPTY_PLATE: Dish = {
   items: [],
 };
 
+const PRESENTATION_DRAWERS: Record<
+  DishPresentation,
+  (scene: Scene) => Layer[]
+> = {
+  wok: drawStirFry,
+  frying_pan: drawPanFry,
+  soup: drawSoup,
+  stew: drawStew,
+  traybake: drawTraybake,
+  gratin: drawGratin,
+  tart: drawTart,
+  salad: drawSalad,
+  bowl: drawComposedBowl,
+  plate: drawPlatedMeal,
+  frittata: drawFrittata,
+  scramble: drawScramble,
+  fried_eggs: drawFriedEggs,
+  eggs_in_sauce: drawEggsInSauce,
+  tacos: drawTacos,
+  quesadilla: drawQuesadilla,
+  wrap: drawWraps,
+  flatbread: drawFlatbread,
+  toast: drawToast,
+  sandwich: drawSandwich,
+  patties: drawPatties,
+  stuffed: drawStuffedVegetables,
+  lettuce_cups: drawLettuceCups,
+};
+
+function getPieceScale(size: number): number {
+  if (size < 72) {
+    return 1.65;
+  }
+  return size < 150 ? 1.35 : 1.12;
+}
+
 /** Returns the paths of `dish`, bottom first. A smaller `size` in points gets fewer, larger pieces. */
 export function drawDish(
-  dish: Dish,
+  { presentation, style, items }: Dish,
   size: number,
   colorScheme: ColorScheme,
 ): PathAttributes[] {
-  const vessel =
-    dish.presentation === 'plate' ? drawPlate() : drawWok(colorScheme);
-  const pieces = dish.items.flatMap((item, index) =>
-    repeatLayers(
-      drawPiece(getItemFood(item).appearance),
-      [22, 40, 56].map(radius => ({
-        ...getPolarPoint(
-          radius,
-          radius * 7 + (360 * index) / dish.items.length,
-        ),
-        scale: size < 150 ? 1.4 : 1.2,
-      })),
-    ),
-  );
-  return [...vessel, ...pieces].map(getPathAttributes);
+  const layers = PRESENTATION_DRAWERS[presentation]({
+    foods: [...new Set(items.map(getItemFood))],
+    pieceScale: getPieceScale(size),
+    styleColors: getStyleColors(style),
+    colorScheme,
+  });
+  return layers.map(getPathAttributes);
 }
 
 /** Returns `dish` as an SVG document in the light colour scheme. */

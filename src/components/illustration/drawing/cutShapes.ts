@@ -1,10 +1,10 @@
 import type { CutShape, FoodAppearance } from '../../../domain/foods/types';
 import { darkenColor, lightenColor } from './colors';
 import {
-  createBlob,
   createCircle,
   createDots,
   createEllipse,
+  createScallop,
   parseShape,
   type Shape,
 } from './geometry';
@@ -279,7 +279,7 @@ const CUT_PARTS: Record<CutShape, Part[]> = {
     ['accent', createDots('0,-5 -4,2 4,3'), 1.8],
   ],
   dollop: [
-    ['fill', createBlob(12, 11, 0.12, 8)],
+    ['fill', createScallop(12, 11, 6)],
     ['accent', parseShape('M-6,3 C-8,-8 7,-8 6,1 C5,6 -2,5 -1,0'), 1.7],
   ],
   drizzle: [
@@ -301,11 +301,37 @@ const CUT_PARTS: Record<CutShape, Part[]> = {
   ],
 };
 
-/** Draws one piece of a food at the origin. */
-export function drawPiece(appearance: FoodAppearance): Layer[] {
-  return CUT_PARTS[appearance.shape].map(([paint, shape, strokeWidth = 0]) => ({
+/** Pieces that are served whole where the dish has room for them. */
+const WHOLE_PARTS: Partial<Record<CutShape, Part[]>> = {
+  fillet: CUT_PARTS.fillet,
+  drumstick: CUT_PARTS.drumstick,
+  sausage_slice: [
+    ['shade', parseShape('M-14,2 Q0,-5 14,2'), 10],
+    ['fill', parseShape('M-14,1.2 Q0,-5.8 13.8,1.2'), 8.2],
+    ['highlight', parseShape('M-13,-1 Q-7,-4 -1,-4.2'), 1.2],
+  ],
+};
+
+function paintParts(parts: Part[], appearance: FoodAppearance): Layer[] {
+  return parts.map(([paint, shape, strokeWidth = 0]) => ({
     shape,
     color: PAINTS[paint](appearance),
     strokeWidth,
   }));
+}
+
+/** Draws one piece of a food at the origin. */
+export function drawPiece(appearance: FoodAppearance): Layer[] {
+  return paintParts(CUT_PARTS[appearance.shape], appearance);
+}
+
+export function hasWholeForm({ shape }: FoodAppearance): boolean {
+  return shape in WHOLE_PARTS;
+}
+
+export function drawWholePiece(appearance: FoodAppearance): Layer[] {
+  return paintParts(
+    WHOLE_PARTS[appearance.shape] ?? CUT_PARTS[appearance.shape],
+    appearance,
+  );
 }

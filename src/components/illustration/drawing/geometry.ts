@@ -13,10 +13,9 @@ export interface Point {
   y: number;
 }
 
-/** A transform that scales, rotates clockwise by `rotation` degrees and then translates. */
+/** A transform that rotates clockwise by `rotation` degrees and then translates. */
 export interface Placement extends Point {
   rotation?: number;
-  scale?: number;
 }
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -44,10 +43,14 @@ export function getPolarPoint(radius: number, degrees: number): Point {
   return { x: radius * Math.cos(radians), y: radius * Math.sin(radians) };
 }
 
-/** Returns one shape that holds a copy of `shape` for each of `placements`. */
-export function repeatShape(shape: Shape, placements: Placement[]): Shape {
+/** Returns one shape that holds a copy of `shape`, scaled by `scale`, for each of `placements`. */
+export function repeatShape(
+  shape: Shape,
+  placements: Placement[],
+  scale = 1,
+): Shape {
   const points: Shape = [];
-  for (const { x, y, rotation = 0, scale = 1 } of placements) {
+  for (const { x, y, rotation = 0 } of placements) {
     const { x: cosine, y: sine } = getPolarPoint(scale, rotation);
     for (const point of shape) {
       points.push({
@@ -115,20 +118,21 @@ export function createArc(
   ];
 }
 
-/** Returns a smooth, uneven ellipse whose radius varies by the fraction `roughness`. */
+/** Returns a smooth, uneven ellipse whose radius varies by up to the fraction `roughness`. */
 export function createBlob(
   radiusX: number,
   radiusY: number,
-  roughness = 0.05,
-  vertexCount = 16,
+  roughness = 0.04,
+  vertexCount = 18,
 ): Shape {
   const vertices = Array.from({ length: vertexCount }, (_, index) => {
-    const deviation = (-1) ** index * (0.65 + 0.5 * getNoise(index));
-    const { x, y } = getPolarPoint(
-      1 + roughness * deviation,
-      (360 * index) / vertexCount,
-    );
-    return { x: x * radiusX, y: y * radiusY };
+    const angle = (2 * Math.PI * index) / vertexCount;
+    const deviation = 0.4 * Math.sin(3 * angle + 1) + 0.6 * Math.sin(7 * angle);
+    const distance = 1 + roughness * deviation;
+    return {
+      x: distance * radiusX * Math.cos(angle),
+      y: distance * radiusY * Math.sin(angle),
+    };
   });
   const curves = vertices.flatMap(({ x, y }, index) => {
     const next = vertices[(index + 1) % vertexCount];
@@ -137,6 +141,31 @@ export function createBlob(
       { prefix: ' ', x: (x + next.x) / 2, y: (y + next.y) / 2 },
     ];
   });
+  return closeCurves(curves);
+}
+
+/** Returns an ellipse whose edge is `lobeCount` rounded lobes of uneven width. */
+export function createScallop(
+  radiusX: number,
+  radiusY: number,
+  lobeCount: number,
+): Shape {
+  const getPoint = (
+    prefix: string,
+    distance: number,
+    position: number,
+  ): PathPoint => {
+    const { x, y } = getPolarPoint(distance, (360 * position) / lobeCount);
+    return { prefix, x: x * radiusX, y: y * radiusY };
+  };
+  const curves = Array.from({ length: lobeCount }, (_, index) => [
+    getPoint('Q', 1 + (2 + 0.5 * getNoise(-index)) / lobeCount, index + 0.5),
+    getPoint(' ', 1 - 1 / lobeCount, index + 1 + 0.2 * getNoise(index)),
+  ]);
+  return closeCurves(curves.flat());
+}
+
+function closeCurves(curves: Shape): Shape {
   return [{ ...curves[curves.length - 1], prefix: 'M' }, ...curves];
 }
 

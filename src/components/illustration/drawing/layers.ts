@@ -35,18 +35,16 @@ export function strokeShape(
   return { shape, color, strokeWidth };
 }
 
-/**
- * Copies `layers` to each of `placements` without adding a layer. The copies share one stroke
- * width, which follows the scale of the first placement.
- */
+/** Copies `layers` to each of `placements`. The copies are merged, so no layer is added. */
 export function repeatLayers(
   layers: Layer[],
   placements: Placement[],
+  scale = 1,
 ): Layer[] {
   return layers.map(({ shape, color, strokeWidth }) => ({
-    shape: repeatShape(shape, placements),
+    shape: repeatShape(shape, placements, scale),
     color,
-    strokeWidth: strokeWidth * (placements[0].scale ?? 1),
+    strokeWidth: strokeWidth * scale,
   }));
 }
 

@@ -39,7 +39,7 @@ const IRON_COLORS: Record<ColorScheme, string> = {
 /** Approximates a blurred shadow with translucent copies of `outline`, as filters are not portable. */
 function drawBody(outline: Shape, color: string): Layer[] {
   const shadows = [1.075, 1.05, 1.025, 1, 0.975].map(scale =>
-    fillShape(repeatShape(outline, [{ x: 1, y: 5.5, scale }]), '#2B14050A'),
+    fillShape(repeatShape(outline, [{ x: 1, y: 5.5 }], scale), '#2B14050A'),
   );
   return [...shadows, fillShape(outline, color)];
 }
