@@ -1,3 +1,5 @@
+import type { Idea } from '../ideas/types';
+
 /** A calendar date in the device's time zone, formatted as `yyyy-MM-dd`. */
 export type LocalDate = string;
 
@@ -15,7 +17,6 @@ export const NIGHT_STATUSES = [
 export type NightStatus = (typeof NIGHT_STATUSES)[number];
 
 export interface Night {
-  id: string;
   date: LocalDate;
   status: NightStatus;
   mealName: string | null;
@@ -23,7 +24,23 @@ export interface Night {
   backupName: string | null;
   backupIdeaId: string | null;
   notes: string | null;
+}
+
+/** A night as the database and a backup hold it. */
+export interface StoredNight extends Night {
+  id: string;
   updatedAt: string;
+}
+
+export interface NightWithIdeas extends Night {
+  idea: Idea | null;
+  backupIdea: Idea | null;
+}
+
+/** A dinner that can be planned. `idea` is null for a meal added by name. */
+export interface Meal {
+  name: string;
+  idea: Idea | null;
 }
 
 export interface Favourite {
@@ -31,4 +48,17 @@ export interface Favourite {
   name: string;
   ideaId: string | null;
   createdAt: string;
+}
+
+export type FavouriteWithIdea = Favourite & Meal;
+
+export interface TemplateNight extends Omit<Night, 'date' | 'notes'> {
+  /** 0 is Sunday, whatever the first day of the week. */
+  weekday: number;
+}
+
+export interface Template {
+  id: string;
+  name: string;
+  nights: TemplateNight[];
 }

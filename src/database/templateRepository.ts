@@ -1,0 +1,30 @@
+import type { Template } from '../domain/planning/types';
+import type { SqlConnection } from '../services/storage';
+
+type TemplateRow = Omit<Template, 'nights'> & { nights: string };
+
+export async function listTemplates(
+  connection: SqlConnection,
+): Promise<Template[]> {
+  const rows = await connection.executeSql<TemplateRow>(
+    'SELECT * FROM templates ORDER BY name COLLATE NOCASE',
+  );
+  return rows.map(row => ({ ...row, nights: JSON.parse(row.nights) }));
+}
+
+export async function saveTemplate(
+  connection: SqlConnection,
+  { id, name, nights }: Template,
+): Promise<void> {
+  await connection.executeSql(
+    'INSERT OR REPLACE INTO templates (id, name, nights) VALUES (?, ?, ?)',
+    [id, name, JSON.stringify(nights)],
+  );
+}
+
+export async function deleteTemplate(
+  connection: SqlConnection,
+  id: string,
+): Promise<void> {
+  await connection.executeSql('DELETE FROM templates WHERE id = ?', [id]);
+}

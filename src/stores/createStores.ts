@@ -1,0 +1,76 @@
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Entitlement } from '../domain/billing/types';
+import {
+  EMPTY_SCAN_SESSION,
+  type ScanSession,
+} from '../domain/confirmation/types';
+import type { KeyValueStorage } from '../services/storage';
+import type { Services } from '../services/types';
+import { DEFAULT_SETTINGS, type Settings } from './settings';
+
+/** Raising it requires a `migrate` option in `loadPersistedStore`. */
+const STORAGE_VERSION = 1;
+
+/** Each store holds only data. Hooks change it with `setState` and a domain function. */
+export interface Stores {
+  settings: StoreApi<Settings>;
+  scanSession: StoreApi<ScanSession>;
+  billing: StoreApi<{ entitlement: Entitlement | null }>;
+  /** The last failure to persist one of the other stores. Not persisted. */
+  storageStatus: StoreApi<{ writeError: unknown }>;
+}
+
+async function loadPersistedStore<State extends object>(
+  name: string,
+  initialState: State,
+  storage: KeyValueStorage,
+): Promise<StoreApi<State>> {
+  let readError: unknown;
+  const store = createStore<State>()(
+    persist(() => initialState, {
+      name,
+      version: STORAGE_VERSION,
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
+      onRehydrateStorage: () => (_, error) => {
+        readError = error;
+      },
+    }),
+  );
+  await store.persist.rehydrate();
+
+  // Continuing after a failed read would overwrite the stored value. Invalid JSON has nothing to keep.
+  if (readError && !(readError instanceof SyntaxError)) {
+    throw readError;
+  }
+  return store;
+}
+
+/** Creates the stores and loads their persisted state. */
+export async function createStores({
+  keyValueStorage,
+}: Pick<Services, 'keyValueStorage'>): Promise<Stores> {
+  const storageStatus = createStore<{ writeError: unknown }>(() => ({
+    writeError: null,
+  }));
+  const storage: KeyValueStorage = {
+    getItem: key => keyValueStorage.getItem(key),
+    removeItem: key => keyValueStorage.removeItem(key),
+    setItem: (key, value) =>
+      keyValueStorage
+        .setItem(key, value)
+        .catch(writeError => storageStatus.setState({ writeError })),
+  };
+
+  const [settings, scanSession, billing] = await Promise.all([
+    loadPersistedStore('settings', DEFAULT_SETTINGS, storage),
+    loadPersistedStore('scanSession', EMPTY_SCAN_SESSION, storage),
+    loadPersistedStore<{ entitlement: Entitlement | null }>(
+      'billing',
+      { entitlement: null },
+      storage,
+    ),
+  ]);
+  return { settings, scanSession, billing, storageStatus };
+}
