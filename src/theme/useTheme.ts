@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 import { type ColorScheme, type Palette, PALETTES } from './tokens';
 
 export interface Theme {
@@ -6,8 +6,10 @@ export interface Theme {
   colors: Palette;
 }
 
-/** Returns the system's colour scheme and its palette, for props that cannot take a class name. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
+/** Returns the current colour scheme and its palette, for props that cannot take a class name. */
 export function useTheme(): Theme {
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = useContext(ColorSchemeContext);
   return { colorScheme, colors: PALETTES[colorScheme] };
 }

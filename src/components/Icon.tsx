@@ -1,0 +1,30 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ColorToken } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorToken;
+  isFilled?: boolean;
+}
+
+export default function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'textPrimary',
+  isFilled = false,
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph
+        size={size}
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import Typography from '../Typography';
+import { useScreenInsets } from './useScreenInsets';
+
+interface TabLayoutProps {
+  /** The line above the title. */
+  subtitle: string;
+  title: string;
+  /** Buttons opposite the title. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a tab's screen. */
+export default function TabLayout({
+  subtitle,
+  title,
+  actions,
+  children,
+}: TabLayoutProps): ReactElement {
+  const { top } = useScreenInsets();
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: top }}>
+      <View className="flex-row flex-wrap items-end justify-between gap-2 px-gutter pb-2.5">
+        <View className="shrink">
+          <Typography color="textSecondary" maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Typography>
+          <Typography
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={1.2}
+          >
+            {title}
+          </Typography>
+        </View>
+        <View className="flex-row gap-1.5">{actions}</View>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+/** The first element of every query key. A write invalidates all queries of one scope. */
+export const QUERY_SCOPES = {
+  nights: 'nights',
+  favourites: 'favourites',
+  templates: 'templates',
+  customStyles: 'customStyles',
+  annualProduct: 'annualProduct',
+} as const;
+
+export type QueryScope = keyof typeof QUERY_SCOPES;

@@ -1,0 +1,75 @@
+import { useMemo } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { useToast } from '../components/toast/ToastContext';
+import {
+  deleteFavourite,
+  listFavourites,
+  saveFavourite,
+} from '../database/favouriteRepository';
+import { saveIdea } from '../database/ideaRepository';
+import { findFavourite } from '../domain/planning/favourites';
+import type { Favourite, Meal } from '../domain/planning/types';
+import { QUERY_SCOPES } from './queryScopes';
+import { useDatabaseWrite } from './useDatabaseWrite';
+
+interface FavouriteActions {
+  /** Saves `meal`. A favourite of the same name takes the idea of `meal`, with Undo. */
+  addFavourite(meal: Meal): Promise<void>;
+  /** Deletes `favourite`, with Undo. Nights that use it are unchanged. */
+  removeFavourite(favourite: Favourite): Promise<void>;
+}
+
+export function useFavouriteActions(): FavouriteActions {
+  const writeDatabase = useDatabaseWrite(QUERY_SCOPES.favourites);
+  const showToast = useToast();
+
+  return useMemo(() => {
+    function offerUndo(message: string, previousFavourite: Favourite): void {
+      const restoreFavourite = (): Promise<boolean> =>
+        writeDatabase(connection =>
+          saveFavourite(connection, previousFavourite),
+        );
+      showToast({
+        message,
+        action: { label: 'Undo', onPress: restoreFavourite },
+      });
+    }
+
+    async function addFavourite({ name, idea }: Meal): Promise<void> {
+      let existingFavourite: Favourite | undefined;
+      const isSaved = await writeDatabase(async connection => {
+        existingFavourite = findFavourite(
+          await listFavourites(connection),
+          name,
+        );
+        if (idea) {
+          await saveIdea(connection, idea);
+        }
+        await saveFavourite(connection, {
+          id: existingFavourite?.id ?? createUuid(),
+          name,
+          ideaId: idea?.id ?? existingFavourite?.ideaId ?? null,
+          createdAt: new Date().toISOString(),
+        });
+      });
+
+      if (isSaved && existingFavourite) {
+        offerUndo('Updated your favourite of this name', existingFavourite);
+      } else if (isSaved) {
+        showToast({ message: 'Saved to favourites' });
+      }
+    }
+
+    async function removeFavourite(favourite: Favourite): Promise<void> {
+      if (
+        await writeDatabase(connection =>
+          deleteFavourite(connection, favourite.id),
+        )
+      ) {
+        offerUndo('Removed from favourites', favourite);
+      }
+    }
+
+    return { addFavourite, removeFavourite };
+  }, [showToast, writeDatabase]);
+}
