@@ -2,14 +2,7 @@ import { getItemFood } from '../../domain/foods/items';
 import type { ConfirmedItem } from '../../domain/foods/types';
 import type { DishPresentation, Idea } from '../../domain/ideas/types';
 import type { ColorScheme } from '../../theme/tokens';
-import {
-  drawFlatbread,
-  drawQuesadilla,
-  drawSandwich,
-  drawTacos,
-  drawToast,
-  drawWraps,
-} from './drawing/breadDishes';
+import { drawFlatbread, drawSandwich, drawToast } from './drawing/breadDishes';
 import {
   drawEggsInSauce,
   drawFriedEggs,
@@ -40,6 +33,7 @@ import {
   drawSalad,
 } from './drawing/platedDishes';
 import { getStyleColors, type Scene } from './drawing/scene';
+import { drawQuesadilla, drawTacos, drawWraps } from './drawing/tortillaDishes';
 
 export type Dish = Pick<Idea, 'presentation' | 'style'> & {
   items: ConfirmedItem[];

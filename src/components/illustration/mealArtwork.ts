@@ -3,6 +3,8 @@ import type { Idea } from '../../domain/ideas/types';
 import type { NightStatus } from '../../domain/planning/types';
 import type { ColorToken } from '../../theme/tokens';
 import { type Dish, EMPTY_PLATE, renderDishSvg } from './drawDish';
+import { renderPathsSvg } from './drawing/layers';
+import { drawTableSetting } from './drawTableSetting';
 import { type EmojiName, renderEmojiSvg } from './emoji';
 import { findMealIcon } from './findMealIcon';
 
@@ -12,14 +14,15 @@ export interface PicturedMeal {
   idea: Idea | null;
 }
 
-/** A dish, an icon, or an icon centred on a dish. */
+/** The parts of a meal's picture. An icon is centred on the table setting, if there is one. */
 interface MealArtwork {
   dish?: Dish;
+  hasTableSetting?: boolean;
   icon?: { name: EmojiName; size: number };
 }
 
-/** From this size in points, an icon alone looks bare and is drawn on a plate. */
-const MIN_PLATED_ICON_SIZE = 120;
+/** From this size in points, an icon alone looks bare and is drawn on a table setting. */
+const MIN_TABLE_SETTING_SIZE = 120;
 
 const STATUS_ARTWORK: Record<
   NightStatus,
@@ -58,18 +61,24 @@ export function getMealArtwork(
     status === 'meal' && mealName
       ? findMealIcon(mealName)
       : STATUS_ARTWORK[status].icon;
-  if (!name) {
-    return { dish: EMPTY_PLATE };
+  if (size >= MIN_TABLE_SETTING_SIZE && status !== 'empty') {
+    return {
+      hasTableSetting: true,
+      icon: name && { name, size: Math.round(size * 0.44) },
+    };
   }
-  return size < MIN_PLATED_ICON_SIZE
+  return name
     ? { icon: { name, size: Math.round(size * 0.72) } }
-    : { dish: EMPTY_PLATE, icon: { name, size: Math.round(size * 0.48) } };
+    : { dish: EMPTY_PLATE };
 }
 
 /** Returns the picture of `meal` as an SVG document in the light colour scheme. */
 export function renderMealSvg(meal: PicturedMeal, size: number): string {
-  const { dish, icon } = getMealArtwork(meal, size);
+  const { dish, hasTableSetting, icon } = getMealArtwork(meal, size);
   const elements = dish ? [renderDishSvg(dish, size)] : [];
+  if (hasTableSetting) {
+    elements.push(renderPathsSvg(drawTableSetting(), size));
+  }
   if (icon) {
     const offset = (size - icon.size) / 2;
     elements.push(

@@ -1,6 +1,5 @@
-import type { CutShape, FoodAppearance } from '../../../domain/foods/types';
-import { darkenColor, mixColors } from './colors';
-import { drawPiece } from './cutShapes';
+import type { CutShape, FoodRef } from '../../../domain/foods/types';
+import { darkenColor, lightenColor, mixColors } from './colors';
 import {
   createArc,
   createBlob,
@@ -16,6 +15,7 @@ import {
   repeatLayers,
   strokeShape,
 } from './layers';
+import { drawPiece } from './pieces';
 import {
   type Area,
   arrangeInRing,
@@ -25,11 +25,7 @@ import {
   scatterInArea,
 } from './placements';
 
-type BaseDrawer = (
-  appearance: FoodAppearance,
-  area: Area,
-  scale: number,
-) => Layer[];
+type BaseDrawer = (food: FoodRef, area: Area, scale: number) => Layer[];
 
 const GRAIN = parseShape('M-2.4,0 L2.4,0');
 const MASH_SWIRL = parseShape(
@@ -42,52 +38,57 @@ const NOODLE_LOOPS = [19, 13.5, 8].flatMap(radius =>
 );
 
 function drawGrains(
-  { fillColor, accentColor }: FoodAppearance,
+  { appearance: { fillColor, accentColor } }: FoodRef,
   area: Area,
   scale: number,
 ): Layer[] {
   const placements = scatterInArea(
     countCircles(area, 4.7 * scale),
-    insetArea(area, 2),
+    insetArea(area, 3 * scale),
   );
   return [
     ...addShadow([
-      fillShape(createOutline(area), darkenColor(accentColor, 0.04)),
+      fillShape(createOutline(area), mixColors(accentColor, '#D9A94E', 0.18)),
     ]),
     ...repeatLayers([strokeShape(GRAIN, fillColor, 3.8)], placements, scale),
   ];
 }
 
-/** Draws a nest as three overlapping tiers of looped strands. */
+/** Draws a nest as three rings of looped strands around a central coil. */
 function drawNoodles(
-  { fillColor }: FoodAppearance,
+  { appearance: { fillColor } }: FoodRef,
   area: Area,
   scale: number,
 ): Layer[] {
-  const loops = [
-    strokeShape(NOODLE_LOOPS, darkenColor(fillColor, 0.2), 5.8),
-    strokeShape(NOODLE_LOOPS, fillColor, 3.8),
-  ];
   const { radiusX, radiusY } = insetArea(area, 19 * scale);
-  const tiers = [1, 0.9, 0.35].flatMap((distance, tierIndex) => {
-    const loopCount = Math.round((3 + 4 * distance) / scale);
-    const placements = arrangeInRing(loopCount, distance, tierIndex * 33).map(
+  const loopCount = Math.max(5, Math.round(7 / scale));
+  const rings = [1, 0.95, 0.5].map((distance, ringIndex) =>
+    arrangeInRing(loopCount, distance, (ringIndex * 180) / loopCount).map(
       ({ x, y, rotation = 0 }) => ({
         x: x * radiusX,
         y: y * radiusY,
-        rotation: rotation + tierIndex * 22,
+        rotation: rotation + (ringIndex % 2) * 65,
       }),
-    );
-    return repeatLayers(loops, placements, scale);
+    ),
+  );
+  const strands = [...rings, arrangeInRing(2, 0, 30)].flatMap(placements => {
+    const loops = repeatShape(NOODLE_LOOPS, placements, scale);
+    return [
+      strokeShape(loops, darkenColor(fillColor, 0.2), 5.8 * scale),
+      strokeShape(loops, lightenColor(fillColor, 0.15), 3.8 * scale),
+    ];
   });
   return [
-    fillShape(createOutline(insetArea(area, 5)), darkenColor(fillColor, 0.28)),
-    ...tiers,
+    fillShape(
+      createOutline(insetArea(area, 9 * scale)),
+      darkenColor(fillColor, 0.2),
+    ),
+    ...strands,
   ];
 }
 
 function drawMash(
-  { fillColor }: FoodAppearance,
+  { appearance: { fillColor } }: FoodRef,
   { radiusX, radiusY }: Area,
 ): Layer[] {
   const shadeColor = mixColors(fillColor, '#D9A13C', 0.3);
@@ -108,20 +109,19 @@ function drawMash(
 }
 
 /** Draws two tiers of whole pieces, the lower one as a silhouette. */
-function drawPile(
-  appearance: FoodAppearance,
-  area: Area,
-  scale: number,
-): Layer[] {
-  const piece = drawPiece(appearance);
+function drawPile(food: FoodRef, area: Area, scale: number): Layer[] {
+  const piece = drawPiece(food);
   const pieceCount = countCircles(area, 12 * scale);
   const innerArea = insetArea(area, 8 * scale);
   const silhouette = {
     ...piece[0],
-    color: darkenColor(appearance.fillColor, 0.14),
+    color: darkenColor(food.appearance.fillColor, 0.14),
   };
   return [
-    fillShape(createOutline(innerArea), darkenColor(appearance.fillColor, 0.3)),
+    fillShape(
+      createOutline(innerArea),
+      darkenColor(food.appearance.fillColor, 0.3),
+    ),
     ...repeatLayers(
       [silhouette],
       scatterInArea(pieceCount, innerArea, 160),
@@ -138,12 +138,8 @@ const BASE_DRAWERS: Partial<Record<CutShape, BaseDrawer>> = {
 };
 
 /** Covers `area` with one food, on which other foods can lie. */
-export function drawBase(
-  appearance: FoodAppearance,
-  area: Area,
-  scale: number,
-): Layer[] {
-  return (BASE_DRAWERS[appearance.shape] ?? drawPile)(appearance, area, scale);
+export function drawBase(food: FoodRef, area: Area, scale: number): Layer[] {
+  return (BASE_DRAWERS[food.appearance.shape] ?? drawPile)(food, area, scale);
 }
 
 /** Draws the browned spots of a grilled or baked surface of `color`. */
@@ -172,3 +168,19 @@ export const FRIED_EGG: Layer[] = [
   fillShape(createCircle(10, 1.3, -0.8), '#FDB927'),
   strokeShape(createArc(6, 205, 60), '#FFE9A8', 2.4),
 ];
+
+export function drawMeltedCheese(
+  { appearance }: FoodRef,
+  { radiusX, radiusY }: Area,
+): Layer[] {
+  const color = mixColors(appearance.fillColor, '#FFDF85', 0.5);
+  return [
+    ...addShadow([fillShape(createScallop(radiusX, radiusY, 11), color)]),
+    ...drawBrowning(
+      color,
+      { radiusX: radiusX - 4, radiusY: radiusY - 4 },
+      11,
+      radiusY / 55,
+    ),
+  ];
+}

@@ -23,7 +23,7 @@ export function mixColors(
 
 /** Darkens towards brown, because black makes food look grey. */
 export function darkenColor(color: string, ratio: number): string {
-  return mixColors(color, '#5A2500', ratio);
+  return mixColors(color, '#6B2A00', ratio);
 }
 
 export function lightenColor(color: string, ratio: number): string {

@@ -1,8 +1,12 @@
 import type { CutShape, FoodGroup, FoodRef } from '../../../domain/foods/types';
 import { drawBase } from './bases';
 import { darkenColor } from './colors';
-import { drawPiece, drawWholePiece, hasWholeForm } from './cutShapes';
-import { createBlob, parseShape, type Placement } from './geometry';
+import {
+  createBlob,
+  createScallop,
+  parseShape,
+  type Placement,
+} from './geometry';
 import {
   addShadow,
   fillShape,
@@ -10,10 +14,10 @@ import {
   repeatLayers,
   strokeShape,
 } from './layers';
+import { drawPiece, drawWholePiece, overrideAppearance } from './pieces';
 import {
   type Area,
   countCircles,
-  createOutline,
   insetArea,
   interleavePlacements,
   scatterInArea,
@@ -87,13 +91,7 @@ export function drawPieces(scene: Scene, placements: Placement[]): Layer[] {
   }
   return interleavePlacements(placements, foods.length).flatMap(
     (group, index) =>
-      addShadow(
-        repeatLayers(
-          drawPiece(foods[index].appearance),
-          group,
-          scene.pieceScale,
-        ),
-      ),
+      addShadow(repeatLayers(drawPiece(foods[index]), group, scene.pieceScale)),
   );
 }
 
@@ -107,9 +105,9 @@ export function drawGarnish(
     food => isCondiment(food) && !INVISIBLE_GROUPS.includes(food.group),
   );
   return [
-    ...condiments.flatMap(({ appearance }, index) =>
+    ...condiments.flatMap((food, index) =>
       repeatLayers(
-        drawPiece(appearance),
+        drawPiece(food),
         scatterInArea(countCircles(area, 32), innerArea, 50 + 77 * index),
         pieceScale * 0.7,
       ),
@@ -136,7 +134,7 @@ export function drawToppings(
   return [
     ...drawPieces(
       scene,
-      scatterInArea(pieceCount, insetArea(area, pieceRadius * 0.8)),
+      scatterInArea(pieceCount, insetArea(area, pieceRadius * 0.78)),
     ),
     ...drawGarnish(scene, area),
   ];
@@ -151,12 +149,12 @@ function drawLowerTier(scene: Scene, area: Area): Layer[] {
     insetArea(area, pieceRadius * 0.9),
     200,
   );
-  return foods.flatMap(({ appearance }, foodIndex) =>
+  return foods.flatMap((food, foodIndex) =>
     repeatLayers(
       [
         {
-          ...drawPiece(appearance)[0],
-          color: darkenColor(appearance.fillColor, 0.22),
+          ...drawPiece(food)[0],
+          color: darkenColor(food.appearance.fillColor, 0.16),
         },
       ],
       placements.filter((_, index) => index % foods.length === foodIndex),
@@ -173,7 +171,7 @@ export function drawMixture(scene: Scene, area: Area): Layer[] {
   if (base) {
     const toppingArea = insetArea(area, area.radiusY * (sauce ? 0.3 : 0.05));
     return [
-      ...drawBase(base.appearance, area, scene.pieceScale),
+      ...drawBase(base, area, scene.pieceScale),
       ...(sauce ? drawSauce(sauce, toppingArea) : []),
       ...drawToppings(
         toppings,
@@ -199,28 +197,32 @@ export function drawMixture(scene: Scene, area: Area): Layer[] {
   ];
 }
 
-export function drawSauce({ appearance }: FoodRef, area: Area): Layer[] {
-  const lumps = drawPiece({
-    shape: 'crumb',
-    fillColor: darkenColor(appearance.fillColor, 0.16),
-    accentColor: appearance.accentColor,
-  });
+export function drawSauce(sauce: FoodRef, area: Area): Layer[] {
+  const { fillColor } = sauce.appearance;
+  const lumps = drawPiece(overrideAppearance(sauce, { shape: 'crumb' }));
   return [
-    ...addShadow([fillShape(createOutline(area), appearance.fillColor)]),
+    ...addShadow([
+      fillShape(
+        createScallop(area.radiusX + 2, area.radiusY + 2, 13),
+        fillColor,
+      ),
+    ]),
     ...repeatLayers(
       lumps,
-      scatterInArea(countCircles(area, 19), insetArea(area, 13)),
+      scatterInArea(countCircles(area, 22), insetArea(area, 17)),
     ),
   ];
 }
 
-/** Like `drawMixture`, but a food with a whole form, such as a fillet, lies on top of the others. */
-export function drawServing(scene: Scene, area: Area): Layer[] {
-  const wholeFood = scene.foods.find(
-    food => hasWholeForm(food.appearance) && food.group !== 'cured_meat',
-  );
+/** Draws a food that is served whole, such as a fillet, on the result of `drawSides` for the rest. */
+export function drawServing(
+  scene: Scene,
+  area: Area,
+  drawSides = drawMixture,
+): Layer[] {
+  const wholeFood = scene.foods.find(food => drawWholePiece(food).length > 0);
   if (!wholeFood) {
-    return drawMixture(scene, area);
+    return drawSides(scene, area);
   }
   const sides = {
     ...scene,
@@ -231,10 +233,7 @@ export function drawServing(scene: Scene, area: Area): Layer[] {
     { x: 11, y: 17, rotation: -26 },
   ];
   return [
-    ...drawMixture(sides, area),
-    ...addShadow(
-      repeatLayers(drawWholePiece(wholeFood.appearance), placements, 2.15),
-      3,
-    ),
+    ...drawSides(sides, area),
+    ...addShadow(repeatLayers(drawWholePiece(wholeFood), placements, 2.15), 3),
   ];
 }

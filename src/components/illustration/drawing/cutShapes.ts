@@ -1,49 +1,55 @@
-import type { CutShape, FoodAppearance } from '../../../domain/foods/types';
-import { darkenColor, lightenColor } from './colors';
+import type { CutShape, FoodCategory } from '../../../domain/foods/types';
 import {
   createCircle,
   createDots,
   createEllipse,
   createScallop,
   parseShape,
+  repeatShape,
   type Shape,
 } from './geometry';
-import type { Layer } from './layers';
 
-const PAINTS = {
-  fill: ({ fillColor }) => fillColor,
-  accent: ({ accentColor }) => accentColor,
-  shade: ({ fillColor }) => darkenColor(fillColor, 0.2),
-  highlight: ({ fillColor }) => lightenColor(fillColor, 0.4),
-  bone: () => '#FBF3E2',
-} satisfies Record<string, (appearance: FoodAppearance) => string>;
+export type Paint =
+  | 'fill'
+  | 'accent'
+  | 'shade'
+  | 'sheen'
+  | 'highlight'
+  | 'skin'
+  | 'flesh'
+  | 'seed'
+  | 'sear'
+  | 'crust'
+  | 'bone';
 
 /** A part with a `strokeWidth` is stroked; one without is filled. */
-type Part = [paint: keyof typeof PAINTS, shape: Shape, strokeWidth?: number];
+export type Part = [paint: Paint, shape: Shape, strokeWidth?: number];
+
+type PartsByShape = Partial<Record<CutShape, Part[]>>;
 
 const NOODLE_STRANDS = parseShape(
   'M-13,-3 C-7,-14 -2,4 4,-5 Q8,-10 12,-5 M-12,6 C-6,-5 -1,13 5,4 Q9,-1 13,4',
 );
-const RASHER_CURVE = parseShape(
-  'M-15,-4 C-5,-13 3,2 15,-7 L16,4 C4,13 -4,-2 -14,7',
+const CRUMBS = parseShape(
+  'M-10,-4 L-6,-8 L-3,-6 L-6,-3 M3,-9 L7,-7 L5,-4 M10,1 L5,3 L8,7 L10,4 M-9,5 L-5,4 L-3,9 M-1,0 L1,-1 M3,10 L3,11',
 );
 
 /** One piece of each cut, about 12 units in radius. The first part is the silhouette. */
-const CUT_PARTS: Record<CutShape, Part[]> = {
+export const CUT_PARTS: Record<CutShape, Part[]> = {
   chunk: [
     [
-      'accent',
+      'skin',
       parseShape(
         'M-12,-3 Q-11,-11 -2,-10 Q13,-11 13,-2 Q13,11 3,10 Q-14,12 -12,-3',
       ),
     ],
     [
-      'fill',
+      'flesh',
       parseShape(
         'M-12,-3 Q-11,-11 -2,-10 Q12,-11 11.5,-3 Q11,7 2,7 Q-13,9 -12,-3',
       ),
     ],
-    ['accent', parseShape('M-7,-3 L-4,3 M-2,-6 L2,3 M4,-6 L7,0'), 1.7],
+    ['sear', parseShape('M-7,-3 L-4,3 M-2,-6 L2,3 M4,-6 L7,0'), 1.7],
   ],
   cube: [
     [
@@ -61,19 +67,19 @@ const CUT_PARTS: Record<CutShape, Part[]> = {
     ['highlight', parseShape('M-5,-1 L-5,-5 L0,-5'), 1.5],
   ],
   disc: [
-    ['fill', createDots('0,0'), 20],
-    ['accent', createDots('0,0'), 14.5],
-    ['highlight', createDots('0,-3.4 3.2,-1 2,2.8 -2,2.8 -3.2,-1'), 2],
+    ['skin', createDots('0,0'), 20],
+    ['flesh', createDots('0,0'), 15.4],
+    ['seed', parseShape('M0,-3.6 L0,-2 M3.1,1.8 L1.7,1 M-3.1,1.8 L-1.7,1'), 2],
   ],
   half_disc: [
     [
-      'fill',
+      'skin',
       parseShape(
         'M-11,-6 L11,-6 Q13,-6 13,-4 C11,12 -11,12 -13,-4 Q-13,-6 -11,-6',
       ),
     ],
-    ['accent', parseShape('M-10.5,-6 L10.5,-6 C10,9 -10,9 -10.5,-6')],
-    ['highlight', parseShape('M-4,-3 L-5,-2 M0,-1.5 L0,0 M4,-3 L5,-2'), 1.6],
+    ['flesh', parseShape('M-10.5,-6 L10.5,-6 C10,9 -10,9 -10.5,-6')],
+    ['seed', parseShape('M-4,-3 L-5,-2 M0,-1.5 L0,0 M4,-3 L5,-2'), 1.6],
   ],
   floret: [
     ['shade', createDots('-7,0 7,0 -4,-6 4,-6'), 12.5],
@@ -106,21 +112,21 @@ const CUT_PARTS: Record<CutShape, Part[]> = {
     ],
   ],
   wedge: [
-    ['fill', parseShape('M-14,-6 Q0,-3 14,-6 C14,13 -14,13 -14,-6')],
+    ['skin', parseShape('M-14,-6 Q0,-3 14,-6 C14,13 -14,13 -14,-6')],
     [
-      'accent',
-      parseShape('M-11,-5.4 Q0,-3.6 11,-5.4 C10,8.5 -10,8.5 -11,-5.4'),
+      'flesh',
+      parseShape('M-11.4,-5.5 Q0,-3.6 11.4,-5.5 C10.4,9 -10.4,9 -11.4,-5.5'),
     ],
-    ['highlight', parseShape('M-4,-2 L-6,0 M0,-1 L0,2 M4,-2 L6,0'), 1.5],
+    ['highlight', parseShape('M-6,-1.4 Q-3,2 2,1.4'), 1.6],
   ],
   ring: [
-    ['fill', [...createCircle(6.5, -4, -3), ...createCircle(4, 8, 6)], 3.4],
-    ['accent', [...createCircle(5, -4, -3), ...createCircle(2.6, 8, 6)], 1.3],
+    ['skin', [...createCircle(6.5, -4, -3), ...createCircle(4, 8, 6)], 3.4],
+    ['flesh', [...createCircle(5.5, -4, -3), ...createCircle(3, 8, 6)], 1.8],
   ],
   ball: [
     ['shade', createDots('0,0'), 19],
     ['fill', createDots('-.7,-.9'), 16.6],
-    ['accent', parseShape('M-5,-1 Q-5,-5 -1,-5.5'), 2.4],
+    ['highlight', parseShape('M-5,-1 Q-5,-5 -1,-5.5'), 2.4],
   ],
   pea: [
     ['fill', createDots('-7,-5 2,-8 8,1 -1,1 -6,8'), 7.6],
@@ -174,7 +180,7 @@ const CUT_PARTS: Record<CutShape, Part[]> = {
     ],
   ],
   rasher: [
-    ['fill', RASHER_CURVE],
+    ['fill', parseShape('M-15,-4 C-5,-13 3,2 15,-7 L16,4 C4,13 -4,-2 -14,7')],
     ['accent', parseShape('M-13.6,0 C-4,-8 3,6 14.4,-2.6'), 2.4],
     ['shade', parseShape('M-13,4 C-4,-3 4,10 14.6,2'), 1],
   ],
@@ -195,9 +201,13 @@ const CUT_PARTS: Record<CutShape, Part[]> = {
     ['highlight', parseShape('M-13,-2 Q-11,-7 -5,-5.6'), 1.5],
   ],
   sausage_slice: [
-    ['fill', parseShape('M-2,0 L2,0'), 18],
-    ['accent', parseShape('M-2.4,-.7 L1.6,-.7'), 13.4],
-    ['highlight', createDots('-5,-2 0,-4 4,-1 -2,2 2,3'), 2],
+    ['skin', parseShape('M-2,0 L2,0'), 18],
+    ['flesh', parseShape('M-2.4,-.7 L1.6,-.7'), 13.4],
+    [
+      'seed',
+      parseShape('M-5,-2 L-4,-3 M1,-4 L3,-3 M-2,2 L-1,2 M4,1 L4,1.4'),
+      2,
+    ],
   ],
   mushroom_slice: [
     [
@@ -217,14 +227,13 @@ const CUT_PARTS: Record<CutShape, Part[]> = {
     ['highlight', parseShape('M-5,-1 Q-4.6,-3.4 -2,-3.6'), 1.2],
   ],
   crumb: [
+    ['shade', repeatShape(CRUMBS, [{ x: 0.4, y: 0.6 }]), 5.4],
+    ['fill', CRUMBS, 4.6],
     [
-      'fill',
-      parseShape(
-        'M-8,-5 L-5,-7 L-5,-4 M4,-7 L6,-5 M8,4 L5,5 L7,7 M-6,6 L-4,7 M-1,0 L0,0',
-      ),
-      6.4,
+      'sheen',
+      parseShape('M-8,-5 L-6,-7 M4,-8.6 L6,-7.6 M6,3 L8,2 M-8,4.4 L-6,4'),
+      2.8,
     ],
-    ['accent', createDots('-4,-3 7,-4 7,8 -3,8 1,1 -11,2 11,-1'), 2.8],
   ],
   grain: [
     [
@@ -261,12 +270,15 @@ const CUT_PARTS: Record<CutShape, Part[]> = {
   slice: [
     [
       'accent',
+      parseShape('M-14,-7 Q0,-11 12,-7 Q17,0 14,8 Q0,11 -12,9 Q-17,2 -14,-7'),
+    ],
+    [
+      'fill',
       parseShape(
-        'M-10,-3 C-18,-15 18,-15 10,-3 L10,9 Q10,11 8,11 L-8,11 Q-10,11 -10,9',
+        'M-14,-7 Q0,-11 12,-7 Q15,-1 13,5.4 Q0,8 -12,6.4 Q-16,0 -14,-7',
       ),
     ],
-    ['fill', parseShape('M-8,-3.4 C-15,-12.4 15,-12.4 8,-3.4 L8,9 L-8,9')],
-    ['accent', createDots('-3,-4 3,0 -2,4'), 1.4],
+    ['sear', parseShape('M-10,-4 L-6,4 M-4,-6 L1,4 M3,-6 L8,3'), 1.6],
   ],
   triangle: [
     [
@@ -301,37 +313,52 @@ const CUT_PARTS: Record<CutShape, Part[]> = {
   ],
 };
 
-/** Pieces that are served whole where the dish has room for them. */
-const WHOLE_PARTS: Partial<Record<CutShape, Part[]>> = {
-  fillet: CUT_PARTS.fillet,
-  drumstick: CUT_PARTS.drumstick,
-  sausage_slice: [
-    ['shade', parseShape('M-14,2 Q0,-5 14,2'), 10],
-    ['fill', parseShape('M-14,1.2 Q0,-5.8 13.8,1.2'), 8.2],
-    ['highlight', parseShape('M-13,-1 Q-7,-4 -1,-4.2'), 1.2],
+const MEAT_STRIP: Part[] = [
+  [
+    'skin',
+    parseShape('M-14,-3 Q-4,-10 10,-6 Q17,-3 14,4 Q2,9 -11,7 Q-17,4 -14,-3'),
   ],
+  [
+    'flesh',
+    parseShape(
+      'M-14,-3 Q-4,-10 10,-6 Q16,-3 13,1.6 Q2,6 -11,4.4 Q-16,2 -14,-3',
+    ),
+  ],
+  ['sear', parseShape('M-9,-2.6 L-7,2 M-3,-4.6 L0,2 M4,-4.6 L6.6,1'), 1.7],
+];
+
+/** Cuts that look different in one category: a strip of beef is not curved like a strip of pepper. */
+export const CATEGORY_CUT_PARTS: Partial<Record<FoodCategory, PartsByShape>> = {
+  meat: { strip: MEAT_STRIP, shred: MEAT_STRIP },
+  plant_protein: { strip: MEAT_STRIP },
+  bread: {
+    slice: [
+      [
+        'skin',
+        parseShape(
+          'M-10,-3 C-18,-15 18,-15 10,-3 L10,9 Q10,11 8,11 L-8,11 Q-10,11 -10,9',
+        ),
+      ],
+      ['flesh', parseShape('M-8,-3.4 C-15,-12.4 15,-12.4 8,-3.4 L8,9 L-8,9')],
+      ['seed', createDots('-3,-4 3,0 -2,4'), 1.4],
+    ],
+  },
 };
 
-function paintParts(parts: Part[], appearance: FoodAppearance): Layer[] {
-  return parts.map(([paint, shape, strokeWidth = 0]) => ({
-    shape,
-    color: PAINTS[paint](appearance),
-    strokeWidth,
-  }));
-}
-
-/** Draws one piece of a food at the origin. */
-export function drawPiece(appearance: FoodAppearance): Layer[] {
-  return paintParts(CUT_PARTS[appearance.shape], appearance);
-}
-
-export function hasWholeForm({ shape }: FoodAppearance): boolean {
-  return shape in WHOLE_PARTS;
-}
-
-export function drawWholePiece(appearance: FoodAppearance): Layer[] {
-  return paintParts(
-    WHOLE_PARTS[appearance.shape] ?? CUT_PARTS[appearance.shape],
-    appearance,
-  );
-}
+/** Foods that are served whole where the dish has room for them. */
+export const WHOLE_PARTS: PartsByShape = {
+  fillet: CUT_PARTS.fillet,
+  drumstick: CUT_PARTS.drumstick,
+  slice: CUT_PARTS.slice,
+  sausage_slice: [
+    ['skin', parseShape('M-15,1 Q0,-2 15,1'), 10],
+    ['crust', parseShape('M-15,.2 Q0,-2.8 14.8,.2'), 8.2],
+    [
+      'skin',
+      parseShape(
+        'M-12,-2 L-10,2 M-6.6,-3 L-4.6,1.4 M-1,-3.4 L1,1 M4.6,-3 L6.6,1.4 M10,-2.4 L12,2',
+      ),
+      1.3,
+    ],
+  ],
+};

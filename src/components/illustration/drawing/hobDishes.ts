@@ -1,4 +1,3 @@
-import type { FoodRef } from '../../../domain/foods/types';
 import { drawBrowning, FRIED_EGG } from './bases';
 import { darkenColor, lightenColor, mixColors } from './colors';
 import {
@@ -10,7 +9,6 @@ import {
   getMainFoods,
   SAUCE_GROUPS,
 } from './contents';
-import { drawPiece } from './cutShapes';
 import {
   createArc,
   createBlob,
@@ -27,6 +25,7 @@ import {
   repeatLayers,
   strokeShape,
 } from './layers';
+import { drawPiece, overrideAppearance } from './pieces';
 import {
   arrangeInRing,
   countCircles,
@@ -48,17 +47,16 @@ const EGG_CURD = [
   strokeShape(parseShape('M-7,-1 Q-4,-7 1,-4 Q4,-6 6,-3'), '#FFF0B0', 2.2),
 ];
 
-function scrambleEgg(food: FoodRef): FoodRef {
-  return food.group === 'egg'
-    ? {
-        ...food,
-        appearance: {
+function scrambleEggs(scene: Scene): Scene {
+  const foods = scene.foods.map(food =>
+    food.group === 'egg'
+      ? overrideAppearance(food, {
           shape: 'crumb',
-          fillColor: '#F9C936',
-          accentColor: '#FFE792',
-        },
-      }
-    : food;
+          fillColor: COOKED_EGG_COLOR,
+        })
+      : food,
+  );
+  return { ...scene, foods };
 }
 
 /** Fills a pan with liquid of `plainColor`, tinted by the scene's sauce, and floats the foods in it. */
@@ -94,11 +92,7 @@ function drawLiquid(
     fillShape(createCircle(73, 0.6, 1.6), color),
     strokeShape(ripples, lightenColor(color, 0.35), 2.6),
     ...(base
-      ? repeatLayers(
-          drawPiece(base.appearance),
-          basePlacements,
-          scene.pieceScale * 0.9,
-        )
+      ? repeatLayers(drawPiece(base), basePlacements, scene.pieceScale * 0.9)
       : []),
     ...drawToppings(toppings, createRoundArea(68), coverage),
   ];
@@ -107,14 +101,14 @@ function drawLiquid(
 export function drawStirFry(scene: Scene): Layer[] {
   return [
     ...drawWok(scene.colorScheme),
-    ...drawMixture({ ...scene, foods: scene.foods.map(scrambleEgg) }, PAN_AREA),
+    ...drawMixture(scrambleEggs(scene), PAN_AREA),
   ];
 }
 
 export function drawPanFry(scene: Scene): Layer[] {
   return [
     ...drawFryingPan(scene.colorScheme),
-    ...drawServing({ ...scene, foods: scene.foods.map(scrambleEgg) }, PAN_AREA),
+    ...drawServing(scrambleEggs(scene), PAN_AREA),
   ];
 }
 

@@ -1,7 +1,8 @@
 import type { FoodGroup, FoodRef } from '../../../domain/foods/types';
-import { drawBrowning } from './bases';
+import { drawBase, drawBrowning, drawMeltedCheese } from './bases';
 import { darkenColor, lightenColor, mixColors } from './colors';
 import {
+  BASE_GROUPS,
   CHEESE_GROUPS,
   drawMixture,
   drawServing,
@@ -9,7 +10,6 @@ import {
   SAUCE_GROUPS,
 } from './contents';
 import {
-  createBlob,
   createCircle,
   createRoundedRect,
   parseShape,
@@ -28,7 +28,6 @@ import {
   createOutline,
   createRoundArea,
   insetArea,
-  scatterInArea,
 } from './placements';
 import { extractFood, scalePieces, type Scene } from './scene';
 import {
@@ -36,6 +35,7 @@ import {
   drawGlazedPlate,
   drawTray,
   GLAZE_COLORS,
+  PARCHMENT_COLOR,
 } from './vessels';
 
 const OVEN_AREA: Area = { radiusX: 79, radiusY: 63, isRectangular: true };
@@ -73,7 +73,10 @@ const PEPPER_STALK = strokeShape(
 export function drawTraybake(scene: Scene): Layer[] {
   return [
     ...drawTray(scene.colorScheme),
-    ...drawServing(scalePieces(scene, 1.1), insetArea(OVEN_AREA, 2)),
+    ...drawServing(scalePieces(scene, 1.05), OVEN_AREA, (sides, area) => [
+      ...drawBrowning(PARCHMENT_COLOR, area, 12, 1.5),
+      ...drawToppings(sides, area, 0.9),
+    ]),
   ];
 }
 
@@ -111,17 +114,6 @@ function drawMashTop({ appearance }: FoodRef, fillings: Scene): Layer[] {
   ];
 }
 
-function drawMeltedCheese({ appearance }: FoodRef): Layer[] {
-  const color = mixColors(appearance.fillColor, '#FFE9A6', 0.55);
-  const puddle = [
-    fillShape(createBlob(21, 15, 0.25), color),
-    ...drawBrowning(color, createRoundArea(16), 2, 0.8),
-  ];
-  return addShadow(
-    repeatLayers(puddle, scatterInArea(6, insetArea(OVEN_AREA, 20), 30)),
-  );
-}
-
 export function drawGratin(scene: Scene): Layer[] {
   const dish = [
     ...drawBakingDish(GLAZE_COLORS.blue),
@@ -133,14 +125,29 @@ export function drawGratin(scene: Scene): Layer[] {
   }
   const [cheese, withoutCheese] = extractFood(scene, CHEESE_GROUPS);
   const [sauce, fillings] = extractFood(withoutCheese, SAUCE_GROUPS);
-  return [
-    ...dish,
+  dish.push(
     fillShape(
       createOutline(insetArea(OVEN_AREA, 1.5)),
-      sauce?.appearance.fillColor ?? BAKED_TOP_COLOR,
+      sauce?.appearance.fillColor ?? CRUST_COLOR,
     ),
-    ...drawMixture(fillings, insetArea(OVEN_AREA, 3)),
-    ...(cheese ? drawMeltedCheese(cheese) : []),
+  );
+  if (!cheese) {
+    return [...dish, ...drawMixture(fillings, insetArea(OVEN_AREA, 3))];
+  }
+  const [base, toppings] = extractFood(fillings, [
+    ...BASE_GROUPS,
+    'gnocchi',
+    'potato',
+  ]);
+  return [
+    ...dish,
+    ...(base ? drawBase(base, insetArea(OVEN_AREA, 3), scene.pieceScale) : []),
+    ...drawMeltedCheese(cheese, insetArea(OVEN_AREA, base ? 17 : 2)),
+    ...drawToppings(
+      scalePieces(toppings, 0.9),
+      insetArea(OVEN_AREA, 4),
+      base ? 0.26 : 0.42,
+    ),
   ];
 }
 

@@ -58,7 +58,7 @@ export function scatterInArea(
     const cornerStretch = area.isRectangular
       ? (x ** 6 + y ** 6) ** (-1 / 6)
       : 1;
-    const distance = cornerStretch * Math.sqrt((index + 0.3) / (count - 0.3));
+    const distance = cornerStretch * Math.sqrt((index + 0.5) / (count - 0.5));
     return {
       x: x * distance * area.radiusX,
       y: y * distance * area.radiusY,

@@ -1,4 +1,4 @@
-import { drawBase } from './bases';
+import { drawBase, drawBrowning } from './bases';
 import { lightenColor, mixColors } from './colors';
 import {
   BASE_GROUPS,
@@ -8,10 +8,10 @@ import {
   drawToppings,
   getMainFoods,
 } from './contents';
-import { drawPiece } from './cutShapes';
 import {
   createBlob,
   createCircle,
+  createRoundedRect,
   createScallop,
   parseShape,
   repeatShape,
@@ -23,6 +23,7 @@ import {
   repeatLayers,
   strokeShape,
 } from './layers';
+import { drawPiece, overrideAppearance } from './pieces';
 import {
   arrangeInRing,
   countCircles,
@@ -30,9 +31,18 @@ import {
   scatterInArea,
 } from './placements';
 import { extractFood, scalePieces, type Scene } from './scene';
-import { drawBowl, drawPlate, drawSaladBowl, GLAZE_COLORS } from './vessels';
+import {
+  drawBowl,
+  drawGlazedPlate,
+  drawPlate,
+  drawSaladBowl,
+  GLAZE_COLORS,
+} from './vessels';
 
 const BOWL_AREA = createRoundArea(74);
+
+/** Patties overlap, so they cannot share layers. This limit keeps their layer count low. */
+const MAX_PATTY_FOOD_COUNT = 3;
 
 export function drawPlatedMeal(scene: Scene): Layer[] {
   return scene.foods.length > 0
@@ -45,7 +55,7 @@ export function drawSalad(scene: Scene): Layer[] {
   if (!leaves) {
     return [...drawSaladBowl(), ...drawMixture(scene, BOWL_AREA)];
   }
-  const leaf = drawPiece(leaves.appearance);
+  const leaf = drawPiece(leaves);
   const darkLeaf = {
     ...leaf[0],
     color: mixColors(leaves.appearance.fillColor, '#1F4D1C', 0.3),
@@ -76,25 +86,19 @@ export function drawComposedBowl(scene: Scene): Layer[] {
       Math.atan2(second.y, second.x) - Math.atan2(first.y, first.x),
   );
   const piecesPerFood = placements.length / (foods.length + (base ? 1.4 : 0));
-  const sectors = foods.flatMap(({ appearance }, index) => {
+  const sectors = foods.flatMap((food, index) => {
     const sector = placements.slice(
       Math.round(index * piecesPerFood),
       Math.round((index + 1) * piecesPerFood),
     );
-    return addShadow(
-      repeatLayers(drawPiece(appearance), sector, scene.pieceScale),
-    );
+    return addShadow(repeatLayers(drawPiece(food), sector, scene.pieceScale));
   });
   return [
     ...drawBowl(GLAZE_COLORS.navy),
-    ...(base ? drawBase(base.appearance, BOWL_AREA, scene.pieceScale) : []),
+    ...(base ? drawBase(base, BOWL_AREA, scene.pieceScale) : []),
     ...sectors,
     ...drawGarnish(toppings, BOWL_AREA),
   ];
-}
-
-function chopFood(food: FoodRef): FoodRef {
-  return { ...food, appearance: { ...food.appearance, shape: 'cube' } };
 }
 
 export function drawPatties(scene: Scene): Layer[] {
@@ -106,27 +110,44 @@ export function drawPatties(scene: Scene): Layer[] {
     'cooked_potato',
     'egg',
   ]);
-  const crustColor = mixColors(
+  const color = mixColors(
     binder?.appearance.fillColor ?? '#E8B45C',
-    '#E8A23A',
+    '#E89A2E',
     0.55,
   );
-  const patty = [
-    fillShape(
-      createScallop(34, 34, 15),
-      mixColors(crustColor, '#A85614', 0.55),
-    ),
-    fillShape(createBlob(29.5, 29.5), crustColor),
-    fillShape(createBlob(21, 20, 0.2), mixColors(crustColor, '#C26A1A', 0.4)),
-    ...drawToppings(
-      { ...fillings, foods: fillings.foods.map(chopFood), pieceScale: 0.42 },
-      createRoundArea(27),
-      0.34,
-    ),
-  ];
+  const choppedFoods = getMainFoods(fillings)
+    .slice(0, MAX_PATTY_FOOD_COUNT)
+    .map(food => overrideAppearance(food, { shape: 'fleck' }));
+  const patty = addShadow(
+    [
+      fillShape(
+        repeatShape(createRoundedRect(40, 37, 34), [{ x: 0, y: 5 }]),
+        mixColors(color, '#9A4A10', 0.6),
+      ),
+      fillShape(
+        repeatShape(createBlob(40, 34, 0.03), [{ x: 0, y: -2 }]),
+        color,
+      ),
+      fillShape(
+        repeatShape(createScallop(31, 25, 11), [{ x: 0, y: -2 }]),
+        mixColors(color, '#BC6216', 0.45),
+      ),
+      ...drawBrowning(color, { radiusX: 30, radiusY: 23 }, 6, 0.5),
+      ...drawToppings(
+        { ...fillings, foods: choppedFoods, pieceScale: 1.1 },
+        { radiusX: 33, radiusY: 26 },
+        0.6,
+      ),
+    ],
+    3,
+  );
   return [
-    ...drawPlate(),
-    ...addShadow(repeatLayers(patty, arrangeInRing(3, 42)), 3),
+    ...drawGlazedPlate(GLAZE_COLORS.green),
+    ...[
+      { x: 2, y: -37 },
+      { x: -37, y: 12 },
+      { x: 29, y: 25 },
+    ].flatMap(placement => repeatLayers(patty, [placement])),
   ];
 }
 

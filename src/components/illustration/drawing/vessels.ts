@@ -24,11 +24,12 @@ export const GLAZE_COLORS = {
   navy: '#3F5F86',
 };
 
-const PORCELAIN_COLOR = '#FFFDF9';
+export const PORCELAIN_COLOR = '#FFFDF9';
 const PORCELAIN_SHADE_COLOR = '#F1EADF';
+export const PARCHMENT_COLOR = '#FAF0DA';
 const WOOD_COLOR = '#A9703F';
 const GLINT_COLOR = '#FFFFFF47';
-export const PAN_FLOOR_COLOR = '#4A403A';
+const PAN_FLOOR_COLOR = '#4A403A';
 
 /** Cast iron is lighter in the dark scheme, where it would otherwise match the background. */
 const IRON_COLORS: Record<ColorScheme, string> = {
@@ -38,8 +39,8 @@ const IRON_COLORS: Record<ColorScheme, string> = {
 
 /** Approximates a blurred shadow with translucent copies of `outline`, as filters are not portable. */
 function drawBody(outline: Shape, color: string): Layer[] {
-  const shadows = [1.075, 1.05, 1.025, 1, 0.975].map(scale =>
-    fillShape(repeatShape(outline, [{ x: 1, y: 5.5 }], scale), '#2B14050A'),
+  const shadows = [1.075, 1.06, 1.045, 1.03, 1.015, 1, 0.985, 0.97].map(scale =>
+    fillShape(repeatShape(outline, [{ x: 1, y: 5.5 }], scale), '#2B140506'),
   );
   return [...shadows, fillShape(outline, color)];
 }
@@ -152,7 +153,7 @@ export function drawBoard(): Layer[] {
 
 export function drawTray(colorScheme: ColorScheme): Layer[] {
   const ironColor = IRON_COLORS[colorScheme];
-  const parchment = [fillShape(createRoundedRect(82, 66, 4), '#F6E7C8')];
+  const parchment = [fillShape(createRoundedRect(82, 66, 4), PARCHMENT_COLOR)];
   return [
     strokeShape(
       createHandlePair('M88,-24 Q100,-24 100,-14 L100,14 Q100,24 88,24'),
