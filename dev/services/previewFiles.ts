@@ -2,6 +2,8 @@ import type { ExportFile, FileService } from '../../src/services/files';
 import { getPreviewOption } from '../previewOptions';
 import { pickBrowserFile } from './pickBrowserFile';
 
+const temporaryUrls: string[] = [];
+
 function downloadFile({
   uri,
   fileName,
@@ -15,17 +17,31 @@ function downloadFile({
   }).click();
 }
 
-function createTextUrl(text: string): string {
-  return URL.createObjectURL(new Blob([text]));
+function createTemporaryUrl(content: string | Blob): string {
+  const url = URL.createObjectURL(new Blob([content]));
+  temporaryUrls.push(url);
+  return url;
+}
+
+/** Prints `html` on the preview's server (dev/pdfPlugin.ts). */
+async function fetchPdf(html: string): Promise<Blob> {
+  const response = await fetch('/print-pdf', { method: 'POST', body: html });
+  if (!response.ok) {
+    throw new Error(`POST /print-pdf returned status ${response.status}`);
+  }
+  return response.blob();
 }
 
 /** Sharing and the export directory both download the file. */
 export const previewFiles: FileService = {
-  writeTemporaryFile: async (_fileName, text) => createTextUrl(text),
-  writeTemporaryPdf: async (_fileName, html) => createTextUrl(html),
-  async deleteTemporaryFiles() {},
+  writeTemporaryFile: async (_fileName, text) => createTemporaryUrl(text),
+  writeTemporaryPdf: async (_fileName, html) =>
+    createTemporaryUrl(await fetchPdf(html)),
+  async deleteTemporaryFiles() {
+    temporaryUrls.splice(0).forEach(url => URL.revokeObjectURL(url));
+  },
   async shareText(text) {
-    downloadFile({ uri: createTextUrl(text), fileName: 'dinners.txt' });
+    downloadFile({ uri: createTemporaryUrl(text), fileName: 'dinners.txt' });
     return 'shared';
   },
   async shareFile(file) {
