@@ -1,4 +1,6 @@
-import type { LocalDate } from './types';
+import { collapseWhitespace } from '../normalizeText';
+import { getNightTitle } from './nights';
+import type { LocalDate, Night } from './types';
 
 export interface WidgetEntry {
   /** The meal name or the status, such as `Eating out`. */
@@ -14,4 +16,27 @@ export interface WidgetSnapshot {
   version: 1;
   /** Every planned night from yesterday on. Native code treats a missing date as unplanned. */
   entries: Record<LocalDate, WidgetEntry>;
+}
+
+function buildEntry(night: Night): WidgetEntry {
+  const title = getNightTitle(night);
+  if (night.backupName !== null) {
+    return {
+      title,
+      detail: `Backup: ${night.backupName}`,
+      spokenText: `${title} tonight, with ${night.backupName} as the backup`,
+    };
+  }
+  return {
+    title,
+    detail: collapseWhitespace(night.notes ?? ''),
+    spokenText: `${title} tonight`,
+  };
+}
+
+export function buildWidgetSnapshot(nights: Night[]): WidgetSnapshot {
+  const entries = nights
+    .filter(night => night.status !== 'empty')
+    .map(night => [night.date, buildEntry(night)]);
+  return { version: 1, entries: Object.fromEntries(entries) };
 }
