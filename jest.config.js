@@ -2,6 +2,7 @@ const transformIgnorePatterns = [
   'node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|nativewind|lucide-react-native|react-error-boundary|uuid)/)',
 ];
 const roots = ['src', 'test', 'dev', 'scripts'];
+const testEnvironment = './test/environment.js';
 
 module.exports = {
   testTimeout: 120_000,
@@ -10,6 +11,7 @@ module.exports = {
       displayName: 'unit',
       roots,
       testMatch: ['**/*.test.ts'],
+      testEnvironment,
       transformIgnorePatterns,
     },
     {
@@ -17,6 +19,10 @@ module.exports = {
       roots,
       testMatch: ['**/*.test.tsx'],
       preset: '@react-native/jest-preset',
+      testEnvironment,
+      testEnvironmentOptions: {
+        customExportConditions: ['require', 'react-native'],
+      },
       resolver: 'react-native-reanimated/jest/resolver',
       // Loads the same library source files as Metro (the "react-native" field of package.json).
       moduleNameMapper: {
