@@ -1,8 +1,140 @@
-import { openDatabase } from '../src/database/openDatabase';
+import { v4 as createUuid } from 'uuid';
+import { shiftDate, toLocalDate } from '../src/domain/planning/localDate';
+import { createEmptyNight } from '../src/domain/planning/nights';
+import type {
+  Meal,
+  Night,
+  Template,
+  TemplateNight,
+} from '../src/domain/planning/types';
 import type { SqlConnection } from '../src/services/storage';
+import { insertRecords } from './insertRecords';
 
+type Plan = Omit<TemplateNight, 'weekday'>;
+
+const PAST_DAY_COUNT = 43;
+
+function createNamedMeal(name: string): Meal {
+  return { name, idea: null };
+}
+
+function createPlan(status: Plan['status'], meal?: Meal, backup?: Meal): Plan {
+  return {
+    status,
+    mealName: meal?.name ?? null,
+    ideaId: meal?.idea?.id ?? null,
+    backupName: backup?.name ?? null,
+    backupIdeaId: backup?.idea?.id ?? null,
+  };
+}
+
+/** `plans` starts with Monday. */
+function createTemplate(name: string, plans: Plan[]): Template {
+  const nights = plans.map((plan, index) => ({
+    ...plan,
+    weekday: (index + 1) % 7,
+  }));
+  return { id: createUuid(), name, nights };
+}
+
+/** Stores a planned week around today, six past weeks, favourites, two templates and a custom style. */
 export async function insertSampleData(
   connection: SqlConnection,
 ): Promise<void> {
-  await openDatabase(connection);
+  const salad = createNamedMeal('Tomato and feta salad');
+  const friedRice = createNamedMeal('Chicken and broccoli fried rice');
+  const hash = createNamedMeal('Potato and pepper hash');
+  const soup = createNamedMeal('Chicken and rice soup');
+  const curry = createNamedMeal('Chickpea curry');
+  const [bolognese, beansOnToast, fishPie, pizza, tacos, roast] = [
+    'Spaghetti bolognese',
+    'Beans on toast',
+    'Fish pie',
+    'Homemade pizza',
+    'Black bean tacos',
+    'Roast chicken',
+  ].map(createNamedMeal);
+  const favouriteMeals = [
+    salad,
+    soup,
+    bolognese,
+    curry,
+    pizza,
+    createNamedMeal('Crème fraîche pasta'),
+    tacos,
+    fishPie,
+  ];
+
+  const today = toLocalDate(new Date());
+  function createNight(dayOffset: number, plan: Plan, notes?: string): Night {
+    const emptyNight = createEmptyNight(shiftDate(today, dayOffset));
+    return { ...emptyNight, ...plan, notes: notes ?? null };
+  }
+
+  const pastPlans = [
+    createPlan('meal', roast),
+    createPlan('leftovers'),
+    createPlan('meal', curry),
+    createPlan('meal', fishPie, beansOnToast),
+    createPlan('meal', pizza),
+    createPlan('eating_out'),
+    createPlan('meal', soup),
+    createPlan('meal', tacos),
+    createPlan('empty'),
+    createPlan('meal', hash),
+    createPlan('meal', bolognese),
+    createPlan('no_plan'),
+  ];
+  const pastNights = Array.from({ length: PAST_DAY_COUNT - 1 }, (_, index) =>
+    createNight(index - PAST_DAY_COUNT, pastPlans[index % pastPlans.length]),
+  );
+
+  await insertRecords(connection, {
+    ideas: [salad, friedRice, hash, soup, curry].flatMap(
+      meal => meal.idea ?? [],
+    ),
+    nights: [
+      ...pastNights,
+      createNight(-1, createPlan('meal', salad)),
+      createNight(0, createPlan('meal', friedRice, beansOnToast)),
+      createNight(1, createPlan('leftovers')),
+      createNight(2, createPlan('meal', hash), 'Use the soft pepper first'),
+      createNight(3, createPlan('eating_out'), 'Table at 7.30'),
+      createNight(5, createPlan('meal', bolognese)),
+      createNight(6, createPlan('no_plan')),
+      createNight(8, createPlan('meal', tacos, soup)),
+    ],
+    favourites: favouriteMeals.map(({ name, idea }, index) => ({
+      id: createUuid(),
+      name,
+      ideaId: idea?.id ?? null,
+      createdAt: `${shiftDate(today, -index - 2)}T12:00:00.000Z`,
+    })),
+    templates: [
+      createTemplate('Busy week', [
+        createPlan('meal', friedRice),
+        createPlan('leftovers'),
+        createPlan('meal', beansOnToast),
+        createPlan('meal', tacos),
+        createPlan('eating_out'),
+      ]),
+      createTemplate('Winter comfort', [
+        createPlan('meal', soup),
+        createPlan('meal', fishPie),
+        createPlan('meal', curry),
+        createPlan('leftovers'),
+        createPlan('meal', pizza),
+        createPlan('no_plan'),
+        createPlan('meal', roast),
+      ]),
+    ],
+    customStyles: [
+      {
+        id: createUuid(),
+        name: 'Smoky barbecue',
+        seasonings: ['smoked paprika', 'cumin', 'garlic powder'],
+        method: 'bake',
+      },
+    ],
+  });
 }

@@ -33,7 +33,10 @@ export default function DatePickerButton({
     <DatePicker
       value={parseLocalDate(minimumDate)}
       minimumDate={parseLocalDate(minimumDate)}
-      onSelect={date => onSelect(toLocalDate(date))}
+      onSelect={date => {
+        setIsOpen(false);
+        onSelect(toLocalDate(date));
+      }}
       onDismiss={() => setIsOpen(false)}
     />
   );

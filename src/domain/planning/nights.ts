@@ -1,4 +1,8 @@
+import { formatLocalDate, shiftDate } from './localDate';
 import type { LocalDate, Meal, Night, NightStatus } from './types';
+
+/** The most days by which a meal can precede the leftovers night that refers to it. */
+export const LEFTOVERS_LOOKBACK_DAYS = 3;
 
 export const STATUS_LABELS: Record<NightStatus, string> = {
   meal: 'Meal',
@@ -47,4 +51,53 @@ export function assignBackup(night: Night, meal: Meal): Night {
     backupName: meal.name,
     backupIdeaId: meal.idea?.id ?? null,
   };
+}
+
+/** Returns `night`, which must have a backup, with its meal and its backup exchanged. */
+export function switchToBackup(night: Night): Night {
+  return {
+    ...night,
+    mealName: night.backupName,
+    ideaId: night.backupIdeaId,
+    backupName: night.mealName,
+    backupIdeaId: night.ideaId,
+  };
+}
+
+/** Exchanges the whole plans of two nights, notes included. With an empty `targetNight` this is a move. */
+export function swapNights(sourceNight: Night, targetNight: Night): Night[] {
+  return [
+    { ...targetNight, date: sourceNight.date },
+    { ...sourceNight, date: targetNight.date },
+  ];
+}
+
+/** Returns the latest meal in the LEFTOVERS_LOOKBACK_DAYS before `date`. `nights` must be in date order. */
+export function findLeftoversSource(
+  date: LocalDate,
+  nights: Night[],
+): Night | undefined {
+  const earliestDate = shiftDate(date, -LEFTOVERS_LOOKBACK_DAYS);
+  return nights
+    .filter(night => night.date >= earliestDate && night.date < date)
+    .filter(night => night.status === 'meal')
+    .pop();
+}
+
+/** Returns, for example, `From Tuesday: Fish pie`, or null unless `night` is leftovers of a meal in `nights`. */
+export function formatLeftoversSource(
+  night: Pick<Night, 'date' | 'status'>,
+  nights: Night[],
+): string | null {
+  const sourceNight =
+    night.status === 'leftovers' && findLeftoversSource(night.date, nights);
+  return sourceNight
+    ? `From ${formatLocalDate(sourceNight.date, 'EEEE')}: ${sourceNight.mealName}`
+    : null;
+}
+
+/** Returns, for example, `6 of 7 planned`. */
+export function formatPlannedCount(nights: Pick<Night, 'status'>[]): string {
+  const plannedNights = nights.filter(night => night.status !== 'empty');
+  return `${plannedNights.length} of ${nights.length} planned`;
 }

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import {
   formatLocalDate,
@@ -27,4 +28,24 @@ export function formatWeekSpan(weekStartDate: LocalDate): string {
     ? ['d', 'd MMMM']
     : ['d MMM', 'd MMM'];
   return `${formatLocalDate(weekStartDate, firstPattern)} – ${formatLocalDate(lastDate, lastPattern)}`;
+}
+
+/** Returns `This week`, `Next week` or `In 3 weeks`. `weekStartDate` must not precede `currentWeekStartDate`. */
+export function formatRelativeWeek(
+  weekStartDate: LocalDate,
+  currentWeekStartDate: LocalDate,
+): string {
+  const weekCount =
+    differenceInCalendarDays(
+      parseLocalDate(weekStartDate),
+      parseLocalDate(currentWeekStartDate),
+    ) / DAYS_PER_WEEK;
+  return ['This week', 'Next week'][weekCount] ?? `In ${weekCount} weeks`;
+}
+
+/** Splits consecutive `days` into groups of DAYS_PER_WEEK. */
+export function splitIntoWeeks<Day>(days: Day[]): Day[][] {
+  return Array.from({ length: days.length / DAYS_PER_WEEK }, (_, index) =>
+    days.slice(index * DAYS_PER_WEEK, (index + 1) * DAYS_PER_WEEK),
+  );
 }
