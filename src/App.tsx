@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import SheetProvider from './components/sheet/SheetProvider';
@@ -11,6 +11,12 @@ import type { Services } from './services/types';
 import BackgroundTasks from './startup/BackgroundTasks';
 import DataProvider from './startup/DataProvider';
 import ThemeScope from './theme/ThemeScope';
+
+function renderRecoveryScreen({
+  resetErrorBoundary,
+}: FallbackProps): ReactElement {
+  return <RecoveryScreen cause="render" onRetry={resetErrorBoundary} />;
+}
 
 export default function App({
   services,
@@ -27,11 +33,7 @@ export default function App({
           className="flex-1 overflow-hidden"
         >
           <DataProvider>
-            <ErrorBoundary
-              fallbackRender={({ resetErrorBoundary }) => (
-                <RecoveryScreen cause="render" onRetry={resetErrorBoundary} />
-              )}
-            >
+            <ErrorBoundary fallbackRender={renderRecoveryScreen}>
               <ToastProvider>
                 <SheetProvider>
                   <AppNavigator />
