@@ -1,3 +1,4 @@
+import type { TemplateWithIdeas } from '../domain/planning/templates';
 import type { Template } from '../domain/planning/types';
 import type { SqlConnection } from '../services/storage';
 
@@ -10,6 +11,26 @@ export async function listTemplates(
     'SELECT * FROM templates ORDER BY name COLLATE NOCASE',
   );
   return rows.map(row => ({ ...row, nights: JSON.parse(row.nights) }));
+}
+
+export async function listTemplatesWithIdeas(
+  connection: SqlConnection,
+): Promise<TemplateWithIdeas[]> {
+  const templates = await listTemplates(connection);
+  const rows = await connection.executeSql<{
+    templateId: string;
+    content: string;
+  }>(
+    `SELECT templates.id AS templateId, ideas.content
+     FROM templates, json_each(templates.nights) AS night
+     JOIN ideas ON ideas.id = json_extract(night.value, '$.ideaId')`,
+  );
+  return templates.map(template => ({
+    template,
+    ideas: rows
+      .filter(row => row.templateId === template.id)
+      .map(row => JSON.parse(row.content)),
+  }));
 }
 
 export async function saveTemplate(

@@ -1,0 +1,109 @@
+import type { Idea } from '../ideas/types';
+import { parseLocalDate } from './localDate';
+import type {
+  LocalDate,
+  Night,
+  Template,
+  TemplateNight,
+  WeekStart,
+} from './types';
+
+/** Indexed by `TemplateNight.weekday`. */
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+
+/** The part of a night that is reused. Notes belong to their date. */
+type Plan = Omit<TemplateNight, 'weekday'>;
+
+export interface TemplateWithIdeas {
+  template: Template;
+  /** The saved ideas of the template's meals. */
+  ideas: Idea[];
+}
+
+export interface TemplateResult {
+  changedNights: Night[];
+  /** The coming nights that keep a different plan because `replaceAll` is false. */
+  keptNights: Night[];
+  /** How many of the template's nights fall before `today`. */
+  pastCount: number;
+}
+
+function extractPlan({
+  status,
+  mealName,
+  ideaId,
+  backupName,
+  backupIdeaId,
+}: Plan): Plan {
+  return { status, mealName, ideaId, backupName, backupIdeaId };
+}
+
+function hasSamePlan(first: Plan, second: Plan): boolean {
+  return (
+    JSON.stringify(extractPlan(first)) === JSON.stringify(extractPlan(second))
+  );
+}
+
+function getWeekday(night: Night): number {
+  return parseLocalDate(night.date).getDay();
+}
+
+/** Returns the seven `weekday` values in display order. */
+export function listWeekdays(weekStart: WeekStart): number[] {
+  return weekStart === 'sun' ? [0, 1, 2, 3, 4, 5, 6] : [1, 2, 3, 4, 5, 6, 0];
+}
+
+/** Returns the planned nights of one week by weekday. Copying a week applies this unsaved template. */
+export function createTemplateNights(weekNights: Night[]): TemplateNight[] {
+  return weekNights
+    .filter(night => night.status !== 'empty')
+    .map(night => ({ ...extractPlan(night), weekday: getWeekday(night) }));
+}
+
+/**
+ * Applies `templateNights` to one week. Dates before `today` never change, and neither does a
+ * weekday that the template leaves empty.
+ */
+export function applyTemplate(
+  templateNights: TemplateNight[],
+  weekNights: Night[],
+  { replaceAll, today }: { replaceAll: boolean; today: LocalDate },
+): TemplateResult {
+  const result: TemplateResult = {
+    changedNights: [],
+    keptNights: [],
+    pastCount: 0,
+  };
+  for (const night of weekNights) {
+    const plan = templateNights.find(
+      ({ weekday }) => weekday === getWeekday(night),
+    );
+    if (
+      plan === undefined ||
+      plan.status === 'empty' ||
+      hasSamePlan(plan, night)
+    ) {
+      continue;
+    }
+    if (night.date < today) {
+      result.pastCount += 1;
+    } else if (replaceAll || night.status === 'empty') {
+      result.changedNights.push({
+        date: night.date,
+        notes: night.notes,
+        ...extractPlan(plan),
+      });
+    } else {
+      result.keptNights.push(night);
+    }
+  }
+  return result;
+}

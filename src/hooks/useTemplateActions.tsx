@@ -1,0 +1,94 @@
+import { v4 as createUuid } from 'uuid';
+import { useSheet } from '../components/sheet/SheetContext';
+import TemplateNameForm from '../components/TemplateNameForm';
+import { useToast } from '../components/toast/ToastContext';
+import {
+  deleteTemplate,
+  listTemplates,
+  saveTemplate,
+} from '../database/templateRepository';
+import { formatNightCount } from '../domain/planning/changeSummaries';
+import type { Template, TemplateNight } from '../domain/planning/types';
+import { QUERY_SCOPES } from './queryScopes';
+import { useDatabaseRead } from './useDatabaseRead';
+import { useDatabaseWrite } from './useDatabaseWrite';
+
+interface TemplateActions {
+  createTemplate(nights: TemplateNight[]): Promise<void>;
+  renameTemplate(template: Template): Promise<void>;
+  /** Deletes `template`, with Undo. */
+  removeTemplate(template: Template): Promise<void>;
+}
+
+export function useTemplateActions(): TemplateActions {
+  const openSheet = useSheet();
+  const showToast = useToast();
+  const readDatabase = useDatabaseRead();
+  const writeDatabase = useDatabaseWrite(QUERY_SCOPES.templates);
+
+  function writeTemplate(template: Template): Promise<boolean> {
+    return writeDatabase(connection => saveTemplate(connection, template));
+  }
+
+  /** Resolves with the saved name. The sheet stays open after a failed write, keeping the typed name. */
+  async function saveWithName(
+    template: Template,
+    sheetText: { title: string; message?: string },
+  ): Promise<string | undefined> {
+    const templates = await readDatabase('your templates', listTemplates);
+    if (templates === null) {
+      return undefined;
+    }
+    return openSheet<string>({
+      ...sheetText,
+      renderContent: close => (
+        <TemplateNameForm
+          initialName={template.name}
+          otherNames={templates
+            .filter(({ id }) => id !== template.id)
+            .map(({ name }) => name)}
+          onSubmit={async name => {
+            if (await writeTemplate({ ...template, name })) {
+              close(name);
+            }
+          }}
+        />
+      ),
+    });
+  }
+
+  async function createTemplate(nights: TemplateNight[]): Promise<void> {
+    const name = await saveWithName(
+      { id: createUuid(), name: '', nights },
+      {
+        title: 'Save as template',
+        message: `Keep this plan of ${formatNightCount(nights.length)} to use in any week.`,
+      },
+    );
+    if (name) {
+      showToast({
+        message: `Saved “${name}”`,
+        detail: 'Find it under Apply template.',
+      });
+    }
+  }
+
+  async function renameTemplate(template: Template): Promise<void> {
+    if (await saveWithName(template, { title: 'Rename template' })) {
+      showToast({ message: 'Template renamed' });
+    }
+  }
+
+  async function removeTemplate(template: Template): Promise<void> {
+    if (
+      await writeDatabase(connection => deleteTemplate(connection, template.id))
+    ) {
+      showToast({
+        message: `Deleted “${template.name}”`,
+        action: { label: 'Undo', onPress: () => writeTemplate(template) },
+      });
+    }
+  }
+
+  return { createTemplate, renameTemplate, removeTemplate };
+}
