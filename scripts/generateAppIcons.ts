@@ -42,8 +42,8 @@ const MONOCHROME_LOGO_SVG = `<svg viewBox="-104 -104 208 208" fill="none" stroke
     <path d="M-18-3H18M-9-18h.1M9-18h.1" stroke-width="28"/>
     <path d="M0 0V24" stroke-width="14"/>
   </g>
-  <circle cx="36" cy="3" r="15" stroke-width="10"/>
-  <path d="M36 3h.1M-37 27l9 9M-9 48l12-5M21 38l10 5M26-42l9 9" stroke-width="10"/>
+  <circle cx="22" cy="31" r="13" stroke-width="12"/>
+  <path d="M-48 14l10 7M-24 45l9-9M22-44l9 9M38-6l12-5" stroke-width="10"/>
 </svg>`;
 
 const ADAPTIVE_ICON_XML = `<?xml version="1.0" encoding="utf-8"?>
