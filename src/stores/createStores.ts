@@ -74,3 +74,23 @@ export async function createStores({
   ]);
   return { settings, scanSession, billing, storageStatus };
 }
+
+/** Resets the persisted stores and removes their keys. Unlike `setState`, rejects if `storage` fails. */
+export async function clearStores(
+  stores: Stores,
+  storage: KeyValueStorage,
+): Promise<void> {
+  function clearStore<State>(
+    name: string,
+    store: StoreApi<State>,
+  ): Promise<void> {
+    store.setState(store.getInitialState(), true);
+    return storage.removeItem(name);
+  }
+
+  await Promise.all([
+    clearStore('settings', stores.settings),
+    clearStore('scanSession', stores.scanSession),
+    clearStore('billing', stores.billing),
+  ]);
+}

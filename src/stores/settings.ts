@@ -1,21 +1,8 @@
-import type { ConfirmedItem } from '../domain/foods/types';
-import type { WeekStart } from '../domain/planning/types';
+import type { PortableSettings } from '../domain/exports/backup/types';
 import type { ExportDirectory } from '../services/files';
 
-export interface StoredFilters {
-  /** A `BuiltInStyle`, or the id of a custom style. */
-  style: string;
-  maxMinutes: number;
-  vegetarian: boolean;
-}
-
-export interface Settings {
-  vegetarianDefault: boolean;
-  weekStart: WeekStart;
-  lastFilters: StoredFilters;
+export interface Settings extends PortableSettings {
   exportDirectory: ExportDirectory | null;
-  /** The most recently confirmed foods, newest first. */
-  recentItems: ConfirmedItem[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -25,3 +12,15 @@ export const DEFAULT_SETTINGS: Settings = {
   exportDirectory: null,
   recentItems: [],
 };
+
+/** Sets the vegetarian default, and the current filter with it so that the change applies at once. */
+export function applyVegetarianDefault(
+  settings: Settings,
+  vegetarianDefault: boolean,
+): Settings {
+  return {
+    ...settings,
+    vegetarianDefault,
+    lastFilters: { ...settings.lastFilters, vegetarian: vegetarianDefault },
+  };
+}
