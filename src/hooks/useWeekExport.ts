@@ -1,11 +1,10 @@
 import { PRINT_THEME } from '../components/printTheme';
 import { useDatabase } from '../database/DatabaseContext';
-import { getNights } from '../database/nightRepository';
+import { getNightsInContext } from '../database/nightRepository';
 import { formatCalendar, hasCalendarEvent } from '../domain/exports/calendar';
 import { renderWeekDocument } from '../domain/exports/pdf/weekDocument';
 import { formatWeekText } from '../domain/exports/weekText';
-import { listDates } from '../domain/planning/localDate';
-import type { LocalDate, NightWithIdeas } from '../domain/planning/types';
+import type { LocalDate, NightInContext } from '../domain/planning/types';
 import { DAYS_PER_WEEK } from '../domain/planning/weeks';
 import { useServices } from '../services/ServicesContext';
 import { useFileExport } from './useFileExport';
@@ -22,9 +21,9 @@ export function useWeekExport(): WeekExport {
   const { files } = useServices();
   const runExport = useFileExport();
 
-  function readWeek(weekStartDate: LocalDate): Promise<NightWithIdeas[]> {
+  function readWeek(weekStartDate: LocalDate): Promise<NightInContext[]> {
     return database.runExclusive(connection =>
-      getNights(connection, listDates(weekStartDate, DAYS_PER_WEEK)),
+      getNightsInContext(connection, weekStartDate, DAYS_PER_WEEK),
     );
   }
 

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDatabase } from '../database/DatabaseContext';
 import { listNightsFrom } from '../database/upcomingNights';
 import { shiftDate } from '../domain/planning/localDate';
+import { LEFTOVERS_LOOKBACK_DAYS } from '../domain/planning/nights';
 import {
   buildWidgetSnapshot,
   type WidgetSnapshot,
@@ -9,16 +10,16 @@ import {
 import { QUERY_SCOPES } from './queryScopes';
 import { useToday } from './useToday';
 
-/** Queries the snapshot from yesterday on, because travelling west can turn the date back. */
 export function useWidgetSnapshot(): UseQueryResult<WidgetSnapshot> {
   const database = useDatabase();
-  const yesterday = shiftDate(useToday(), -1);
+  const today = useToday();
+  const firstDate = shiftDate(today, -1 - LEFTOVERS_LOOKBACK_DAYS);
   return useQuery({
-    queryKey: [QUERY_SCOPES.nights, 'widgetSnapshot', yesterday],
+    queryKey: [QUERY_SCOPES.nights, 'widgetSnapshot', today],
     queryFn: () =>
       database
-        .runExclusive(connection => listNightsFrom(connection, yesterday))
-        .then(buildWidgetSnapshot),
+        .runExclusive(connection => listNightsFrom(connection, firstDate))
+        .then(nights => buildWidgetSnapshot(nights, today)),
     // Every fetch yields a new object, so that a refetch makes `useWidgetSync` write again.
     structuralSharing: false,
   });

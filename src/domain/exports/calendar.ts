@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 import { shiftDate } from '../planning/localDate';
 import { getNightTitle } from '../planning/nights';
-import type { Night } from '../planning/types';
+import type { NightInContext } from '../planning/types';
 import { listDetailLines } from './nightDetails';
 
 const MS_PER_MINUTE = 60_000;
@@ -20,7 +20,7 @@ function createComponent(
   return component;
 }
 
-function createEvent(night: Night, exportedAt: Date): ICAL.Component {
+function createEvent(night: NightInContext, exportedAt: Date): ICAL.Component {
   const description = listDetailLines(night).join('\n');
   return createComponent('vevent', {
     // An event replaces an imported one that has the same UID and a lower SEQUENCE.
@@ -35,12 +35,15 @@ function createEvent(night: Night, exportedAt: Date): ICAL.Component {
   });
 }
 
-export function hasCalendarEvent(night: Night): boolean {
+export function hasCalendarEvent(night: NightInContext): boolean {
   return night.status !== 'empty' || night.notes !== null;
 }
 
 /** Returns an iCalendar document of all-day events. At least one of `nights` must have an event. */
-export function formatCalendar(nights: Night[], exportedAt: Date): string {
+export function formatCalendar(
+  nights: NightInContext[],
+  exportedAt: Date,
+): string {
   const calendar = createComponent('vcalendar', {
     version: '2.0',
     prodid: '-//Second Supper//Dinner plan//EN',

@@ -1,8 +1,13 @@
-import type { Night } from '../planning/types';
+import type { NightInContext } from '../planning/types';
 
-/** Returns the backup and the notes of `night` as lines of plain text. */
-export function listDetailLines({ backupName, notes }: Night): string[] {
+/** Returns the backup, the source of leftovers and the notes of a night as lines of plain text. */
+export function listDetailLines({
+  backupName,
+  leftoversSource,
+  notes,
+}: NightInContext): string[] {
   const backupLines = backupName ? [`Backup: ${backupName}`] : [];
+  const sourceLines = leftoversSource ? [leftoversSource] : [];
   const noteLines = notes ? notes.split(/\r\n?|\n/) : [];
-  return [...backupLines, ...noteLines];
+  return [...backupLines, ...sourceLines, ...noteLines];
 }

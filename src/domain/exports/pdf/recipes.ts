@@ -8,11 +8,10 @@ import {
 import type { Idea } from '../../ideas/types';
 import { formatLocalDate } from '../../planning/localDate';
 import type { NightWithIdeas } from '../../planning/types';
+import { SAFETY_NOTE } from '../../safetyNote';
 import type { PrintTheme } from './types';
 
 const PICTURE_SIZE_PX = 112;
-const SAFETY_NOTE =
-  'We can’t judge freshness, allergens, cross-contamination, storage history or safe cooking temperatures.';
 
 interface Recipe {
   idea: Idea;

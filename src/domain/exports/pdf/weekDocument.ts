@@ -1,4 +1,4 @@
-import type { NightWithIdeas } from '../../planning/types';
+import type { NightInContext } from '../../planning/types';
 import { formatWeekSpan } from '../../planning/weeks';
 import { renderRecipes } from './recipes';
 import { renderStylesheet } from './stylesheet';
@@ -7,7 +7,7 @@ import { renderWeekPage } from './weekPage';
 
 /** Returns the HTML that is printed to the PDF: the seven `nights` on one A4 page, then their recipes. */
 export function renderWeekDocument(
-  nights: NightWithIdeas[],
+  nights: NightInContext[],
   theme: PrintTheme,
 ): string {
   return `<!doctype html>
