@@ -1,6 +1,61 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import EmojiIcon from '../../components/illustration/EmojiIcon';
+import ScrollContent from '../../components/layout/ScrollContent';
 import StackLayout from '../../components/layout/StackLayout';
+import ListGroup from '../../components/ListGroup';
+import { useSheet } from '../../components/sheet/SheetContext';
+import Typography from '../../components/Typography';
+import { useServices } from '../../services/ServicesContext';
+import CreditDetails from './CreditDetails';
+import { ASSET_CREDITS, type Credit, LIBRARY_CREDITS } from './credits';
+import LinkRow from './LinkRow';
 
 export default function LicencesScreen(): ReactElement {
-  return <StackLayout title="Licences">{null}</StackLayout>;
+  const { platform } = useServices().device;
+  const openSheet = useSheet();
+  const assetCredits = ASSET_CREDITS.filter(
+    credit => credit.platform === undefined || credit.platform === platform,
+  );
+
+  function renderCredit(credit: Credit, leading?: ReactElement): ReactElement {
+    return (
+      <LinkRow
+        key={credit.title}
+        title={credit.title}
+        detail={credit.detail}
+        leading={leading}
+        onPress={() =>
+          openSheet({
+            title: credit.title,
+            renderContent: () => <CreditDetails credit={credit} />,
+          })
+        }
+      />
+    );
+  }
+
+  return (
+    <StackLayout title="Licences and credits">
+      <ScrollContent>
+        <View className="gap-5">
+          <Typography color="textSecondary">
+            Second Supper is made with good ingredients. Our thanks to everyone
+            who shared them.
+          </Typography>
+          <ListGroup title="Credits">
+            {assetCredits.map(credit =>
+              renderCredit(
+                credit,
+                <EmojiIcon name={credit.emojiName} size={32} />,
+              ),
+            )}
+          </ListGroup>
+          <ListGroup title="Open-source libraries">
+            {LIBRARY_CREDITS.map(credit => renderCredit(credit))}
+          </ListGroup>
+        </View>
+      </ScrollContent>
+    </StackLayout>
+  );
 }

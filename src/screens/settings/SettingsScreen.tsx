@@ -1,10 +1,57 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import ScrollContent from '../../components/layout/ScrollContent';
 import TabLayout from '../../components/layout/TabLayout';
+import ListGroup from '../../components/ListGroup';
+import SubscriptionCard from '../../components/SubscriptionCard';
+import Typography from '../../components/Typography';
+import type { TabRouteProps } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
+import AppIcon from './AppIcon';
+import DataGroup from './DataGroup';
+import LinkRow from './LinkRow';
+import PreferencesGroup from './PreferencesGroup';
+import ProToolsGroup from './ProToolsGroup';
 
-export default function SettingsScreen(): ReactElement {
+export default function SettingsScreen({
+  navigation,
+}: TabRouteProps<'Settings'>): ReactElement {
+  const { appVersion } = useServices().device;
+
   return (
-    <TabLayout subtitle="Second Supper" title="Settings">
-      {null}
+    <TabLayout subtitle="Make it yours" title="Settings">
+      <ScrollContent>
+        <View className="gap-5">
+          <SubscriptionCard />
+          <PreferencesGroup />
+          <ProToolsGroup />
+          <DataGroup />
+          <ListGroup title="About">
+            <LinkRow
+              icon={ShieldCheck}
+              title="Privacy"
+              detail="No account, adverts or tracking"
+              onPress={() => navigation.navigate('Privacy')}
+            />
+            <LinkRow
+              icon={ScrollText}
+              title="Licences and credits"
+              onPress={() => navigation.navigate('Licences')}
+            />
+          </ListGroup>
+          <View className="items-center py-2">
+            <AppIcon />
+            <Typography variant="subheading" className="mt-2">
+              Second Supper
+            </Typography>
+            <Typography variant="caption" color="textSecondary">
+              Version {appVersion}
+            </Typography>
+          </View>
+        </View>
+      </ScrollContent>
     </TabLayout>
   );
 }

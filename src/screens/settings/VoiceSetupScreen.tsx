@@ -1,6 +1,48 @@
 import type { ReactElement } from 'react';
+import ScrollContent from '../../components/layout/ScrollContent';
 import StackLayout from '../../components/layout/StackLayout';
+import QueryBoundary from '../../components/QueryBoundary';
+import Typography from '../../components/Typography';
+import { getWidgetContent } from '../../domain/planning/widgetSnapshot';
+import { useToday } from '../../hooks/useToday';
+import { useWidgetSnapshot } from '../../hooks/useWidgetSnapshot';
+import { useServices } from '../../services/ServicesContext';
+import { SETUP_GUIDES } from './setupGuides';
+import SetupSteps from './SetupSteps';
+import VoiceAnswer from './VoiceAnswer';
+import WidgetPreview from './WidgetPreview';
 
 export default function VoiceSetupScreen(): ReactElement {
-  return <StackLayout title="Voice">{null}</StackLayout>;
+  const guide = SETUP_GUIDES[useServices().device.platform];
+  const today = useToday();
+  const snapshotQuery = useWidgetSnapshot();
+
+  return (
+    <StackLayout title="Widget and voice">
+      <ScrollContent>
+        <QueryBoundary query={snapshotQuery} subject="your plan">
+          {snapshot => {
+            const content = getWidgetContent(snapshot, today);
+            return (
+              <>
+                <WidgetPreview {...content} />
+                <Typography role="heading" variant="heading" className="mt-2">
+                  Add the widget
+                </Typography>
+                <SetupSteps steps={guide.widgetSteps} />
+                <Typography role="heading" variant="heading" className="mt-2">
+                  {guide.voiceTitle}
+                </Typography>
+                <VoiceAnswer
+                  question={guide.question}
+                  answer={content.tonight.spokenText}
+                />
+                <SetupSteps steps={guide.voiceSteps} />
+              </>
+            );
+          }}
+        </QueryBoundary>
+      </ScrollContent>
+    </StackLayout>
+  );
 }
