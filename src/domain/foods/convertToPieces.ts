@@ -5,13 +5,21 @@ import { MIN_PIECES, type FoodRef, type FoodState } from './types';
 /** Bounds the estimate for light foods, whose packages weigh less than PACKAGE_GRAMS. */
 const MAX_PIECES_PER_PACKAGE = 6;
 
+const SLICES_PER_WHOLE = 6;
+
 function calculatePiecesPerMeasure(
-  measure: string | undefined,
+  { measure, isShareOfWhole }: Quantity,
   food: FoodRef,
   state: FoodState,
 ): number {
   if (measure === undefined) {
-    return (food.gramsPerWhole ?? food.gramsPerPiece) / food.gramsPerPiece;
+    const piecesPerWhole =
+      (food.gramsPerWhole ?? food.gramsPerPiece) / food.gramsPerPiece;
+    // "8 mushrooms" are 2 handfuls, but "2 broccoli" is 2 handfuls rather than 2 heads.
+    return isShareOfWhole ? piecesPerWhole : Math.min(piecesPerWhole, 1);
+  }
+  if (measure === 'slice' && food.unit === null) {
+    return 1 / SLICES_PER_WHOLE;
   }
   if (measure === food.unit) {
     return 1;
@@ -31,10 +39,11 @@ function calculatePiecesPerMeasure(
  * result is not limited to MAX_PIECES, and an amount of zero or less is returned unchanged.
  */
 export function convertToPieces(
-  { amount, measure }: Quantity,
+  quantity: Quantity,
   food: FoodRef | undefined,
   state: FoodState | undefined,
 ): number {
+  const { amount, measure } = quantity;
   if (amount <= 0) {
     return amount;
   }
@@ -42,7 +51,7 @@ export function convertToPieces(
     return MIN_PIECES;
   }
   const piecesPerMeasure = food
-    ? calculatePiecesPerMeasure(measure, food, state ?? food.usualState)
+    ? calculatePiecesPerMeasure(quantity, food, state ?? food.usualState)
     : 1;
   return Math.max(MIN_PIECES, Math.round(amount * piecesPerMeasure));
 }

@@ -1,3 +1,4 @@
+import { capitalizeText } from '../formatText';
 import { collapseWhitespace, normalizeText } from '../normalizeText';
 import { applyFoodDefaults, FOODS } from './catalog';
 import { CATEGORY_DEFAULTS, isMainCategory } from './categoryDefaults';
@@ -95,7 +96,7 @@ export function createCustomItem({
   }
   return {
     foodKey: `custom:${category}:${normalizeText(label)}`,
-    label: label[0].toUpperCase() + label.slice(1).toLowerCase(),
+    label: capitalizeText(label.toLowerCase()),
     pieces,
     state,
     isMain: isMainCategory(category),

@@ -34,6 +34,7 @@ const GENERAL_DESCRIPTORS = new Set([
 const COLOURED_FOODS: (FoodCategory | FoodGroup)[] = [
   'vegetable',
   'fruit',
+  'egg',
   'grain',
   'bread',
   'pasta',
@@ -105,6 +106,7 @@ const RESTRICTED_DESCRIPTORS = new Map(
     ground: ['spice', 'nut'],
     minced: ['spice', 'vegetable'],
     smoked: ['meat', 'cheese', 'tofu', 'spice', 'smoked_fish'],
+    joint: ['meat'],
     unsmoked: ['meat'],
     fillet: ['meat', 'fish'],
     strip: ['meat', 'vegetable', 'plant_protein'],

@@ -31,14 +31,24 @@ function countDescriptors(phrase: FoodPhrase): number {
   return phrase.tokens.filter(isDescriptor).length;
 }
 
+/**
+ * Returns whether `tokens` has every descriptor of `phrase`. Word order is free ("tomatoes tinned")
+ * unless a descriptor is the noun that ends the phrase: "white eggs" are not "egg whites".
+ */
+function containsPhrase(tokens: string[], phrase: FoodPhrase): boolean {
+  if (isDescriptor(phrase.tokens[phrase.tokens.length - 1])) {
+    return tokens.join('').includes(phrase.tokens.join(''));
+  }
+  return phrase.tokens
+    .filter(isDescriptor)
+    .every(descriptor => tokens.includes(descriptor));
+}
+
 /** Returns the phrases that account for the most of `tokens` and leave only descriptors. */
 function findLongestPhrases(tokens: string[]): FoodPhrase[] {
   phrasesByBaseName ??= groupPhrasesByBaseName();
   const candidates = (phrasesByBaseName.get(getBaseName(tokens)) ?? []).filter(
-    phrase =>
-      phrase.tokens
-        .filter(isDescriptor)
-        .every(descriptor => tokens.includes(descriptor)),
+    phrase => containsPhrase(tokens, phrase),
   );
   const maxDescriptorCount = Math.max(...candidates.map(countDescriptors));
   return candidates.filter(

@@ -9,9 +9,9 @@ import { tokenize } from './tokenize';
 import { MIN_PIECES, type FoodRef, type FoodState } from './types';
 
 export interface FoodEntry {
-  /** The part of the typed text that this entry came from: "2 large eggs". */
+  /** The part of the typed text that this entry came from: "2 raw eggs". */
   sourceText: string;
-  /** `sourceText` without its quantity or state words: "large eggs". */
+  /** `sourceText` without its quantity or state words: "eggs". */
   name: string;
   quantity: Quantity | undefined;
   /** `quantity` in pieces. It can be outside MIN_PIECES to MAX_PIECES, which the caller reports. */
@@ -24,17 +24,21 @@ export interface FoodEntry {
   isBasic: boolean;
 }
 
-const BASIC_NAME_PATTERN =
-  /^((virgin|olive|vegetable|sunflower|rapeseed|canola|corn|peanut|groundnut|grapeseed|salad|cooking|nonstick) )*(oil|spray|oil spray)$|^((sea|kosher|table|rock) )*salt( flake| and (black )?pepper)?$|^((hot|warm|boiling|tap|ice) )?water$|^ice( cube)?$/;
+const BASIC_NAME_PATTERNS = [
+  /^((virgin|olive|vegetable|sunflower|rapeseed|canola|corn|peanut|groundnut|grapeseed|salad|cooking) )*oil$/,
+  /(oil|cooking|nonstick) spray$/,
+  /^((sea|kosher|table|rock) )*salt( flake| and pepper)?$/,
+  /^((hot|warm|boiling|tap|ice) )?water$/,
+  /^ice( cube)?$/,
+];
 const STATE_WORD_PATTERN = /\b(left[ -]?overs?|(un)?cooked|raw|some)\b/gi;
 
 /** Returns whether `name` is plain cooking oil, salt or water. */
 export function isBasicName(name: string): boolean {
-  return BASIC_NAME_PATTERN.test(
-    tokenize(name)
-      .filter(token => !isDescriptor(token))
-      .join(' '),
-  );
+  const baseName = tokenize(name)
+    .filter(token => !isDescriptor(token))
+    .join(' ');
+  return BASIC_NAME_PATTERNS.some(pattern => pattern.test(baseName));
 }
 
 /** Returns `entry` as `food`, with the pieces and state that its text means for that food. */

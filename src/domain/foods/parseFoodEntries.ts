@@ -1,8 +1,8 @@
 import { collapseWhitespace } from '../normalizeText';
 import { isDescriptor } from './descriptors';
 import { parseFoodEntry, type FoodEntry } from './foodEntry';
+import { isPossibleCompound } from './isPossibleCompound';
 import { tokenize } from './tokenize';
-import type { FoodCategory, FoodGroup } from './types';
 
 export type { FoodEntry };
 
@@ -23,21 +23,6 @@ const PARTLY_COOKED_PATTERN =
 const SEPARATOR_PATTERN = /[;\n\r\t|•!?，、]|[,./](?!\d)/;
 const CONJUNCTION_PATTERN = /(?:^| )(?:and|with|plus|&|\+)(?= |$)/i;
 
-/** Foods that commonly end a compound name: "banana bread", "almond butter", "cauliflower steak". */
-const COMPOUND_HEADS: (FoodCategory | FoodGroup)[] = [
-  'sauce',
-  'prepared',
-  'bread',
-  'sausage',
-  'patty',
-  'mince',
-  'red_meat',
-  'offal',
-  'nut',
-  'salad_leaf',
-  'dry_spice',
-];
-
 function cleanText(text: string): string {
   return text
     .replace(LIST_MARKER_PATTERN, '')
@@ -47,6 +32,7 @@ function cleanText(text: string): string {
     .replace(PARTLY_COOKED_PATTERN, 'uncooked')
     .replace(/\band a half\b/gi, '½')
     .replace(/\b(lbs?|oz|tbsp|tsp)\./gi, '$1')
+    .replace(/\bsalt[, ]+pepper\b/gi, 'salt and pepper')
     .replace(/×/g, ' x ')
     .replace(/[&+]/g, ' $& ')
     .replace(/(\D),/g, '$1, ');
@@ -123,17 +109,6 @@ function parseWordList(words: string[]): FoodEntry[] | undefined {
   return precedingEntries && [...precedingEntries, match.entry];
 }
 
-function isPossibleCompound(entries: FoodEntry[]): boolean {
-  const { food, quantity } = entries[entries.length - 1];
-  return (
-    entries.length === 2 &&
-    !quantity &&
-    (!food ||
-      COMPOUND_HEADS.includes(food.category) ||
-      COMPOUND_HEADS.includes(food.group))
-  );
-}
-
 function parseUnseparatedText(text: string): FoodEntry[] {
   const entries = parseWordList(text.split(' '));
   return entries && !isPossibleCompound(entries)
@@ -157,6 +132,22 @@ function parsePhrases(phrases: string[]): FoodEntry[] {
   ];
 }
 
+/** Returns `entries` with the noun of the next entry added to a bare modifier: "red and green peppers". */
+function completeModifiers(entries: FoodEntry[]): FoodEntry[] {
+  return entries.flatMap((entry, index) => {
+    if (index === entries.length - 1 || !isModifier(entry.sourceText)) {
+      return entry.food || entry.name !== '' ? entry : [];
+    }
+    const nextEntry = entries[index + 1];
+    const noun = nextEntry.name.split(' ').pop();
+    const completedEntry = parseFoodEntry(`${entry.sourceText} ${noun}`);
+    const isDistinct =
+      completedEntry.food !== nextEntry.food ||
+      (completedEntry.state ?? nextEntry.state) !== nextEntry.state;
+    return completedEntry.food && isDistinct ? completedEntry : [];
+  });
+}
+
 /** Returns one entry for each food in typed `text`, in order, including the unmatched ones. */
 export function parseFoodEntries(text: string): FoodEntry[] {
   if (text.length > MAX_ENTRY_LENGTH) {
@@ -165,12 +156,6 @@ export function parseFoodEntries(text: string): FoodEntry[] {
     );
   }
   return splitAtSeparators(cleanText(text)).flatMap(segment =>
-    parsePhrases(splitText(segment, CONJUNCTION_PATTERN))
-      // "red" in "red and green peppers" is not a food.
-      .filter(
-        (entry, index, entries) =>
-          entry.name !== '' &&
-          (index === entries.length - 1 || !isModifier(entry.sourceText)),
-      ),
+    completeModifiers(parsePhrases(splitText(segment, CONJUNCTION_PATTERN))),
   );
 }

@@ -5,6 +5,8 @@ export interface Quantity {
   amount: number;
   /** Canonical name of the typed measure (`g`, `tin`, `slice`), or undefined for a plain count. */
   measure: string | undefined;
+  /** Whether `amount` is all or part of one whole food: "a cabbage", "half a pizza". */
+  isShareOfWhole: boolean;
 }
 
 interface QuantifiedName {
@@ -44,7 +46,17 @@ const MULTIPLIERS = new Map(
 );
 
 const ARTICLES = ['a', 'an'];
-const LINKING_WORDS = [...ARTICLES, 'of', 'x'];
+const LINKING_WORDS = [
+  ...ARTICLES,
+  'of',
+  'x',
+  'big',
+  'large',
+  'small',
+  'heaped',
+  'thick',
+  'thin',
+];
 
 function parseNumber(word: string): number | undefined {
   const fraction = word.match(/^(\d+)\/([1-9]\d*)$/);
@@ -87,19 +99,26 @@ function buildQuantity(words: string[]): Quantity {
   const factors = (isTin ? text.replace(/\S+ (g|oz|ml)\b/, '') : text).split(
     /\bx\b/,
   );
+  const amount = factors.reduce(
+    (product, factor) => product * calculateAmount(factor.split(' ')),
+    1,
+  );
   return {
-    amount: factors.reduce(
-      (product, factor) => product * calculateAmount(factor.split(' ')),
-      1,
-    ),
+    amount,
     measure: isTin ? 'tin' : measures[0],
+    isShareOfWhole: amount < 1 || !words.some(isAmountWord),
   };
 }
 
-/** Returns the words of `text`, with numbers detached: "500g" and "x3" are two words each. */
+/**
+ * Returns the words of `text`, with numbers detached: "500g" and "x3" are two words each. A range
+ * keeps its upper bound, and food names that contain a quantity word become one word.
+ */
 function splitQuantityWords(text: string): string[] {
   const spacedText = text
     .replace(/[()]/g, ' ')
+    .replace(/\b(five|5) spice/gi, 'five-spice')
+    .replace(/([a-z] gram) flour/gi, '$1-flour')
     .replace(/\d+ ?(?:-|to|or) ?(?=\d)/gi, '')
     .replace(/(ty)-(?=[a-z])/gi, '$1 ')
     .replace(/([a-z])(x\d)/gi, '$1 $2')
@@ -116,7 +135,15 @@ function countLeadingQuantityWords(words: string[]): number {
 
 /** Returns the index at which the first quantity in `words` starts, or -1. */
 function findQuantityIndex(words: string[]): number {
-  if (isQuantityWord(words[0])) {
+  // Without "of", a leading measure is part of the name: "pound cake", "gram flour".
+  const hasLeadingMeasure = words
+    .slice(0, countLeadingQuantityWords(words))
+    .includes('of');
+  if (
+    hasLeadingMeasure ||
+    isAmountWord(words[0]) ||
+    ARTICLES.includes(words[0])
+  ) {
     return 0;
   }
   return words.findIndex(

@@ -22,7 +22,7 @@ const TOKEN_VARIANTS: Record<string, string[]> = {
   roast: ['roasted'],
   tinned: ['tin', 'can', 'canned'],
   vegetable: ['veg', 'veggie'],
-  vegetarian: ['vegan', 'meatless'],
+  vegetarian: ['meatless'],
   yoghurt: ['yogurt', 'yogourt'],
 };
 
@@ -55,6 +55,8 @@ export function tokenize(text: string): string[] {
   const rewrittenText = text
     .replace(/\b(meat[\s-]*free|plant[\s-]*based)\b/gi, 'vegetarian')
     .replace(/\bleft[\s-]+over/gi, 'leftover')
+    // "Pork roast" is a cut of meat, whereas "roast pork" has been cooked.
+    .replace(/([a-z]\s+)roasts?\b(?!\s+[a-z]{3})/gi, '$1joint')
     // Only the plural distinguishes "leftover chillies" from the dish "leftover chilli".
     .replace(/\bleftover\s+(?=chil+[ie]+s\b)/gi, '');
   return splitWords(rewrittenText).map(convertToToken);

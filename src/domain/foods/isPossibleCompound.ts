@@ -1,0 +1,40 @@
+import type { FoodEntry } from './foodEntry';
+import type { FoodCategory, FoodGroup } from './types';
+
+type FoodKind = FoodCategory | FoodGroup;
+
+/** Foods that commonly start a compound name: "lemon chicken", "cashew cheese". */
+const COMPOUND_MODIFIERS: FoodKind[] = ['fruit', 'nut', 'sauce', 'spice'];
+
+/** Foods that commonly end a compound name: "potato bread", "cauliflower steak". */
+const COMPOUND_HEADS: FoodKind[] = [
+  'sauce',
+  'prepared',
+  'bread',
+  'sausage',
+  'patty',
+  'mince',
+  'red_meat',
+  'bone_in_meat',
+  'offal',
+  'nut',
+  'salad_leaf',
+  'dry_spice',
+];
+
+function isBasicOrOfKind({ food }: FoodEntry, kinds: FoodKind[]): boolean {
+  return !food || kinds.includes(food.category) || kinds.includes(food.group);
+}
+
+/** Returns whether `entries`, typed with only spaces between them, could be the name of one food. */
+export function isPossibleCompound(entries: FoodEntry[]): boolean {
+  if (entries.length !== 2) {
+    return false;
+  }
+  const [firstEntry, secondEntry] = entries;
+  return (
+    !secondEntry.sourceText.includes(' ') &&
+    (isBasicOrOfKind(firstEntry, COMPOUND_MODIFIERS) ||
+      isBasicOrOfKind(secondEntry, COMPOUND_HEADS))
+  );
+}

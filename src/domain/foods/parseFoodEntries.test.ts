@@ -1,0 +1,267 @@
+import fc from 'fast-check';
+import { FOODS, getFood } from './catalog';
+import { resolveFoodEntry } from './foodEntry';
+import { MAX_ENTRY_LENGTH, parseFoodEntries } from './parseFoodEntries';
+
+function parseFoodKeys(text) {
+  return parseFoodEntries(text).map(entry => entry.food?.foodKey);
+}
+
+function parsePieces(text) {
+  return parseFoodEntries(text).map(entry => entry.pieces);
+}
+
+function parseItemState(text) {
+  const [{ state, food }] = parseFoodEntries(text);
+  return state ?? food.usualState;
+}
+
+it('parses counts, states and an unmatched name from one line', () => {
+  expect(parseFoodEntries('2 eggs, leftover rice and brocoli')).toMatchObject([
+    { sourceText: '2 eggs', food: getFood('egg'), pieces: 2, state: undefined },
+    { food: getFood('rice'), pieces: 1, state: 'cooked' },
+    { name: 'brocoli', food: undefined, isBasic: false },
+  ]);
+});
+
+it('parses the plural label of every food as that food', () => {
+  expect(FOODS.map(food => parseFoodKeys(food.pluralLabel))).toEqual(
+    FOODS.map(food => [food.foodKey]),
+  );
+});
+
+describe('lists', () => {
+  it.each([
+    'ham,rice;peas',
+    'ham\r\nrice\npeas',
+    'ham & rice+peas',
+    'ham with rice, and peas.',
+    'ham rice peas',
+    '1. ham\n2. rice\n- peas',
+    '🍖 ham!!! 🍚 "rice" / peas 😋',
+    'I’ve got some ham, a bit of rice and peas',
+  ])('splits %j', text => {
+    expect(parseFoodKeys(text)).toEqual(['ham', 'rice', 'pea']);
+  });
+
+  it('keeps a name that contains a conjunction whole', () => {
+    expect(parseFoodKeys('mac & cheese and sweet and sour sauce')).toEqual([
+      'macaroni_cheese',
+      'sweet_and_sour_sauce',
+    ]);
+  });
+
+  it.each([
+    'almond butter',
+    'cauliflower steak',
+    'lemon chicken',
+    'vegan ham rice',
+  ])('does not split the ambiguous "%s"', text => {
+    expect(parseFoodEntries(text)).toMatchObject([
+      { name: text, food: undefined },
+    ]);
+  });
+
+  it.each([
+    '2 eggs 3 carrots',
+    'eggs x2 carrots x3',
+    'eggs (2, raw) and carrots (3, cooked)',
+  ])('gives each food its own count in "%s"', text => {
+    expect(parsePieces(text)).toEqual([2, 3]);
+  });
+
+  it('shares a noun between two modifiers', () => {
+    expect(parseFoodKeys('red and green peppers')).toEqual([
+      'bell_pepper',
+      'green_pepper',
+    ]);
+  });
+
+  it('does not duplicate a food that has two descriptors', () => {
+    expect(parseFoodKeys('peeled and cooked prawns')).toEqual(['prawn']);
+  });
+});
+
+describe('quantities', () => {
+  it.each([
+    ['three eggs', 3],
+    ['a couple of carrots', 2],
+    ['half an onion', 1],
+    ['a dozen eggs', 12],
+    ['half a dozen eggs', 6],
+    ['eggs x3', 3],
+    ['3x eggs', 3],
+    ['3 × eggs', 3],
+    ['2-3 carrots', 3],
+    ['2 tins of chickpeas', 2],
+    ['2 x 400g tins of tomatoes', 2],
+    ['4 slices of bread', 4],
+    ['2 big handfuls of mushrooms', 2],
+    ['2 tsp five spice', 2],
+    ['2 broccoli', 2],
+  ])('counts "%s" as %d', (text, expectedPieces) => {
+    expect(parsePieces(text)).toEqual([expectedPieces]);
+  });
+
+  it.each([
+    ['500g mince', 4],
+    ['1 lb beef', 3],
+    ['1,5 kg potatoes', 9],
+    ['1,500 g potatoes', 9],
+    ['1 1/2 lbs chicken', 4],
+    ['10 g chicken', 1],
+    ['8 mushrooms', 2],
+    ['half a pizza', 2],
+    ['a bag of spinach', 5],
+    ['4 slices of tomato', 1],
+  ])('converts "%s" to %d pieces', (text, expectedPieces) => {
+    expect(parsePieces(text)).toEqual([expectedPieces]);
+  });
+
+  it('converts a weight by the state of the food', () => {
+    expect(parsePieces('360g dry pasta, 360g cooked pasta')).toEqual([5, 2]);
+  });
+
+  it.each([
+    ['25 eggs', 25],
+    ['twenty-five eggs', 25],
+    ['0 eggs', 0],
+    ['-2 eggs', -2],
+  ])('does not clamp "%s"', (text, expectedPieces) => {
+    expect(parsePieces(text)).toEqual([expectedPieces]);
+  });
+
+  it('lets the measure select the food', () => {
+    expect(parseFoodKeys('a tin of tomatoes')).toEqual(['tinned_tomato']);
+  });
+
+  it('does not read gram flour as grams of flour', () => {
+    expect(parseFoodKeys('2 tbsp gram flour')).toEqual(['gram_flour']);
+  });
+
+  it('keeps a measure word that is part of an unknown name', () => {
+    expect(parseFoodEntries('pound cake')[0].name).toBe('pound cake');
+  });
+});
+
+describe('states', () => {
+  it.each([
+    'roast chicken',
+    'cooked prawns',
+    'chicken, cooked',
+    '2 boiled eggs',
+    'leftover pasta',
+    'tinned lentils',
+    'chickpeas',
+  ])('treats "%s" as cooked', text => {
+    expect(parseItemState(text)).toBe('cooked');
+  });
+
+  it.each([
+    'leftover chicken',
+    'leftover fish fingers',
+    'frozen pizza',
+    'half-cooked chicken',
+    'pork roast',
+    'chicken cooked rice',
+    'dry pasta',
+    'uncooked rice',
+    'dried chickpeas',
+    'roasted peanuts',
+  ])('treats "%s" as raw', text => {
+    expect(parseItemState(text)).toBe('raw');
+  });
+
+  it.each(['chicken must be cooked', 'ready to roast chicken'])(
+    'takes no state from the instruction in "%s"',
+    text => {
+      expect(parseFoodEntries(text)[0].state).toBeUndefined();
+    },
+  );
+});
+
+describe('basics', () => {
+  it.each([
+    'extra virgin olive oil',
+    '2 tbsp oil',
+    'sea salt',
+    'salt, pepper',
+    'water',
+  ])('flags "%s"', text => {
+    expect(parseFoodEntries(text)).toMatchObject([
+      { isBasic: true, food: undefined },
+    ]);
+  });
+
+  it.each(['sesame oil', 'salt beef', 'coconut water'])(
+    'does not flag "%s"',
+    text => {
+      expect(parseFoodEntries(text)).toMatchObject([{ isBasic: false }]);
+    },
+  );
+});
+
+describe('unusual input', () => {
+  it.each(['', ' , ; ', '???', '🎉', '3'])(
+    'returns no entry for "%s"',
+    text => {
+      expect(parseFoodEntries(text)).toEqual([]);
+    },
+  );
+
+  it('keeps a name in another script', () => {
+    expect(parseFoodEntries('2 豆腐')).toMatchObject([
+      { name: '豆腐', pieces: 2 },
+    ]);
+  });
+
+  it('refuses text longer than MAX_ENTRY_LENGTH', () => {
+    expect(() => parseFoodEntries('a'.repeat(MAX_ENTRY_LENGTH + 1))).toThrow(
+      RangeError,
+    );
+  });
+
+  it('returns named entries with finite counts for arbitrary text', () => {
+    const fragment = fc.oneof(
+      fc.string({ unit: 'grapheme', maxLength: 3 }),
+      fc.constantFrom(
+        '2',
+        '1/0',
+        'x',
+        'g',
+        'half',
+        'of',
+        'tin',
+        'and',
+        ',',
+        '(',
+        ')',
+        'raw',
+        'eggs',
+        'rice',
+      ),
+    );
+
+    fc.assert(
+      fc.property(fc.array(fragment, { maxLength: 10 }), fragments => {
+        const invalidEntries = parseFoodEntries(fragments.join(' ')).filter(
+          entry => entry.name === '' || !Number.isFinite(entry.pieces),
+        );
+
+        expect(invalidEntries).toEqual([]);
+      }),
+      { seed: 1, numRuns: 1000 },
+    );
+  });
+});
+
+describe('resolveFoodEntry', () => {
+  it('applies the typed weight and state to the chosen food', () => {
+    const [entry] = parseFoodEntries('360g leftover spagetti');
+
+    expect(resolveFoodEntry(entry, getFood('spaghetti'))).toMatchObject({
+      pieces: 2,
+      state: 'cooked',
+    });
+  });
+});
