@@ -1,0 +1,97 @@
+import { formatFoodName, formatPieces } from '../foods/formatPieces';
+import {
+  calculateBasics,
+  calculateKcal,
+  calculateMinutes,
+  estimateServingCount,
+  sumMainGrams,
+} from './amounts';
+import type { Candidate } from './fitDish';
+import type { Ingredient } from './ingredients';
+import { formatBasicAmount } from './labels';
+import { scheduleTasks } from './scheduleTasks';
+import type { StyleProfile } from './styles';
+import { writeSteps } from './text/writeSteps';
+import { writeTitle } from './text/writeTitle';
+import type { Idea, IdeaItem, OmissionReason } from './types';
+
+const HASH_MULTIPLIER = 131;
+/** The largest prime below 2^45, which keeps every intermediate value a safe integer. */
+const HASH_MODULUS = 2 ** 45 - 55;
+
+export interface IdeaContext {
+  style: StyleProfile;
+  allIngredients: Ingredient[];
+  /** Ingredients that no dish may use. */
+  exclusions: Map<Ingredient, OmissionReason>;
+}
+
+function hashText(text: string): string {
+  let hash = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = (hash * HASH_MULTIPLIER + text.charCodeAt(index)) % HASH_MODULUS;
+  }
+  return hash.toString(36);
+}
+
+function createIdeaItem({ item }: Ingredient): IdeaItem {
+  const ideaItem = { ...item, piecesLabel: formatPieces(item) };
+  delete ideaItem.confidence;
+  return ideaItem;
+}
+
+/** Returns undefined if the technique does not fit the idea's minutes or the text does not fit its steps. */
+export function composeIdea(
+  candidate: Candidate,
+  { style, allIngredients, exclusions }: IdeaContext,
+): Idea | undefined {
+  const { dish, ingredients, method, omissions } = candidate;
+  const minutes = calculateMinutes(ingredients);
+  const tasks = scheduleTasks(candidate, minutes);
+  const title = tasks && writeTitle(candidate);
+  if (!tasks || !title) {
+    return undefined;
+  }
+
+  const mainGrams = sumMainGrams(ingredients);
+  const basics = calculateBasics(mainGrams, method === 'simmer');
+  const basicPhrases = Object.fromEntries(
+    basics.map(basic => [
+      basic.name,
+      `${formatBasicAmount(basic)} ${basic.name === 'seasoning' ? style.seasoningPhrase : basic.name}`,
+    ]),
+  );
+  const text = writeSteps({ candidate, tasks, basicPhrases, allIngredients });
+  if (!text) {
+    return undefined;
+  }
+
+  const kcalApprox = calculateKcal(ingredients);
+  const content: Omit<Idea, 'id'> = {
+    dishKey: dish.key,
+    title,
+    style: style.name,
+    method,
+    presentation: dish.presentation,
+    ...text,
+    basics,
+    seasoningLabel: style.seasoningLabel,
+    items: ingredients.map(createIdeaItem),
+    omittedItems: allIngredients
+      .filter(ingredient => !ingredients.includes(ingredient))
+      .map(ingredient => ({
+        foodKey: ingredient.item.foodKey,
+        label: formatFoodName(ingredient.food, ingredient.item.pieces),
+        reason:
+          exclusions.get(ingredient) ??
+          omissions.get(ingredient) ??
+          'incompatible',
+      })),
+    minutes,
+    kcalApprox,
+    servingCount: estimateServingCount(kcalApprox, mainGrams),
+    vegetarian:
+      style.isVegetarian && ingredients.every(({ food }) => food.vegetarian),
+  };
+  return { id: `${dish.key}-${hashText(JSON.stringify(content))}`, ...content };
+}

@@ -1,0 +1,84 @@
+import {
+  combineSelectors,
+  selectCooked,
+  selectGroups,
+  selectRaw,
+} from '../../selectors';
+import { OVEN_CUTS } from '../cuts';
+import {
+  CHEESES,
+  COOKED_MEAT,
+  COOKED_VEGETABLES,
+  EGGS,
+  FLAVOURINGS,
+  GREENS,
+  MEAT_ALTERNATIVES,
+  POTATOES,
+  QUICK_VEGETABLES,
+  RAW_MEAT,
+  RAW_PORK_PRODUCTS,
+  ROOTS,
+  SEAFOOD,
+} from '../foodSets';
+import type { Action } from '../types';
+
+export const OVEN_FOODS = combineSelectors(
+  RAW_MEAT,
+  RAW_PORK_PRODUCTS,
+  COOKED_MEAT,
+  SEAFOOD,
+  MEAT_ALTERNATIVES,
+  POTATOES,
+  ROOTS,
+  QUICK_VEGETABLES,
+  COOKED_VEGETABLES,
+  selectRaw('bone_in_meat', 'patty', 'cooked_potato'),
+  selectCooked('bean'),
+);
+
+export const HEAT_OVEN: Action = {
+  text: 'Heat the oven to 220°C (200°C fan).',
+};
+
+export const HEAT_GRILL: Action = { text: 'Heat the grill to high.' };
+
+export const MIX_SEASONED_OIL: Action = {
+  otherFoods: combineSelectors(
+    FLAVOURINGS,
+    selectGroups('stir_fry_sauce', 'sweetener'),
+  ),
+  text: 'Mix {oil} with {foods+seasoning+salt}.',
+  isRequired: true,
+  startsStep: true,
+};
+
+export const ROAST: Action = {
+  otherFoods: OVEN_FOODS,
+  text: 'Coat {foods} in the oil and roast on {trays} for {minutes}[, until {done}].',
+  laterText: 'Add {foods}, baste and roast for {minutes}[, until {done}].',
+  heat: { method: 'bake', minMinutes: 12, addedMinutes: 5, optionalMinutes: 6 },
+  cuts: OVEN_CUTS,
+  startsStep: true,
+};
+
+export const FINISH_IN_OVEN: Action[] = [
+  {
+    otherFoods: GREENS,
+    text: 'Turn {foods} in the hot oil and bake for {minutes}, until {done}.',
+    heat: { method: 'bake' },
+  },
+  {
+    otherFoods: EGGS,
+    text: 'Make room for {foods}, crack {it} in and bake for {minutes}, until set.',
+    heat: { method: 'bake', minMinutes: 6 },
+    cuts: [[EGGS, null]],
+  },
+  { otherFoods: CHEESES, text: 'Top with {foods} straight from the oven.' },
+];
+
+export const GRILL_WITH_CHEESE: Action = {
+  foods: CHEESES,
+  text: 'Tip into an ovenproof dish, cover with {foods} and grill for {minutes}, until bubbling.',
+  heat: { method: 'bake', minMinutes: 4 },
+  startsStep: true,
+};

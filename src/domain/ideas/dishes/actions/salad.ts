@@ -1,0 +1,104 @@
+import {
+  combineSelectors,
+  selectCooked,
+  selectFoods,
+  selectGroups,
+  selectRaw,
+} from '../../selectors';
+import { SALAD_CUTS } from '../cuts';
+import {
+  BOILED_EGGS,
+  CHEESES,
+  COLD_CUTS,
+  COOKED_FISH,
+  COOKED_VEGETABLES,
+  CRUNCHY_TOPPINGS,
+  GREENS,
+  PULSES,
+  QUICK_VEGETABLES,
+  SALAD,
+  SALAD_FRUIT,
+} from '../foodSets';
+import type { Action } from '../types';
+
+/** Foods that make a plate a salad. */
+export const SALAD_BASES = combineSelectors(
+  SALAD,
+  SALAD_FRUIT,
+  selectRaw('tomato', 'leafy_green', 'pepper', 'cabbage', 'root'),
+);
+
+/** Foods eaten cold. A raw one that must be cooked never joins an action without heat. */
+export const COLD_VEGETABLES = combineSelectors(
+  SALAD_BASES,
+  QUICK_VEGETABLES,
+  GREENS,
+  COOKED_VEGETABLES,
+  PULSES,
+);
+
+export const COLD_PROTEINS = combineSelectors(
+  COLD_CUTS,
+  COOKED_FISH,
+  BOILED_EGGS,
+  CHEESES,
+  selectCooked('shellfish', 'tofu'),
+);
+
+export const COLD_TOPPINGS = combineSelectors(
+  COLD_PROTEINS,
+  selectGroups(
+    'spring_onion',
+    'soft_herb',
+    'nut',
+    'dried_fruit',
+    'preserved_vegetable',
+  ),
+  CRUNCHY_TOPPINGS,
+);
+
+export const WHISK_DRESSING: Action = {
+  otherFoods: combineSelectors(
+    selectGroups('vinegar', 'stir_in_sauce', 'stir_fry_sauce', 'sweetener'),
+    selectFoods(
+      'mayonnaise',
+      'yoghurt',
+      'greek_yoghurt',
+      'soured_cream',
+      'creme_fraiche',
+      'tahini',
+      'salad_cream',
+      'salad_dressing',
+      'mustard',
+      'dijon_mustard',
+      'wholegrain_mustard',
+      'garlic',
+      'ginger',
+      'chilli',
+      'green_chilli',
+      'jalapeno',
+      'black_pepper',
+      'chilli_flake',
+      'cumin',
+      'oregano',
+      'sumac',
+      'chaat_masala',
+    ),
+  ),
+  text: 'Whisk {oil} with {foods+seasoning+salt} in a large bowl.',
+  isRequired: true,
+  startsStep: true,
+};
+
+export const TOSS_SALAD: Action = {
+  otherFoods: COLD_VEGETABLES,
+  text: 'Add {foods} and toss until coated.',
+  cuts: SALAD_CUTS,
+  startsStep: true,
+};
+
+export const TOP_SALAD: Action = {
+  otherFoods: COLD_TOPPINGS,
+  text: 'Top with {foods}.',
+  startsStep: true,
+};

@@ -1,0 +1,96 @@
+import {
+  combineSelectors,
+  selectFoods,
+  selectGroups,
+  type Selector,
+} from '../../selectors';
+import { SALAD_CUTS } from '../cuts';
+import {
+  BOILED_EGGS,
+  BREAD,
+  CHEESES,
+  CRUNCHY_TOPPINGS,
+  FLATBREADS,
+  SALAD,
+} from '../foodSets';
+import type { Action } from '../types';
+
+/** Serves `foods` as a hot side. Dry ones must have passed through `BOIL_DRY_FOODS`. */
+export function serveHotSide(foods: Selector): Action[] {
+  return [
+    {
+      otherFoods: new Set([...foods].filter(tag => tag.startsWith('cooked '))),
+      text: 'Microwave {foods}, covered, for {minutes}, until piping hot, to go alongside.',
+      heat: { method: 'reheat', isSeparate: true },
+      cuts: [[foods, null]],
+      isSide: true,
+      startsStep: true,
+    },
+    { otherFoods: foods, text: 'Dish up with {foods}.', isSide: true },
+  ];
+}
+
+export const TOP: Action = {
+  otherFoods: combineSelectors(
+    BOILED_EGGS,
+    selectGroups('spring_onion', 'soft_herb', 'nut', 'preserved_vegetable'),
+    CRUNCHY_TOPPINGS,
+  ),
+  text: 'Finish with {foods}.',
+};
+
+export const TOP_WITH_CHEESE: Action = {
+  otherFoods: CHEESES,
+  text: 'Scatter over {foods}.',
+};
+
+export const SQUEEZE_CITRUS: Action = {
+  otherFoods: selectGroups('sour_citrus'),
+  text: 'Squeeze over {foods}, to taste.',
+};
+
+export const SERVE_COLD_SIDES: Action = {
+  otherFoods: combineSelectors(
+    SALAD,
+    selectGroups('cold_side', 'cold_sauce', 'table_sauce'),
+    selectFoods(
+      'cracker',
+      'crisp',
+      'poppadom',
+      'tortilla_chip',
+      'pesto',
+      'red_pesto',
+      'veggie_pesto',
+      'sweet_chilli_sauce',
+    ),
+  ),
+  text: 'Serve with {foods} on the side.',
+  cuts: SALAD_CUTS,
+  isSide: true,
+};
+
+export const SERVE_BREAD: Action[] = [
+  {
+    otherFoods: BREAD,
+    text: 'Toast {foods} to go with it.',
+    cuts: [[BREAD, null]],
+    isSide: true,
+  },
+  {
+    otherFoods: FLATBREADS,
+    text: 'Warm {foods} in a dry pan, for scooping.',
+    cuts: [[FLATBREADS, null]],
+    isSide: true,
+  },
+];
+
+export const GARNISH: Action[] = [TOP, SQUEEZE_CITRUS];
+
+/** The ending of a dish that already has its bread or starch. */
+export const SERVE: Action[] = [...GARNISH, SERVE_COLD_SIDES];
+
+export const SERVE_WITH_BREAD: Action[] = [
+  ...GARNISH,
+  ...SERVE_BREAD,
+  SERVE_COLD_SIDES,
+];

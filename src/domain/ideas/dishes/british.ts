@@ -1,0 +1,624 @@
+import {
+  combineSelectors,
+  selectFoods,
+  selectGroups,
+  selectRaw,
+} from '../selectors';
+import { BEAT_EGGS } from './actions/eggs';
+import {
+  BOIL_DRY_FOODS,
+  COOK_EGGS_IN_HOLLOWS,
+  ENRICH,
+  FRY,
+  FRY_FINELY_CUT,
+  FRY_WITH_POTATOES,
+  GLAZE,
+  HEAT_PAN,
+  MELT_CHEESE,
+  REDUCE_SAUCE,
+  rubWithSeasoning,
+  SEASON,
+  tossThrough,
+  WILT_GREENS,
+} from './actions/hob';
+import {
+  FINISH_IN_OVEN,
+  GRILL_WITH_CHEESE,
+  HEAT_GRILL,
+  ROAST,
+} from './actions/oven';
+import {
+  ADD_WATER,
+  FRY_BASE,
+  HEAT_POT,
+  POT_FOODS,
+  SIMMER,
+} from './actions/pot';
+import {
+  BOIL_POTATOES,
+  LEFTOVER_MASHABLES,
+  MASHABLES,
+} from './actions/potatoes';
+import {
+  SALAD_BASES,
+  TOP_SALAD,
+  TOSS_SALAD,
+  WHISK_DRESSING,
+} from './actions/salad';
+import {
+  GARNISH,
+  SERVE,
+  SERVE_BREAD,
+  SERVE_COLD_SIDES,
+  SERVE_WITH_BREAD,
+  serveHotSide,
+  TOP_WITH_CHEESE,
+} from './actions/serving';
+import { BREAD_CUTS, FINE_CUTS, PAN_CUTS } from './cuts';
+import {
+  BREAD,
+  CHEESES,
+  COOKED_FISH,
+  COOKED_VEGETABLES,
+  EGGS,
+  FATS,
+  FILLINGS,
+  FISH,
+  FLAVOURINGS,
+  GREENS,
+  MASH,
+  MELTING_CHEESES,
+  POTATOES,
+  RICE,
+  ROOTS,
+  SEAFOOD,
+  VEGETABLES,
+} from './foodSets';
+import type { Action, Dish } from './types';
+
+const SAUSAGES = selectGroups('sausage');
+const BAKED_BEANS = selectGroups('sauced_bean');
+const SLICED_BREAD = selectGroups('sliced_bread');
+const CRUSHED_POTATOES = combineSelectors(
+  MASHABLES,
+  selectFoods('roast_potato'),
+);
+const SQUEAK_GREENS = selectGroups(
+  'cabbage',
+  'leafy_green',
+  'floret',
+  'cooked_vegetable',
+);
+const FISHCAKE_FOODS = combineSelectors(
+  MASHABLES,
+  COOKED_FISH,
+  COOKED_VEGETABLES,
+  selectGroups('pea', 'spring_onion'),
+);
+const ROAST_MEATS = selectRaw('poultry', 'bone_in_meat', 'sausage');
+const PORK = combineSelectors(
+  SAUSAGES,
+  selectFoods('pork', 'pork_chop', 'gammon'),
+);
+const ORCHARD_FRUIT = selectFoods('apple', 'pear');
+const FRY_UP_FOODS = combineSelectors(
+  POTATOES,
+  selectGroups('sausage', 'bacon', 'cured_meat', 'mushroom', 'tomato', 'onion'),
+);
+
+const MAKE_MASH: Action[] = [
+  {
+    mentions: LEFTOVER_MASHABLES,
+    text: 'Microwave {foods}, covered, for {minutes}, until piping hot.',
+    heat: { method: 'reheat', isSeparate: true },
+    startsStep: true,
+  },
+  { foods: MASHABLES, text: 'Beat {foods} with {salt} until smooth.' },
+  { foods: selectGroups('fat', 'cream'), text: 'Stir in {foods}.' },
+];
+
+const SEASON_WITHOUT_SALT: Action = {
+  ...SEASON,
+  text: 'Stir in {foods+seasoning} for {minutes}.',
+  startsStep: false,
+};
+
+const GRILL_POTATO_TOPPING: Action = {
+  foods: CHEESES,
+  text: 'Spread over the filling in an ovenproof dish[, add {foods}] and grill for {minutes}, until golden.',
+  heat: { method: 'bake', minMinutes: 4 },
+  isRequired: true,
+  startsStep: true,
+};
+
+export const BRITISH_DISHES: Dish[] = [
+  {
+    key: 'bangers_and_mash',
+    method: 'pan_fry',
+    presentation: 'plate',
+    titles: ['Bangers and mash[ with {extra}]'],
+    requires: [
+      { foods: SAUSAGES, isImplied: true },
+      { foods: MASHABLES, minShare: 0.2, isImplied: true },
+    ],
+    maxGrams: 2200,
+    actions: [
+      BOIL_POTATOES,
+      { text: 'Heat {oil} in a large frying pan on medium.', startsStep: true },
+      {
+        ...FRY,
+        otherFoods: combineSelectors(
+          SAUSAGES,
+          VEGETABLES,
+          selectGroups('bacon'),
+        ),
+        emptyPanText: 'Fry {foods} for {minutes}, turning[, until {done}].',
+        cuts: [[SAUSAGES, null]],
+      },
+      SEASON_WITHOUT_SALT,
+      ...MAKE_MASH,
+      { foods: CHEESES, text: 'Fold in {foods}.' },
+      { text: 'Pile everything from the pan on top, with its herby oil.' },
+      ...serveHotSide(BAKED_BEANS),
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'cottage_pie',
+    family: 'gratin',
+    method: 'bake',
+    presentation: 'gratin',
+    titles: ['Potato-topped <foods> pie'],
+    requires: [
+      { foods: selectGroups('mince'), minShare: 0.15 },
+      { foods: MASHABLES, minShare: 0.25, isImplied: true },
+    ],
+    maxGrams: 2200,
+    actions: [
+      HEAT_GRILL,
+      BOIL_POTATOES,
+      HEAT_PAN,
+      FRY_FINELY_CUT,
+      SEASON_WITHOUT_SALT,
+      {
+        ...REDUCE_SAUCE,
+        foods: BAKED_BEANS,
+        text: 'Add {foods} and bubble for {minutes}, until thick and piping hot.',
+      },
+      WILT_GREENS,
+      ...MAKE_MASH,
+      GRILL_POTATO_TOPPING,
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'fishcakes',
+    family: 'patties',
+    method: 'pan_fry',
+    presentation: 'patties',
+    titles: ['<base> fishcakes[ with {extra}]'],
+    requires: [
+      { foods: COOKED_FISH },
+      { foods: MASHABLES, minShare: 0.35, isImplied: true },
+    ],
+    maxGrams: 1300,
+    actions: [
+      BOIL_POTATOES,
+      {
+        foods: FISHCAKE_FOODS,
+        text: 'Crush together {foods+seasoning+salt}.',
+        startsStep: true,
+      },
+      {
+        foods: selectGroups('flour'),
+        text: 'Press firmly into small cakes[ and dust with {foods}].',
+        isRequired: true,
+      },
+      HEAT_PAN,
+      {
+        mentions: FISHCAKE_FOODS,
+        text: 'Fry the cakes for {minutes}, turning once, until golden, cooked through and piping hot.',
+        heat: { method: 'pan_fry', minMinutes: 7 },
+      },
+      ...GARNISH,
+      { ...SERVE_COLD_SIDES, foods: selectRaw('tomato', 'leafy_green') },
+    ],
+  },
+  {
+    key: 'bubble_and_squeak',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'frittata',
+    titles: ['Bubble and squeak[ with {extra}]'],
+    requires: [
+      { foods: CRUSHED_POTATOES, minShare: 0.3, isImplied: true },
+      { foods: SQUEAK_GREENS, isImplied: true },
+    ],
+    maxGrams: 1500,
+    actions: [
+      BOIL_POTATOES,
+      HEAT_PAN,
+      FRY_FINELY_CUT,
+      SEASON,
+      WILT_GREENS,
+      {
+        foods: CRUSHED_POTATOES,
+        text: 'Crush in {foods}, press flat and fry for {minutes}, turning once, until crusty and piping hot.',
+        heat: { method: 'pan_fry', minMinutes: 6 },
+        startsStep: true,
+      },
+      COOK_EGGS_IN_HOLLOWS,
+      MELT_CHEESE,
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'fry_up',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'fried_eggs',
+    titles: ['<base>[, <vegetable>] and <egg> fry-up'],
+    requires: [{ foods: selectGroups('sausage', 'bacon') }, { foods: EGGS }],
+    maxGrams: 1500,
+    actions: [
+      HEAT_PAN,
+      {
+        ...FRY,
+        otherFoods: FRY_UP_FOODS,
+        cuts: [
+          [selectGroups('sausage', 'bacon'), null],
+          [selectRaw('tomato', 'mushroom'), { verb: 'halve' }],
+          ...PAN_CUTS,
+        ],
+      },
+      WILT_GREENS,
+      COOK_EGGS_IN_HOLLOWS,
+      { text: 'Sprinkle with {seasoning+salt}.' },
+      ...serveHotSide(BAKED_BEANS),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'hash',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'frying_pan',
+    titles: [
+      '<protein> and <base> hash[ with {extra}]',
+      '<base>[ and <vegetable>] hash[ with {extra}]',
+    ],
+    requires: [{ foods: POTATOES, minShare: 0.2 }, { foods: FILLINGS }],
+    maxGrams: 1700,
+    actions: [
+      HEAT_PAN,
+      { ...FRY_WITH_POTATOES, cuts: FINE_CUTS },
+      SEASON,
+      WILT_GREENS,
+      {
+        text: 'Press everything flat and leave for {minutes}, until a crust forms.',
+        heat: { method: 'pan_fry', minMinutes: 3 },
+      },
+      COOK_EGGS_IN_HOLLOWS,
+      MELT_CHEESE,
+      ...serveHotSide(BAKED_BEANS),
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'kedgeree',
+    family: 'fried_rice',
+    method: 'pan_fry',
+    presentation: 'bowl',
+    titles: ['<base> kedgeree[ with {food}]'],
+    requires: [
+      { foods: FISH },
+      { foods: RICE, minShare: 0.2, isImplied: true },
+    ],
+    maxGrams: 1600,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      HEAT_PAN,
+      { ...FRY_FINELY_CUT, otherFoods: combineSelectors(SEAFOOD, VEGETABLES) },
+      SEASON,
+      {
+        ...tossThrough(RICE),
+        text: 'Gently fold in {foods} for {minutes}, keeping the flakes large, until piping hot.',
+      },
+      ENRICH,
+      COOK_EGGS_IN_HOLLOWS,
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'pork_and_apple',
+    family: 'seared',
+    method: 'pan_fry',
+    presentation: 'frying_pan',
+    titles: ['{protein} with caramelised {base}[ and {extra}]'],
+    requires: [{ foods: ORCHARD_FRUIT }, { foods: PORK }],
+    maxGrams: 1600,
+    actions: [
+      HEAT_PAN,
+      {
+        ...FRY,
+        otherFoods: combineSelectors(
+          PORK,
+          POTATOES,
+          selectGroups(
+            'bacon',
+            'onion',
+            'cabbage',
+            'root',
+            'stalk',
+            'mushroom',
+            'floret',
+            'pod',
+          ),
+        ),
+      },
+      {
+        foods: ORCHARD_FRUIT,
+        text: 'Tuck in {foods} and fry for {minutes}, turning once, until caramelised and tender.',
+        heat: { method: 'pan_fry', minMinutes: 4 },
+        cuts: [[ORCHARD_FRUIT, { verb: 'cut', suffix: 'into thin wedges' }]],
+        startsStep: true,
+      },
+      SEASON,
+      WILT_GREENS,
+      GLAZE,
+      ...serveHotSide(MASH),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'roast_dinner_traybake',
+    family: 'traybake',
+    method: 'bake',
+    presentation: 'traybake',
+    titles: ['One-tray <base> roast with {extras}'],
+    requires: [
+      { foods: ROAST_MEATS },
+      { foods: combineSelectors(POTATOES, ROOTS) },
+    ],
+    maxGrams: 6000,
+    actions: [
+      {
+        text: 'Heat the oven to 220°C (200°C fan) with {oil} on {trays} inside.',
+        startsStep: true,
+      },
+      rubWithSeasoning(ROAST_MEATS),
+      {
+        ...ROAST,
+        foods: ORCHARD_FRUIT,
+        text: 'Carefully turn {foods} in the hot oil and roast for {minutes}[, until {done}].',
+      },
+      {
+        otherFoods: combineSelectors(
+          FLAVOURINGS,
+          FATS,
+          selectGroups('sweetener'),
+        ),
+        text: 'Toss with {foods} and roast for {minutes} more.',
+        heat: { method: 'bake', minMinutes: 2 },
+      },
+      ...FINISH_IN_OVEN,
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'vegetable_cheese_bake',
+    family: 'gratin',
+    method: 'bake',
+    presentation: 'gratin',
+    titles: ['<base> and <cheese> bake[ with {extra}]'],
+    requires: [
+      {
+        foods: combineSelectors(
+          selectGroups(
+            'floret',
+            'potato',
+            'short_pasta',
+            'cabbage',
+            'mushroom',
+          ),
+          selectFoods('leek'),
+        ),
+        minShare: 0.25,
+      },
+      { foods: MELTING_CHEESES },
+    ],
+    maxGrams: 1800,
+    actions: [
+      HEAT_GRILL,
+      ...BOIL_DRY_FOODS,
+      HEAT_PAN,
+      FRY_WITH_POTATOES,
+      SEASON,
+      WILT_GREENS,
+      tossThrough(selectGroups('short_pasta')),
+      ENRICH,
+      GRILL_WITH_CHEESE,
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'toastie',
+    family: 'cheese_melt',
+    method: 'pan_fry',
+    presentation: 'sandwich',
+    titles: ['<cheese>[ and <food>] toastie[ with {extra}]'],
+    requires: [
+      { foods: SLICED_BREAD, minShare: 0.2, isImplied: true },
+      { foods: MELTING_CHEESES },
+    ],
+    maxGrams: 900,
+    actions: [
+      { ...HEAT_PAN, text: 'Heat {oil+foods} in a frying pan on medium.' },
+      FRY_FINELY_CUT,
+      SEASON,
+      WILT_GREENS,
+      {
+        foods: SLICED_BREAD,
+        text: 'Lay out {foods} and spoon the filling over half.',
+        emptyPanText: 'Dip one side of {foods} in the oil.',
+        cuts: BREAD_CUTS,
+        startsStep: true,
+      },
+      {
+        foods: CHEESES,
+        text: 'Sandwich with {foods} and fry for {minutes}, pressing down and turning once, until molten.',
+        heat: { method: 'pan_fry', minMinutes: 4 },
+      },
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'beans_on_toast',
+    family: 'toast',
+    method: 'pan_fry',
+    presentation: 'toast',
+    titles: ['Herby {base} on toast[ with {food}]'],
+    requires: [{ foods: BAKED_BEANS }, { foods: BREAD, isImplied: true }],
+    maxGrams: 1600,
+    actions: [
+      HEAT_POT,
+      FRY_FINELY_CUT,
+      SEASON,
+      {
+        foods: BAKED_BEANS,
+        text: 'Add {foods} and bubble gently for {minutes}, until thick and piping hot.',
+        heat: { method: 'pan_fry', minMinutes: 4 },
+      },
+      WILT_GREENS,
+      COOK_EGGS_IN_HOLLOWS,
+      {
+        foods: BREAD,
+        text: 'Toast {foods} and spoon everything on top.',
+        cuts: BREAD_CUTS,
+        startsStep: true,
+      },
+      TOP_WITH_CHEESE,
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'eggy_bread',
+    method: 'pan_fry',
+    presentation: 'toast',
+    titles: ['Savoury eggy bread[ with {extra}]'],
+    requires: [
+      { foods: SLICED_BREAD, minShare: 0.12, isImplied: true },
+      { foods: EGGS, minShare: 0.15, isImplied: true },
+    ],
+    maxGrams: 800,
+    actions: [
+      BEAT_EGGS,
+      {
+        foods: SLICED_BREAD,
+        text: 'Soak {foods} in the mixture.',
+        cuts: BREAD_CUTS,
+      },
+      HEAT_PAN,
+      {
+        ...FRY,
+        otherFoods: combineSelectors(
+          GREENS,
+          selectGroups(
+            'sausage',
+            'bacon',
+            'cured_meat',
+            'mushroom',
+            'tomato',
+            'onion',
+            'pepper',
+          ),
+        ),
+      },
+      {
+        foods: EGGS,
+        text: 'Push everything aside and fry the soaked bread for {minutes}, turning once, until golden and the egg has set.',
+        emptyPanText:
+          'Fry the soaked bread for {minutes}, turning once, until golden and the egg has set.',
+        heat: { method: 'pan_fry', minMinutes: 5 },
+        startsStep: true,
+      },
+      TOP_WITH_CHEESE,
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'broth',
+    family: 'soup',
+    method: 'simmer',
+    presentation: 'soup',
+    titles: ['Farmhouse <foods> broth[ with {extra}]'],
+    requires: [
+      {
+        foods: selectGroups(
+          'root',
+          'potato',
+          'onion',
+          'cabbage',
+          'stalk',
+          'squash',
+        ),
+        minShare: 0.25,
+      },
+      { foods: POT_FOODS, minCount: 2 },
+    ],
+    maxGrams: 2600,
+    actions: [
+      HEAT_POT,
+      { ...FRY_BASE, text: 'Brown {foods} for {minutes}.' },
+      SEASON,
+      ADD_WATER,
+      {
+        ...SIMMER,
+        foods: selectGroups('whole_grain', 'rice', 'mash'),
+        text: '[Add {foods}, ]cover and simmer for {minutes}[, until {done}].',
+      },
+      {
+        mentions: selectGroups('potato', 'root', 'squash'),
+        text: 'Crush some of {foods} to thicken it.',
+      },
+      ENRICH,
+      { ...TOP_WITH_CHEESE, isSide: true },
+      ...GARNISH,
+      ...SERVE_BREAD,
+    ],
+  },
+  {
+    key: 'ploughmans',
+    family: 'salad',
+    method: 'assemble',
+    presentation: 'plate',
+    titles: ['<base> ploughman’s with {food}'],
+    requires: [
+      { foods: CHEESES },
+      { foods: BREAD, isImplied: true },
+      { foods: SALAD_BASES },
+    ],
+    maxGrams: 1800,
+    actions: [
+      WHISK_DRESSING,
+      {
+        ...TOSS_SALAD,
+        otherFoods: combineSelectors(SALAD_BASES, selectRaw('stalk', 'onion')),
+        startsStep: false,
+      },
+      {
+        ...TOP_SALAD,
+        foods: BREAD,
+        text: 'Heap on a board with {foods}.',
+        cuts: [
+          [
+            selectGroups('melting_cheese', 'hard_cheese', 'crumbly_cheese'),
+            { verb: 'thickly slice' },
+          ],
+          ...BREAD_CUTS,
+        ],
+      },
+      SERVE_COLD_SIDES,
+    ],
+  },
+];

@@ -1,0 +1,87 @@
+import { combineSelectors, selectGroups, selectRaw } from '../selectors';
+import { RAW_FISH, RAW_MEAT, RAW_POTATOES, ROOTS } from './foodSets';
+import type { Cut } from './types';
+
+export const PAN_CUTS: Cut[] = [
+  [RAW_FISH, { verb: 'cut', suffix: 'into large chunks' }],
+  [selectRaw('sausage'), { verb: 'cut', suffix: 'into chunks' }],
+  [RAW_POTATOES, { verb: 'cut', suffix: 'into 1 cm cubes' }],
+];
+
+/** For dishes eaten with a spoon or by hand. */
+export const FINE_CUTS: Cut[] = [
+  [
+    combineSelectors(ROOTS, selectRaw('onion', 'pepper', 'soft_vegetable')),
+    { verb: 'finely dice' },
+  ],
+  [
+    combineSelectors(RAW_MEAT, selectGroups('tofu', 'frying_cheese')),
+    { verb: 'dice' },
+  ],
+  ...PAN_CUTS,
+];
+
+export const WOK_CUTS: Cut[] = [
+  [selectRaw('root', 'potato'), { verb: 'cut', suffix: 'into matchsticks' }],
+  [selectGroups('tofu', 'frying_cheese'), { verb: 'cube' }],
+  ...PAN_CUTS,
+];
+
+export const POT_CUTS: Cut[] = [
+  [
+    combineSelectors(
+      RAW_MEAT,
+      RAW_POTATOES,
+      ROOTS,
+      selectRaw('pepper', 'soft_vegetable'),
+      selectGroups('tofu', 'frying_cheese'),
+    ),
+    { verb: 'dice' },
+  ],
+  [selectRaw('onion', 'tomato'), { verb: 'chop' }],
+  [selectRaw('long_pasta'), { verb: 'snap', suffix: 'into short lengths' }],
+  ...PAN_CUTS,
+];
+
+export const OVEN_CUTS: Cut[] = [
+  [
+    combineSelectors(RAW_POTATOES, ROOTS),
+    { verb: 'cut', suffix: 'into small cubes' },
+  ],
+  [
+    combineSelectors(
+      RAW_MEAT,
+      selectRaw('pepper', 'soft_vegetable'),
+      selectGroups('tofu', 'frying_cheese'),
+    ),
+    { verb: 'cut', suffix: 'into chunks' },
+  ],
+  [selectRaw('onion', 'cabbage'), { verb: 'thickly slice' }],
+  [selectRaw('mushroom', 'tomato'), { verb: 'halve' }],
+  [combineSelectors(RAW_FISH, selectRaw('sausage')), null],
+];
+
+/** For vegetables eaten raw. */
+export const SALAD_CUTS: Cut[] = [
+  [ROOTS, { verb: 'coarsely grate' }],
+  [selectRaw('cabbage'), { verb: 'finely shred' }],
+  [selectRaw('floret'), { verb: 'finely chop' }],
+  [
+    selectRaw(
+      'onion',
+      'stalk',
+      'pepper',
+      'soft_vegetable',
+      'mushroom',
+      'pod',
+      'cooking_fruit',
+    ),
+    { verb: 'thinly slice' },
+  ],
+];
+
+/** Keeps bread whole, so that it can carry a filling. */
+export const BREAD_CUTS: Cut[] = [
+  [selectGroups('bread_roll'), { verb: 'split' }],
+  [selectGroups('sliced_bread', 'flatbread', 'tortilla'), null],
+];

@@ -1,0 +1,243 @@
+import type { FoodGroup } from '../../foods/types';
+import {
+  combineSelectors,
+  selectCooked,
+  selectFoods,
+  selectGroups,
+  selectRaw,
+} from '../selectors';
+
+const FISH_GROUPS: FoodGroup[] = ['white_fish', 'oily_fish', 'smoked_fish'];
+const QUICK_VEGETABLE_GROUPS: FoodGroup[] = [
+  'onion',
+  'stalk',
+  'floret',
+  'cabbage',
+  'pod',
+  'pea',
+  'sweetcorn',
+  'pepper',
+  'soft_vegetable',
+  'mushroom',
+  'tomato',
+  'shoot',
+];
+
+// Meat, fish and other protein
+export const RAW_MEAT = selectRaw('poultry', 'red_meat');
+export const RAW_MINCE = selectRaw('mince');
+export const RAW_PORK_PRODUCTS = selectRaw('sausage', 'bacon', 'cured_meat');
+export const COOKED_MEAT = selectCooked(
+  'poultry',
+  'red_meat',
+  'bone_in_meat',
+  'stewing_meat',
+  'mince',
+  'patty',
+  'sausage',
+  'bacon',
+  'cured_meat',
+);
+export const COLD_CUTS = selectCooked(
+  'poultry',
+  'red_meat',
+  'bone_in_meat',
+  'bacon',
+  'cured_meat',
+);
+export const RAW_FISH = selectRaw(...FISH_GROUPS);
+export const COOKED_FISH = selectCooked(...FISH_GROUPS, 'tinned_fish');
+export const FISH = combineSelectors(RAW_FISH, COOKED_FISH);
+export const SHELLFISH = selectGroups('shellfish');
+export const SEAFOOD = combineSelectors(FISH, SHELLFISH);
+export const MEAT_ALTERNATIVES = selectGroups(
+  'tofu',
+  'meat_substitute',
+  'frying_cheese',
+);
+export const MEAT = selectGroups(
+  'poultry',
+  'red_meat',
+  'bone_in_meat',
+  'stewing_meat',
+  'mince',
+  'patty',
+  'sausage',
+  'bacon',
+  'cured_meat',
+  'offal',
+);
+export const PROTEINS = combineSelectors(MEAT, SEAFOOD, MEAT_ALTERNATIVES);
+export const EGGS = selectRaw('egg');
+export const BOILED_EGGS = selectCooked('egg');
+export const PULSES = combineSelectors(
+  selectCooked('lentil'),
+  selectGroups('bean'),
+);
+export const DRY_LENTILS = selectRaw('lentil');
+export const MELTING_CHEESES = selectGroups('melting_cheese');
+export const CHEESES = selectGroups(
+  'melting_cheese',
+  'hard_cheese',
+  'crumbly_cheese',
+  'soft_cheese',
+);
+
+// Vegetables and fruit
+export const ONIONS = selectRaw('onion');
+export const TOMATOES = selectRaw('tomato');
+export const GREENS = selectRaw('leafy_green');
+export const ROOTS = selectRaw('root', 'squash');
+export const RAW_POTATOES = selectRaw('potato');
+export const COOKED_POTATOES = selectCooked('potato', 'cooked_potato');
+export const POTATOES = combineSelectors(RAW_POTATOES, COOKED_POTATOES);
+export const MASH = selectGroups('mash');
+export const QUICK_VEGETABLES = selectRaw(...QUICK_VEGETABLE_GROUPS);
+export const COOKED_VEGETABLES = selectCooked(
+  ...QUICK_VEGETABLE_GROUPS,
+  'root',
+  'squash',
+  'leafy_green',
+  'cooked_vegetable',
+);
+export const VEGETABLES = combineSelectors(
+  ROOTS,
+  QUICK_VEGETABLES,
+  GREENS,
+  COOKED_VEGETABLES,
+);
+export const TOMATO_BASES = selectGroups('tomato', 'tinned_tomato');
+export const SALAD = selectGroups('salad_leaf', 'salad_vegetable', 'avocado');
+export const SALAD_FRUIT = selectGroups('cooking_fruit', 'salad_fruit');
+
+// Starches
+export const RICE = selectGroups('rice');
+export const GRAINS = selectGroups('rice', 'whole_grain', 'couscous');
+export const PASTA = selectGroups(
+  'short_pasta',
+  'long_pasta',
+  'filled_pasta',
+  'gnocchi',
+);
+export const NOODLES = selectGroups('noodle');
+export const STARCHES = combineSelectors(GRAINS, PASTA, NOODLES);
+export const DRY_STARCHES = selectRaw(
+  'rice',
+  'whole_grain',
+  'short_pasta',
+  'long_pasta',
+  'filled_pasta',
+  'gnocchi',
+  'noodle',
+);
+export const BREAD = selectGroups('sliced_bread', 'bread_roll');
+export const TORTILLAS = selectGroups('tortilla');
+export const FLATBREADS = selectGroups('flatbread', 'tortilla');
+export const CRUNCHY_TOPPINGS = selectFoods(
+  'crouton',
+  'crispy_onion',
+  'bombay_mix',
+);
+
+// Sauces and spices
+export const FATS = selectGroups('fat');
+export const FLAVOURINGS = selectGroups(
+  'aromatic',
+  'woody_herb',
+  'dry_spice',
+  'cooking_paste',
+);
+export const COOKING_SAUCES = selectGroups('tinned_tomato', 'cooking_sauce');
+
+/** Foods that cook in bite-sized pieces, in a pan or a pot. */
+export const PAN_FOODS = combineSelectors(
+  RAW_MEAT,
+  RAW_MINCE,
+  RAW_PORK_PRODUCTS,
+  COOKED_MEAT,
+  SEAFOOD,
+  MEAT_ALTERNATIVES,
+  PULSES,
+  ROOTS,
+  QUICK_VEGETABLES,
+  COOKED_VEGETABLES,
+);
+export const PAN_FOODS_AND_POTATOES = combineSelectors(PAN_FOODS, POTATOES);
+
+/** Foods that give a starch or bread enough substance to be a dish. */
+export const FILLINGS = combineSelectors(PAN_FOODS, GREENS, EGGS);
+
+/** Foods that improve with a few more minutes of roasting or simmering. */
+export const HARDY_FOODS = selectRaw(
+  'potato',
+  'root',
+  'squash',
+  'onion',
+  'stalk',
+  'pepper',
+  'soft_vegetable',
+  'mushroom',
+  'tomato',
+  'tinned_tomato',
+  'lentil',
+  'mince',
+  'sausage',
+  'bone_in_meat',
+  'stewing_meat',
+);
+
+/** Foods that a few more minutes would spoil. */
+export const TIME_SENSITIVE_FOODS = combineSelectors(
+  SEAFOOD,
+  STARCHES,
+  GREENS,
+  selectRaw('floret', 'pod', 'pea', 'shoot'),
+);
+
+export const WOK_VEGETABLES = selectRaw(
+  'onion',
+  'root',
+  'stalk',
+  'floret',
+  'cabbage',
+  'leafy_green',
+  'pod',
+  'pea',
+  'pepper',
+  'soft_vegetable',
+  'mushroom',
+  'shoot',
+);
+
+/** Foods that give plain water enough flavour or body for a soup. */
+export const SOUP_BASES = selectGroups(
+  'onion',
+  'root',
+  'squash',
+  'stalk',
+  'floret',
+  'cabbage',
+  'pea',
+  'sweetcorn',
+  'pepper',
+  'soft_vegetable',
+  'mushroom',
+  'tomato',
+  'tinned_tomato',
+  'potato',
+  'lentil',
+  'bean',
+  'stock',
+);
+
+export const WRAP_TOPPINGS = combineSelectors(
+  SALAD,
+  CHEESES,
+  BOILED_EGGS,
+  selectGroups(
+    'spring_onion',
+    'soft_herb',
+    'preserved_vegetable',
+    'cold_sauce',
+  ),
+);

@@ -1,0 +1,369 @@
+import {
+  combineSelectors,
+  selectCooked,
+  selectFoods,
+  selectGroups,
+  selectRaw,
+} from '../selectors';
+import {
+  BOIL_DRY_FOODS,
+  COOK_EGGS_IN_HOLLOWS,
+  ENRICH,
+  FRY,
+  FRY_FINELY_CUT,
+  HEAT_PAN,
+  MELT_CHEESE,
+  SEASON,
+  tossThrough,
+  WILT_GREENS,
+} from './actions/hob';
+import {
+  GRILL_WITH_CHEESE,
+  HEAT_GRILL,
+  MIX_SEASONED_OIL,
+  ROAST,
+} from './actions/oven';
+import { HEAT_POT } from './actions/pot';
+import { COLD_VEGETABLES, SALAD_BASES, TOP_SALAD } from './actions/salad';
+import {
+  GARNISH,
+  SERVE,
+  SERVE_BREAD,
+  SERVE_COLD_SIDES,
+  SERVE_WITH_BREAD,
+  serveHotSide,
+  SQUEEZE_CITRUS,
+  TOP_WITH_CHEESE,
+} from './actions/serving';
+import { BREAD_CUTS, SALAD_CUTS } from './cuts';
+import {
+  CHEESES,
+  COOKED_MEAT,
+  COOKED_VEGETABLES,
+  COOKING_SAUCES,
+  EGGS,
+  FLATBREADS,
+  GRAINS,
+  GREENS,
+  MASH,
+  MEAT_ALTERNATIVES,
+  MELTING_CHEESES,
+  PASTA,
+  POTATOES,
+  PULSES,
+  QUICK_VEGETABLES,
+  RAW_MEAT,
+  RAW_MINCE,
+  RAW_PORK_PRODUCTS,
+  RICE,
+  ROOTS,
+  STARCHES,
+  WRAP_TOPPINGS,
+} from './foodSets';
+import type { Action, Dish } from './types';
+
+const SAUCY_DISHES = selectGroups('saucy_dish');
+const SOUPS = selectGroups('soup');
+const GRAIN_DISHES = selectGroups('grain_dish');
+const BAKED_DISHES = selectCooked('baked_dish');
+const CRISP_FOODS = combineSelectors(
+  selectGroups('finger_food'),
+  selectFoods('pizza'),
+);
+const OVEN_READY_FOODS = selectRaw(
+  'baked_dish',
+  'finger_food',
+  'cooked_potato',
+);
+const SIDE_VEGETABLES = combineSelectors(
+  ROOTS,
+  QUICK_VEGETABLES,
+  COOKED_VEGETABLES,
+  POTATOES,
+  PULSES,
+);
+const ADDITIONS = combineSelectors(
+  SIDE_VEGETABLES,
+  MEAT_ALTERNATIVES,
+  RAW_MEAT,
+  RAW_MINCE,
+  RAW_PORK_PRODUCTS,
+  COOKED_MEAT,
+);
+const SOFT_SIDES = selectGroups('mash', 'sauced_bean');
+
+const REHEAT_SAUCY_DISH: Action[] = [
+  { ...HEAT_PAN, text: 'Heat {oil+foods} in a deep frying pan on medium.' },
+  { ...FRY_FINELY_CUT, otherFoods: ADDITIONS },
+  SEASON,
+  {
+    foods: combineSelectors(SAUCY_DISHES, COOKING_SAUCES),
+    text: 'Add {foods}, cover and heat for {minutes}, stirring often, until piping hot.',
+    heat: { method: 'pan_fry', minMinutes: 5 },
+  },
+  WILT_GREENS,
+];
+
+const MICROWAVE_BAKED_DISH: Action = {
+  foods: BAKED_DISHES,
+  text: 'Microwave {foods}, covered, for {minutes}, until piping hot in the middle.',
+  heat: { method: 'reheat', minMinutes: 4, isSeparate: true },
+  cuts: [[BAKED_DISHES, null]],
+  startsStep: true,
+};
+
+const DRESS_SIDE_SALAD: Action = {
+  otherFoods: COLD_VEGETABLES,
+  text: 'Toss {foods} with {oil+seasoning+salt}.',
+  cuts: SALAD_CUTS,
+  startsStep: true,
+};
+
+/** Dishes for food that is already a meal, which is reheated whole and never chopped into another. */
+export const LEFTOVER_DISHES: Dish[] = [
+  {
+    key: 'reheated_saucy_dish',
+    method: 'pan_fry',
+    presentation: 'stew',
+    titles: ['Second-night {base}[ with {extras}]'],
+    requires: [{ foods: SAUCY_DISHES }],
+    maxGrams: 3000,
+    allowsUnusualPairs: true,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      ...REHEAT_SAUCY_DISH,
+      ENRICH,
+      TOP_WITH_CHEESE,
+      ...GARNISH,
+      ...serveHotSide(combineSelectors(STARCHES, MASH)),
+      ...SERVE_BREAD,
+      SERVE_COLD_SIDES,
+    ],
+  },
+  {
+    key: 'eggs_in_saucy_dish',
+    method: 'pan_fry',
+    presentation: 'eggs_in_sauce',
+    titles: ['{egg} cooked in {base}[, with {extra}]'],
+    requires: [{ foods: SAUCY_DISHES }, { foods: EGGS, maxShare: 0.5 }],
+    maxGrams: 1800,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      ...REHEAT_SAUCY_DISH,
+      COOK_EGGS_IN_HOLLOWS,
+      TOP_WITH_CHEESE,
+      ...GARNISH,
+      ...serveHotSide(GRAINS),
+      ...SERVE_BREAD,
+      SERVE_COLD_SIDES,
+    ],
+  },
+  {
+    key: 'saucy_dish_gratin',
+    family: 'gratin',
+    method: 'bake',
+    presentation: 'gratin',
+    titles: ['{base}[ and {starch}] under bubbling {cheese}'],
+    requires: [{ foods: SAUCY_DISHES }, { foods: MELTING_CHEESES }],
+    maxGrams: 2000,
+    actions: [
+      HEAT_GRILL,
+      ...BOIL_DRY_FOODS,
+      ...REHEAT_SAUCY_DISH,
+      tossThrough(combineSelectors(PASTA, RICE)),
+      GRILL_WITH_CHEESE,
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'saucy_dish_wraps',
+    family: 'wrap',
+    method: 'pan_fry',
+    presentation: 'wrap',
+    titles: ['<base>[ and <food>] wraps'],
+    requires: [
+      { foods: SAUCY_DISHES },
+      { foods: FLATBREADS, minShare: 0.12, isImplied: true },
+    ],
+    maxGrams: 1800,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      ...REHEAT_SAUCY_DISH,
+      tossThrough(RICE),
+      {
+        foods: FLATBREADS,
+        text: 'Warm {foods} in a dry pan and spoon the filling down the middle.',
+        cuts: BREAD_CUTS,
+        startsStep: true,
+      },
+      {
+        otherFoods: WRAP_TOPPINGS,
+        text: '[Add {foods}, ]tuck in the ends and roll up.',
+        isRequired: true,
+      },
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'reheated_soup',
+    family: 'soup',
+    method: 'pan_fry',
+    presentation: 'soup',
+    titles: ['Second-night {base}[ with {extras}]'],
+    requires: [{ foods: SOUPS, minShare: 0.25 }],
+    maxGrams: 6000,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      HEAT_POT,
+      { ...FRY_FINELY_CUT, otherFoods: ADDITIONS },
+      SEASON,
+      {
+        foods: combineSelectors(SOUPS, STARCHES, selectGroups('tinned_tomato')),
+        text: 'Add {foods} and heat for {minutes}, stirring, until piping hot.',
+        heat: { method: 'simmer', minMinutes: 5 },
+      },
+      WILT_GREENS,
+      ENRICH,
+      TOP_WITH_CHEESE,
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'refried_grain_dish',
+    method: 'pan_fry',
+    presentation: 'frying_pan',
+    titles: ['Second-night {base}[ with {extras}]'],
+    requires: [{ foods: GRAIN_DISHES }],
+    maxGrams: 2000,
+    actions: [
+      HEAT_PAN,
+      FRY_FINELY_CUT,
+      SEASON,
+      WILT_GREENS,
+      {
+        foods: GRAIN_DISHES,
+        text: 'Add {foods} and fry for {minutes}, turning now and then, until piping hot.',
+        heat: { method: 'pan_fry', minMinutes: 5 },
+      },
+      COOK_EGGS_IN_HOLLOWS,
+      MELT_CHEESE,
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'crisped_leftovers',
+    family: 'reheated_plate',
+    method: 'pan_fry',
+    presentation: 'plate',
+    titles: ['Pan-crisped {base}[ with {extras}]'],
+    requires: [{ foods: CRISP_FOODS }],
+    maxGrams: 1400,
+    actions: [
+      {
+        text: 'Mix {oil} with {seasoning+salt} and warm it in a large frying pan on medium.',
+        startsStep: true,
+      },
+      { ...FRY, otherFoods: combineSelectors(SIDE_VEGETABLES, GREENS) },
+      {
+        foods: CRISP_FOODS,
+        text: 'Tip on to a warm plate. Put {foods} in the pan, cover and cook for {minutes}, until {done}.',
+        emptyPanText:
+          'Lay in {foods}, cover and cook for {minutes}, until {done}.',
+        heat: { method: 'pan_fry', minMinutes: 6 },
+        cuts: [[CRISP_FOODS, null]],
+        startsStep: true,
+      },
+      {
+        text: 'Take off the lid for {minutes} more, to crisp.',
+        heat: { method: 'pan_fry' },
+      },
+      ...serveHotSide(combineSelectors(SOFT_SIDES, GRAINS)),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'reheated_with_vegetables',
+    family: 'reheated_plate',
+    method: 'pan_fry',
+    presentation: 'plate',
+    titles: ['{base} with sautéed {vegetables}', '{base} with {extras}'],
+    requires: [
+      { foods: BAKED_DISHES },
+      { foods: combineSelectors(SIDE_VEGETABLES, GREENS) },
+    ],
+    maxGrams: 2000,
+    actions: [
+      HEAT_PAN,
+      { ...FRY, otherFoods: SIDE_VEGETABLES },
+      SEASON,
+      WILT_GREENS,
+      MICROWAVE_BAKED_DISH,
+      { text: 'Plate up together.' },
+      TOP_WITH_CHEESE,
+      ...serveHotSide(SOFT_SIDES),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'reheated_with_salad',
+    method: 'assemble',
+    presentation: 'plate',
+    titles: ['{base} with <foods> salad'],
+    requires: [{ foods: BAKED_DISHES }, { foods: SALAD_BASES }],
+    maxGrams: 2000,
+    actions: [
+      DRESS_SIDE_SALAD,
+      { ...TOP_SALAD, startsStep: false },
+      SQUEEZE_CITRUS,
+      MICROWAVE_BAKED_DISH,
+      { text: 'Plate up together.' },
+      ...SERVE_BREAD,
+      SERVE_COLD_SIDES,
+    ],
+  },
+  {
+    key: 'reheated_under_grill',
+    family: 'reheated_plate',
+    method: 'bake',
+    presentation: 'gratin',
+    titles: ['Crisp-topped {base}[ with {extras}]'],
+    requires: [{ foods: BAKED_DISHES }],
+    maxGrams: 1500,
+    actions: [
+      HEAT_GRILL,
+      { text: 'Mix {oil} with {seasoning+salt}.' },
+      MICROWAVE_BAKED_DISH,
+      {
+        foods: CHEESES,
+        text: 'Brush with the oil[, add {foods}] and grill for {minutes}, until the top sizzles.',
+        heat: { method: 'bake', minMinutes: 2 },
+        isRequired: true,
+        startsStep: true,
+      },
+      ...serveHotSide(SOFT_SIDES),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'oven_ready',
+    family: 'traybake',
+    method: 'bake',
+    presentation: 'traybake',
+    titles: ['Oven-baked {base}[ with {extras}]'],
+    requires: [{ foods: selectRaw('baked_dish', 'finger_food') }],
+    maxGrams: 6000,
+    actions: [
+      { text: 'Heat the oven to 200°C (180°C fan).' },
+      MIX_SEASONED_OIL,
+      {
+        ...ROAST,
+        otherFoods: combineSelectors(OVEN_READY_FOODS, SIDE_VEGETABLES),
+        text: 'Brush {foods} with the oil and bake on {trays} for {minutes}[, until {done}].',
+        laterText:
+          'Add {foods}, brushed with the rest, and bake for {minutes}[, until {done}].',
+      },
+      ...serveHotSide(SOFT_SIDES),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+];

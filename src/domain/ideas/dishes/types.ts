@@ -1,0 +1,81 @@
+import type { CookingMethod, Preparation } from '../../foods/types';
+import type { Selector } from '../selectors';
+import type { DishPresentation } from '../types';
+
+export interface Heat {
+  /** A raw food joins the action only if this method suits it. `reheat` suits none that must be cooked. */
+  method: Exclude<CookingMethod, 'assemble'> | 'reheat';
+  /** The action lasts as long as its slowest food needs, and at least this long. */
+  minMinutes?: number;
+  /** Added to each food's hob time, because an oven or a larger cut is slower. */
+  addedMinutes?: number;
+  /** Added for foods that improve with longer cooking, if the idea's minutes allow it. */
+  optionalMinutes?: number;
+  /** A `start` action lasts `minMinutes`; the next `finish` action completes its foods. */
+  phase?: 'start' | 'finish';
+  /** Whether the main pan is left as it was, because the action has its own or lifts its foods out. */
+  isSeparate?: boolean;
+  /** An adjective that precedes `{done}` where the grammar allows: `golden`. */
+  appearance?: string;
+}
+
+/** Replaces the catalog's preparation of the selected foods. Null leaves them as they are. */
+export type Cut = [Selector, Preparation | null];
+
+/**
+ * One instruction of a dish. Its texts may contain `{foods}`, `{it}`, `{minutes}`, `{done}`,
+ * `{trays}` and the four basics. `{foods+salt}` makes one list, and `[a segment]` is dropped if a
+ * placeholder in it is empty.
+ */
+export interface Action {
+  text: string;
+  /** Replaces `text` while the main pan holds no main food. */
+  emptyPanText?: string;
+  /** Makes the action add its foods in batches, slowest first. Used from the second batch on. */
+  laterText?: string;
+  /** Replaces `text` if the action must run in parallel with the others to fit the minutes. */
+  parallelText?: string;
+  /** Foods that the dish accepts for this action. A food may pass through several. */
+  foods?: Selector;
+  /** Foods accepted for this action unless any `foods` or an earlier `otherFoods` takes them. */
+  otherFoods?: Selector;
+  /** Foods that the action also handles if another action accepts them. */
+  mentions?: Selector;
+  /** Whether the action is written even if its selectors match nothing. */
+  isRequired?: boolean;
+  /** Whether its foods accompany the dish, so that the title must not name the dish after them. */
+  isSide?: boolean;
+  /** Whether a new step should begin here. */
+  startsStep?: boolean;
+  heat?: Heat;
+  cuts?: Cut[];
+}
+
+export interface Requirement {
+  foods: Selector;
+  /** Bounds of the number of different foods. The minimum is 1 by default. */
+  minCount?: number;
+  maxCount?: number;
+  /** Bounds of the foods' fraction of the dish's main weight. */
+  minShare?: number;
+  maxShare?: number;
+  /** Whether the title's fixed words already stand for these foods, as "frittata" does for eggs. */
+  isImplied?: boolean;
+}
+
+export interface Dish {
+  key: string;
+  /** Dishes of one family share a technique, so at most one is offered. Defaults to `key`. */
+  family?: string;
+  /** Becomes `simmer` when an action uses water, as when dry rice is boiled before it is fried. */
+  method: CookingMethod;
+  presentation: DishPresentation;
+  /** Patterns in order of preference; see `writeTitle`. */
+  titles: string[];
+  requires: Requirement[];
+  /** The most main food, in grams, that the dish's pan, pot or trays hold. */
+  maxGrams: number;
+  /** Whether the dish can carry an unusual pairing, such as chicken with salmon. */
+  allowsUnusualPairs?: boolean;
+  actions: Action[];
+}

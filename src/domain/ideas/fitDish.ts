@@ -1,0 +1,172 @@
+import type { CookingMethod } from '../foods/types';
+import { calculateMinutes, sumMainGrams } from './amounts';
+import type { Dish, Requirement } from './dishes/types';
+import {
+  compareIngredients,
+  countMainFoods,
+  type Ingredient,
+} from './ingredients';
+import { ratePairing, type PairingTable } from './pairings';
+import { routeIngredient, type Routes } from './routeIngredient';
+import { isSelected } from './selectors';
+import type { OmissionReason } from './types';
+
+const MAX_MAIN_COUNT = 8;
+const MAX_FLAVOURING_COUNT = 5;
+
+export interface FitOptions {
+  maxMinutes: number;
+  pairingTable: PairingTable;
+}
+
+/** A dish with the ingredients that it would use. */
+export interface Candidate {
+  dish: Dish;
+  method: CookingMethod;
+  /** Most prominent first. */
+  ingredients: Ingredient[];
+  routes: Routes;
+  /** Ingredients that suit the dish but exceed a limit. Any other unused one is incompatible. */
+  omissions: Map<Ingredient, OmissionReason>;
+  mainCount: number;
+  hasUnusualPair: boolean;
+}
+
+function isRequirementMet(
+  {
+    foods,
+    minCount = 1,
+    maxCount = Infinity,
+    minShare = 0,
+    maxShare = 1,
+  }: Requirement,
+  ingredients: Ingredient[],
+): boolean {
+  const matches = ingredients.filter(ingredient =>
+    isSelected(ingredient, foods),
+  );
+  const share = sumMainGrams(matches) / sumMainGrams(ingredients);
+  return (
+    matches.length >= minCount &&
+    matches.length <= maxCount &&
+    share >= minShare &&
+    share <= maxShare
+  );
+}
+
+function applyItemLimits(ingredients: Ingredient[]): Ingredient[] {
+  return ingredients
+    .filter(({ isMain }) => isMain)
+    .slice(0, MAX_MAIN_COUNT)
+    .concat(
+      ingredients
+        .filter(({ isMain }) => !isMain)
+        .slice(0, MAX_FLAVOURING_COUNT),
+    );
+}
+
+/** Returns the ingredient whose omission saves the most minutes; the later one on a tie. */
+function findCostliestIngredient(ingredients: Ingredient[]): Ingredient {
+  const reversedIngredients = [...ingredients].reverse();
+  const slowestRaw = reversedIngredients
+    .filter(({ item }) => item.state === 'raw')
+    .sort((a, b) => b.food.cookMinutesRaw - a.food.cookMinutesRaw)[0];
+  const lastCooked = reversedIngredients.find(
+    ({ item }) => item.state === 'cooked',
+  );
+  if (!slowestRaw || !lastCooked) {
+    return lastCooked ?? slowestRaw;
+  }
+  // Equally slow foods save time only when all are omitted, so they share that saving.
+  const fasterIngredients = ingredients.filter(
+    ({ item, food }) =>
+      item.state === 'cooked' ||
+      food.cookMinutesRaw < slowestRaw.food.cookMinutesRaw,
+  );
+  const withoutCooked = ingredients.filter(
+    ingredient => ingredient !== lastCooked,
+  );
+  return calculateMinutes(fasterIngredients) <= calculateMinutes(withoutCooked)
+    ? slowestRaw
+    : lastCooked;
+}
+
+/**
+ * Chooses the ingredients that `dish` uses, preferring earlier entries of `available`. Returns
+ * undefined if they do not make that dish.
+ */
+export function fitDish(
+  dish: Dish,
+  available: Ingredient[],
+  { maxMinutes, pairingTable }: FitOptions,
+): Candidate | undefined {
+  const essentials: Ingredient[] = [];
+  for (const { foods } of dish.requires) {
+    const essential = available.find(ingredient =>
+      isSelected(ingredient, foods),
+    );
+    if (!essential) {
+      return undefined;
+    }
+    essentials.push(essential);
+  }
+
+  // An unusual pair is worthwhile only when it lets one dish use everything.
+  const allowsUnusualPairs =
+    dish.allowsUnusualPairs && countMainFoods(available) <= MAX_MAIN_COUNT;
+  const routes: Routes = new Map();
+  const unusualIngredients: Ingredient[] = [];
+  let compatible: Ingredient[] = [];
+  for (const ingredient of new Set(essentials.concat(available))) {
+    const actions = routeIngredient(dish, ingredient);
+    const pairing =
+      actions && ratePairing(ingredient, compatible, pairingTable);
+    if (
+      actions &&
+      (pairing === 'good' || (pairing === 'unusual' && allowsUnusualPairs))
+    ) {
+      routes.set(ingredient, actions);
+      compatible.push(ingredient);
+      if (pairing === 'unusual') {
+        unusualIngredients.push(ingredient);
+      }
+    }
+  }
+
+  const omissions = new Map<Ingredient, OmissionReason>();
+  let ingredients = applyItemLimits(compatible);
+  while (ingredients.length > 0 && calculateMinutes(ingredients) > maxMinutes) {
+    const costliest = findCostliestIngredient(ingredients);
+    omissions.set(costliest, 'exceeds_time_limit');
+    compatible = compatible.filter(ingredient => ingredient !== costliest);
+    ingredients = applyItemLimits(compatible);
+  }
+  for (const ingredient of compatible) {
+    if (!ingredients.includes(ingredient)) {
+      omissions.set(ingredient, 'item_limit');
+    }
+  }
+
+  if (
+    sumMainGrams(ingredients) > dish.maxGrams ||
+    !dish.requires.every(requirement =>
+      isRequirementMet(requirement, ingredients),
+    )
+  ) {
+    return undefined;
+  }
+  const usesWater = ingredients.some(ingredient =>
+    routes.get(ingredient)?.some(({ text }) => text.includes('{water}')),
+  );
+  return {
+    dish,
+    method: usesWater ? 'simmer' : dish.method,
+    ingredients: ingredients.sort(compareIngredients),
+    routes,
+    omissions,
+    mainCount: countMainFoods(ingredients),
+    hasUnusualPair: unusualIngredients.some(ingredient =>
+      ingredients.includes(ingredient),
+    ),
+  };
+}

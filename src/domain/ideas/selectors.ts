@@ -1,0 +1,37 @@
+import type { FoodGroup } from '../foods/types';
+import type { Ingredient } from './ingredients';
+
+/** A set of food keys and of `<state> <group>` tags. */
+export type Selector = ReadonlySet<string>;
+
+export function selectRaw(...groups: FoodGroup[]): Selector {
+  return new Set(groups.map(group => `raw ${group}`));
+}
+
+export function selectCooked(...groups: FoodGroup[]): Selector {
+  return new Set(groups.map(group => `cooked ${group}`));
+}
+
+export function combineSelectors(...selectors: Selector[]): Selector {
+  return new Set(selectors.flatMap(selector => [...selector]));
+}
+
+/** Selects `groups` in either state. */
+export function selectGroups(...groups: FoodGroup[]): Selector {
+  return combineSelectors(selectRaw(...groups), selectCooked(...groups));
+}
+
+/** Selects `foodKeys` in either state. */
+export function selectFoods(...foodKeys: string[]): Selector {
+  return new Set(foodKeys);
+}
+
+export function isSelected(
+  ingredient: Ingredient,
+  selector: Selector | undefined,
+): boolean {
+  return (
+    selector !== undefined &&
+    (selector.has(ingredient.tag) || selector.has(ingredient.food.foodKey))
+  );
+}

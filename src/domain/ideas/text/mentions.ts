@@ -1,0 +1,93 @@
+import pluralize from 'pluralize';
+import { formatFoodName } from '../../foods/formatPieces';
+import type { FoodCategory } from '../../foods/types';
+import type { Ingredient } from '../ingredients';
+
+/** Units that follow the food's name: `2 chicken breasts`. */
+const TRAILING_UNITS = [
+  'breast',
+  'fillet',
+  'steak',
+  'clove',
+  'stick',
+  'tail',
+  'pod',
+];
+const ABBREVIATED_UNITS = ['tbsp', 'tsp'];
+const COOKABLE_CATEGORIES: FoodCategory[] = [
+  'meat',
+  'fish',
+  'egg',
+  'vegetable',
+  'grain',
+  'pasta',
+];
+
+export interface Mentions {
+  /** Returns `the 2 chicken breasts` on the first call for `ingredient`, then `the chicken`. */
+  mention(ingredient: Ingredient): string;
+  /** The first mention of each ingredient so far, without its article. */
+  introductions: Map<Ingredient, string>;
+}
+
+/** Whether `ingredients` take a plural verb. `Couscous` and `watercress` are singular. */
+export function isPluralSubject(ingredients: Ingredient[]): boolean {
+  return (
+    ingredients.length > 1 ||
+    ingredients.some(({ food, item }) =>
+      /[^su]s$/.test(formatFoodName(food, item.pieces)),
+    )
+  );
+}
+
+/** Whether the name alone could be taken for the raw food, unlike `roast chicken` or `tuna`. */
+function needsCookedAdjective({ food, item }: Ingredient): boolean {
+  return (
+    item.state === 'cooked' &&
+    COOKABLE_CATEGORIES.includes(food.category) &&
+    (food.usualState === 'raw' || food.needsWater)
+  );
+}
+
+function addCount(
+  name: string,
+  { food: { unit }, item: { pieces } }: Ingredient,
+): string {
+  if (pieces === 1) {
+    return name;
+  }
+  if (unit === null) {
+    return `${pieces} ${name}`;
+  }
+  if (ABBREVIATED_UNITS.includes(unit)) {
+    return `${pieces} ${unit} ${name}`;
+  }
+  return TRAILING_UNITS.includes(unit)
+    ? `${pieces} ${name} ${pluralize(unit)}`
+    : `${pieces} ${pluralize(unit)} of ${name}`;
+}
+
+/** `allIngredients` includes omitted ones, so that a food confirmed in both states is never ambiguous. */
+export function createMentions(allIngredients: Ingredient[]): Mentions {
+  const introductions = new Map<Ingredient, string>();
+
+  function mention(ingredient: Ingredient): string {
+    const { food, item } = ingredient;
+    const isIntroduced = introductions.has(ingredient);
+    const hasBothStates = allIngredients.some(
+      other =>
+        other.food.foodKey === food.foodKey && other.item.state !== item.state,
+    );
+    const needsState =
+      hasBothStates || (!isIntroduced && needsCookedAdjective(ingredient));
+    const name = `${needsState ? `${item.state} ` : ''}${formatFoodName(food, item.pieces)}`;
+    if (isIntroduced) {
+      return `the ${name}`;
+    }
+    const introduction = addCount(name, ingredient);
+    introductions.set(ingredient, introduction);
+    return `the ${introduction}`;
+  }
+
+  return { mention, introductions };
+}
