@@ -68,7 +68,7 @@ export function useTemplateActions(): TemplateActions {
     if (name) {
       showToast({
         message: `Saved “${name}”`,
-        detail: 'Find it under Apply template.',
+        detail: 'Ready to apply to any week.',
       });
     }
   }

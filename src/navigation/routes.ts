@@ -24,7 +24,7 @@ export type StackRoutes = {
   IdeaDetail: { idea: Idea };
   NightEditor: { date: LocalDate };
   History: undefined;
-  /** With `weekStartDate`, a template applies to that week without asking for one. */
+  /** `weekStartDate` is the initial target week. It defaults to the current week. */
   Templates: { weekStartDate: LocalDate } | undefined;
   CustomStyles: undefined;
   CustomStyleEditor: { customStyle: CustomStyle } | undefined;

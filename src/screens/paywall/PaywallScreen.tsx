@@ -1,6 +1,84 @@
-import type { ReactElement } from 'react';
-import StackLayout from '../../components/layout/StackLayout';
+import { useIsFocused } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import IconButton from '../../components/IconButton';
+import { useScreenInsets } from '../../components/layout/useScreenInsets';
+import { useToast } from '../../components/toast/ToastContext';
+import Typography from '../../components/Typography';
+import { useIsPro } from '../../hooks/useIsPro';
+import type { StackRouteProps } from '../../navigation/routes';
+import BenefitList from './BenefitList';
+import CheckoutCard from './CheckoutCard';
+import PaywallHero from './PaywallHero';
+import { useCheckout } from './useCheckout';
 
-export default function PaywallScreen(): ReactElement {
-  return <StackLayout title="Pro">{null}</StackLayout>;
+/** A card taller than this fraction of the window, as with large text, scrolls with the content. */
+const MAX_FIXED_CARD_FRACTION = 0.55;
+
+export default function PaywallScreen({
+  navigation,
+}: StackRouteProps<'Paywall'>): ReactElement {
+  const { top, bottom } = useScreenInsets();
+  const windowHeight = useSafeAreaFrame().height;
+  const showToast = useToast();
+  const checkout = useCheckout();
+  const isFocused = useIsFocused();
+  const isPro = useIsPro();
+  const wasLocked = useRef(false);
+  const [cardHeight, setCardHeight] = useState(0);
+
+  useEffect(() => {
+    if (!isPro) {
+      wasLocked.current = true;
+    } else if (wasLocked.current && isFocused) {
+      showToast({ message: 'Welcome to Pro' });
+      navigation.goBack();
+    }
+  }, [isFocused, isPro, navigation, showToast]);
+
+  const isCardFixed = cardHeight <= windowHeight * MAX_FIXED_CARD_FRACTION;
+  const card = (
+    <View
+      className="px-3"
+      style={{ paddingBottom: bottom }}
+      onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
+    >
+      <CheckoutCard checkout={checkout} isSubscribed={isPro} />
+    </View>
+  );
+
+  return (
+    <View className="flex-1 bg-background">
+      <View className="bg-accentSurface" style={{ height: top }} />
+      <View className="absolute right-gutter z-10" style={{ top }}>
+        <IconButton
+          icon={X}
+          label="Close"
+          onPress={() => navigation.isFocused() && navigation.goBack()}
+        />
+      </View>
+      <ScrollView contentContainerClassName="grow">
+        <PaywallHero />
+        <View className="gap-2 px-gutter py-3">
+          <View className="items-center gap-1">
+            <Typography
+              variant="overline"
+              color="accent"
+              className="text-center"
+            >
+              Second Supper Pro
+            </Typography>
+            <Typography role="heading" variant="title" className="text-center">
+              Plan the week in one tap
+            </Typography>
+          </View>
+          <BenefitList />
+        </View>
+        {!isCardFixed && card}
+      </ScrollView>
+      {isCardFixed && card}
+    </View>
+  );
 }

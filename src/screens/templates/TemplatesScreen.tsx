@@ -1,6 +1,90 @@
-import type { ReactElement } from 'react';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import { type ReactElement, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import Button from '../../components/Button';
 import StackLayout from '../../components/layout/StackLayout';
+import { useContentStyle } from '../../components/layout/useContentStyle';
+import ProBoundary from '../../components/ProBoundary';
+import QueryBoundary from '../../components/QueryBoundary';
+import StatusPanel from '../../components/StatusPanel';
+import { clampToToday } from '../../domain/planning/localDate';
+import { findWeekStartDate } from '../../domain/planning/weeks';
+import { useApplyTemplate } from '../../hooks/useApplyTemplate';
+import { useSetting } from '../../hooks/useSetting';
+import { useTemplates } from '../../hooks/useTemplates';
+import { useToday } from '../../hooks/useToday';
+import { useWeekTools } from '../../hooks/useWeekTools';
+import type { StackRouteProps } from '../../navigation/routes';
+import TargetWeekRow from './TargetWeekRow';
+import TemplateCard from './TemplateCard';
 
-export default function TemplatesScreen(): ReactElement {
-  return <StackLayout title="Templates">{null}</StackLayout>;
+export default function TemplatesScreen({
+  route,
+}: StackRouteProps<'Templates'>): ReactElement {
+  const contentStyle = useContentStyle();
+  const templatesQuery = useTemplates();
+  const applyTemplate = useApplyTemplate();
+  const { saveWeekAsTemplate } = useWeekTools();
+  const today = useToday();
+  const weekStart = useSetting('weekStart');
+  const [chosenDate, setChosenDate] = useState(route.params?.weekStartDate);
+  const weekStartDate = findWeekStartDate(
+    clampToToday(chosenDate, today),
+    weekStart,
+  );
+
+  const emptyPanel = (
+    <QueryBoundary query={templatesQuery} subject="your templates">
+      {() => (
+        <StatusPanel
+          emojiName="bookmark-tabs"
+          title="No templates yet"
+          message="Save a week that worked, and plan it again in one tap."
+        >
+          <Button
+            label="Save this week"
+            icon={BookmarkPlus}
+            onPress={() => saveWeekAsTemplate(weekStartDate)}
+          />
+        </StatusPanel>
+      )}
+    </QueryBoundary>
+  );
+
+  return (
+    <StackLayout title="Templates">
+      <ProBoundary subject="templates">
+        <FlatList
+          data={templatesQuery.data}
+          keyExtractor={({ template }) => template.id}
+          renderItem={({ item: { template, ideas } }) => (
+            <View className="pt-3">
+              <TemplateCard
+                template={template}
+                ideas={ideas}
+                onApply={() =>
+                  applyTemplate({
+                    templateNights: template.nights,
+                    sourceLabel: `“${template.name}”`,
+                    weekStartDate,
+                  })
+                }
+              />
+            </View>
+          )}
+          initialNumToRender={3}
+          contentContainerStyle={contentStyle}
+          ListHeaderComponent={
+            templatesQuery.data?.length ? (
+              <TargetWeekRow
+                weekStartDate={weekStartDate}
+                onChange={setChosenDate}
+              />
+            ) : undefined
+          }
+          ListEmptyComponent={emptyPanel}
+        />
+      </ProBoundary>
+    </StackLayout>
+  );
 }

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getNightTitle } from '../../domain/planning/nights';
+import type { NightWithIdeas } from '../../domain/planning/types';
+import Icon from '../Icon';
+import MealThumbnail from '../illustration/MealThumbnail';
+import PressTarget from '../PressTarget';
+import Typography from '../Typography';
+
+const ROW_CLASSES = 'flex-row items-center gap-3 border-t border-border py-2';
+
+export interface WeekCardNight extends Pick<
+  NightWithIdeas,
+  'status' | 'mealName' | 'idea' | 'backupName' | 'notes'
+> {
+  /** Starts with the weekday: `Monday` or `Monday 4`. */
+  dayLabel: string;
+}
+
+/** One read-only night. A night with an idea opens its steps. */
+export default function WeekCardRow({
+  night,
+}: {
+  night: WeekCardNight;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { dayLabel, status, idea, backupName, notes } = night;
+  const content = (
+    <>
+      <MealThumbnail {...night} size={44} />
+      <View className="flex-1">
+        <Typography variant="captionBold" color="textSecondary">
+          {dayLabel}
+        </Typography>
+        <Typography
+          variant="subheading"
+          color={status === 'empty' ? 'textSecondary' : 'textPrimary'}
+        >
+          {getNightTitle(night)}
+        </Typography>
+        {backupName !== null && (
+          <Typography
+            variant="caption"
+            color="textSecondary"
+          >{`Backup: ${backupName}`}</Typography>
+        )}
+        {notes !== null && (
+          <Typography variant="caption" color="textSecondary">
+            {notes}
+          </Typography>
+        )}
+      </View>
+    </>
+  );
+
+  return idea ? (
+    <PressTarget
+      className={ROW_CLASSES}
+      onPress={() => navigation.navigate('IdeaDetail', { idea })}
+    >
+      {content}
+      <Icon icon={ChevronRight} color="textSecondary" />
+    </PressTarget>
+  ) : (
+    <View accessible className={ROW_CLASSES}>
+      {content}
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatLocalDate, parseLocalDate, shiftDate } from './localDate';
+import type { LocalDate } from './types';
+import { DAYS_PER_WEEK } from './weeks';
+
+const MAX_RELATIVE_WEEK_COUNT = 8;
+
+/** Returns `Last week`, `3 weeks ago` or, for an older week, its years: `2026` or `2025 – 2026`. */
+export function formatPastWeek(
+  weekStartDate: LocalDate,
+  currentWeekStartDate: LocalDate,
+): string {
+  const dayCount = differenceInCalendarDays(
+    parseLocalDate(currentWeekStartDate),
+    parseLocalDate(weekStartDate),
+  );
+  const weekCount = dayCount / DAYS_PER_WEEK;
+  if (weekCount <= MAX_RELATIVE_WEEK_COUNT) {
+    return weekCount === 1 ? 'Last week' : `${weekCount} weeks ago`;
+  }
+  const firstYear = formatLocalDate(weekStartDate, 'yyyy');
+  const lastYear = formatLocalDate(
+    shiftDate(weekStartDate, DAYS_PER_WEEK - 1),
+    'yyyy',
+  );
+  return firstYear === lastYear ? firstYear : `${firstYear} – ${lastYear}`;
+}

@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Badge from '../../components/Badge';
+import Card from '../../components/Card';
+import MealThumbnail from '../../components/illustration/MealThumbnail';
+import Typography from '../../components/Typography';
+import {
+  type CustomStyleFields,
+  seasoningsTextSchema,
+} from '../../domain/ideas/customStyleSchema';
+import { formatBasicAmount } from '../../domain/ideas/labels';
+import { generateExampleIdea } from './exampleIdea';
+
+/** A real idea in the style that is being edited. */
+function ExampleIdeaCard({
+  seasonings: seasoningsText,
+  method,
+}: Omit<CustomStyleFields, 'name'>): ReactElement | null {
+  const seasonings = seasoningsTextSchema.safeParse(seasoningsText).data ?? [];
+  const idea = generateExampleIdea({ seasonings, method });
+  const seasoningBasic = idea?.basics.find(({ name }) => name === 'seasoning');
+  if (!idea || !seasoningBasic) {
+    return null;
+  }
+
+  return (
+    <Card className="flex-row flex-wrap items-center gap-3.5 p-2.5">
+      <MealThumbnail
+        status="meal"
+        mealName={idea.title}
+        idea={idea}
+        size={96}
+      />
+      <View className="grow basis-36 items-start gap-1">
+        <Typography variant="overline" color="accent">
+          For example
+        </Typography>
+        <Typography variant="subheading">{idea.title}</Typography>
+        <Typography variant="caption" color="textSecondary">
+          {`${idea.seasoningLabel}, ${formatBasicAmount(seasoningBasic)}`}
+        </Typography>
+        {!idea.vegetarian && <Badge tone="warning" label="Not vegetarian" />}
+      </View>
+    </Card>
+  );
+}
+
+export default memo(ExampleIdeaCard);

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import Button from '../../components/Button';
+import { useContentStyle } from '../../components/layout/useContentStyle';
+import QueryBoundary from '../../components/QueryBoundary';
+import Spinner from '../../components/Spinner';
+import StatusPanel from '../../components/StatusPanel';
+import Typography from '../../components/Typography';
+import type { LocalDate, NightWithIdeas } from '../../domain/planning/types';
+import PastWeekCard from './PastWeekCard';
+
+interface PastWeekListProps {
+  query: UseInfiniteQueryResult<NightWithIdeas[][]>;
+  currentWeekStartDate: LocalDate;
+}
+
+export default function PastWeekList({
+  query,
+  currentWeekStartDate,
+}: PastWeekListProps): ReactElement {
+  const navigation = useNavigation();
+  const contentStyle = useContentStyle();
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
+      query.fetchNextPage();
+    }
+  }
+
+  const emptyPanel = (
+    <QueryBoundary query={query} subject="your history">
+      {() => (
+        <StatusPanel
+          emojiName="spiral-calendar"
+          title="No past weeks yet"
+          message="Each week you plan is kept here once it’s over, ready to use again."
+        >
+          <Button
+            label="Plan this week"
+            onPress={() =>
+              navigation.navigate('Tabs', { screen: 'Week' }, { pop: true })
+            }
+          />
+        </StatusPanel>
+      )}
+    </QueryBoundary>
+  );
+  const footer = (
+    <QueryBoundary query={query} subject="earlier weeks">
+      {() => (
+        <View className="items-center py-3">
+          {query.hasNextPage ? (
+            <Spinner />
+          ) : (
+            <Typography variant="caption" color="textSecondary">
+              That’s where it all began.
+            </Typography>
+          )}
+        </View>
+      )}
+    </QueryBoundary>
+  );
+
+  return (
+    <FlatList
+      data={query.data}
+      keyExtractor={([firstNight]) => firstNight.date}
+      renderItem={({ item }) => (
+        <View className="pb-3">
+          <PastWeekCard
+            nights={item}
+            currentWeekStartDate={currentWeekStartDate}
+          />
+        </View>
+      )}
+      initialNumToRender={3}
+      maxToRenderPerBatch={3}
+      windowSize={9}
+      contentContainerStyle={contentStyle}
+      ListEmptyComponent={emptyPanel}
+      ListFooterComponent={query.data?.length ? footer : undefined}
+      onEndReached={loadNextPage}
+    />
+  );
+}

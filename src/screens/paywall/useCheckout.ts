@@ -1,0 +1,78 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { StoreEntitlement } from '../../domain/billing/types';
+import { applyStoreTimeout } from '../../hooks/applyStoreTimeout';
+import { QUERY_SCOPES } from '../../hooks/queryScopes';
+import { useEntitlement } from '../../hooks/useEntitlement';
+import { BillingError, type BillingErrorCode } from '../../services/billing';
+import { useServices } from '../../services/ServicesContext';
+import { useStores } from '../../stores/StoresContext';
+
+type Operation = 'purchase' | 'restore';
+
+/** Why the user does not have Pro yet. */
+export type CheckoutIssue = BillingErrorCode | 'pending' | 'nothingToRestore';
+
+export interface Checkout {
+  /** Undefined while loading and after a failure to load. */
+  price: string | undefined;
+  isLoadingPrice: boolean;
+  runningOperation: Operation | null;
+  issue: CheckoutIssue | null;
+  /** Never rejects: a failure becomes `issue`. */
+  runOperation(operation: Operation): Promise<unknown>;
+  reloadPrice(): void;
+}
+
+function getErrorCode(error: unknown): BillingErrorCode {
+  return error instanceof BillingError ? error.code : 'unreachable';
+}
+
+function findIssue(
+  { pro, isPending }: StoreEntitlement,
+  operation: Operation,
+): CheckoutIssue | null {
+  if (pro) {
+    return null;
+  }
+  if (isPending) {
+    return 'pending';
+  }
+  return operation === 'restore' ? 'nothingToRestore' : 'refused';
+}
+
+export function useCheckout(): Checkout {
+  const { billing } = useServices();
+  const cache = useStores().billing;
+  const cachedIssue = useEntitlement()?.isPending ? 'pending' : null;
+
+  // The price follows the store account, so each visit loads it again.
+  const productQuery = useQuery({
+    queryKey: [QUERY_SCOPES.annualProduct],
+    queryFn: () => applyStoreTimeout(billing.getAnnualProduct()),
+    gcTime: 0,
+  });
+  const priceIssue = productQuery.isError
+    ? getErrorCode(productQuery.error)
+    : null;
+
+  const mutation = useMutation({
+    mutationFn: (operation: Operation) =>
+      billing[operation]().then(response => {
+        const lastCheckedAt = new Date().toISOString();
+        cache.setState({ entitlement: { ...response, lastCheckedAt } });
+        return findIssue(response, operation);
+      }, getErrorCode),
+  });
+
+  return {
+    price: productQuery.data?.price,
+    isLoadingPrice: productQuery.isPending,
+    runningOperation: mutation.isPending ? mutation.variables : null,
+    issue: mutation.data ?? priceIssue ?? cachedIssue,
+    runOperation: mutation.mutateAsync,
+    reloadPrice() {
+      mutation.reset();
+      productQuery.refetch();
+    },
+  };
+}
