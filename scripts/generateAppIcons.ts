@@ -2,10 +2,9 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import sharp, { type Sharp } from 'sharp';
-import { type Dish, drawDish } from '../src/components/illustration/drawDish';
+import { drawDish } from '../src/components/illustration/drawDish';
 import { renderPathsSvg } from '../src/components/illustration/drawing/layers';
-import { FOODS } from '../src/domain/foods/catalog';
-import { createItem } from '../src/domain/foods/items';
+import { LOGO_DISH } from '../src/components/illustration/logoDish';
 import { type ColorScheme, PALETTES } from '../src/theme/tokens';
 
 const LOGO_PATH = 'assets/brand/logo.svg';
@@ -24,14 +23,6 @@ const ANDROID_DENSITIES = {
   xxxhdpi: 4,
 };
 
-const LOGO_FOOD_KEYS = ['rice', 'chicken', 'broccoli', 'carrot'];
-const LOGO_DISH: Dish = {
-  presentation: 'wok',
-  style: 'chinese',
-  items: FOODS.filter(food => LOGO_FOOD_KEYS.includes(food.foodKey)).map(food =>
-    createItem(food),
-  ),
-};
 const LOGO_SIZE = 100;
 
 /** The logo reduced to one colour: the pan, a floret, a slice of carrot and grains of rice. */

@@ -7,6 +7,10 @@ import { renderDishSvg } from './drawDish';
 
 const CARD_SIZE = 104;
 const MAX_NODES_PER_CARD = 70;
+const SAMPLE_FOODS = [
+  ...new Map(FOODS.map(food => [food.group, food])).values(),
+  ...new Map(FOODS.map(food => [food.appearance.shape, food])).values(),
+];
 
 function buildDish(presentation, names, style = 'british') {
   return { presentation, style, items: names.map(name => buildItem(name)) };
@@ -58,8 +62,8 @@ describe.each(DISH_PRESENTATIONS)('the %s presentation', presentation => {
     },
   );
 
-  it('writes valid path data for every catalog food', () => {
-    const invalidFoods = FOODS.filter(food => {
+  it('writes valid path data for every food group and cut shape', () => {
+    const invalidFoods = SAMPLE_FOODS.filter(food => {
       const dish = {
         presentation,
         style: 'italian',

@@ -3,6 +3,7 @@ import type { ConfirmedItem } from '../../domain/foods/types';
 import type { DishPresentation, Idea } from '../../domain/ideas/types';
 import type { ColorScheme } from '../../theme/tokens';
 import { drawFlatbread, drawSandwich, drawToast } from './drawing/breadDishes';
+import { addSideBread } from './drawing/breads';
 import {
   drawEggsInSauce,
   drawFriedEggs,
@@ -15,7 +16,6 @@ import {
 } from './drawing/hobDishes';
 import {
   getPathAttributes,
-  type Layer,
   type PathAttributes,
   renderPathsSvg,
 } from './drawing/layers';
@@ -32,7 +32,7 @@ import {
   drawPlatedMeal,
   drawSalad,
 } from './drawing/platedDishes';
-import { getStyleColors, type Scene } from './drawing/scene';
+import { type DishDrawer, getStyleColors } from './drawing/scene';
 import { drawQuesadilla, drawTacos, drawWraps } from './drawing/tortillaDishes';
 
 export type Dish = Pick<Idea, 'presentation' | 'style'> & {
@@ -45,24 +45,21 @@ export const EMPTY_PLATE: Dish = {
   items: [],
 };
 
-const PRESENTATION_DRAWERS: Record<
-  DishPresentation,
-  (scene: Scene) => Layer[]
-> = {
-  wok: drawStirFry,
-  frying_pan: drawPanFry,
-  soup: drawSoup,
-  stew: drawStew,
+const PRESENTATION_DRAWERS: Record<DishPresentation, DishDrawer> = {
+  wok: addSideBread(drawStirFry),
+  frying_pan: addSideBread(drawPanFry),
+  soup: addSideBread(drawSoup),
+  stew: addSideBread(drawStew),
   traybake: drawTraybake,
   gratin: drawGratin,
   tart: drawTart,
   salad: drawSalad,
-  bowl: drawComposedBowl,
-  plate: drawPlatedMeal,
-  frittata: drawFrittata,
-  scramble: drawScramble,
-  fried_eggs: drawFriedEggs,
-  eggs_in_sauce: drawEggsInSauce,
+  bowl: addSideBread(drawComposedBowl),
+  plate: addSideBread(drawPlatedMeal),
+  frittata: addSideBread(drawFrittata),
+  scramble: addSideBread(drawScramble),
+  fried_eggs: addSideBread(drawFriedEggs),
+  eggs_in_sauce: addSideBread(drawEggsInSauce),
   tacos: drawTacos,
   quesadilla: drawQuesadilla,
   wrap: drawWraps,

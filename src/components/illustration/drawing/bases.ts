@@ -48,9 +48,21 @@ function drawGrains(
   );
   return [
     ...addShadow([
-      fillShape(createOutline(area), mixColors(accentColor, '#D9A94E', 0.18)),
+      fillShape(
+        createOutline(area),
+        darkenColor(mixColors(fillColor, '#E8C35A', 0.22), 0.1),
+      ),
     ]),
-    ...repeatLayers([strokeShape(GRAIN, fillColor, 3.8)], placements, scale),
+    ...repeatLayers(
+      [strokeShape(GRAIN, lightenColor(fillColor, 0.15), 3.8)],
+      placements,
+      scale,
+    ),
+    ...repeatLayers(
+      [strokeShape(GRAIN, accentColor, 3.8)],
+      placements.filter((_, index) => index % 9 === 0),
+      scale,
+    ),
   ];
 }
 

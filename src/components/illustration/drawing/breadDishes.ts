@@ -6,7 +6,7 @@ import {
   CHEESE_GROUPS,
   drawSauce,
   drawToppings,
-  SAUCE_GROUPS,
+  SPREAD_GROUPS,
 } from './contents';
 import { createBlob, parseShape, repeatShape } from './geometry';
 import {
@@ -36,7 +36,7 @@ const SANDWICH_HALF = parseShape(
 
 /** Draws the scene's sauce, then its melted cheese, then its other foods. */
 function drawOpenTopping(scene: Scene, area: Area): Layer[] {
-  const [sauce, withoutSauce] = extractFood(scene, SAUCE_GROUPS);
+  const [sauce, withoutSauce] = extractFood(scene, SPREAD_GROUPS);
   const [cheese, toppings] = extractFood(withoutSauce, CHEESE_GROUPS);
   return [
     ...(sauce ? drawSauce(sauce, area) : []),
@@ -48,7 +48,11 @@ function drawOpenTopping(scene: Scene, area: Area): Layer[] {
 }
 
 export function drawFlatbread(scene: Scene): Layer[] {
-  const [color, toppings] = extractBread(scene, ['flatbread', 'tortilla']);
+  const [color, toppings] = extractBread(scene, [
+    'flatbread',
+    'tortilla',
+    'pastry',
+  ]);
   const blisters = repeatShape(
     parseShape('M0,-3 L0,2 M-1,13 L-1,13.4'),
     arrangeInRing(9, 69),
@@ -76,7 +80,7 @@ export function drawToast(scene: Scene): Layer[] {
       radiusY: 44,
       isRectangular: true,
     }),
-    ...(egg ? addShadow(FRIED_EGG) : []),
+    ...(egg ? addShadow(repeatLayers(FRIED_EGG, [{ x: 12, y: -12 }])) : []),
   ];
   return [
     ...drawPlate(),

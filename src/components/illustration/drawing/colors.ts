@@ -1,9 +1,19 @@
 const CHANNEL_OFFSETS = [1, 3, 5];
 
+/** Blue falls fastest, so that darkened food looks browned instead of grey. */
+const DARKENING_EXPONENTS = [0.65, 0.95, 1.5];
+
 function parseChannels(color: string): number[] {
   return CHANNEL_OFFSETS.map(offset =>
     parseInt(color.slice(offset, offset + 2), 16),
   );
+}
+
+function formatChannels(channels: number[]): string {
+  const hexChannels = channels.map(channel =>
+    Math.round(channel).toString(16).padStart(2, '0'),
+  );
+  return `#${hexChannels.join('')}`;
 }
 
 /** Interpolates two `#RRGGBB` colours. A `ratio` of 0 gives `color`, and 1 gives `targetColor`. */
@@ -13,17 +23,19 @@ export function mixColors(
   ratio: number,
 ): string {
   const targetChannels = parseChannels(targetColor);
-  const hexChannels = parseChannels(color).map((channel, index) =>
-    Math.round(channel + (targetChannels[index] - channel) * ratio)
-      .toString(16)
-      .padStart(2, '0'),
+  return formatChannels(
+    parseChannels(color).map(
+      (channel, index) => channel + (targetChannels[index] - channel) * ratio,
+    ),
   );
-  return `#${hexChannels.join('')}`;
 }
 
-/** Darkens towards brown, because black makes food look grey. */
 export function darkenColor(color: string, ratio: number): string {
-  return mixColors(color, '#6B2A00', ratio);
+  return formatChannels(
+    parseChannels(color).map(
+      (channel, index) => channel * (1 - ratio) ** DARKENING_EXPONENTS[index],
+    ),
+  );
 }
 
 export function lightenColor(color: string, ratio: number): string {

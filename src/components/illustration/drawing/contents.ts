@@ -1,6 +1,6 @@
 import type { CutShape, FoodGroup, FoodRef } from '../../../domain/foods/types';
 import { drawBase } from './bases';
-import { darkenColor } from './colors';
+import { darkenColor, mixColors } from './colors';
 import {
   createBlob,
   createScallop,
@@ -40,6 +40,10 @@ export const SAUCE_GROUPS: FoodGroup[] = [
   'soup',
   'cooking_sauce',
   'tinned_tomato',
+  'sauced_bean',
+];
+export const SPREAD_GROUPS: FoodGroup[] = [
+  ...SAUCE_GROUPS,
   'stir_in_sauce',
   'cooking_paste',
 ];
@@ -55,6 +59,9 @@ const INVISIBLE_GROUPS: FoodGroup[] = [
   'sweetener',
   'baking',
   'stir_fry_sauce',
+  'cooking_sauce',
+  'cooking_paste',
+  'cream',
 ];
 
 /** Leaves lie under other pieces, and small pieces on top of them. */
@@ -108,7 +115,7 @@ export function drawGarnish(
     ...condiments.flatMap((food, index) =>
       repeatLayers(
         drawPiece(food),
-        scatterInArea(countCircles(area, 32), innerArea, 50 + 77 * index),
+        scatterInArea(countCircles(area, 36), innerArea, 50 + 77 * index),
         pieceScale * 0.7,
       ),
     ),
@@ -197,20 +204,32 @@ export function drawMixture(scene: Scene, area: Area): Layer[] {
   ];
 }
 
-export function drawSauce(sauce: FoodRef, area: Area): Layer[] {
-  const { fillColor } = sauce.appearance;
-  const lumps = drawPiece(overrideAppearance(sauce, { shape: 'crumb' }));
-  return [
-    ...addShadow([
-      fillShape(
-        createScallop(area.radiusX + 2, area.radiusY + 2, 13),
-        fillColor,
-      ),
-    ]),
-    ...repeatLayers(
-      lumps,
-      scatterInArea(countCircles(area, 22), insetArea(area, 17)),
+/** Draws the solid part of a sauce that is a food in itself, such as a curry or baked beans. */
+export function drawSauceLumps(sauce: FoodRef, area: Area): Layer[] {
+  if (isCondiment(sauce) || sauce.group === 'soup') {
+    return [];
+  }
+  const { shape, fillColor } = sauce.appearance;
+  const lump = overrideAppearance(sauce, {
+    shape: shape === 'dollop' ? 'crumb' : shape,
+    fillColor: mixColors(fillColor, '#FFC27A', 0.28),
+  });
+  const lumpCount = countCircles(area, shape === 'dollop' ? 18 : 14);
+  return addShadow(
+    repeatLayers(
+      drawPiece(lump),
+      scatterInArea(lumpCount, insetArea(area, 13)),
+      1.1,
     ),
+    1,
+  );
+}
+
+export function drawSauce(sauce: FoodRef, { radiusX, radiusY }: Area): Layer[] {
+  const pool = createScallop(radiusX + 2, radiusY + 2, 13);
+  return [
+    ...addShadow([fillShape(pool, sauce.appearance.fillColor)]),
+    ...drawSauceLumps(sauce, { radiusX, radiusY }),
   ];
 }
 

@@ -3,7 +3,7 @@ import {
   createCircle,
   createDots,
   createEllipse,
-  createScallop,
+  createRoundedRect,
   parseShape,
   repeatShape,
   type Shape,
@@ -29,6 +29,9 @@ type PartsByShape = Partial<Record<CutShape, Part[]>>;
 
 const NOODLE_STRANDS = parseShape(
   'M-13,-3 C-7,-14 -2,4 4,-5 Q8,-10 12,-5 M-12,6 C-6,-5 -1,13 5,4 Q9,-1 13,4',
+);
+const PRAWN_BODY = parseShape(
+  'M8,-11 C-16,-19 -20,15 3,12 Q7,16 12,14 L9,9.5 L12,5 Q7,3 4,7 C-7,7 -7,-4 6,-1 Q13,-5 8,-11',
 );
 const CRUMBS = parseShape(
   'M-10,-4 L-6,-8 L-3,-6 L-6,-3 M3,-9 L7,-7 L5,-4 M10,1 L5,3 L8,7 L10,4 M-9,5 L-5,4 L-3,9 M-1,0 L1,-1 M3,10 L3,11',
@@ -147,13 +150,9 @@ export const CUT_PARTS: Record<CutShape, Part[]> = {
     ],
   ],
   prawn: [
-    [
-      'fill',
-      parseShape(
-        'M8,-11 C-16,-19 -20,15 4,12 L4,7 C-7,7 -7,-4 6,-1 Q13,-5 8,-11',
-      ),
-    ],
-    ['accent', parseShape('M2,9.5 Q6,2 12,4 L9,9 L12,14 Q6,16 2,9.5')],
+    ['shade', PRAWN_BODY, 2.4],
+    ['fill', PRAWN_BODY],
+
     [
       'accent',
       parseShape('M1,-11 L1,-3 M-7,-9 L-3,-2 M-11,-1 L-5,1 M-8,8 L-3,5'),
@@ -291,8 +290,11 @@ export const CUT_PARTS: Record<CutShape, Part[]> = {
     ['accent', createDots('0,-5 -4,2 4,3'), 1.8],
   ],
   dollop: [
-    ['fill', createScallop(12, 11, 6)],
-    ['accent', parseShape('M-6,3 C-8,-8 7,-8 6,1 C5,6 -2,5 -1,0'), 1.7],
+    [
+      'fill',
+      parseShape('M-12,0 C-12,-13 6,-14 11,-4 C16,6 5,12 -2,10 Q-12,10 -12,0'),
+    ],
+    ['accent', parseShape('M-5,4 Q4,8 7,-1'), 1.7],
   ],
   drizzle: [
     [
@@ -331,6 +333,19 @@ const MEAT_STRIP: Part[] = [
 export const CATEGORY_CUT_PARTS: Partial<Record<FoodCategory, PartsByShape>> = {
   meat: { strip: MEAT_STRIP, shred: MEAT_STRIP },
   plant_protein: { strip: MEAT_STRIP },
+  prepared: {
+    strip: MEAT_STRIP,
+    slice: [
+      ['accent', createRoundedRect(13, 9, 2.5)],
+      ['fill', repeatShape(createRoundedRect(13, 6, 2.5), [{ x: 0, y: -3 }])],
+      ['highlight', parseShape('M-12,6 Q-6,4.6 0,6 Q6,7.4 12,6'), 1.5],
+      [
+        'shade',
+        parseShape('M-9,-5 L-7,-6 M-3,-1 L-1,-1 M3,-6 L5,-5 M9,-1 L9,-1.4'),
+        2.4,
+      ],
+    ],
+  },
   bread: {
     slice: [
       [

@@ -4,10 +4,11 @@ import {
   BASE_GROUPS,
   drawGarnish,
   drawMixture,
+  drawSauceLumps,
   drawServing,
   drawToppings,
   getMainFoods,
-  SAUCE_GROUPS,
+  SPREAD_GROUPS,
 } from './contents';
 import {
   createArc,
@@ -32,7 +33,7 @@ import {
   createRoundArea,
   scatterInArea,
 } from './placements';
-import { extractFood, scalePieces, type Scene } from './scene';
+import { extractFood, hasFood, scalePieces, type Scene } from './scene';
 import { drawFryingPan, drawPot, drawWok, GLAZE_COLORS } from './vessels';
 
 const PAN_AREA = createRoundArea(70);
@@ -65,7 +66,7 @@ function drawLiquid(
   plainColor: string,
   coverage: number,
 ): Layer[] {
-  const [sauce, withoutSauce] = extractFood(scene, [...SAUCE_GROUPS, 'cream']);
+  const [sauce, withoutSauce] = extractFood(scene, [...SPREAD_GROUPS, 'cream']);
   const [base, toppings] = extractFood(withoutSauce, [
     ...BASE_GROUPS,
     'lentil',
@@ -91,6 +92,7 @@ function drawLiquid(
     fillShape(createCircle(75), darkenColor(color, 0.2)),
     fillShape(createCircle(73, 0.6, 1.6), color),
     strokeShape(ripples, lightenColor(color, 0.35), 2.6),
+    ...(sauce ? drawSauceLumps(sauce, PAN_AREA) : []),
     ...(base
       ? repeatLayers(drawPiece(base), basePlacements, scene.pieceScale * 0.9)
       : []),
@@ -115,14 +117,22 @@ export function drawPanFry(scene: Scene): Layer[] {
 export function drawSoup(scene: Scene): Layer[] {
   return [
     ...drawPot(GLAZE_COLORS.blue),
-    ...drawLiquid(scalePieces(scene, 0.92), scene.styleColors.broth, 0.48),
+    ...drawLiquid(
+      scalePieces(scrambleEggs(scene), 0.92),
+      scene.styleColors.broth,
+      0.52,
+    ),
   ];
 }
 
 export function drawStew(scene: Scene): Layer[] {
+  const isServedOnBase =
+    hasFood(scene, ['saucy_dish']) && hasFood(scene, BASE_GROUPS);
   return [
     ...drawPot(GLAZE_COLORS.red),
-    ...drawLiquid(scene, scene.styleColors.stew, 0.75),
+    ...(isServedOnBase
+      ? drawMixture(scene, createRoundArea(75))
+      : drawLiquid(scene, scene.styleColors.stew, 0.75)),
   ];
 }
 

@@ -8,6 +8,7 @@ import {
   drawServing,
   drawToppings,
   SAUCE_GROUPS,
+  SPREAD_GROUPS,
 } from './contents';
 import {
   createCircle,
@@ -29,7 +30,7 @@ import {
   createRoundArea,
   insetArea,
 } from './placements';
-import { extractFood, scalePieces, type Scene } from './scene';
+import { extractFood, hasFood, scalePieces, type Scene } from './scene';
 import {
   drawBakingDish,
   drawGlazedPlate,
@@ -70,13 +71,19 @@ const PEPPER_STALK = strokeShape(
   7,
 );
 
+function drawRoastedPieces(scene: Scene, area: Area): Layer[] {
+  return hasFood(scene, [...BASE_GROUPS, ...SAUCE_GROUPS])
+    ? drawMixture(scene, area)
+    : [
+        ...drawBrowning(PARCHMENT_COLOR, area, 12, 1.5),
+        ...drawToppings(scene, area, 0.9),
+      ];
+}
+
 export function drawTraybake(scene: Scene): Layer[] {
   return [
     ...drawTray(scene.colorScheme),
-    ...drawServing(scalePieces(scene, 1.05), OVEN_AREA, (sides, area) => [
-      ...drawBrowning(PARCHMENT_COLOR, area, 12, 1.5),
-      ...drawToppings(sides, area, 0.9),
-    ]),
+    ...drawServing(scalePieces(scene, 1.05), OVEN_AREA, drawRoastedPieces),
   ];
 }
 
@@ -154,7 +161,7 @@ export function drawGratin(scene: Scene): Layer[] {
 export function drawTart(scene: Scene): Layer[] {
   const [, withoutPastry] = extractFood(scene, ['pastry']);
   const [, withoutEgg] = extractFood(withoutPastry, ['egg']);
-  const [sauce, toppings] = extractFood(withoutEgg, SAUCE_GROUPS);
+  const [sauce, toppings] = extractFood(withoutEgg, SPREAD_GROUPS);
   const fillingColor = sauce?.appearance.fillColor ?? '#FBE3A0';
   const fillingArea = createRoundArea(59);
   return [

@@ -49,12 +49,12 @@ export function drawPiece({ category, appearance }: FoodRef): Layer[] {
   return paintParts(parts, appearance);
 }
 
-/** Draws a whole fillet, chop or sausage at the origin. Other foods have no layers. */
-export function drawWholePiece({
-  category,
-  group,
-  appearance,
-}: FoodRef): Layer[] {
+/** Draws a whole fillet, chop, sausage or baked portion at the origin. Other foods have no layers. */
+export function drawWholePiece(food: FoodRef): Layer[] {
+  const { category, group, appearance } = food;
+  if (group === 'baked_dish' && appearance.shape !== 'tube') {
+    return drawPiece(food);
+  }
   const isServedWhole =
     (category === 'meat' || category === 'fish') && group !== 'cured_meat';
   return isServedWhole

@@ -1,3 +1,4 @@
+import type { FoodGroup } from '../../../domain/foods/types';
 import { drawBase, drawBrowning } from './bases';
 import { lightenColor, mixColors } from './colors';
 import {
@@ -7,6 +8,7 @@ import {
   drawServing,
   drawToppings,
   getMainFoods,
+  SAUCE_GROUPS,
 } from './contents';
 import {
   createBlob,
@@ -30,7 +32,7 @@ import {
   createRoundArea,
   scatterInArea,
 } from './placements';
-import { extractFood, scalePieces, type Scene } from './scene';
+import { extractFood, hasFood, scalePieces, type Scene } from './scene';
 import {
   drawBowl,
   drawGlazedPlate,
@@ -40,6 +42,16 @@ import {
 } from './vessels';
 
 const BOWL_AREA = createRoundArea(74);
+
+/** A bowl that holds one of these is mixed instead of arranged. */
+const TOSSED_GROUPS: FoodGroup[] = [
+  'short_pasta',
+  'long_pasta',
+  'filled_pasta',
+  'gnocchi',
+  'noodle',
+  ...SAUCE_GROUPS,
+];
 
 /** Patties overlap, so they cannot share layers. This limit keeps their layer count low. */
 const MAX_PATTY_FOOD_COUNT = 3;
@@ -75,6 +87,9 @@ export function drawSalad(scene: Scene): Layer[] {
 
 /** Draws each food in its own sector of a bowl, and leaves one sector of the base uncovered. */
 export function drawComposedBowl(scene: Scene): Layer[] {
+  if (hasFood(scene, TOSSED_GROUPS)) {
+    return [...drawBowl(GLAZE_COLORS.navy), ...drawMixture(scene, BOWL_AREA)];
+  }
   const [base, toppings] = extractFood(scene, BASE_GROUPS);
   const foods = getMainFoods(toppings);
   const pieceArea = createRoundArea(73 - 10 * scene.pieceScale);

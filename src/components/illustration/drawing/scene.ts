@@ -4,6 +4,7 @@ import {
   type BuiltInStyle,
 } from '../../../domain/ideas/types';
 import type { ColorScheme } from '../../../theme/tokens';
+import type { Layer } from './layers';
 
 interface StyleColors {
   broth: string;
@@ -20,6 +21,8 @@ export interface Scene {
   styleColors: StyleColors;
   colorScheme: ColorScheme;
 }
+
+export type DishDrawer = (scene: Scene) => Layer[];
 
 const STYLE_COLORS: Record<BuiltInStyle | 'custom', StyleColors> = {
   chinese: { broth: '#D9973F', stew: '#9C5526', seasoning: '#7A4322' },
@@ -47,6 +50,10 @@ export function extractFood(
     match,
     { ...scene, foods: scene.foods.filter(food => food !== match) },
   ];
+}
+
+export function hasFood({ foods }: Scene, groups: FoodGroup[]): boolean {
+  return foods.some(food => groups.includes(food.group));
 }
 
 export function scalePieces(scene: Scene, factor: number): Scene {

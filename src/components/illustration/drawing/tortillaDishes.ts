@@ -95,7 +95,10 @@ export function drawQuesadilla(scene: Scene): Layer[] {
     ];
     return addShadow(repeatLayers(wedge, [placement]), 3);
   });
-  return [...drawGlazedPlate(GLAZE_COLORS.navy), ...wedges];
+  return [
+    ...drawGlazedPlate(GLAZE_COLORS.navy),
+    ...repeatLayers(wedges, [{ x: 4, y: -1 }], 0.93),
+  ];
 }
 
 export function drawWraps(scene: Scene): Layer[] {
