@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatRelativeNight } from '../domain/planning/localDate';
+import {
+  clampToToday,
+  formatRelativeNight,
+} from '../domain/planning/localDate';
 import { getNightTitle } from '../domain/planning/nights';
 import type { LocalDate } from '../domain/planning/types';
 import { capitalizeText } from '../domain/formatText';
@@ -15,17 +18,22 @@ import QueryBoundary from './QueryBoundary';
 const LISTED_NIGHT_COUNT = 8;
 
 interface NightPickerProps {
+  firstDate?: LocalDate;
   excludedDate?: LocalDate;
   onSelect(date: LocalDate): void;
 }
 
 /** Lists the coming nights with what each holds. */
 export default function NightPicker({
+  firstDate,
   excludedDate,
   onSelect,
 }: NightPickerProps): ReactElement {
   const today = useToday();
-  const nightsQuery = useNights(today, LISTED_NIGHT_COUNT);
+  const nightsQuery = useNights(
+    clampToToday(firstDate, today),
+    LISTED_NIGHT_COUNT,
+  );
 
   return (
     <QueryBoundary query={nightsQuery} subject="your plan">

@@ -1,8 +1,14 @@
 import { v4 as createUuid } from 'uuid';
-import { createEmptyNight } from '../domain/planning/nights';
+import { listDates, shiftDate } from '../domain/planning/localDate';
+import {
+  createEmptyNight,
+  formatLeftoversSource,
+  LEFTOVERS_LOOKBACK_DAYS,
+} from '../domain/planning/nights';
 import type {
   LocalDate,
   Night,
+  NightInContext,
   NightWithIdeas,
 } from '../domain/planning/types';
 import type { SqlConnection } from '../services/storage';
@@ -41,6 +47,33 @@ export async function getNights(
       backupIdea: parseIdeaContent(row.backupIdea),
     };
   });
+}
+
+export async function getNight(
+  connection: SqlConnection,
+  date: LocalDate,
+): Promise<NightWithIdeas> {
+  const [night] = await getNights(connection, [date]);
+  return night;
+}
+
+/** Returns `dayCount` consecutive nights. The source of leftovers may precede `firstDate`. */
+export async function getNightsInContext(
+  connection: SqlConnection,
+  firstDate: LocalDate,
+  dayCount: number,
+): Promise<NightInContext[]> {
+  const nights = await getNights(
+    connection,
+    listDates(
+      shiftDate(firstDate, -LEFTOVERS_LOOKBACK_DAYS),
+      LEFTOVERS_LOOKBACK_DAYS + dayCount,
+    ),
+  );
+  return nights.slice(LEFTOVERS_LOOKBACK_DAYS).map(night => ({
+    ...night,
+    leftoversSource: formatLeftoversSource(night, nights),
+  }));
 }
 
 /** Stores `nights` by date. An empty night without notes has no row. */

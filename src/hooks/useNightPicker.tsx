@@ -6,6 +6,8 @@ import type { LocalDate } from '../domain/planning/types';
 interface NightPickerOptions {
   title: string;
   message?: string;
+  /** The first listed night, unless today is later. */
+  firstDate?: LocalDate;
   excludedDate?: LocalDate;
 }
 
@@ -17,12 +19,12 @@ type PickNight = (
 export function useNightPicker(): PickNight {
   const openSheet = useSheet();
   return useCallback(
-    ({ title, message, excludedDate }) =>
+    ({ title, message, ...pickerProps }) =>
       openSheet<LocalDate>({
         title,
         message,
         renderContent: close => (
-          <NightPicker excludedDate={excludedDate} onSelect={close} />
+          <NightPicker {...pickerProps} onSelect={close} />
         ),
       }),
     [openSheet],

@@ -1,8 +1,16 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useDatabase } from '../database/DatabaseContext';
-import { getNights } from '../database/nightRepository';
+import { getNights, getNightsInContext } from '../database/nightRepository';
 import { listDates } from '../domain/planning/localDate';
-import type { LocalDate, NightWithIdeas } from '../domain/planning/types';
+import type {
+  LocalDate,
+  NightInContext,
+  NightWithIdeas,
+} from '../domain/planning/types';
 import { QUERY_SCOPES } from './queryScopes';
 
 /** Queries `dayCount` consecutive nights, starting with `firstDate`. */
@@ -17,5 +25,24 @@ export function useNights(
       database.runExclusive(connection =>
         getNights(connection, listDates(firstDate, dayCount)),
       ),
+    // A write reloads only active queries, and a form must not start from an outdated result.
+    gcTime: 0,
+  });
+}
+
+/** Like `useNights`, with the source of leftovers. When `firstDate` changes, the previous nights stay until the new ones load. */
+export function useNightsInContext(
+  firstDate: LocalDate,
+  dayCount: number,
+): UseQueryResult<NightInContext[]> {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: [QUERY_SCOPES.nights, 'inContext', firstDate, dayCount],
+    queryFn: () =>
+      database.runExclusive(connection =>
+        getNightsInContext(connection, firstDate, dayCount),
+      ),
+    gcTime: 0,
+    placeholderData: keepPreviousData,
   });
 }

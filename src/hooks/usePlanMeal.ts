@@ -3,8 +3,7 @@ import {
   useChoiceSheet,
 } from '../components/sheet/useChoiceSheet';
 import { useToast } from '../components/toast/ToastContext';
-import { useDatabase } from '../database/DatabaseContext';
-import { getNights } from '../database/nightRepository';
+import { getNight } from '../database/nightRepository';
 import { formatRelativeNight, toLocalDate } from '../domain/planning/localDate';
 import {
   assignBackup,
@@ -12,6 +11,7 @@ import {
   getNightTitle,
 } from '../domain/planning/nights';
 import type { LocalDate, Meal, Night } from '../domain/planning/types';
+import { useDatabaseRead } from './useDatabaseRead';
 import { useUpdateNights } from './useUpdateNights';
 
 type MealSlot = 'meal' | 'backup';
@@ -28,7 +28,7 @@ const BACKUP_CHOICE: Choice<MealSlot> = {
 
 /** Returns a function that plans a meal, asking first if the night holds another plan. */
 export function usePlanMeal(): PlanMeal {
-  const database = useDatabase();
+  const readDatabase = useDatabaseRead();
   const askChoice = useChoiceSheet();
   const showToast = useToast();
   const updateNights = useUpdateNights();
@@ -55,19 +55,13 @@ export function usePlanMeal(): PlanMeal {
   }
 
   return async (date, meal) => {
-    const nights = await database
-      .runExclusive(connection => getNights(connection, [date]))
-      .catch(() => null);
-    if (nights === null) {
-      showToast({
-        kind: 'error',
-        message: 'We couldn’t open that night',
-        detail: 'Nothing has changed. Please try again.',
-      });
+    const night = await readDatabase('that night', connection =>
+      getNight(connection, date),
+    );
+    if (night === null) {
       return false;
     }
 
-    const [night] = nights;
     const isAlreadyPlanned =
       night.mealName === meal.name &&
       (meal.idea === null || night.ideaId === meal.idea.id);

@@ -17,6 +17,14 @@ export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseLocalDate(date), dayCount));
 }
 
+/** Returns `date`, or `today` if `date` is earlier or undefined. */
+export function clampToToday(
+  date: LocalDate | undefined,
+  today: LocalDate,
+): LocalDate {
+  return date !== undefined && date > today ? date : today;
+}
+
 /** Returns `dayCount` consecutive dates, starting with `firstDate`. */
 export function listDates(firstDate: LocalDate, dayCount: number): LocalDate[] {
   return Array.from({ length: dayCount }, (_, index) =>

@@ -73,7 +73,7 @@ export function swapNights(sourceNight: Night, targetNight: Night): Night[] {
 }
 
 /** Returns the latest meal in the LEFTOVERS_LOOKBACK_DAYS before `date`. `nights` must be in date order. */
-export function findLeftoversSource(
+function findLeftoversSource(
   date: LocalDate,
   nights: Night[],
 ): Night | undefined {

@@ -37,6 +37,11 @@ export interface NightWithIdeas extends Night {
   backupIdea: Idea | null;
 }
 
+export interface NightInContext extends NightWithIdeas {
+  /** For leftovers, the meal that they follow, such as `From Tuesday: Fish pie`. */
+  leftoversSource: string | null;
+}
+
 /** A dinner that can be planned. `idea` is null for a meal added by name. */
 export interface Meal {
   name: string;

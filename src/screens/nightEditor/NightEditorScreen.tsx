@@ -1,6 +1,29 @@
 import type { ReactElement } from 'react';
+import ScrollContent from '../../components/layout/ScrollContent';
 import StackLayout from '../../components/layout/StackLayout';
+import QueryBoundary from '../../components/QueryBoundary';
+import { formatLongDate } from '../../domain/planning/localDate';
+import { useNights } from '../../hooks/useNights';
+import type { StackRouteProps } from '../../navigation/routes';
+import NightForm from './NightForm';
 
-export default function NightEditorScreen(): ReactElement {
-  return <StackLayout title="Night">{null}</StackLayout>;
+export default function NightEditorScreen({
+  route,
+}: StackRouteProps<'NightEditor'>): ReactElement {
+  const { date } = route.params;
+  const nightsQuery = useNights(date, 1);
+
+  // The form stays mounted if a later reload fails, so typed text is kept.
+  if (nightsQuery.data) {
+    return <NightForm key={date} night={nightsQuery.data[0]} />;
+  }
+  return (
+    <StackLayout title={formatLongDate(date)}>
+      <ScrollContent>
+        <QueryBoundary query={nightsQuery} subject="this night">
+          {() => null}
+        </QueryBoundary>
+      </ScrollContent>
+    </StackLayout>
+  );
 }

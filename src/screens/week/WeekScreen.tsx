@@ -1,10 +1,122 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import ScrollContent from '../../components/layout/ScrollContent';
 import TabLayout from '../../components/layout/TabLayout';
+import NightRow from '../../components/NightRow';
+import QueryBoundary from '../../components/QueryBoundary';
+import { clampToToday, shiftDate } from '../../domain/planning/localDate';
+import { formatNightDetail } from '../../domain/planning/nightDetail';
+import type { LocalDate } from '../../domain/planning/types';
+import {
+  DAYS_PER_WEEK,
+  findWeekStartDate,
+  formatRelativeWeek,
+  formatWeekSpan,
+} from '../../domain/planning/weeks';
+import { useNightsInContext } from '../../hooks/useNights';
+import { useProGate } from '../../hooks/useProGate';
+import { useSetting } from '../../hooks/useSetting';
+import { useToday } from '../../hooks/useToday';
+import { useWeekPicker } from '../../hooks/useWeekPicker';
+import type { TabRouteProps } from '../../navigation/routes';
+import { useNightMenu } from './useNightMenu';
+import { useWeekMenu } from './useWeekMenu';
+import WeekPager from './WeekPager';
 
-export default function WeekScreen(): ReactElement {
+export default function WeekScreen({
+  navigation,
+  route,
+}: TabRouteProps<'Week'>): ReactElement {
+  const today = useToday();
+  const weekStart = useSetting('weekStart');
+  const selectedDate = clampToToday(route.params?.date, today);
+  const weekStartDate = findWeekStartDate(selectedDate, weekStart);
+  const currentWeekStartDate = findWeekStartDate(today, weekStart);
+  const isCurrentWeek = weekStartDate === currentWeekStartDate;
+
+  const nightsQuery = useNightsInContext(weekStartDate, DAYS_PER_WEEK);
+  const openWeekMenu = useWeekMenu(weekStartDate);
+  const openNightMenu = useNightMenu();
+  const pickWeek = useWeekPicker();
+  const requirePro = useProGate();
+
+  function showWeek(date: LocalDate): void {
+    navigation.setParams({ date });
+  }
+
+  function showPreviousWeek(): void {
+    if (isCurrentWeek) {
+      requirePro(() => navigation.navigate('History'));
+    } else {
+      showWeek(shiftDate(selectedDate, -DAYS_PER_WEEK));
+    }
+  }
+
+  async function showPickedWeek(): Promise<void> {
+    const pickedDate = await pickWeek({ title: 'Pick a week' });
+    if (pickedDate !== undefined) {
+      showWeek(pickedDate);
+    }
+  }
+
   return (
-    <TabLayout subtitle="Second Supper" title="Week">
-      {null}
+    <TabLayout
+      subtitle={formatWeekSpan(weekStartDate)}
+      title={formatRelativeWeek(weekStartDate, currentWeekStartDate)}
+      actions={
+        <>
+          <IconButton
+            icon={CalendarDays}
+            label="Pick a week"
+            onPress={showPickedWeek}
+          />
+          <IconButton
+            icon={Ellipsis}
+            label="Week menu"
+            onPress={openWeekMenu}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <QueryBoundary query={nightsQuery} subject="this week">
+          {nights => (
+            <View className="gap-2">
+              <WeekPager
+                nights={nights}
+                onPrevious={showPreviousWeek}
+                onNext={() => showWeek(shiftDate(selectedDate, DAYS_PER_WEEK))}
+              />
+              {!isCurrentWeek && (
+                <Button
+                  label="Back to this week"
+                  variant="text"
+                  icon={Undo2}
+                  className="-mt-3 max-w-full self-start"
+                  onPress={() => showWeek(today)}
+                />
+              )}
+              {nights.map(night => (
+                <NightRow
+                  key={night.date}
+                  night={night}
+                  detail={formatNightDetail(night)}
+                  isToday={night.date === today}
+                  onPress={() =>
+                    navigation.navigate('NightEditor', { date: night.date })
+                  }
+                  onOpenMenu={() => openNightMenu(night)}
+                />
+              ))}
+            </View>
+          )}
+        </QueryBoundary>
+      </ScrollContent>
     </TabLayout>
   );
 }

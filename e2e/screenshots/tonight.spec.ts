@@ -1,0 +1,53 @@
+import { test } from '@playwright/test';
+import { captureScreen } from '../support/captureScreen';
+import { LONGEST_MEAL_NAME, LONGEST_NOTES } from '../support/longText';
+import {
+  fillField,
+  openPreview,
+  pressButton,
+  pressControl,
+} from '../support/preview';
+
+test('empty', async ({ page }) => {
+  await openPreview(page);
+  await captureScreen(page, 'tonight-empty');
+});
+
+test('idea with a backup', async ({ page }) => {
+  await openPreview(page, 'data=sample');
+  await captureScreen(page, 'tonight-idea');
+  await pressButton(page, 'Switch');
+  await captureScreen(page, 'tonight-switched');
+});
+
+for (const status of ['Leftovers', 'Eating out', 'No plan']) {
+  test(status, async ({ page }) => {
+    await openPreview(page, 'data=sample');
+    await pressButton(page, 'Edit tonight');
+    await pressControl(page, 'radio', status);
+    await pressButton(page, 'Clear and change');
+    await pressButton(page, 'Save');
+    await page.getByText('Saved for tonight').click();
+    await captureScreen(
+      page,
+      `tonight-${status.toLowerCase().replace(' ', '-')}`,
+    );
+  });
+}
+
+test('longest text', async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, 'Add by name');
+  await fillField(page, 'Meal', LONGEST_MEAL_NAME);
+  await fillField(page, 'Backup', LONGEST_MEAL_NAME);
+  await fillField(page, 'Notes', LONGEST_NOTES);
+  await pressButton(page, 'Save');
+  await page.getByText('Saved for tonight').click();
+  await page.getByText('Plan a dinner').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tonight-longest-text');
+});
+
+test('large text', async ({ page }) => {
+  await openPreview(page, 'data=sample&textSize=200');
+  await captureScreen(page, 'tonight-large-text');
+});

@@ -1,0 +1,77 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getNightTitle } from '../domain/planning/nights';
+import Card from './Card';
+import IconButton from './IconButton';
+import type { PicturedMeal } from './illustration/mealArtwork';
+import MealThumbnail from './illustration/MealThumbnail';
+import { useIsNarrowScreen } from './layout/useIsNarrowScreen';
+import PressTarget, { type PressHandler } from './PressTarget';
+import Typography from './Typography';
+
+const CONTENT_CLASSES = 'flex-1 flex-row items-center gap-2.5 py-2 pl-2';
+
+interface DinnerCardProps {
+  meal: PicturedMeal;
+  detail: string | null;
+  /** Text that screen readers announce before the title. */
+  labelPrefix?: string;
+  /** Without it the card is read-only. */
+  onPress?: PressHandler;
+  menuButton?: { label: string; onPress: PressHandler };
+}
+
+/** A night or a favourite in a list: thumbnail, title, detail line and menu button. */
+export default function DinnerCard({
+  meal,
+  detail,
+  labelPrefix,
+  onPress,
+  menuButton,
+}: DinnerCardProps): ReactElement {
+  const thumbnailSize = useIsNarrowScreen() ? 44 : 52;
+  const title = getNightTitle(meal);
+  const label = [labelPrefix, title, detail].filter(Boolean).join(', ');
+  const content = (
+    <>
+      <MealThumbnail {...meal} size={thumbnailSize} />
+      <View className="flex-1">
+        <Typography variant="subheading">{title}</Typography>
+        {detail !== null && (
+          <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+            {detail}
+          </Typography>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <Card className="flex-row items-center">
+      {onPress ? (
+        <PressTarget
+          aria-label={label}
+          onPress={onPress}
+          className={CONTENT_CLASSES}
+        >
+          {content}
+        </PressTarget>
+      ) : (
+        <View
+          accessible
+          role="group"
+          aria-label={label}
+          className={CONTENT_CLASSES}
+        >
+          {content}
+        </View>
+      )}
+      <View className="min-w-3">
+        {menuButton && (
+          <IconButton icon={EllipsisVertical} variant="plain" {...menuButton} />
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, type ReactElement } from 'react';
+import DinnerCard from '../../components/DinnerCard';
+import { useMenuSheet } from '../../components/sheet/useMenuSheet';
+import { formatIdeaSummary } from '../../domain/planning/nightDetail';
+import type { FavouriteWithIdea } from '../../domain/planning/types';
+import { useFavouriteActions } from '../../hooks/useFavouriteActions';
+import { useNightPicker } from '../../hooks/useNightPicker';
+import { usePlanMeal } from '../../hooks/usePlanMeal';
+import SwipeToDelete from './SwipeToDelete';
+
+function FavouriteRow({
+  favourite,
+}: {
+  favourite: FavouriteWithIdea;
+}): ReactElement {
+  const navigation = useNavigation();
+  const openMenu = useMenuSheet();
+  const pickNight = useNightPicker();
+  const planMeal = usePlanMeal();
+  const { removeFavourite } = useFavouriteActions();
+  const { name, idea } = favourite;
+
+  async function planFavourite(): Promise<void> {
+    const date = await pickNight({
+      title: 'Add to which night?',
+      message: name,
+    });
+    if (date !== undefined) {
+      await planMeal(date, favourite);
+    }
+  }
+
+  function openFavouriteMenu(): Promise<void> {
+    const items = [
+      { title: 'Add to a night', icon: CalendarPlus, onSelect: planFavourite },
+      idea && {
+        title: 'See steps',
+        icon: BookOpen,
+        onSelect: () => navigation.navigate('IdeaDetail', { idea }),
+      },
+      {
+        title: 'Remove from favourites',
+        icon: Trash,
+        isDestructive: true,
+        onSelect: () => removeFavourite(favourite),
+      },
+    ];
+    return openMenu({ title: name, groups: [{ items }] });
+  }
+
+  return (
+    <SwipeToDelete onDelete={() => removeFavourite(favourite)}>
+      <DinnerCard
+        meal={{ status: 'meal', mealName: name, idea }}
+        detail={idea && formatIdeaSummary(idea)}
+        onPress={planFavourite}
+        menuButton={{
+          label: `Options for ${name}`,
+          onPress: openFavouriteMenu,
+        }}
+      />
+    </SwipeToDelete>
+  );
+}
+
+export default memo(FavouriteRow);

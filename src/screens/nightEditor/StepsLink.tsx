@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Button from '../../components/Button';
+import Typography from '../../components/Typography';
+import { formatIdeaSummary } from '../../domain/planning/nightDetail';
+import { getLinkedIdea } from '../../domain/planning/nightForm';
+import type { Meal } from '../../domain/planning/types';
+
+interface StepsLinkProps {
+  label: string;
+  /** The text of the name field. */
+  name: string;
+  linkedMeal: Meal;
+}
+
+/** Opens the idea of `linkedMeal`, or warns that `name` no longer refers to it. */
+export default function StepsLink({
+  label,
+  name,
+  linkedMeal,
+}: StepsLinkProps): ReactElement | null {
+  const navigation = useNavigation();
+  const idea = getLinkedIdea(name, linkedMeal);
+
+  if (linkedMeal.idea === null || name === '') {
+    return null;
+  }
+  return (
+    <View className="-mb-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
+      <Typography variant="caption" color="textSecondary" className="shrink">
+        {idea
+          ? formatIdeaSummary(idea)
+          : 'A new name won’t keep the cooking steps.'}
+      </Typography>
+      {idea && (
+        <Button
+          label={label}
+          variant="text"
+          onPress={() => navigation.navigate('IdeaDetail', { idea })}
+        />
+      )}
+    </View>
+  );
+}
