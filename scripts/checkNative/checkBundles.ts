@@ -11,6 +11,10 @@ const HERMESC_DIRECTORY =
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 /** Bundles unminified and compiles with a source map, as a release build with Hermes does. */
 function checkBundle(platform: 'android' | 'ios'): void {
   const bundlePath = `build/${platform}.js`;
@@ -25,8 +29,11 @@ function checkBundle(platform: 'android' | 'ios'): void {
     `--sourcemap-output=${sourceMapPath}`,
   );
 
-  const sourceMap: { sources: string[] } = JSON.parse(readText(sourceMapPath));
-  for (const source of sourceMap.sources.map(path => relative('.', path))) {
+  const sourceMap: IndexSourceMap = JSON.parse(readText(sourceMapPath));
+  const sourcePaths = sourceMap.sections.flatMap(
+    section => section.map.sources,
+  );
+  for (const source of sourcePaths.map(path => relative('.', path))) {
     assert(
       !DEVELOPMENT_SOURCE_PATTERN.test(source),
       `${bundlePath} contains ${source}`,
