@@ -1,7 +1,7 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { Platform } from 'react-native';
+import { groupTextLines } from '../../domain/detection/groupTextLines';
 import type { Detector } from '../../domain/detection/types';
-import { groupTextLines } from './groupTextLines';
 import NativeDetector from './specs/NativeDetector';
 import NativeTextRecognizerIOS from './specs/NativeTextRecognizerIOS';
 

@@ -36,6 +36,8 @@ function printPdf(html: string): Promise<PDFResult> {
     generatePDF({
       html,
       ...A4_SIZE_POINTS,
+      // Resolves the markup's font URLs on Android. iOS resolves them against the app bundle.
+      baseURL: 'file:///android_asset/fonts/',
       padding: 0,
       bgColor: '#FFFFFF',
       shouldPrintBackgrounds: true,

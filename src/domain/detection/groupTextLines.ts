@@ -1,4 +1,8 @@
-import type { TextLine } from './specs/NativeTextRecognizerIOS';
+import type { PhotoRegion } from './types';
+
+interface TextLine extends PhotoRegion {
+  text: string;
+}
 
 /** Whether `line` is under `previousLine`, with a gap smaller than the height of either. */
 function isNextLine(previousLine: TextLine, line: TextLine): boolean {
@@ -13,7 +17,7 @@ function isNextLine(previousLine: TextLine, line: TextLine): boolean {
 }
 
 /**
- * Groups Apple Vision's lines into blocks like ML Kit's, so that a name split across lines stays
+ * Groups recognized `lines` into blocks like ML Kit's, so that a name split across lines stays
  * together and the text of adjacent packages stays apart.
  */
 export function groupTextLines(lines: TextLine[]): TextLine[][] {
