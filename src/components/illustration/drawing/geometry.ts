@@ -8,7 +8,7 @@ interface PathPoint {
 /** One or more subpaths. Concatenating shapes merges them into one path. */
 export type Shape = PathPoint[];
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

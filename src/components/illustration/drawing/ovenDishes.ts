@@ -23,6 +23,7 @@ import {
   repeatLayers,
   strokeShape,
 } from './layers';
+import { sortColors } from './pieces';
 import {
   type Area,
   arrangeInRing,
@@ -49,6 +50,7 @@ const SHELL_GROUPS: FoodGroup[] = [
   'squash',
   'soft_vegetable',
   'potato',
+  'cooked_potato',
   'mushroom',
   'tomato',
   'avocado',
@@ -192,19 +194,19 @@ export function drawStuffedVegetables(scene: Scene): Layer[] {
   if (!shell) {
     return drawGratin(scene);
   }
-  const { fillColor, accentColor } = shell.appearance;
+  const [skinColor, fleshColor] = sortColors(shell.appearance);
   const isPepper = shell.group === 'pepper';
   const half = [
     fillShape(
       isPepper ? PEPPER_OUTLINE : createRoundedRect(36, 55, 36),
-      fillColor,
+      skinColor,
     ),
     ...(isPepper ? [PEPPER_STALK] : []),
     fillShape(
       createRoundedRect(30, isPepper ? 43 : 49, 28),
-      isPepper ? darkenColor(fillColor, 0.3) : accentColor,
+      isPepper ? darkenColor(skinColor, 0.3) : fleshColor,
     ),
-    ...drawMixture(scalePieces(stuffing, 0.7), { radiusX: 28, radiusY: 41 }),
+    ...drawMixture(scalePieces(stuffing, 0.7), { radiusX: 26, radiusY: 39 }),
   ];
   const placements = [
     { x: -40, y: 2, rotation: -7 },

@@ -10,7 +10,7 @@ import {
 import type { Layer } from './layers';
 
 /** Returns the two colours of a food, darker first. A skin or a crust is darker than the flesh. */
-function sortColors({
+export function sortColors({
   fillColor,
   accentColor,
 }: FoodAppearance): [string, string] {
