@@ -1,4 +1,9 @@
 import { v4 as createUuid } from 'uuid';
+import { createItem } from '../src/domain/foods/items';
+import { parseFoodEntries } from '../src/domain/foods/parseFoodEntries';
+import type { CookingMethod } from '../src/domain/foods/types';
+import { generateIdeas } from '../src/domain/ideas/generateIdeas';
+import type { BuiltInStyle } from '../src/domain/ideas/types';
 import { shiftDate, toLocalDate } from '../src/domain/planning/localDate';
 import { createEmptyNight } from '../src/domain/planning/nights';
 import type {
@@ -16,6 +21,24 @@ const PAST_DAY_COUNT = 43;
 
 function createNamedMeal(name: string): Meal {
   return { name, idea: null };
+}
+
+/** Returns the first idea for `typedFoods` that uses `method`, or the first of any method. */
+function generateMeal(
+  typedFoods: string,
+  style: BuiltInStyle,
+  method: CookingMethod,
+): Meal {
+  const items = parseFoodEntries(typedFoods).flatMap(entry =>
+    entry.food ? createItem(entry.food, entry) : [],
+  );
+  const ideas = generateIdeas(items, {
+    style,
+    maxMinutes: 60,
+    vegetarian: false,
+  });
+  const idea = ideas.find(candidate => candidate.method === method) ?? ideas[0];
+  return { name: idea.title, idea };
 }
 
 function createPlan(status: Plan['status'], meal?: Meal, backup?: Meal): Plan {
@@ -41,11 +64,31 @@ function createTemplate(name: string, plans: Plan[]): Template {
 export async function insertSampleData(
   connection: SqlConnection,
 ): Promise<void> {
-  const salad = createNamedMeal('Tomato and feta salad');
-  const friedRice = createNamedMeal('Chicken and broccoli fried rice');
-  const hash = createNamedMeal('Potato and pepper hash');
-  const soup = createNamedMeal('Chicken and rice soup');
-  const curry = createNamedMeal('Chickpea curry');
+  const salad = generateMeal(
+    '3 tomatoes, feta, cucumber, cooked chickpeas',
+    'mediterranean',
+    'assemble',
+  );
+  const friedRice = generateMeal(
+    '2 cooked chicken, 2 cooked rice, broccoli, 2 carrots',
+    'chinese',
+    'stir_fry',
+  );
+  const hash = generateMeal(
+    '3 cooked potatoes, red pepper, 2 eggs',
+    'british',
+    'pan_fry',
+  );
+  const soup = generateMeal(
+    'cooked chicken, cooked rice, 2 carrots',
+    'italian',
+    'simmer',
+  );
+  const curry = generateMeal(
+    '2 cooked chickpeas, 2 spinach, 2 tomatoes',
+    'indian',
+    'pan_fry',
+  );
   const [bolognese, beansOnToast, fishPie, pizza, tacos, roast] = [
     'Spaghetti bolognese',
     'Beans on toast',

@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { LONGEST_MEAL_NAME, LONGEST_NOTES } from '../support/longText';
 import {
@@ -8,6 +8,11 @@ import {
   pressControl,
 } from '../support/preview';
 
+async function waitForToastToExpire(page: Page) {
+  await page.getByRole('alert').waitFor();
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+}
+
 test('empty', async ({ page }) => {
   await openPreview(page);
   await captureScreen(page, 'tonight-empty');
@@ -16,6 +21,7 @@ test('empty', async ({ page }) => {
 test('idea with a backup', async ({ page }) => {
   await openPreview(page, 'data=sample');
   await captureScreen(page, 'tonight-idea');
+  await expect(page.getByText('Cook from leftovers')).toBeInViewport();
   await pressButton(page, 'Switch');
   await captureScreen(page, 'tonight-switched');
 });
@@ -27,7 +33,7 @@ for (const status of ['Leftovers', 'Eating out', 'No plan']) {
     await pressControl(page, 'radio', status);
     await pressButton(page, 'Clear and change');
     await pressButton(page, 'Save');
-    await page.getByText('Saved for tonight').click();
+    await waitForToastToExpire(page);
     await captureScreen(
       page,
       `tonight-${status.toLowerCase().replace(' ', '-')}`,
@@ -42,7 +48,7 @@ test('longest text', async ({ page }) => {
   await fillField(page, 'Backup', LONGEST_MEAL_NAME);
   await fillField(page, 'Notes', LONGEST_NOTES);
   await pressButton(page, 'Save');
-  await page.getByText('Saved for tonight').click();
+  await waitForToastToExpire(page);
   await page.getByText('Plan a dinner').scrollIntoViewIfNeeded();
   await captureScreen(page, 'tonight-longest-text');
 });

@@ -33,10 +33,7 @@ export default function DatePickerButton({
     <DatePicker
       value={parseLocalDate(minimumDate)}
       minimumDate={parseLocalDate(minimumDate)}
-      onSelect={date => {
-        setIsOpen(false);
-        onSelect(toLocalDate(date));
-      }}
+      onSelect={date => onSelect(toLocalDate(date))}
       onDismiss={() => setIsOpen(false)}
     />
   );

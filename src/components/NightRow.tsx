@@ -62,7 +62,7 @@ export default function NightRow({
           <PressTarget
             aria-label={`${dateLabel}, Add dinner`}
             onPress={onPress}
-            className="min-h-[60px] flex-row items-center gap-3 rounded-card border-[1.5px] border-dashed border-border px-5 py-2"
+            className="min-h-[60px] flex-row items-center gap-3 rounded-card border-2 border-dashed border-border px-5 py-2"
           >
             <Icon icon={Plus} color="textSecondary" />
             <Typography color="textSecondary" className="shrink">

@@ -38,12 +38,12 @@ export default function WeekPicker({
     currentWeekStartDate,
     LISTED_WEEK_COUNT * DAYS_PER_WEEK,
   );
-  const [isSelectionExcluded, setIsSelectionExcluded] = useState(false);
+  const [rejectionCount, setRejectionCount] = useState(0);
 
   function selectDate(date: LocalDate): void {
     const weekStartDate = findWeekStartDate(date, weekStart);
     if (weekStartDate === excludedWeekStartDate) {
-      setIsSelectionExcluded(true);
+      setRejectionCount(rejectionCount + 1);
     } else {
       onSelect(weekStartDate);
     }
@@ -83,12 +83,17 @@ export default function WeekPicker({
                 );
               })}
           </ListGroup>
-          {isSelectionExcluded && (
+          {rejectionCount > 0 && (
             <Typography role="alert" variant="caption" color="danger">
               That’s the same week. Pick a date in another one.
             </Typography>
           )}
-          <DatePickerButton minimumDate={today} onSelect={selectDate} />
+          {/* The key restores the button after Android's dialog has closed on a rejected date. */}
+          <DatePickerButton
+            key={rejectionCount}
+            minimumDate={today}
+            onSelect={selectDate}
+          />
         </View>
       )}
     </QueryBoundary>

@@ -41,7 +41,7 @@ function FavouriteList({
         <StatusPanel
           emojiName="magnifying-glass-tilted-left"
           title="No favourites match"
-          message="Check the spelling or try a shorter word."
+          message="Try a shorter word."
         >
           <Button
             label="Show all favourites"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import DinnerCard from '../../components/DinnerCard';
 import { useMenuSheet } from '../../components/sheet/useMenuSheet';
 import { formatIdeaSummary } from '../../domain/planning/nightDetail';
@@ -22,6 +22,7 @@ function FavouriteRow({
   const pickNight = useNightPicker();
   const planMeal = usePlanMeal();
   const { removeFavourite } = useFavouriteActions();
+  const isSwipingRef = useRef(false);
   const { name, idea } = favourite;
 
   async function planFavourite(): Promise<void> {
@@ -53,11 +54,16 @@ function FavouriteRow({
   }
 
   return (
-    <SwipeToDelete onDelete={() => removeFavourite(favourite)}>
+    <SwipeToDelete
+      onSwipingChange={isSwiping => {
+        isSwipingRef.current = isSwiping;
+      }}
+      onDelete={() => removeFavourite(favourite)}
+    >
       <DinnerCard
         meal={{ status: 'meal', mealName: name, idea }}
         detail={idea && formatIdeaSummary(idea)}
-        onPress={planFavourite}
+        onPress={() => !isSwipingRef.current && planFavourite()}
         menuButton={{
           label: `Options for ${name}`,
           onPress: openFavouriteMenu,

@@ -12,6 +12,7 @@ const DELETE_THRESHOLD = 110;
 const CONTAINER_STYLE: ViewStyle = { overflow: 'visible', marginBottom: 8 };
 
 interface SwipeToDeleteProps {
+  onSwipingChange(isSwiping: boolean): void;
   onDelete(): Promise<void>;
   children: ReactNode;
 }
@@ -31,6 +32,7 @@ function renderDeleteAction(): ReactElement {
 }
 
 export default function SwipeToDelete({
+  onSwipingChange,
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactElement {
@@ -48,6 +50,8 @@ export default function SwipeToDelete({
       containerStyle={CONTAINER_STYLE}
       rightThreshold={DELETE_THRESHOLD}
       renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableOpen={deleteRow}
     >
       {children}

@@ -11,7 +11,7 @@ import { useTheme } from '../../theme/useTheme';
 const MIN_PICTURE_SIZE = 96;
 const MAX_PICTURE_SIZE = 250;
 /** The picture takes this share of the screen height above BASE_SCREEN_HEIGHT. */
-const EXTRA_HEIGHT_SHARE = 0.4;
+const EXTRA_HEIGHT_SHARE = 0.33;
 const BASE_SCREEN_HEIGHT = 568;
 
 interface NightHeroProps {

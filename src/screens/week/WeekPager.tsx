@@ -21,19 +21,29 @@ export default function WeekPager({
   onNext,
 }: WeekPagerProps): ReactElement {
   return (
-    <View className="mb-1 flex-row items-center gap-1.5">
-      <View className="mr-3 flex-1 gap-1.5">
-        <Typography variant="caption" color="textSecondary">
+    <View className="mb-1 flex-row items-center gap-3 rounded-hero border border-border bg-surface px-1">
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous week"
+        variant="plain"
+        onPress={onPrevious}
+      />
+      <View className="flex-1 gap-1 pb-2 pt-1">
+        <Typography
+          variant="caption"
+          color="textSecondary"
+          className="text-center"
+        >
           {formatPlannedCount(nights)}
         </Typography>
         <WeekProgress nights={nights} className="self-stretch" />
       </View>
       <IconButton
-        icon={ChevronLeft}
-        label="Previous week"
-        onPress={onPrevious}
+        icon={ChevronRight}
+        label="Next week"
+        variant="plain"
+        onPress={onNext}
       />
-      <IconButton icon={ChevronRight} label="Next week" onPress={onNext} />
     </View>
   );
 }

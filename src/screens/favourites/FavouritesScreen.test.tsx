@@ -1,0 +1,146 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildIdea } from '../../../test/builders/ideas';
+import { buildFavourite, buildNight } from '../../../test/builders/planning';
+import { renderApp } from '../../../test/renderApp';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  pressButton,
+} from '../../../test/userActions';
+
+const IDEA = buildIdea();
+const FAVOURITES = [
+  buildFavourite('Crème fraîche pasta'),
+  buildFavourite('Golden rice', { ideaId: IDEA.id }),
+  buildFavourite('Tacos'),
+];
+const ALL_NAMES = FAVOURITES.map(favourite => favourite.name);
+
+async function openFavourites(records = {}) {
+  const services = await renderApp({
+    ideas: [IDEA],
+    favourites: FAVOURITES,
+    ...records,
+  });
+  await openTab('Favourites');
+  return services;
+}
+
+function getListedNames() {
+  return screen
+    .getAllByLabelText(/^Options for /)
+    .map(button => button.props.accessibilityLabel.replace('Options for ', ''));
+}
+
+/** The test renderer has no layout to measure a drag against, so this fires the event of a completed swipe. */
+async function swipeRow(name) {
+  fireEvent(screen.getByText(name), 'swipeableOpen');
+  await advanceTime();
+}
+
+describe('search', () => {
+  beforeEach(() => openFavourites());
+
+  it('ignores case and accents', async () => {
+    await fillField('Search favourites', 'CREME');
+
+    expect(getListedNames()).toEqual(['Crème fraîche pasta']);
+  });
+
+  it('says when nothing matches', async () => {
+    await fillField('Search favourites', 'lasagne');
+
+    expect(screen.getByText('No favourites match')).toBeOnTheScreen();
+  });
+
+  it.each(['Clear search', 'Show all favourites'])(
+    'is reset by "%s"',
+    async buttonName => {
+      await fillField('Search favourites', 'lasagne');
+
+      await pressButton(buttonName);
+
+      expect(getListedNames()).toEqual(ALL_NAMES);
+    },
+  );
+});
+
+describe('removal', () => {
+  it('follows a swipe', async () => {
+    await openFavourites();
+
+    await swipeRow('Golden rice');
+
+    expect(getListedNames()).toEqual(['Crème fraîche pasta', 'Tacos']);
+  });
+
+  it('is available from the menu', async () => {
+    await openFavourites();
+    await pressButton('Options for Tacos');
+
+    await pressButton('Remove from favourites');
+
+    expect(getListedNames()).toEqual(['Crème fraîche pasta', 'Golden rice']);
+  });
+
+  it('is undone at the same index', async () => {
+    await openFavourites();
+    await swipeRow('Golden rice');
+
+    await pressButton('Undo');
+
+    expect(getListedNames()).toEqual(ALL_NAMES);
+  });
+
+  it('reports a failed write and keeps the row', async () => {
+    const { connection } = await openFavourites();
+    connection.failingSql = /^DELETE/;
+
+    await swipeRow('Tacos');
+
+    expect(screen.getByText('We couldn’t save that')).toBeOnTheScreen();
+    expect(getListedNames()).toEqual(ALL_NAMES);
+  });
+
+  it('leaves a night that uses the favourite with its steps', async () => {
+    await openFavourites({
+      nights: [buildNight({ mealName: 'Golden rice', ideaId: IDEA.id })],
+    });
+    await swipeRow('Golden rice');
+
+    await openTab('Tonight');
+    await pressButton('See steps');
+
+    expect(screen.getByText(IDEA.steps[0])).toBeOnTheScreen();
+  });
+});
+
+it('assigns a tapped favourite to the chosen night', async () => {
+  await openFavourites();
+  await pressButton('Tacos');
+
+  await pressButton(/Friday 15 January/);
+  await openTab('Week');
+
+  expect(screen.getByLabelText('Friday 15 January, Tacos')).toBeOnTheScreen();
+});
+
+it('opens the steps of a favourite idea', async () => {
+  await openFavourites();
+  await pressButton('Options for Golden rice');
+
+  await pressButton('See steps');
+
+  expect(screen.getByText(IDEA.steps[0])).toBeOnTheScreen();
+});
+
+it('renders only the first rows of 1,000 favourites', async () => {
+  const favourites = Array.from({ length: 1000 }, (_, index) =>
+    buildFavourite(`Dish ${index}`),
+  );
+
+  await openFavourites({ favourites });
+
+  expect(getListedNames().length).toBeLessThan(50);
+});

@@ -1,0 +1,199 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { buildNight, TODAY } from '../../../test/builders/planning';
+import { renderApp } from '../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../test/userActions';
+import { getNight } from '../../database/nightRepository';
+
+const PLANNED_NIGHT = buildNight({
+  mealName: 'Soup',
+  backupName: 'Toast',
+  notes: 'Home late',
+});
+
+async function editEmptyNight() {
+  const services = await renderApp();
+  await pressButton('Add by name');
+  return services;
+}
+
+async function editPlannedNight() {
+  const services = await renderApp({ nights: [PLANNED_NIGHT] });
+  await pressButton('Edit tonight');
+  return services;
+}
+
+describe('saving', () => {
+  it('stores the meal, the backup and the notes', async () => {
+    const { connection } = await editEmptyNight();
+    await fillField('Meal', 'Soup');
+    await fillField('Backup', 'Toast');
+    await fillField('Notes', 'Home late');
+
+    await pressButton('Save');
+
+    expect(await getNight(connection, TODAY)).toMatchObject(PLANNED_NIGHT);
+  });
+
+  it('returns to the previous screen, which shows the change', async () => {
+    await editEmptyNight();
+    await fillField('Meal', 'Curry');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('heading', { name: 'Curry' })).toBeOnTheScreen();
+  });
+
+  it('requires a meal name', async () => {
+    await editEmptyNight();
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Give the meal a name.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Meal', 80],
+    ['Backup', 80],
+    ['Notes', 200],
+  ])(
+    'refuses a long paste into %s without cutting it',
+    async (label, maxLength) => {
+      const pastedText = 'a'.repeat(10_000);
+      await editPlannedNight();
+      await fillField(label, pastedText);
+
+      await pressButton('Save');
+
+      expect(screen.getByRole('alert')).toHaveTextContent(
+        `Keep it to ${maxLength} characters.`,
+        { exact: false },
+      );
+      expect(screen.getByLabelText(label)).toHaveDisplayValue(pastedText);
+    },
+  );
+
+  it('reports a failed write and keeps the form', async () => {
+    const { connection } = await editEmptyNight();
+    await fillField('Meal', 'Curry');
+    connection.failingSql = /^INSERT/;
+
+    await pressButton('Save');
+
+    expect(screen.getByText('We couldn’t save that')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Meal')).toHaveDisplayValue('Curry');
+  });
+
+  it('reopens with the restored night after Undo', async () => {
+    await editPlannedNight();
+    await fillField('Meal', 'Curry');
+    await pressButton('Save');
+    await pressButton('Undo');
+
+    await pressButton('Edit tonight');
+
+    expect(screen.getByLabelText('Meal')).toHaveDisplayValue('Soup');
+  });
+});
+
+describe('changing the status', () => {
+  it('needs no confirmation without names', async () => {
+    await editEmptyNight();
+
+    await pressControl('radio', 'Leftovers');
+
+    expect(screen.getByRole('radio', { name: 'Leftovers' })).toBeChecked();
+  });
+
+  it('offers no backup without a meal', async () => {
+    await editEmptyNight();
+
+    await pressControl('radio', 'No plan');
+
+    expect(screen.queryByLabelText('Backup')).not.toBeOnTheScreen();
+  });
+
+  it('clears both names after confirmation', async () => {
+    const { connection } = await editPlannedNight();
+    await pressControl('radio', 'Eating out');
+
+    await pressButton('Clear and change');
+    await pressButton('Save');
+
+    expect(await getNight(connection, TODAY)).toMatchObject(
+      buildNight({ status: 'eating_out', notes: 'Home late' }),
+    );
+  });
+
+  it('keeps the meal if the confirmation is declined', async () => {
+    await editPlannedNight();
+    await pressControl('radio', 'Eating out');
+
+    await pressButton('Keep the meal');
+
+    expect(screen.getByLabelText('Meal')).toHaveDisplayValue('Soup');
+  });
+});
+
+describe('clearing the night', () => {
+  it('empties it', async () => {
+    await editPlannedNight();
+
+    await pressButton('Clear night');
+
+    expect(screen.getByText('Nothing planned tonight')).toBeOnTheScreen();
+  });
+
+  it('can be undone', async () => {
+    const { connection } = await editPlannedNight();
+    await pressButton('Clear night');
+
+    await pressButton('Undo');
+
+    expect(await getNight(connection, TODAY)).toMatchObject(PLANNED_NIGHT);
+  });
+});
+
+describe('going back', () => {
+  beforeEach(editPlannedNight);
+
+  it('leaves an unedited form at once', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Soup' })).toBeOnTheScreen();
+  });
+
+  it('keeps the edits on "Keep editing"', async () => {
+    await fillField('Meal', 'Curry');
+    await pressButton('Back');
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Meal')).toHaveDisplayValue('Curry');
+  });
+
+  it('drops the edits on "Discard changes"', async () => {
+    await fillField('Meal', 'Curry');
+    await pressButton('Back');
+
+    await pressButton('Discard changes');
+
+    expect(screen.getByRole('heading', { name: 'Soup' })).toBeOnTheScreen();
+  });
+});
+
+it('scrolls to the focused notes when the keyboard shrinks the form', async () => {
+  await editPlannedNight();
+  // fireEvent passes an event from the label up to the first ancestor that handles it.
+  const notesLabel = screen.getByText('Notes');
+  fireEvent(notesLabel, 'focus');
+  ScrollView.prototype.scrollToEnd.mockClear();
+
+  fireEvent(notesLabel, 'layout');
+
+  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
+});

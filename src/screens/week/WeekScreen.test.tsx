@@ -1,0 +1,259 @@
+import { screen } from '@testing-library/react-native';
+import { buildIdea } from '../../../test/builders/ideas';
+import { buildNight } from '../../../test/builders/planning';
+import { renderApp, restartApp } from '../../../test/renderApp';
+import { setTimeZone } from '../../../test/timeZone';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  resumeApp,
+} from '../../../test/userActions';
+
+const IDEA = buildIdea();
+const NIGHTS = [
+  buildNight({ date: '2027-01-06', mealName: 'Risotto' }),
+  buildNight({ date: '2027-01-12', mealName: 'Soup', backupName: 'Toast' }),
+  buildNight({ date: '2027-01-13', status: 'leftovers' }),
+  buildNight({ date: '2027-01-14', mealName: 'Rice', ideaId: IDEA.id }),
+  buildNight({ date: '2027-01-15', status: 'eating_out', notes: 'At 7' }),
+  buildNight({ date: '2027-01-17', status: 'no_plan' }),
+  buildNight({ date: '2027-01-20', mealName: 'Tacos' }),
+];
+
+async function openWeek(options = {}) {
+  const services = await renderApp({
+    ideas: [IDEA],
+    nights: NIGHTS,
+    ...options,
+  });
+  await openTab('Week');
+  return services;
+}
+
+function getRowLabels() {
+  return screen
+    .getAllByLabelText(/day \d+ \w+, /)
+    .map(row => row.props.accessibilityLabel);
+}
+
+async function moveThursday(targetName) {
+  await pressButton('Options for Thursday');
+  await pressButton('Move or swap');
+  await pressButton(targetName);
+}
+
+describe('rows', () => {
+  it('describe the seven nights and mark today', async () => {
+    await openWeek();
+
+    expect(getRowLabels()).toEqual([
+      'Monday 11 January, Add dinner',
+      'Today, Tuesday 12 January, Soup, Backup: Toast',
+      'Wednesday 13 January, Leftovers, From Tuesday: Soup',
+      'Thursday 14 January, Rice, 25 min · ≈ 880 kcal',
+      'Friday 15 January, Eating out, At 7',
+      'Saturday 16 January, Add dinner',
+      'Sunday 17 January, No plan',
+    ]);
+  });
+
+  it('keep a night on its date west of UTC', async () => {
+    setTimeZone('America/New_York');
+
+    await openWeek({
+      now: '2025-10-22T20:30',
+      nights: [buildNight({ date: '2025-10-25', mealName: 'Chilli' })],
+    });
+
+    expect(getRowLabels()[5]).toBe('Saturday 25 October, Chilli');
+  });
+
+  it('list each date once in a Sunday week with a clock change', async () => {
+    setTimeZone('America/New_York');
+
+    await openWeek({ now: '2023-11-07T18:00', settings: { weekStart: 'sun' } });
+
+    const dayNumbers = getRowLabels().map(label => Number(label.match(/\d+/)));
+    expect(dayNumbers).toEqual([5, 6, 7, 8, 9, 10, 11]);
+  });
+});
+
+describe('changing week', () => {
+  it('shows the next week', async () => {
+    await openWeek();
+
+    await pressButton('Next week');
+
+    expect(getRowLabels()[2]).toBe('Wednesday 20 January, Tacos');
+  });
+
+  it('shows no spinner while the next week loads', async () => {
+    const { connection } = await openWeek();
+    jest.spyOn(connection, 'executeSql').mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Next week');
+
+    expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen();
+  });
+
+  it.each(['Previous week', 'Back to this week'])(
+    'returns with "%s"',
+    async buttonName => {
+      await openWeek();
+      await pressButton('Next week');
+
+      await pressButton(buttonName);
+
+      expect(screen.getByText('11 – 17 January')).toBeOnTheScreen();
+    },
+  );
+
+  it('lists how full each coming week is', async () => {
+    await openWeek();
+
+    await pressButton('Pick a week');
+
+    expect(
+      screen.getByRole('button', { name: /18 – 24 January/ }),
+    ).toHaveTextContent(/1 of 7 planned/);
+  });
+
+  it('shows the week of a picked date', async () => {
+    await openWeek();
+    await pressButton('Pick a week');
+    await pressButton('Pick a date');
+
+    await fillField('Date', '2027-06-17');
+
+    expect(screen.getByText('14 – 20 June')).toBeOnTheScreen();
+  });
+
+  it('moves on when the displayed week has passed', async () => {
+    await openWeek();
+    await pressButton('Next week');
+
+    await resumeApp('2027-01-26T09:00');
+
+    expect(screen.getByText('25 – 31 January')).toBeOnTheScreen();
+  });
+
+  it('opens the Paywall when a free user goes back past this week', async () => {
+    await openWeek();
+
+    await pressButton('Previous week');
+
+    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+  });
+
+  it('opens History when a subscriber goes back past this week', async () => {
+    await openWeek({ billing: 'pro' });
+
+    await pressButton('Previous week');
+
+    expect(screen.getByText(/Risotto/)).toBeOnTheScreen();
+  });
+});
+
+describe('the night menu', () => {
+  it('moves a plan with its idea to an empty night', async () => {
+    await openWeek();
+
+    await moveThursday(/Saturday 16/);
+
+    expect(getRowLabels()).toEqual(
+      expect.arrayContaining([
+        'Thursday 14 January, Add dinner',
+        'Saturday 16 January, Rice, 25 min · ≈ 880 kcal',
+      ]),
+    );
+  });
+
+  it('swaps two planned nights', async () => {
+    await openWeek();
+
+    await moveThursday(/Friday 15/);
+
+    expect(getRowLabels().slice(3, 5)).toEqual([
+      'Thursday 14 January, Eating out, At 7',
+      'Friday 15 January, Rice, 25 min · ≈ 880 kcal',
+    ]);
+  });
+
+  it('undoes a swap', async () => {
+    await openWeek();
+    const originalLabels = getRowLabels();
+    await moveThursday(/Friday 15/);
+
+    await pressButton('Undo');
+
+    expect(getRowLabels()).toEqual(originalLabels);
+  });
+
+  it('keeps the source night when a move fails part-way', async () => {
+    const services = await openWeek();
+    const originalLabels = getRowLabels();
+    services.connection.failingSql = /^INSERT INTO nights/;
+
+    await moveThursday(/Saturday 16/);
+    await restartApp(services);
+    await openTab('Week');
+
+    expect(getRowLabels()).toEqual(originalLabels);
+  });
+
+  it('offers the nights of a future week as targets', async () => {
+    await openWeek();
+    await pressButton('Next week');
+    await pressButton('Options for Wednesday');
+    await pressButton('Move or swap');
+
+    await pressButton(/Sunday 24/);
+
+    expect(getRowLabels()[6]).toBe('Sunday 24 January, Tacos');
+  });
+
+  it.each([
+    ['Switch to backup', 'Today, Tuesday 12 January, Toast, Backup: Soup'],
+    ['Clear night', 'Today, Tuesday 12 January, Add dinner'],
+  ])('applies "%s"', async (itemName, expectedLabel) => {
+    await openWeek();
+    await pressButton('Options for Tuesday');
+
+    await pressButton(itemName);
+
+    expect(getRowLabels()[1]).toBe(expectedLabel);
+  });
+
+  it('opens the steps of a planned idea', async () => {
+    await openWeek();
+    await pressButton('Options for Thursday');
+
+    await pressButton('See steps');
+
+    expect(screen.getByText(IDEA.steps[0])).toBeOnTheScreen();
+  });
+});
+
+describe('the week menu', () => {
+  it.each([
+    ['free', 7],
+    ['pro', 0],
+  ])('for a %s user locks %i actions', async (billing, expectedCount) => {
+    await openWeek({ billing });
+
+    await pressButton('Week menu');
+
+    expect(screen.queryAllByText('Pro')).toHaveLength(expectedCount);
+  });
+
+  it('exports the displayed week as text for a free user', async () => {
+    const { files } = await openWeek();
+    await pressButton('Next week');
+    await pressButton('Week menu');
+
+    await pressButton('Export text');
+
+    expect(JSON.stringify(files.shareText.mock.calls)).toContain('Tacos');
+  });
+});
