@@ -1,10 +1,12 @@
 import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh';
+import { usePhotoExpiry } from '../hooks/usePhotoExpiry';
 import { useStorageErrorToast } from '../hooks/useStorageErrorToast';
 import { useWidgetSync } from '../hooks/useWidgetSync';
 
 /** Runs the work that belongs to no screen. */
 export default function BackgroundTasks(): null {
   useEntitlementRefresh();
+  usePhotoExpiry();
   useStorageErrorToast();
   useWidgetSync();
   return null;
