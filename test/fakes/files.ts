@@ -21,3 +21,12 @@ export function createFakeFiles() {
     releaseDirectory: jest.fn(async () => {}),
   };
 }
+
+/** Returns a result for `pickFile`. */
+export function buildPickedFile(text: string, sizeBytes = text.length) {
+  return {
+    fileName: 'backup.json',
+    sizeBytes,
+    readText: jest.fn(async () => text),
+  };
+}

@@ -9,28 +9,31 @@ import { useIsPro } from '../../hooks/useIsPro';
 import { useProGate } from '../../hooks/useProGate';
 import LinkRow from './LinkRow';
 
-const ROWS = [
-  { routeName: 'Templates', title: 'Templates', icon: LayoutList },
-  { routeName: 'CustomStyles', title: 'Custom styles', icon: ChefHat },
-  { routeName: 'History', title: 'Week history', icon: RotateCcwClock },
-] as const;
-
 export default function ProToolsGroup(): ReactElement {
-  const navigation = useNavigation();
-  const isPro = useIsPro();
+  const { navigate } = useNavigation();
   const requirePro = useProGate();
+  const badge = useIsPro() ? undefined : <ProBadge />;
 
   return (
     <ListGroup title="Planning tools">
-      {ROWS.map(({ routeName, title, icon }) => (
-        <LinkRow
-          key={routeName}
-          icon={icon}
-          title={title}
-          trailing={isPro ? undefined : <ProBadge />}
-          onPress={() => requirePro(() => navigation.navigate(routeName))}
-        />
-      ))}
+      <LinkRow
+        icon={LayoutList}
+        title="Templates"
+        trailing={badge}
+        onPress={() => requirePro(() => navigate('Templates'))}
+      />
+      <LinkRow
+        icon={ChefHat}
+        title="Custom styles"
+        trailing={badge}
+        onPress={() => requirePro(() => navigate('CustomStyles'))}
+      />
+      <LinkRow
+        icon={RotateCcwClock}
+        title="Week history"
+        trailing={badge}
+        onPress={() => requirePro(() => navigate('History'))}
+      />
     </ListGroup>
   );
 }

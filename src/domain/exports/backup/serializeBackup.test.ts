@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+import { buildIdea } from '../../../../test/builders/ideas';
+import { buildFavourite, buildNight } from '../../../../test/builders/planning';
+import { DEFAULT_SETTINGS } from '../../../stores/settings';
+import { FOODS } from '../../foods/catalog';
+import { createCustomItem } from '../../foods/customFood';
+import { createItem } from '../../foods/items';
+import { FOOD_CATEGORIES, MAX_ITEM_COUNT, MAX_PIECES } from '../../foods/types';
+import { generateIdeas } from '../../ideas/generateIdeas';
+import { BUILT_IN_STYLES } from '../../ideas/types';
+import { parseBackup } from './parseBackup';
+import { serializeBackup } from './serializeBackup';
+
+const createdAt = '2027-01-12T17:30:00.000Z';
+const EMPTY_TABLES = {
+  ideas: [],
+  nights: [],
+  favourites: [],
+  templates: [],
+  customStyles: [],
+};
+const storedIdea = { ...buildIdea(), createdAt };
+
+function serializeTables(tables, settings = DEFAULT_SETTINGS) {
+  return serializeBackup(
+    { ...EMPTY_TABLES, ...tables },
+    settings,
+    new Date(createdAt),
+  );
+}
+
+it('writes a valid backup of a fresh install', () => {
+  expect(parseBackup(serializeTables({}))).toMatchObject({
+    backup: EMPTY_TABLES,
+  });
+});
+
+it('omits an idea that nothing refers to', () => {
+  expect(JSON.parse(serializeTables({ ideas: [storedIdea] })).ideas).toEqual(
+    [],
+  );
+});
+
+it.each([
+  ['meal', { nights: [buildNight({ ideaId: storedIdea.id })] }],
+  ['backup', { nights: [buildNight({ backupIdeaId: storedIdea.id })] }],
+  [
+    'favourite',
+    { favourites: [buildFavourite('Rice', { ideaId: storedIdea.id })] },
+  ],
+  ['template', { templates: [{ nights: [{ ideaId: storedIdea.id }] }] }],
+])('keeps the idea of a %s', (_name, tables) => {
+  const json = serializeTables({ ...tables, ideas: [storedIdea] });
+
+  expect(JSON.parse(json).ideas).toEqual([storedIdea]);
+});
+
+it('omits exportDirectory', () => {
+  const exportDirectory = { name: 'Plans', accessToken: 'bookmark' };
+
+  const json = serializeTables({}, { ...DEFAULT_SETTINGS, exportDirectory });
+
+  expect(JSON.parse(json).settings).not.toHaveProperty('exportDirectory');
+});
+
+it('round-trips generated ideas', () => {
+  const itemArbitrary = fc.constantFrom(
+    ...FOODS.map((food, index) =>
+      createItem(food, { pieces: (index % MAX_PIECES) + 1, confidence: 0.5 }),
+    ),
+    ...FOOD_CATEGORIES.map(category =>
+      createCustomItem({ name: 'Nan’s special', category }),
+    ),
+  );
+  const customStyle = {
+    id: 'style',
+    name: 'Smoky',
+    seasonings: ['paprika', 'cumin'],
+    method: 'bake',
+  };
+  const inputs = fc.sample(
+    fc.tuple(
+      fc.uniqueArray(itemArbitrary, { maxLength: MAX_ITEM_COUNT, size: 'max' }),
+      fc.constantFrom(...BUILT_IN_STYLES, customStyle),
+    ),
+    { numRuns: 200, seed: 1 },
+  );
+  const ideas = inputs
+    .flatMap(([items, style]) =>
+      generateIdeas(items, { style, maxMinutes: 60, vegetarian: false }),
+    )
+    .map((idea, index) => ({ ...idea, id: `${idea.id}-${index}`, createdAt }));
+  const favourites = ideas.map(({ id, title }) =>
+    buildFavourite(title, { id, ideaId: id }),
+  );
+
+  const result = parseBackup(serializeTables({ ideas, favourites }));
+
+  expect(ideas.length).toBeGreaterThan(200);
+  expect(result.backup.ideas).toEqual(ideas);
+});

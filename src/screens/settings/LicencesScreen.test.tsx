@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+import { dependencies } from '../../../package.json';
+import { openSettingsPage } from '../../../test/settingsActions';
+import { pressButton } from '../../../test/userActions';
+import { LIBRARY_CREDITS } from './credits';
+
+const ROW_NAME = 'Licences and credits';
+
+it('credits every dependency of package.json', () => {
+  const creditedNames = LIBRARY_CREDITS.flatMap(credit =>
+    credit.notices.map(notice => notice.name),
+  );
+
+  expect(creditedNames).toEqual(
+    expect.arrayContaining(Object.keys(dependencies)),
+  );
+});
+
+it('opens the copyright notice and the terms of a credit', async () => {
+  await openSettingsPage(ROW_NAME);
+
+  await pressButton(/^Typefaces/);
+
+  expect(screen.getByText(/The Fraunces Project Authors/)).toBeOnTheScreen();
+  expect(screen.getByText(/SIL Open Font License/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['android', 1],
+  ['ios', 0],
+])(
+  'on %s lists the labeler model %i times',
+  async (platform, expectedCount) => {
+    await openSettingsPage(ROW_NAME, { platform });
+
+    expect(screen.queryAllByText(/Mobile Object Labeler/)).toHaveLength(
+      expectedCount,
+    );
+  },
+);
