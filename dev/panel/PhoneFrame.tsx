@@ -4,7 +4,7 @@ import {
   SafeAreaFrameContext,
   SafeAreaInsetsContext,
 } from 'react-native-safe-area-context';
-import { TEXT_SIZES } from '../../src/theme/tokens';
+import { MAX_FONT_SCALES, TEXT_SIZES } from '../../src/theme/tokens';
 import { getPreviewOption } from '../previewOptions';
 import OptionsPanel from './OptionsPanel';
 
@@ -14,13 +14,14 @@ const MIN_NOTCHED_HEIGHT = 800;
 const NOTCHED_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const STATUS_BAR_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
 
-/** A browser has no system font scale. This doubles every text variant, even those that a phone caps. */
-const LARGE_TEXT_CSS = Object.entries(TEXT_SIZES)
-  .filter(([variant]) => variant !== 'tabLabel')
-  .map(
-    ([variant, [size, lineHeight]]) =>
-      `.phone .text-${variant} { font-size: ${size * 2}px; line-height: ${lineHeight * 2}px }`,
-  )
+/** A browser has no system font scale, so this sets every text variant to its largest size. */
+const LARGE_TEXT_CSS = (Object.keys(TEXT_SIZES) as (keyof typeof TEXT_SIZES)[])
+  .map(variant => {
+    const [size, lineHeight] = TEXT_SIZES[variant].map(
+      points => points * MAX_FONT_SCALES[variant],
+    );
+    return `.phone .text-${variant} { font-size: ${size}px; line-height: ${lineHeight}px }`;
+  })
   .join('\n');
 
 /** Supplies a phone's safe area. A wide window also gets a device frame and the options panel. */

@@ -11,6 +11,10 @@ const VARIANTS = {
     color: 'textPrimary',
   },
   raised: { classes: 'bg-surface', color: 'textPrimary' },
+  inset: {
+    classes: 'border-[3px] border-surfaceMuted bg-surfaceRaised',
+    color: 'textPrimary',
+  },
   plain: { classes: '', color: 'textSecondary' },
 } satisfies Record<string, { classes: string; color: ColorToken }>;
 

@@ -3,10 +3,10 @@ import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { FONT_FAMILIES, TEXT_SIZES } from '../theme/tokens';
+import { FONT_FAMILIES, MAX_FONT_SCALES, TEXT_SIZES } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import Icon from './Icon';
-import Typography, { MAX_FONT_SCALE } from './Typography';
+import Typography from './Typography';
 
 type InputProps = Pick<
   TextInputProps,
@@ -75,7 +75,7 @@ export default function TextField({
         <Input
           accessibilityLabel={label}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.bodyLarge}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           onFocus={() => setIsFocused(true)}

@@ -1,21 +1,25 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { MAX_FONT_SCALES } from '../theme/tokens';
 
-const VARIANT_CLASSES = {
-  display: 'font-serif text-display',
-  title: 'font-serif text-title',
-  heading: 'font-serif text-heading',
-  subheading: 'font-serif text-subheading',
-  bodyLarge: 'font-sans text-bodyLarge',
-  bodyLargeBold: 'font-sansBold text-bodyLarge',
-  body: 'font-sans text-body',
-  caption: 'font-sans text-caption',
-  captionBold: 'font-sansBold text-caption',
-  label: 'font-sansBold text-label',
-  overline: 'font-sansBold text-overline uppercase tracking-[0.8px]',
-  tabLabel: 'font-sansBold text-tabLabel',
-};
+const VARIANTS = {
+  display: ['display', 'font-serif text-display'],
+  title: ['title', 'font-serif text-title'],
+  heading: ['heading', 'font-serif text-heading'],
+  subheading: ['subheading', 'font-serif text-subheading'],
+  bodyLarge: ['bodyLarge', 'font-sans text-bodyLarge'],
+  bodyLargeBold: ['bodyLarge', 'font-sansBold text-bodyLarge'],
+  body: ['body', 'font-sans text-body'],
+  caption: ['caption', 'font-sans text-caption'],
+  captionBold: ['caption', 'font-sansBold text-caption'],
+  label: ['label', 'font-sansBold text-label'],
+  overline: [
+    'overline',
+    'font-sansBold text-overline uppercase tracking-[0.8px]',
+  ],
+  tabLabel: ['tabLabel', 'font-sansBold text-tabLabel'],
+} as const;
 
 const COLOR_CLASSES = {
   textPrimary: 'text-textPrimary',
@@ -28,12 +32,10 @@ const COLOR_CLASSES = {
   danger: 'text-danger',
 };
 
-export const MAX_FONT_SCALE = 2;
-
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 interface TypographyProps extends TextProps {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: keyof typeof VARIANTS;
   color?: TextColor;
   /** Layout and alignment classes only. */
   className?: string;
@@ -45,14 +47,11 @@ export default function Typography({
   className,
   ...textProps
 }: TypographyProps): ReactElement {
+  const [textSize, variantClasses] = VARIANTS[variant];
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={clsx(
-        VARIANT_CLASSES[variant],
-        COLOR_CLASSES[color],
-        className,
-      )}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[textSize]}
+      className={clsx(variantClasses, COLOR_CLASSES[color], className)}
       {...textProps}
     />
   );

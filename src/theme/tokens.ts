@@ -69,6 +69,20 @@ export const TEXT_SIZES = {
   tabLabel: [11, 16],
 } as const;
 
+/** The largest system font scale that each variant follows. Text that is already large grows less. */
+export const MAX_FONT_SCALES: Record<keyof typeof TEXT_SIZES, number> = {
+  display: 1.2,
+  title: 1.35,
+  heading: 1.7,
+  subheading: 1.9,
+  bodyLarge: 2,
+  body: 2,
+  caption: 2,
+  label: 2,
+  overline: 2,
+  tabLabel: 1,
+};
+
 export const RADII = { control: 14, card: 20, hero: 28 };
 
 export const GUTTER = 20;

@@ -1,14 +1,21 @@
-import type { ReactElement } from 'react';
-import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useContentStyle } from './useContentStyle';
+
+interface ScrollContentProps {
+  ref?: Ref<ComponentRef<typeof ScrollView>>;
+  children: ReactNode;
+}
 
 /** A screen's scrolling column. An unbounded list uses a FlatList with `useContentStyle` instead. */
 export default function ScrollContent({
+  ref,
   children,
-}: Pick<ScrollViewProps, 'children'>): ReactElement {
+}: ScrollContentProps): ReactElement {
   const contentStyle = useContentStyle();
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
     >

@@ -35,12 +35,7 @@ export default function StackLayout({
         style={{ paddingTop: top }}
       >
         <BackButton />
-        <Typography
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={1.2}
-          className="flex-1"
-        >
+        <Typography role="heading" variant="title" className="flex-1">
           {title}
         </Typography>
         {actions}

@@ -24,14 +24,8 @@ export default function TabLayout({
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
       <View className="flex-row flex-wrap items-end justify-between gap-2 px-gutter pb-2.5">
         <View className="shrink">
-          <Typography color="textSecondary" maxFontSizeMultiplier={1.4}>
-            {subtitle}
-          </Typography>
-          <Typography
-            role="heading"
-            variant="display"
-            maxFontSizeMultiplier={1.2}
-          >
+          <Typography color="textSecondary">{subtitle}</Typography>
+          <Typography role="heading" variant="display">
             {title}
           </Typography>
         </View>

@@ -123,12 +123,7 @@ export default function Sheet<Result>({
             style={{ paddingBottom: bottom + 8 }}
           >
             <View className="flex-row items-center gap-3">
-              <Typography
-                role="heading"
-                variant="title"
-                maxFontSizeMultiplier={1.4}
-                className="flex-1"
-              >
+              <Typography role="heading" variant="title" className="flex-1">
                 {title}
               </Typography>
               <IconButton icon={X} label="Close" onPress={() => closeSheet()} />

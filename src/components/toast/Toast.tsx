@@ -54,7 +54,7 @@ export default function Toast({
               swipeEnabled={false}
               animationDuration={0}
               containerStyle={NOTIFIER_STYLE}
-              onStartHiding={onDismiss}
+              onHidden={onDismiss}
             />
           </View>
           {action && (

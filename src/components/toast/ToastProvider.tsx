@@ -23,11 +23,13 @@ export default function ToastProvider({
   const showToast = useCallback<ShowToast>(
     options =>
       setToast(
-        <Toast
-          key={createUuid()}
-          {...options}
-          onDismiss={() => setToast(null)}
-        />,
+        options && (
+          <Toast
+            key={createUuid()}
+            {...options}
+            onDismiss={() => setToast(null)}
+          />
+        ),
       ),
     [],
   );

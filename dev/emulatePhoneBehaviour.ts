@@ -1,0 +1,42 @@
+import { BackHandler, TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+
+/** Makes the Escape key act as Android's back button. */
+function emulateBackButton(): void {
+  const handlers: (() => unknown)[] = [];
+  Object.assign(BackHandler, {
+    addEventListener(_eventName: string, handler: () => unknown) {
+      handlers.unshift(handler);
+      return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+    },
+  });
+  addEventListener(
+    'keyup',
+    event => event.key === 'Escape' && handlers.some(handler => handler()),
+  );
+}
+
+/** react-native-web ignores `submitBehavior` and blurs a field in the task after Enter. */
+function keepFocusOnSubmit(): void {
+  addEventListener(
+    'keydown',
+    ({ key, target }) => {
+      if (key === 'Enter' && target instanceof HTMLInputElement) {
+        target.blur = () => Reflect.deleteProperty(target, 'blur');
+      }
+    },
+    { capture: true },
+  );
+}
+
+/** Supplies the phone behaviour that react-native-web lacks. */
+export function emulatePhoneBehaviour(): void {
+  emulateBackButton();
+  keepFocusOnSubmit();
+  // BottomSheetTextInput calls currentlyFocusedInput on blur.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+  });
+  // Hides inactive tabs.
+  enableScreens();
+}
