@@ -1,4 +1,9 @@
-import { type ConfirmedItem, MAX_ITEM_COUNT, MAX_PIECES } from '../foods/types';
+import {
+  type ConfirmedItem,
+  MAX_ITEM_COUNT,
+  MAX_PIECES,
+  MIN_PIECES,
+} from '../foods/types';
 import type { FoodRow } from './types';
 
 export type RowLimit = 'item_count' | 'pieces';
@@ -46,7 +51,10 @@ export function insertRow(
   );
   const resultingRow = existingRow ? mergeRows(existingRow, newRow) : newRow;
 
-  if (resultingRow.item.pieces > MAX_PIECES) {
+  if (
+    newRow.item.pieces < MIN_PIECES ||
+    resultingRow.item.pieces > MAX_PIECES
+  ) {
     return { exceededLimit: 'pieces' };
   }
   if (existingRow) {

@@ -16,10 +16,16 @@ export interface ScanSession {
   photoUris: string[];
   /** The result for the last photo, or null if no photo was analysed. */
   detectionOutcome: DetectionOutcome | null;
+  /** The items of the last list that became tonight's dinner. */
+  previousItems: ConfirmedItem[];
 }
 
 export const EMPTY_SCAN_SESSION: ScanSession = {
   rows: [],
   photoUris: [],
   detectionOutcome: null,
+  previousItems: [],
 };
+
+/** A detected item with a lower confidence starts unchecked. */
+export const MIN_CHECKED_CONFIDENCE = 0.4;

@@ -1,0 +1,37 @@
+import type { FoodEntry } from '../foods/foodEntry';
+import { createItem } from '../foods/items';
+import { MAX_ENTRY_LENGTH, parseFoodEntries } from '../foods/parseFoodEntries';
+import type { ConfirmedItem } from '../foods/types';
+
+export interface TypedText {
+  entries: FoodEntry[];
+  /** The entry that suggestions are for: the first unmatched one, otherwise the last. */
+  activeEntry: FoodEntry | undefined;
+  /** Set if the text is too long to be parsed. */
+  lengthMessage?: string;
+}
+
+export function parseTypedText(text: string): TypedText {
+  if (text.length > MAX_ENTRY_LENGTH) {
+    return {
+      entries: [],
+      activeEntry: undefined,
+      lengthMessage: `That’s too long. Add up to ${MAX_ENTRY_LENGTH} characters at a time.`,
+    };
+  }
+  const entries = parseFoodEntries(text);
+  return {
+    entries,
+    activeEntry:
+      entries.find(entry => !entry.food && !entry.isBasic) ?? entries.at(-1),
+  };
+}
+
+/** Returns the item that `entry` describes, or undefined if it matched no food. */
+export function createEntryItem({
+  food,
+  pieces,
+  state,
+}: FoodEntry): ConfirmedItem | undefined {
+  return food && createItem(food, { pieces, state });
+}

@@ -1,0 +1,212 @@
+import { screen } from '@testing-library/react-native';
+import { buildItem } from '../../../test/builders/items';
+import { addFoods, openConfirm } from '../../../test/ideaActions';
+import { renderApp, restartApp } from '../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../test/userActions';
+import { FOODS } from '../../domain/foods/catalog';
+import { createItem } from '../../domain/foods/items';
+
+async function renderConfirm(options) {
+  const services = await renderApp(options);
+  await openConfirm();
+  return services;
+}
+
+function listRowLabels() {
+  return screen
+    .queryAllByRole('checkbox')
+    .map(row => row.props.accessibilityLabel);
+}
+
+function getInput() {
+  return screen.getByLabelText('Add a food');
+}
+
+describe('typed input', () => {
+  beforeEach(() => renderConfirm());
+
+  it('adds each matched food of a list', async () => {
+    await addFoods('2 eggs, leftover rice and brocoli');
+
+    expect(listRowLabels()).toEqual(['Rice', 'Eggs']);
+  });
+
+  it('keeps a misspelt food in the field', async () => {
+    await addFoods('2 eggs, leftover rice and brocoli');
+
+    expect(getInput()).toHaveDisplayValue('brocoli');
+  });
+
+  it('applies the typed count to a chosen suggestion', async () => {
+    await fillField('Add a food', '3 carots');
+    await pressButton('Carrots');
+
+    expect(screen.getByText('3 carrots')).toBeOnTheScreen();
+  });
+
+  it('merges a repeated food', async () => {
+    await addFoods('2 eggs');
+    await addFoods('an EGG');
+
+    expect(screen.getByText('3 eggs')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['25 eggs', 'Each food can have 1 to 20 pieces.'],
+    ['0 eggs', 'Each food can have 1 to 20 pieces.'],
+    ['???', 'Type the name of a food, like “2 eggs”.'],
+    ['olive oil', 'No need to add oil, salt or water'],
+  ])('explains why "%s" is not added', async (text, expectedMessage) => {
+    await addFoods(text);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('names the limit for a 10,000-character paste', async () => {
+    await addFoods('egg, '.repeat(2000));
+
+    expect(screen.getByText(/up to 300 characters/)).toBeOnTheScreen();
+  });
+
+  it('adds an unknown food by category', async () => {
+    await fillField('Add a food', 'oca');
+    await pressButton('Add “oca” as your own food');
+    await pressButton('Vegetable');
+
+    expect(listRowLabels()).toEqual(['Oca']);
+  });
+
+  it('asks whether a custom sauce is vegetarian', async () => {
+    await fillField('Add a food', 'zzaatar drizzle');
+    await pressButton(/as your own food/);
+    await pressButton('Sauce');
+
+    expect(screen.getByText('Is it vegetarian?')).toBeOnTheScreen();
+  });
+
+  it('includes text left in the field when getting ideas', async () => {
+    await addFoods('rice');
+    await fillField('Add a food', '2 eggs');
+    await pressButton('Get ideas');
+
+    expect(screen.getAllByText('Uses both')).not.toHaveLength(0);
+  });
+});
+
+describe('rows', () => {
+  const items = [buildItem('egg', 2), buildItem('rice', 3, 'cooked')];
+
+  it('restores a deleted row at its index on undo', async () => {
+    await renderConfirm({ items });
+
+    await pressButton('Delete Rice');
+    await pressButton('Undo');
+
+    expect(listRowLabels()).toEqual(['Eggs', 'Rice']);
+  });
+
+  it('restores a cleared list on undo', async () => {
+    await renderConfirm({ items });
+
+    await pressButton('Clear');
+    await pressButton('Undo');
+
+    expect(listRowLabels()).toEqual(['Eggs', 'Rice']);
+  });
+
+  it('survive a restart', async () => {
+    const services = await renderConfirm();
+    await addFoods('2 eggs');
+
+    await restartApp(services);
+    await openConfirm();
+
+    expect(listRowLabels()).toEqual(['Eggs']);
+  });
+
+  it('stay on screen when they cannot be persisted', async () => {
+    const { keyValueStorage } = await renderConfirm();
+    keyValueStorage.setItem.mockRejectedValue(new Error('disk is full'));
+
+    await addFoods('2 eggs');
+
+    expect(
+      screen.getByText('We couldn’t save that for next time'),
+    ).toBeOnTheScreen();
+    expect(listRowLabels()).toEqual(['Eggs']);
+  });
+
+  it('stop at 20 pieces', async () => {
+    await renderConfirm({ items: [buildItem('egg', 20)] });
+
+    expect(screen.getByRole('button', { name: 'More Eggs' })).toBeDisabled();
+  });
+
+  it('are limited to 15, with a message', async () => {
+    const vegetables = FOODS.filter(
+      food => food.category === 'vegetable',
+    ).slice(0, 15);
+    await renderConfirm({ items: vegetables.map(food => createItem(food)) });
+
+    await addFoods('ham');
+
+    expect(screen.getByText(/up to 15 foods/)).toBeOnTheScreen();
+  });
+});
+
+describe('changing a food', () => {
+  beforeEach(async () => {
+    await renderConfirm({ items: [buildItem('rice', 3, 'cooked')] });
+    await pressButton('Change Rice');
+    await fillField('What is it really?', 'chick');
+    await pressButton('Chicken');
+  });
+
+  it('keeps the pieces', () => {
+    expect(screen.getByText('3 breasts')).toBeOnTheScreen();
+  });
+
+  it('does not carry the cooked state over to raw meat', () => {
+    expect(screen.getByRole('radio', { name: 'Raw' })).toBeChecked();
+  });
+});
+
+describe('Get ideas', () => {
+  it('is disabled with only a sauce', async () => {
+    await renderConfirm({ items: [buildItem('soy sauce')] });
+
+    expect(screen.getByRole('button', { name: 'Get ideas' })).toBeDisabled();
+  });
+
+  it('says what is missing when the main food is unchecked', async () => {
+    await renderConfirm({ items: [buildItem('egg')] });
+
+    await pressControl('checkbox', 'Eggs');
+
+    expect(screen.getByText(/Tick or add a main food/)).toBeOnTheScreen();
+  });
+
+  it('turns the confirmed foods into chips', async () => {
+    await renderConfirm({ items: [buildItem('salmon', 2, 'cooked')] });
+    await pressButton('Get ideas');
+    await pressButton('Back');
+    await pressButton('Clear');
+
+    await pressButton('Cooked salmon');
+
+    expect(screen.getByRole('radio', { name: 'Cooked' })).toBeChecked();
+  });
+});
+
+it('adds a chip’s food once on a double tap', async () => {
+  await renderConfirm();
+
+  await pressButton('Eggs');
+  await pressButton('Eggs');
+
+  expect(screen.getByText('1 egg')).toBeOnTheScreen();
+});

@@ -1,0 +1,60 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  LayoutAnimationConfig,
+  LinearTransition,
+} from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import Button from '../../components/Button';
+import StatusPanel from '../../components/StatusPanel';
+import { useStores } from '../../stores/StoresContext';
+import FoodRowCard from './FoodRowCard';
+import { useRowActions } from './useRowActions';
+
+const ROW_ANIMATIONS = {
+  entering: FadeIn.duration(180),
+  exiting: FadeOut.duration(120),
+  layout: LinearTransition.duration(180),
+};
+
+function FoodRowList(): ReactElement {
+  const { scanSession } = useStores();
+  const rows = useStore(scanSession, session => session.rows);
+  const previousItems = useStore(scanSession, session => session.previousItems);
+  const { addItem } = useRowActions();
+
+  if (rows.length === 0) {
+    return (
+      <StatusPanel
+        emojiName="basket"
+        title="Your list is empty"
+        message="Tap a food above, or type a few at once: “2 eggs, leftover rice and peas”."
+      >
+        {previousItems.length > 0 && (
+          <Button
+            label="Use your last list again"
+            variant="secondary"
+            icon={RotateCcw}
+            onPress={() => [...previousItems].reverse().forEach(addItem)}
+          />
+        )}
+      </StatusPanel>
+    );
+  }
+  return (
+    <LayoutAnimationConfig skipEntering skipExiting>
+      <View className="gap-3">
+        {rows.map(row => (
+          <Animated.View key={row.id} {...ROW_ANIMATIONS}>
+            <FoodRowCard row={row} />
+          </Animated.View>
+        ))}
+      </View>
+    </LayoutAnimationConfig>
+  );
+}
+
+export default memo(FoodRowList);

@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, openTab, pressButton, pressElement } from './userActions';
+
+export async function openConfirm() {
+  await openTab('Scan');
+  await pressButton('Type it in');
+}
+
+export async function addFoods(text: string) {
+  await fillField('Add a food', text);
+  await pressButton('Add');
+}
+
+export async function openIdeas() {
+  await openConfirm();
+  await pressButton('Get ideas');
+}
+
+export function getIdeaCards() {
+  return screen.queryAllByRole('button', { name: /kcal/ });
+}
+
+/** Opens the idea card at `index` and returns its title. */
+export async function openIdea(index = 0) {
+  await pressElement(getIdeaCards()[index]);
+  return screen.getAllByRole('heading')[0].props.children;
+}
