@@ -1,0 +1,144 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildItem } from '../../../test/builders/items';
+import { buildNight, TODAY } from '../../../test/builders/planning';
+import { openConfirm, openIdea, openIdeas } from '../../../test/ideaActions';
+import { renderApp } from '../../../test/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+} from '../../../test/userActions';
+import { listFavourites } from '../../database/favouriteRepository';
+import { getNights } from '../../database/nightRepository';
+
+const TOMORROW = '2027-01-13';
+
+async function renderIdeaDetail(options) {
+  const services = await renderApp({
+    items: [buildItem('egg', 2), buildItem('rice')],
+    ...options,
+  });
+  await openIdeas();
+  const title = await openIdea();
+  const getNight = async date =>
+    (await getNights(services.connection, [date]))[0];
+  return { ...services, title, getNight };
+}
+
+describe('Add to tonight', () => {
+  it('adds once on a double tap', async () => {
+    const { getNight, title } = await renderIdeaDetail();
+    const button = screen.getByRole('button', { name: 'Add to tonight' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime();
+
+    expect(screen.getByText('Added to tonight')).toBeOnTheScreen();
+    expect(await getNight(TODAY)).toMatchObject({
+      mealName: title,
+      backupName: null,
+    });
+  });
+
+  it('restores a replaced meal on undo', async () => {
+    const { getNight } = await renderIdeaDetail({
+      nights: [buildNight({ mealName: 'Fish pie' })],
+    });
+    await pressButton('Add to tonight');
+    await pressButton('Replace');
+
+    await pressButton('Undo');
+
+    expect((await getNight(TODAY)).mealName).toBe('Fish pie');
+  });
+
+  it('offers no backup on a night marked as eating out', async () => {
+    await renderIdeaDetail({ nights: [buildNight({ status: 'eating_out' })] });
+
+    await pressButton('Add to tonight');
+
+    expect(screen.getByRole('button', { name: 'Replace' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Set as backup' })).toBeNull();
+  });
+
+  it('stays on the idea with an error when the write fails', async () => {
+    const { connection, title } = await renderIdeaDetail();
+    connection.failingSql = /INSERT INTO nights/;
+
+    await pressButton('Add to tonight');
+
+    expect(screen.getByText('We couldn’t save that')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  });
+
+  it('leaves the finished list one tap away', async () => {
+    await renderIdeaDetail();
+    await pressButton('Add to tonight');
+    await openConfirm();
+
+    await pressButton('Use your last list again');
+
+    expect(screen.getByText('2 eggs')).toBeOnTheScreen();
+  });
+});
+
+describe('Add to another night', () => {
+  it('lists what each night holds', async () => {
+    await renderIdeaDetail({
+      nights: [buildNight({ date: TOMORROW, mealName: 'Fish pie' })],
+    });
+
+    await pressButton('Add to another night');
+
+    expect(screen.getByRole('button', { name: /Tomorrow/ })).toHaveTextContent(
+      /Fish pie/,
+    );
+  });
+
+  it('plans the idea on the chosen night', async () => {
+    const { getNight, title } = await renderIdeaDetail();
+
+    await pressButton('Add to another night');
+    await pressButton(/Tomorrow/);
+
+    expect((await getNight(TOMORROW)).mealName).toBe(title);
+  });
+});
+
+describe('Favourite', () => {
+  it('saves the idea', async () => {
+    const { connection, title } = await renderIdeaDetail();
+
+    await pressButton('Favourite');
+
+    expect(await listFavourites(connection)).toMatchObject([
+      { name: title, idea: { title } },
+    ]);
+  });
+
+  it('removes the idea on a second press', async () => {
+    const { connection } = await renderIdeaDetail();
+    await pressButton('Favourite');
+
+    await pressButton('Remove from favourites');
+
+    expect(await listFavourites(connection)).toEqual([]);
+  });
+});
+
+it('checks a pressed step', async () => {
+  await renderIdeaDetail();
+
+  await pressElement(screen.getAllByRole('checkbox')[0]);
+
+  expect(screen.getAllByRole('checkbox')[0]).toBeChecked();
+});
+
+it('keeps the screen awake only while it is open', async () => {
+  const { device } = await renderIdeaDetail();
+
+  await pressButton('Back');
+
+  expect(device.setKeepAwake.mock.calls).toEqual([[true], [false]]);
+});

@@ -1,0 +1,66 @@
+import clsx from 'clsx';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import Icon from '../../components/Icon';
+import PressTarget from '../../components/PressTarget';
+import Typography from '../../components/Typography';
+import { splitByPhrases } from '../../domain/splitByPhrases';
+
+interface StepRowProps {
+  stepNumber: number;
+  text: string;
+  emphasizedPhrases: string[];
+}
+
+export default function StepRow({
+  stepNumber,
+  text,
+  emphasizedPhrases,
+}: StepRowProps): ReactElement {
+  const [isDone, setIsDone] = useState(false);
+  const color = isDone ? 'textSecondary' : 'textPrimary';
+
+  return (
+    <PressTarget
+      role="checkbox"
+      aria-checked={isDone}
+      onPress={() => setIsDone(!isDone)}
+      className="min-h-11 flex-row gap-3 py-1"
+    >
+      <View
+        className={clsx(
+          'h-8 w-8 items-center justify-center rounded-full',
+          isDone ? 'bg-successSurface' : 'bg-accentSurface',
+        )}
+      >
+        {isDone ? (
+          <Icon icon={Check} size={16} color="success" />
+        ) : (
+          <Typography
+            variant="label"
+            color="accent"
+            maxFontSizeMultiplier={1.3}
+          >
+            {stepNumber}
+          </Typography>
+        )}
+      </View>
+      <Typography
+        variant="bodyLarge"
+        color={color}
+        className={clsx('flex-1 pt-1', isDone && 'line-through')}
+      >
+        {splitByPhrases(text, emphasizedPhrases).map((segment, index) =>
+          segment.isMatch ? (
+            <Typography key={index} variant="bodyLargeBold" color={color}>
+              {segment.text}
+            </Typography>
+          ) : (
+            segment.text
+          ),
+        )}
+      </Typography>
+    </PressTarget>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Badge from '../../components/Badge';
+import Card from '../../components/Card';
+import MealThumbnail from '../../components/illustration/MealThumbnail';
+import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
+import Typography from '../../components/Typography';
+import { formatKcal } from '../../domain/ideas/labels';
+import type { Idea } from '../../domain/ideas/types';
+
+const MAX_NAMED_OMISSION_COUNT = 2;
+
+function formatUsage({ items, omittedItems }: Idea): string {
+  if (omittedItems.length > MAX_NAMED_OMISSION_COUNT) {
+    return `Uses ${items.length} of ${items.length + omittedItems.length}`;
+  }
+  if (omittedItems.length > 0) {
+    return `Without the ${omittedItems.map(item => item.label).join(' or ')}`;
+  }
+  return (
+    { 1: 'Uses it all', 2: 'Uses both' }[items.length] ??
+    `Uses all ${items.length}`
+  );
+}
+
+interface IdeaCardProps {
+  idea: Idea;
+  onPress(): void;
+}
+
+export default function IdeaCard({
+  idea,
+  onPress,
+}: IdeaCardProps): ReactElement {
+  const thumbnailSize = useIsNarrowScreen() ? 88 : 112;
+  return (
+    <Card onPress={onPress} className="flex-row items-center gap-3.5 p-2.5">
+      <MealThumbnail
+        status="meal"
+        mealName={idea.title}
+        idea={idea}
+        size={thumbnailSize}
+      />
+      <View className="flex-1 gap-1">
+        <Typography variant="heading">{idea.title}</Typography>
+        <Typography variant="caption" color="textSecondary">
+          {`${idea.minutes} min · ${formatKcal(idea.kcalApprox)}`}
+        </Typography>
+        <View className="items-start pt-0.5">
+          <Badge
+            tone={idea.omittedItems.length === 0 ? 'success' : 'neutral'}
+            label={formatUsage(idea)}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}

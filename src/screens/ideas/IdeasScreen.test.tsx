@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import { buildItem } from '../../../test/builders/items';
+import { getIdeaCards, openIdea, openIdeas } from '../../../test/ideaActions';
+import { renderApp, restartApp } from '../../../test/renderApp';
+import { pressButton, pressControl } from '../../../test/userActions';
+
+const CHICKEN_AND_RICE = [
+  buildItem('chicken', 2, 'raw'),
+  buildItem('rice', 1, 'cooked'),
+];
+const CAJUN_STYLE = {
+  id: 'cajun',
+  name: 'Cajun',
+  seasonings: ['paprika', 'cayenne'],
+  method: 'pan_fry',
+};
+const CAJUN_OPTIONS = {
+  customStyles: [CAJUN_STYLE],
+  settings: {
+    lastFilters: { style: CAJUN_STYLE.id, maxMinutes: 60, vegetarian: false },
+  },
+};
+
+async function renderIdeas(options) {
+  const services = await renderApp({ items: CHICKEN_AND_RICE, ...options });
+  await openIdeas();
+  return services;
+}
+
+it('remembers the filters after a restart', async () => {
+  const services = await renderIdeas();
+  await pressControl('radio', 'Mexican');
+  await pressControl('radio', '45 min');
+
+  await restartApp(services);
+  await openIdeas();
+
+  const checkedLabels = screen
+    .getAllByRole('radio', { checked: true })
+    .map(radio => radio.props.accessibilityLabel);
+  expect(checkedLabels).toEqual(['Mexican', '45 min']);
+});
+
+it('starts as vegetarian with vegetarianDefault', async () => {
+  await renderIdeas({ settings: { vegetarianDefault: true } });
+
+  expect(screen.getByRole('switch', { name: 'Vegetarian' })).toBeChecked();
+});
+
+it('offers the filter change that gives ideas', async () => {
+  await renderIdeas();
+  await pressControl('radio', '15 min');
+
+  await pressButton('Allow 30 minutes');
+
+  expect(getIdeaCards()).not.toHaveLength(0);
+});
+
+it('explains an empty result that no filter would change', async () => {
+  await renderIdeas({ items: [buildItem('chickpeas', 1, 'raw')] });
+
+  expect(screen.getByText(/chickpeas must soak overnight/)).toBeOnTheScreen();
+});
+
+it('names an omitted food on the card', async () => {
+  await renderIdeas({ items: [...CHICKEN_AND_RICE, buildItem('banana')] });
+
+  expect(getIdeaCards()[0]).toHaveTextContent(/Without the banana/);
+});
+
+it('generates ideas in a subscriber’s custom style', async () => {
+  await renderIdeas({ ...CAJUN_OPTIONS, billing: 'pro' });
+
+  await openIdea();
+
+  expect(screen.getByText(/paprika.*cayenne/i)).toBeOnTheScreen();
+});
+
+it('falls back to a built-in style when Pro has expired', async () => {
+  await renderIdeas({ ...CAJUN_OPTIONS, billing: 'expired' });
+
+  expect(screen.getByRole('radio', { name: 'Chinese' })).toBeChecked();
+});

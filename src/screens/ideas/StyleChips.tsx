@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ComponentRef, type ReactElement, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import Chip from '../../components/Chip';
+import { STYLE_LABELS } from '../../domain/ideas/labels';
+import {
+  BUILT_IN_STYLES,
+  type CustomStyle,
+  type IdeaFilters,
+} from '../../domain/ideas/types';
+import { useIsPro } from '../../hooks/useIsPro';
+import { useProGate } from '../../hooks/useProGate';
+
+/** The distance from the screen's edge at which the remembered style's chip starts. */
+const SELECTED_CHIP_OFFSET = 120;
+
+interface StyleChipsProps {
+  selectedStyle: IdeaFilters['style'];
+  customStyles: CustomStyle[];
+  onSelect(style: IdeaFilters['style']): void;
+}
+
+export default function StyleChips({
+  selectedStyle,
+  customStyles,
+  onSelect,
+}: StyleChipsProps): ReactElement {
+  const navigation = useNavigation();
+  const isPro = useIsPro();
+  const requirePro = useProGate();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_OFFSET),
+      animated: false,
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-gutter grow-0"
+    >
+      <View className="flex-row gap-2 px-gutter">
+        <View role="radiogroup" aria-label="Style" className="flex-row gap-2">
+          {[...BUILT_IN_STYLES, ...customStyles].map(style => {
+            const label =
+              typeof style === 'string' ? STYLE_LABELS[style] : style.name;
+            const isSelected = style === selectedStyle;
+            return (
+              <View
+                key={label}
+                onLayout={event => isSelected && scrollToChip(event)}
+              >
+                <Chip
+                  role="radio"
+                  label={label}
+                  isSelected={isSelected}
+                  onPress={() => onSelect(style)}
+                />
+              </View>
+            );
+          })}
+        </View>
+        <Chip
+          label="Your styles"
+          icon={isPro ? ChefHat : Lock}
+          onPress={() => requirePro(() => navigation.navigate('CustomStyles'))}
+        />
+      </View>
+    </ScrollView>
+  );
+}

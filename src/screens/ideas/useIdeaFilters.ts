@@ -1,0 +1,49 @@
+import { useMemo, useState } from 'react';
+import {
+  BUILT_IN_STYLES,
+  type CustomStyle,
+  type IdeaFilters,
+} from '../../domain/ideas/types';
+import { useCustomStyles } from '../../hooks/useCustomStyles';
+import { useIsPro } from '../../hooks/useIsPro';
+import { useSetting } from '../../hooks/useSetting';
+import { useStores } from '../../stores/StoresContext';
+
+interface IdeaFiltersState {
+  filters: IdeaFilters;
+  /** Empty without Pro, so a remembered custom style falls back to a built-in one. */
+  customStyles: CustomStyle[];
+  setFilters(filters: IdeaFilters): void;
+}
+
+/** Returns the remembered filters. With `vegetarianDefault`, each visit starts as vegetarian. */
+export function useIdeaFilters(): IdeaFiltersState {
+  const { settings } = useStores();
+  const lastFilters = useSetting('lastFilters');
+  const [vegetarian, setVegetarian] = useState(
+    useSetting('vegetarianDefault') || lastFilters.vegetarian,
+  );
+  const { data: storedStyles = [] } = useCustomStyles();
+  const customStyles = useIsPro() ? storedStyles : [];
+
+  const { maxMinutes } = lastFilters;
+  const style =
+    customStyles.find(({ id }) => id === lastFilters.style) ??
+    BUILT_IN_STYLES.find(name => name === lastFilters.style) ??
+    BUILT_IN_STYLES[0];
+  const filters = useMemo(
+    () => ({ style, maxMinutes, vegetarian }),
+    [style, maxMinutes, vegetarian],
+  );
+
+  function setFilters(newFilters: IdeaFilters): void {
+    const styleKey =
+      typeof newFilters.style === 'string'
+        ? newFilters.style
+        : newFilters.style.id;
+    setVegetarian(newFilters.vegetarian);
+    settings.setState({ lastFilters: { ...newFilters, style: styleKey } });
+  }
+
+  return { filters, customStyles, setFilters };
+}
