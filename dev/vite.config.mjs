@@ -1,6 +1,8 @@
 import { transformAsync } from '@babel/core';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
+import { createPdfPlugin } from './pdfPlugin';
+import { createRecognizerFilesPlugin } from './scan/recognizerFilesPlugin.mjs';
 
 const LIBRARY_PATTERN =
   /(reanimated|gesture-handler|bottom-sheet)\/lib\/.*\.js$/;
@@ -42,7 +44,11 @@ export default defineConfig(({ command }) => ({
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   oxc: { jsx: { runtime: 'automatic', importSource: 'nativewind' } },
   css: { postcss: { plugins: [tailwindcss()] } },
-  plugins: [createWorkletsPlugin([SOURCE_PATTERN, LIBRARY_PATTERN])],
+  plugins: [
+    createWorkletsPlugin([SOURCE_PATTERN, LIBRARY_PATTERN]),
+    createPdfPlugin(),
+    createRecognizerFilesPlugin(process.env.LABELER_MODEL_PATH),
+  ],
   optimizeDeps: {
     include: ['nativewind/jsx-dev-runtime'],
     rolldownOptions: {

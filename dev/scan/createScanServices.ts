@@ -1,25 +1,15 @@
 import type { Services } from '../../src/services/types';
+import { previewCamera } from './previewCamera';
+import { previewDetector } from './previewDetector';
+import { previewPhotos } from './previewPhotos';
 
 export function createScanServices(): Pick<
   Services,
   'camera' | 'detector' | 'photos'
 > {
   return {
-    camera: {
-      hasPermission: () => false,
-      requestPermission: async () => false,
-      Viewfinder: () => null,
-    },
-    detector: {
-      labeler: 'object_labeler',
-      labelRegions: async () => [],
-      recognizeText: async () => '',
-    },
-    photos: {
-      pickPhoto: async () => null,
-      cachePhoto: async uri => uri,
-      listCachedPhotos: async () => [],
-      async deleteCachedPhoto() {},
-    },
+    camera: previewCamera,
+    detector: previewDetector,
+    photos: previewPhotos,
   };
 }

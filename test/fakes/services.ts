@@ -2,10 +2,12 @@ import {
   type BillingScenario,
   createFakeBillingService,
 } from '../../dev/billing.fake';
+import { createFakeCamera } from './camera';
+import { createFakeDetector } from './detector';
 import { createFakeDevice } from './device';
 import { createFakeFiles } from './files';
 import { createFakeKeyValueStorage } from './keyValueStorage';
-import { createFakeScanServices } from './scanServices';
+import { createFakePhotos } from './photos';
 import { createTestConnection } from './sqlConnection';
 
 /** Returns the services of a phone on which the app has just been installed. */
@@ -19,6 +21,8 @@ export async function createFakeServices(billingScenario?: BillingScenario) {
     billing: createFakeBillingService(billingScenario),
     device: createFakeDevice(),
     files: createFakeFiles(),
-    ...createFakeScanServices(),
+    camera: createFakeCamera(),
+    detector: createFakeDetector(),
+    photos: createFakePhotos(),
   };
 }

@@ -1,10 +1,114 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import Button from '../../components/Button';
+import ScrollContent from '../../components/layout/ScrollContent';
 import TabLayout from '../../components/layout/TabLayout';
+import type { TabRouteProps } from '../../navigation/routes';
+import type { ViewfinderHandle } from '../../services/camera';
+import { useServices } from '../../services/ServicesContext';
+import CameraFrame from './CameraFrame';
+import CameraProblemPanel from './CameraProblemPanel';
+import CaptureControls from './CaptureControls';
+import CurrentListCard from './CurrentListCard';
+import PrivacyNote from './PrivacyNote';
+import { useCamera } from './useCamera';
+import { usePhotoAnalysis } from './usePhotoAnalysis';
+import { useSaveDetection } from './useSaveDetection';
 
-export default function ScanScreen(): ReactElement {
+const CAPTURE_ERROR_TEXT = {
+  message: 'We couldn’t take that photo',
+  detail: 'Try again, or type it in.',
+};
+const PICK_ERROR_TEXT = {
+  message: 'We couldn’t open that as a photo',
+  detail: 'Choose another picture, or type it in.',
+};
+
+export default function ScanScreen({
+  navigation,
+  route,
+}: TabRouteProps<'Scan'>): ReactElement {
+  const { photos } = useServices();
+  const viewfinderRef = useRef<ViewfinderHandle>(null);
+  const shouldAppend = route.params?.shouldAppend ?? false;
+  const cameraState = useCamera();
+  const { status, startCamera } = cameraState;
+  const saveDetection = useSaveDetection(shouldAppend);
+  const { photoUri, analysePhoto, cancelAnalysis } = usePhotoAnalysis(
+    (uri, result) => {
+      saveDetection(uri, result);
+      openConfirm();
+    },
+  );
+  const isAnalysing = photoUri !== null;
+
+  useEffect(
+    () =>
+      navigation.addListener('blur', () =>
+        navigation.setParams({ shouldAppend: false }),
+      ),
+    [navigation],
+  );
+
+  function openConfirm(): void {
+    navigation.navigate('Confirm');
+  }
+
+  function takePhoto(): Promise<void> {
+    return analysePhoto({
+      getPhoto: async () => viewfinderRef.current?.capturePhoto() ?? null,
+      errorText: CAPTURE_ERROR_TEXT,
+    });
+  }
+
+  function choosePhoto(): Promise<void> {
+    return analysePhoto({
+      getPhoto: () => photos.pickPhoto(),
+      errorText: PICK_ERROR_TEXT,
+    });
+  }
+
   return (
-    <TabLayout subtitle="Second Supper" title="Scan">
-      {null}
+    <TabLayout
+      subtitle={shouldAppend ? 'What else have you got?' : 'What have you got?'}
+      title="Scan"
+    >
+      <ScrollContent>
+        <CurrentListCard isAppending={shouldAppend} onPress={openConfirm} />
+        {!isAnalysing && (status === 'denied' || status === 'unavailable') ? (
+          <CameraProblemPanel
+            problem={status}
+            onRetry={startCamera}
+            onChoosePhoto={choosePhoto}
+            onType={openConfirm}
+          />
+        ) : (
+          <>
+            <CameraFrame
+              cameraState={cameraState}
+              viewfinderRef={viewfinderRef}
+              photoUri={photoUri}
+            />
+            <PrivacyNote />
+            <View className="min-h-[84px] justify-center">
+              {isAnalysing ? (
+                <Button
+                  label="Cancel"
+                  variant="secondary"
+                  onPress={cancelAnalysis}
+                />
+              ) : (
+                <CaptureControls
+                  isShutterDisabled={status === 'starting'}
+                  onShutterPress={status === 'ready' ? takePhoto : startCamera}
+                  onChoosePhoto={choosePhoto}
+                  onType={openConfirm}
+                />
+              )}
+            </View>
+          </>
+        )}
+      </ScrollContent>
     </TabLayout>
   );
 }

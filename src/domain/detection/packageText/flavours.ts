@@ -1,0 +1,56 @@
+import { isMainCategory } from '../../foods/items';
+import type { FoodCategory, FoodGroup, FoodRef } from '../../foods/types';
+
+type FoodKind = FoodCategory | FoodGroup;
+
+/** Foods that are sold in flavours: mushroom tortellini is tortellini, and has no mushrooms to cook. */
+const FLAVOURED_KINDS: FoodKind[] = [
+  'sauce',
+  'prepared',
+  'bread',
+  'filled_pasta',
+  'noodle',
+  'couscous',
+  'sausage',
+  'soft_cheese',
+  'meat_substitute',
+  'dry_spice',
+];
+
+/** Foods that another food's name makes a different product: cashew butter, banana milk. */
+const PLAIN_KINDS: FoodKind[] = [
+  'fat',
+  'cream',
+  'flour',
+  'sweetener',
+  'baking',
+  'wine',
+];
+const SWEET_KINDS: FoodKind[] = ['fruit', 'sweetener', 'baking'];
+
+function isOfKind(food: FoodRef, kinds: FoodKind[]): boolean {
+  return kinds.includes(food.category) || kinds.includes(food.group);
+}
+
+export function isSoldInFlavours(food: FoodRef): boolean {
+  return isOfKind(food, FLAVOURED_KINDS);
+}
+
+/** Returns whether "`flavour` `food`" is still `food`. Garlic mushrooms are; cauliflower rice is not. */
+export function canFlavourFood(flavour: FoodRef, food: FoodRef): boolean {
+  if (flavour.group === food.group) {
+    return true;
+  }
+  if (isOfKind(food, PLAIN_KINDS)) {
+    return false;
+  }
+  // Honey roast ham is ham, but apple pie, strawberry yoghurt and chocolate eggs are desserts.
+  if (isOfKind(flavour, SWEET_KINDS)) {
+    return isOfKind(food, ['meat', 'fish', 'couscous']);
+  }
+  return (
+    isSoldInFlavours(food) ||
+    !isMainCategory(flavour.category) ||
+    (flavour.category === food.category && food.category !== 'meat')
+  );
+}

@@ -1,0 +1,69 @@
+import { removePackageClaims } from '../../foods/descriptors';
+
+/** Starts text that runs to the end of its block. */
+const SECTION_PATTERN =
+  /\b([il1]ngred[il1]ents?|allerg\w*|contains?|may contain|traces of|nutrition\w*|typical values|serving suggestions?|serve (with|on|over)|why not|try (it|our|with)|also (try|available)|recipe( ideas?|:)|(cooking )?instructions|directions|(made|produced|packed) in a)\b/i;
+/** A section's heading with nothing after it, so that its text is the next block. */
+const BARE_HEADING_PATTERN =
+  /(\b(ingredients|allergy advice|allergens|contains?)|:)\s*$/i;
+const UNFINISHED_PATTERN = /([,(&]|\b(and|with|of|or))\s*$/i;
+
+const NEEDS_COOKING_PATTERN =
+  /\b((be|until|once|when|is|not)\s+(\w+ly\s+)?cooked|cook\s+(thoroughly|before)|requires\s+cooking|ready\s+to\s+(cook|roast|bake)|oven[\s-]+ready|roast[\s-]+in[\s-]+(the[\s-]+)?bag)\b/gi;
+
+/** Each match is text that names no product. */
+const NOISE_PATTERNS = [
+  // Storage, dates, claims and suggestions, to the end of the line
+  /\b(keep|store|once opened|use by|best before|sell by|display until|expiry|exp|(pack|packed|packing|production) date|(not )?suitable for|free from|source of|high in|rich in|(perfect|ideal|great|delicious|good) (for|with|in|on|as)|(great|delicious|best) (roasted|grilled|baked|fried|steamed|cooked|mashed)$)\b.*/gim,
+  /\bready\s+to\s+(eat|use|serve)\b|\btaste the difference\b|\bno added \w+|\b(egg|nut|wheat|milk|soya?|cage)[ -]free\b(?![\s-]+range)/gi,
+  // Rows of a nutrition table, and a date field
+  /^\W*(energy|saturates|sugars|of which|(sugar|fat|protein|fibre)\W+\d{1,2}(\.\d+)? ?g|date)\b.*/gim,
+  // A list of three or more
+  /^.*,.*,.*$/gm,
+  // Numbers that are not a count
+  /\b(class|serves|size|grade|no\.?|strength|omega)[ -]?\d+(-\d+)?|\b\d+ of (your )?5.*|\b\d+ for\b.*/gi,
+  /[£$€] ?\d[\d.]*|\b\d+([./:]\d+){2}|\b\d+ (jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\b/gi,
+  /\b\d+[ -]?(p|kcal|kj|cal\w*|min\w*|hours?|days?|months?|servings?|portions?|inch|cm)\b/gi,
+];
+
+const WEIGHT_PATTERN =
+  /\b(\d+ ?x ?)?\d+([.,]\d+)? ?(k?g|grams?|[mc]?l|litres?|liters?|(fl )?oz|lbs?|pints?)e?\b/gi;
+
+/** Replaces each weight or volume in the returned blocks. */
+export const WEIGHT_TOKEN = 'netweight';
+
+export interface TextBlock {
+  lines: string[];
+  /** Whether the block, including its small print, says that the product has to be cooked. */
+  needsCooking: boolean;
+}
+
+function cleanLines(text: string): string[] {
+  const nameText = NOISE_PATTERNS.reduce(
+    (remainingText, pattern) => remainingText.replace(pattern, ' '),
+    text.replace(NEEDS_COOKING_PATTERN, ' '),
+  );
+  return removePackageClaims(nameText)
+    .replace(WEIGHT_PATTERN, ` ${WEIGHT_TOKEN} `)
+    .split('\n');
+}
+
+/** Splits `text` into blocks, without ingredient lists, advice, claims, prices or dates. */
+export function removeSmallPrint(text: string): TextBlock[] {
+  let isSectionOpen = false;
+
+  return text.split(/\n\s*\n/).map(blockText => {
+    const sectionIndex = isSectionOpen ? 0 : blockText.search(SECTION_PATTERN);
+    const hasSection = sectionIndex !== -1;
+    isSectionOpen =
+      hasSection &&
+      (BARE_HEADING_PATTERN.test(blockText) ||
+        UNFINISHED_PATTERN.test(blockText));
+    return {
+      lines: cleanLines(
+        hasSection ? blockText.slice(0, sectionIndex) : blockText,
+      ),
+      needsCooking: blockText.search(NEEDS_COOKING_PATTERN) !== -1,
+    };
+  });
+}

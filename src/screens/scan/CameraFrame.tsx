@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, Ref } from 'react';
+import type { ViewfinderHandle } from '../../services/camera';
+import { useServices } from '../../services/ServicesContext';
+import AnalysedPhoto from './AnalysedPhoto';
+import CameraIntro from './CameraIntro';
+import FrameCaption from './FrameCaption';
+import PhotoFrame from './PhotoFrame';
+import type { CameraState } from './useCamera';
+
+interface CameraFrameProps {
+  cameraState: CameraState;
+  viewfinderRef: Ref<ViewfinderHandle>;
+  /** The photo being analysed. It covers the viewfinder, which stays mounted but inactive. */
+  photoUri: string | null;
+}
+
+export default function CameraFrame({
+  cameraState: { status, markReady, markUnavailable },
+  viewfinderRef,
+  photoUri,
+}: CameraFrameProps): ReactElement {
+  const { Viewfinder } = useServices().camera;
+  const isFocused = useIsFocused();
+  const isAnalysing = photoUri !== null;
+
+  function renderCaption(): ReactElement {
+    if (isAnalysing) {
+      return <FrameCaption text="Looking for food…" isBusy />;
+    }
+    if (status === 'starting') {
+      return <FrameCaption text="Starting the camera…" isBusy />;
+    }
+    return status === 'ready' ? (
+      <FrameCaption text="Spread it out, labels up" isBusy={false} />
+    ) : (
+      <CameraIntro />
+    );
+  }
+
+  const background = (
+    <>
+      {(status === 'starting' || status === 'ready') && (
+        <Viewfinder
+          ref={viewfinderRef}
+          isActive={isFocused && !isAnalysing}
+          onReady={markReady}
+          onUnavailable={markUnavailable}
+        />
+      )}
+      {isAnalysing && <AnalysedPhoto uri={photoUri} />}
+    </>
+  );
+  return <PhotoFrame background={background}>{renderCaption()}</PhotoFrame>;
+}

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import type { EmojiName } from '../../components/illustration/emoji';
+import EmojiIcon from '../../components/illustration/EmojiIcon';
+import Typography from '../../components/Typography';
+
+/** The position and size of each food, in fractions of the picture's width. */
+const FOODS: {
+  name: EmojiName;
+  x: number;
+  y: number;
+  size: number;
+  rotate: string;
+}[] = [
+  { name: 'broccoli', x: 0.08, y: 0.08, size: 0.32, rotate: '10deg' },
+  { name: 'canned-food', x: 0.55, y: 0.01, size: 0.32, rotate: '7deg' },
+  { name: 'egg', x: 0.05, y: 0.48, size: 0.23, rotate: '-12deg' },
+  { name: 'carrot', x: 0.34, y: 0.36, size: 0.32, rotate: '14deg' },
+  { name: 'tomato', x: 0.7, y: 0.44, size: 0.25, rotate: '0deg' },
+];
+const PICTURE_ASPECT_RATIO = 4 / 3;
+
+/** How to lay out a photo. The picture scales to the height that the text leaves free. */
+export default function CameraIntro(): ReactElement {
+  const [width, setWidth] = useState(0);
+
+  return (
+    <>
+      <View
+        className="grow items-center justify-center"
+        onLayout={({ nativeEvent: { layout } }) =>
+          setWidth(Math.min(layout.width, layout.height * PICTURE_ASPECT_RATIO))
+        }
+      >
+        <View
+          className="absolute"
+          style={{ width, aspectRatio: PICTURE_ASPECT_RATIO }}
+        >
+          {FOODS.map(({ name, x, y, size, rotate }) => (
+            <View
+              key={name}
+              className="absolute"
+              style={{
+                left: x * width,
+                top: y * width,
+                transform: [{ rotate }],
+              }}
+            >
+              <EmojiIcon name={name} size={size * width} />
+            </View>
+          ))}
+        </View>
+      </View>
+      <Typography
+        variant="heading"
+        maxFontSizeMultiplier={1.4}
+        className="text-center"
+      >
+        Spread it out, labels up
+      </Typography>
+      <Typography
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.4}
+        className="mt-1 text-center"
+      >
+        {'Leftovers, vegetables or packets.\nTap the shutter to start.'}
+      </Typography>
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { useToast } from '../../components/toast/ToastContext';
+import type { DetectionResult } from '../../domain/detection/applyDetection';
+import { detectFoods } from '../../domain/detection/detectFoods';
+import type { Detector } from '../../domain/detection/types';
+import { useServices } from '../../services/ServicesContext';
+
+const DETECTION_TIMEOUT_MS = 10_000;
+
+interface PhotoSource {
+  /** Resolves with the URI of a temporary file, or null if the user cancels. */
+  getPhoto(): Promise<string | null>;
+  /** The toast to display if `getPhoto` rejects. */
+  errorText: { message: string; detail: string };
+}
+
+interface PhotoAnalysis {
+  /** The photo being analysed, or null while idle. */
+  photoUri: string | null;
+  analysePhoto(source: PhotoSource): Promise<void>;
+  cancelAnalysis(): void;
+}
+
+const CACHE_ERROR_TEXT = {
+  message: 'We couldn’t save that photo',
+  detail: 'Check your phone has free space, or type it in.',
+};
+
+/** Resolves with the first of the result, the timeout, and null when `signal` aborts. */
+function detectWithTimeout(
+  detector: Detector,
+  photoUri: string,
+  signal: AbortSignal,
+): Promise<DetectionResult | null> {
+  let timer: ReturnType<typeof setTimeout>;
+  return new Promise<DetectionResult | null>(resolve => {
+    timer = setTimeout(
+      () => resolve({ outcome: 'timeout', items: [] }),
+      DETECTION_TIMEOUT_MS,
+    );
+    signal.addEventListener('abort', () => resolve(null));
+    detectFoods(detector, photoUri).then(resolve);
+  }).finally(() => clearTimeout(timer));
+}
+
+/** Caches and analyses one photo at a time. Leaving the screen cancels, so `onResult` is never called late. */
+export function usePhotoAnalysis(
+  onResult: (photoUri: string, result: DetectionResult) => void,
+): PhotoAnalysis {
+  const { detector, photos } = useServices();
+  const showToast = useToast();
+  const [photoUri, setPhotoUri] = useState<string | null>(null);
+  const abortController = useRef<AbortController>(null);
+
+  const cancelAnalysis = useCallback(() => {
+    abortController.current?.abort();
+    setPhotoUri(null);
+  }, []);
+  useFocusEffect(useCallback(() => cancelAnalysis, [cancelAnalysis]));
+
+  function reportError(errorText: PhotoSource['errorText']): null {
+    showToast({ kind: 'error', ...errorText });
+    return null;
+  }
+
+  async function acquirePhoto({
+    getPhoto,
+    errorText,
+  }: PhotoSource): Promise<string | null> {
+    const temporaryUri = await getPhoto().catch(() => reportError(errorText));
+    return temporaryUri === null
+      ? null
+      : photos
+          .cachePhoto(temporaryUri)
+          .catch(() => reportError(CACHE_ERROR_TEXT));
+  }
+
+  async function analysePhoto(source: PhotoSource): Promise<void> {
+    cancelAnalysis();
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
+
+    const uri = await acquirePhoto(source);
+    if (uri === null) {
+      return;
+    }
+    if (!signal.aborted) {
+      setPhotoUri(uri);
+      const result = await detectWithTimeout(detector, uri, signal);
+      if (result) {
+        setPhotoUri(null);
+        onResult(uri, result);
+        return;
+      }
+    }
+    // If this fails, the photo still expires after 24 hours.
+    await photos.deleteCachedPhoto(uri).catch(() => {});
+  }
+
+  return { photoUri, analysePhoto, cancelAnalysis };
+}
