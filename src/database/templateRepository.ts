@@ -23,7 +23,7 @@ export async function listTemplatesWithIdeas(
   }>(
     `SELECT templates.id AS templateId, ideas.content
      FROM templates, json_each(templates.nights) AS night
-     JOIN ideas ON ideas.id = json_extract(night.value, '$.ideaId')`,
+     JOIN ideas ON ideas.id IN (night.value ->> 'ideaId', night.value ->> 'backupIdeaId')`,
   );
   return templates.map(template => ({
     template,

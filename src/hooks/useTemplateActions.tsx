@@ -14,7 +14,8 @@ import { useDatabaseRead } from './useDatabaseRead';
 import { useDatabaseWrite } from './useDatabaseWrite';
 
 interface TemplateActions {
-  createTemplate(nights: TemplateNight[]): Promise<void>;
+  /** `sourceLabel` names the week that `nights` come from. */
+  createTemplate(nights: TemplateNight[], sourceLabel: string): Promise<void>;
   renameTemplate(template: Template): Promise<void>;
   /** Deletes `template`, with Undo. */
   removeTemplate(template: Template): Promise<void>;
@@ -57,12 +58,15 @@ export function useTemplateActions(): TemplateActions {
     });
   }
 
-  async function createTemplate(nights: TemplateNight[]): Promise<void> {
+  async function createTemplate(
+    nights: TemplateNight[],
+    sourceLabel: string,
+  ): Promise<void> {
     const name = await saveWithName(
       { id: createUuid(), name: '', nights },
       {
         title: 'Save as template',
-        message: `Keep this plan of ${formatNightCount(nights.length)} to use in any week.`,
+        message: `Keep ${formatNightCount(nights.length)} from ${sourceLabel} to use in any week.`,
       },
     );
     if (name) {

@@ -73,7 +73,7 @@ export function useWeekTools(): WeekTools {
       'Nothing to save yet',
     );
     if (templateNights) {
-      await createTemplate(templateNights);
+      await createTemplate(templateNights, formatWeekSpan(weekStartDate));
     }
   }
 

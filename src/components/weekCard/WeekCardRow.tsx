@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getNightTitle } from '../../domain/planning/nights';
 import type { NightWithIdeas } from '../../domain/planning/types';
+import Button from '../Button';
 import Icon from '../Icon';
 import MealThumbnail from '../illustration/MealThumbnail';
 import PressTarget from '../PressTarget';
@@ -13,20 +14,20 @@ const ROW_CLASSES = 'flex-row items-center gap-3 border-t border-border py-2';
 
 export interface WeekCardNight extends Pick<
   NightWithIdeas,
-  'status' | 'mealName' | 'idea' | 'backupName' | 'notes'
+  'status' | 'mealName' | 'idea' | 'backupName' | 'backupIdea' | 'notes'
 > {
   /** Starts with the weekday: `Monday` or `Monday 4`. */
   dayLabel: string;
 }
 
-/** One read-only night. A night with an idea opens its steps. */
+/** One read-only night. A meal or a backup with an idea opens its steps. */
 export default function WeekCardRow({
   night,
 }: {
   night: WeekCardNight;
 }): ReactElement {
   const navigation = useNavigation();
-  const { dayLabel, status, idea, backupName, notes } = night;
+  const { dayLabel, status, idea, backupName, backupIdea, notes } = night;
   const content = (
     <>
       <MealThumbnail {...night} size={44} />
@@ -55,17 +56,33 @@ export default function WeekCardRow({
     </>
   );
 
-  return idea ? (
-    <PressTarget
-      className={ROW_CLASSES}
-      onPress={() => navigation.navigate('IdeaDetail', { idea })}
-    >
-      {content}
-      <Icon icon={ChevronRight} color="textSecondary" />
-    </PressTarget>
-  ) : (
-    <View accessible className={ROW_CLASSES}>
-      {content}
+  return (
+    <View>
+      {idea ? (
+        <PressTarget
+          className={ROW_CLASSES}
+          onPress={() => navigation.navigate('IdeaDetail', { idea })}
+        >
+          {content}
+          <Icon icon={ChevronRight} color="textSecondary" />
+        </PressTarget>
+      ) : (
+        <View accessible className={ROW_CLASSES}>
+          {content}
+        </View>
+      )}
+      {backupIdea && (
+        <View className="-mt-2 flex-row pl-14">
+          <Button
+            label="See backup steps"
+            variant="text"
+            className="shrink"
+            onPress={() =>
+              navigation.navigate('IdeaDetail', { idea: backupIdea })
+            }
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getNightTitle } from '../../domain/planning/nights';
 import MealThumbnail from '../illustration/MealThumbnail';
 import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 import Typography from '../Typography';
 import type { WeekCardNight } from './WeekCardRow';
 
-/** A week as seven thumbnails, followed by the titles of its planned nights. */
+/** A week as seven thumbnails, followed by its meal names. */
 export default function WeekStrip({
   nights,
 }: {
   nights: WeekCardNight[];
 }): ReactElement {
   const size = useIsNarrowScreen() ? 33 : 41;
-  const plannedNights = nights.filter(night => night.status !== 'empty');
+  const mealNames = nights.flatMap(night => night.mealName ?? []);
 
   return (
     <View className="gap-2.5">
@@ -38,9 +37,11 @@ export default function WeekStrip({
           </View>
         ))}
       </View>
-      <Typography variant="caption" color="textSecondary" numberOfLines={2}>
-        {plannedNights.map(getNightTitle).join(' · ')}
-      </Typography>
+      {mealNames.length > 0 && (
+        <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+          {mealNames.join(', ')}
+        </Typography>
+      )}
     </View>
   );
 }

@@ -24,7 +24,7 @@ type Plan = Omit<TemplateNight, 'weekday'>;
 
 export interface TemplateWithIdeas {
   template: Template;
-  /** The saved ideas of the template's meals. */
+  /** The saved ideas of the template's meals and backups. */
   ideas: Idea[];
 }
 

@@ -32,10 +32,10 @@ export default function CustomStyleCard({
   );
 
   return (
-    <Card className="flex-row items-center">
+    <Card>
       <PressTarget
         accessibilityHint="Edits this style"
-        className="flex-1 flex-row items-center gap-3 py-2.5 pl-2.5"
+        className="flex-row items-center gap-3 p-2.5"
         onPress={onEdit}
       >
         <MealThumbnail
@@ -49,17 +49,19 @@ export default function CustomStyleCard({
           <Typography variant="caption" color="textSecondary" numberOfLines={3}>
             {capitalizeText(formatList(seasonings))}
           </Typography>
-          <View className="items-start">
+          <View className="items-start pr-9 pt-1">
             <Badge label={METHOD_LABELS[method]} />
           </View>
         </View>
       </PressTarget>
-      <IconButton
-        icon={Trash}
-        variant="plain"
-        label={`Delete ${name}`}
-        onPress={onDelete}
-      />
+      <View className="absolute bottom-0 right-1">
+        <IconButton
+          icon={Trash}
+          variant="plain"
+          label={`Delete ${name}`}
+          onPress={onDelete}
+        />
+      </View>
     </Card>
   );
 }

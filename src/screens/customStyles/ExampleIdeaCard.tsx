@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import MealThumbnail from '../../components/illustration/MealThumbnail';
+import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import Typography from '../../components/Typography';
 import {
   type CustomStyleFields,
@@ -16,6 +17,7 @@ function ExampleIdeaCard({
   seasonings: seasoningsText,
   method,
 }: Omit<CustomStyleFields, 'name'>): ReactElement | null {
+  const thumbnailSize = useIsNarrowScreen() ? 72 : 96;
   const seasonings = seasoningsTextSchema.safeParse(seasoningsText).data ?? [];
   const idea = generateExampleIdea({ seasonings, method });
   const seasoningBasic = idea?.basics.find(({ name }) => name === 'seasoning');
@@ -23,21 +25,23 @@ function ExampleIdeaCard({
     return null;
   }
 
+  const seasoningLabel =
+    seasonings.length > 0 ? idea.seasoningLabel : 'Your seasonings';
   return (
-    <Card className="flex-row flex-wrap items-center gap-3.5 p-2.5">
+    <Card className="flex-row items-center gap-3.5 p-2.5">
       <MealThumbnail
         status="meal"
         mealName={idea.title}
         idea={idea}
-        size={96}
+        size={thumbnailSize}
       />
-      <View className="grow basis-36 items-start gap-1">
+      <View className="flex-1 items-start gap-1">
         <Typography variant="overline" color="accent">
           For example
         </Typography>
         <Typography variant="subheading">{idea.title}</Typography>
         <Typography variant="caption" color="textSecondary">
-          {`${idea.seasoningLabel}, ${formatBasicAmount(seasoningBasic)}`}
+          {`${seasoningLabel} · ${formatBasicAmount(seasoningBasic)}`}
         </Typography>
         {!idea.vegetarian && <Badge tone="warning" label="Not vegetarian" />}
       </View>

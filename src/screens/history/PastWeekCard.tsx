@@ -34,7 +34,7 @@ function PastWeekCard({
         label="Copy to week…"
         variant="secondary"
         icon={Copy}
-        className="grow"
+        className="shrink grow"
         onPress={() => copyWeek(weekStartDate)}
       />
     </WeekCard>

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Icon from '../../components/Icon';
 import ListItem from '../../components/ListItem';
+import Typography from '../../components/Typography';
 
 const BENEFITS = [
   {
@@ -36,7 +37,26 @@ const BENEFITS = [
   },
 ];
 
-export default function BenefitList(): ReactElement {
+/** With `isCompact`, only the titles are listed, so that all fit above the price on a short screen. */
+export default function BenefitList({
+  isCompact,
+}: {
+  isCompact: boolean;
+}): ReactElement {
+  if (isCompact) {
+    return (
+      <View className="max-w-full gap-2 self-center">
+        {BENEFITS.map(({ icon, title }) => (
+          <View key={title} className="flex-row items-center gap-2.5">
+            <Icon icon={icon} size={18} color="accent" />
+            <Typography variant="label" className="shrink">
+              {title}
+            </Typography>
+          </View>
+        ))}
+      </View>
+    );
+  }
   return (
     <View>
       {BENEFITS.map(({ icon, title, detail }) => (

@@ -22,7 +22,7 @@ export default function Offer({
         <Button
           label="Try again"
           isDisabled={runningOperation !== null}
-          onPress={checkout.reloadPrice}
+          onPress={checkout.retryStore}
         />
       </View>
     );
@@ -39,18 +39,21 @@ export default function Offer({
             </Typography>
           </View>
         ) : (
-          <Typography variant="display" className="text-center">
-            {price}
-            <Typography color="textSecondary">{'  a year'}</Typography>
-          </Typography>
+          <View
+            accessible
+            className="max-w-full flex-row flex-wrap items-baseline justify-center gap-x-2"
+          >
+            <Typography variant="display">{price}</Typography>
+            <Typography color="textSecondary">a year</Typography>
+          </View>
         )}
         <Typography
           variant="caption"
           color="textSecondary"
           className="text-center"
         >
-          Renews automatically each year until you cancel. Photo ideas and
-          weekly planning stay free.
+          Auto-renews yearly until you cancel. Ideas and weekly planning stay
+          free.
         </Typography>
       </View>
       {notice}

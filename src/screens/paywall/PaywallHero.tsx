@@ -31,7 +31,7 @@ const FRIED_RICE = createDish('wok', 'chinese', [
 const CURRY = createDish('stew', 'indian', ['chickpea', 'potato', 'spinach']);
 
 export default function PaywallHero(): ReactElement {
-  const [sideSize, centreSize] = useIsNarrowScreen() ? [64, 96] : [108, 152];
+  const [sideSize, centreSize] = useIsNarrowScreen() ? [64, 88] : [102, 152];
 
   return (
     <View className="grow justify-center bg-accentSurface pb-2">

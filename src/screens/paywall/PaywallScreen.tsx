@@ -14,8 +14,9 @@ import CheckoutCard from './CheckoutCard';
 import PaywallHero from './PaywallHero';
 import { useCheckout } from './useCheckout';
 
-/** A card taller than this fraction of the window, as with large text, scrolls with the content. */
-const MAX_FIXED_CARD_FRACTION = 0.55;
+/** A card that starts taller than this fraction of the window, as with large text, scrolls with the content. */
+const MAX_FIXED_CARD_FRACTION = 0.5;
+const MIN_REGULAR_HEIGHT = 780;
 
 export default function PaywallScreen({
   navigation,
@@ -27,7 +28,7 @@ export default function PaywallScreen({
   const isFocused = useIsFocused();
   const isPro = useIsPro();
   const wasLocked = useRef(false);
-  const [cardHeight, setCardHeight] = useState(0);
+  const [initialCardHeight, setInitialCardHeight] = useState(0);
 
   useEffect(() => {
     if (!isPro) {
@@ -38,12 +39,18 @@ export default function PaywallScreen({
     }
   }, [isFocused, isPro, navigation, showToast]);
 
-  const isCardFixed = cardHeight <= windowHeight * MAX_FIXED_CARD_FRACTION;
+  const isCompact = windowHeight < MIN_REGULAR_HEIGHT;
+  const isCardFixed =
+    initialCardHeight <= windowHeight * MAX_FIXED_CARD_FRACTION;
   const card = (
     <View
       className="px-3"
       style={{ paddingBottom: bottom }}
-      onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
+      onLayout={event =>
+        setInitialCardHeight(
+          initialCardHeight || event.nativeEvent.layout.height,
+        )
+      }
     >
       <CheckoutCard checkout={checkout} isSubscribed={isPro} />
     </View>
@@ -70,11 +77,15 @@ export default function PaywallScreen({
             >
               Second Supper Pro
             </Typography>
-            <Typography role="heading" variant="title" className="text-center">
+            <Typography
+              role="heading"
+              variant={isCompact ? 'heading' : 'title'}
+              className="text-center"
+            >
               Plan the week in one tap
             </Typography>
           </View>
-          <BenefitList />
+          <BenefitList isCompact={isCompact} />
         </View>
         {!isCardFixed && card}
       </ScrollView>

@@ -3,6 +3,7 @@ import type { StoreEntitlement } from '../../domain/billing/types';
 import { applyStoreTimeout } from '../../hooks/applyStoreTimeout';
 import { QUERY_SCOPES } from '../../hooks/queryScopes';
 import { useEntitlement } from '../../hooks/useEntitlement';
+import { useEntitlementCheck } from '../../hooks/useEntitlementCheck';
 import { BillingError, type BillingErrorCode } from '../../services/billing';
 import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../../stores/StoresContext';
@@ -20,7 +21,7 @@ export interface Checkout {
   issue: CheckoutIssue | null;
   /** Never rejects: a failure becomes `issue`. */
   runOperation(operation: Operation): Promise<unknown>;
-  reloadPrice(): void;
+  retryStore(): void;
 }
 
 function getErrorCode(error: unknown): BillingErrorCode {
@@ -43,6 +44,7 @@ function findIssue(
 export function useCheckout(): Checkout {
   const { billing } = useServices();
   const cache = useStores().billing;
+  const checkEntitlement = useEntitlementCheck();
   const cachedIssue = useEntitlement()?.isPending ? 'pending' : null;
 
   // The price follows the store account, so each visit loads it again.
@@ -70,9 +72,10 @@ export function useCheckout(): Checkout {
     runningOperation: mutation.isPending ? mutation.variables : null,
     issue: mutation.data ?? priceIssue ?? cachedIssue,
     runOperation: mutation.mutateAsync,
-    reloadPrice() {
+    retryStore() {
       mutation.reset();
       productQuery.refetch();
+      checkEntitlement();
     },
   };
 }

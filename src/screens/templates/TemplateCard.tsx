@@ -37,6 +37,7 @@ export default function TemplateCard({
       mealName: night?.mealName ?? null,
       backupName: night?.backupName ?? null,
       idea: ideas.find(idea => idea.id === night?.ideaId) ?? null,
+      backupIdea: ideas.find(idea => idea.id === night?.backupIdeaId) ?? null,
       notes: null,
     };
   });

@@ -2,6 +2,7 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { type ReactElement, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
 import StackLayout from '../../components/layout/StackLayout';
 import { useContentStyle } from '../../components/layout/useContentStyle';
 import ProBoundary from '../../components/ProBoundary';
@@ -10,6 +11,7 @@ import StatusPanel from '../../components/StatusPanel';
 import { clampToToday } from '../../domain/planning/localDate';
 import { findWeekStartDate } from '../../domain/planning/weeks';
 import { useApplyTemplate } from '../../hooks/useApplyTemplate';
+import { useIsPro } from '../../hooks/useIsPro';
 import { useSetting } from '../../hooks/useSetting';
 import { useTemplates } from '../../hooks/useTemplates';
 import { useToday } from '../../hooks/useToday';
@@ -22,7 +24,9 @@ export default function TemplatesScreen({
   route,
 }: StackRouteProps<'Templates'>): ReactElement {
   const contentStyle = useContentStyle();
+  const isPro = useIsPro();
   const templatesQuery = useTemplates();
+  const hasTemplates = Boolean(templatesQuery.data?.length);
   const applyTemplate = useApplyTemplate();
   const { saveWeekAsTemplate } = useWeekTools();
   const today = useToday();
@@ -52,7 +56,19 @@ export default function TemplatesScreen({
   );
 
   return (
-    <StackLayout title="Templates">
+    <StackLayout
+      title="Templates"
+      actions={
+        isPro &&
+        hasTemplates && (
+          <IconButton
+            icon={BookmarkPlus}
+            label="Save this week"
+            onPress={() => saveWeekAsTemplate(weekStartDate)}
+          />
+        )
+      }
+    >
       <ProBoundary subject="templates">
         <FlatList
           data={templatesQuery.data}
@@ -75,7 +91,7 @@ export default function TemplatesScreen({
           initialNumToRender={3}
           contentContainerStyle={contentStyle}
           ListHeaderComponent={
-            templatesQuery.data?.length ? (
+            hasTemplates ? (
               <TargetWeekRow
                 weekStartDate={weekStartDate}
                 onChange={setChosenDate}

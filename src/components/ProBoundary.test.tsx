@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+import { buildNight } from '../../test/builders/planning';
+import { openProTool, reportSubscription } from '../../test/proActions';
+import { renderApp } from '../../test/renderApp';
+import { pressButton } from '../../test/userActions';
+
+describe.each([
+  ['Week history', 'Fish pie'],
+  ['Templates', 'Busy week'],
+  ['Custom styles', 'Smoky'],
+])('%s after the subscription ends', (toolTitle, recordText) => {
+  beforeEach(async () => {
+    const { billing } = await renderApp({
+      billing: 'pro',
+      nights: [buildNight({ date: '2027-01-04', mealName: 'Fish pie' })],
+      templates: [{ id: 'busy', name: 'Busy week', nights: [] }],
+      customStyles: [
+        { id: 'smoky', name: 'Smoky', seasonings: ['cumin'], method: 'bake' },
+      ],
+    });
+    await openProTool(toolTitle);
+    await reportSubscription(billing, -1);
+  });
+
+  it('displays a lock instead of the data', () => {
+    expect(screen.getByText('This needs Pro')).toBeOnTheScreen();
+    expect(screen.queryByText(recordText)).not.toBeOnTheScreen();
+  });
+
+  it('displays the data again after a purchase', async () => {
+    await pressButton('Upgrade to Pro');
+    await pressButton('Subscribe');
+
+    expect(screen.getByText(recordText)).toBeOnTheScreen();
+  });
+});

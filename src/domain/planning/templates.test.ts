@@ -1,0 +1,123 @@
+import { buildNight } from '../../../test/builders/planning';
+import { setTimeZone } from '../../../test/timeZone';
+import { listDates } from './localDate';
+import { applyTemplate, createTemplateNights } from './templates';
+
+/** `plans` starts on `firstDate`. A missing element gives an empty night. */
+function buildWeek(firstDate, plans = []) {
+  return listDates(firstDate, 7).map((date, index) =>
+    buildNight({ date, ...plans[index] }),
+  );
+}
+
+function copyPlans(sourcePlans, targetPlans, options = {}) {
+  return applyTemplate(
+    createTemplateNights(buildWeek('2027-01-04', sourcePlans)),
+    buildWeek('2027-01-11', targetPlans),
+    { replaceAll: false, today: '2027-01-11', ...options },
+  );
+}
+
+const SOUP = { mealName: 'Soup' };
+const DECIDED_PLANS = [
+  { mealName: 'Curry' },
+  { status: 'leftovers' },
+  { status: 'eating_out' },
+  { status: 'no_plan' },
+];
+
+it('copies a meal with its backup and both ideas', () => {
+  const plan = {
+    mealName: 'Soup',
+    ideaId: 'soup',
+    backupName: 'Hash',
+    backupIdeaId: 'hash',
+  };
+
+  expect(copyPlans([plan], []).changedNights).toEqual([
+    buildNight({ date: '2027-01-11', ...plan }),
+  ]);
+});
+
+it.each(DECIDED_PLANS)('keeps %j when replaceAll is false', plan => {
+  expect(copyPlans([SOUP], [plan])).toMatchObject({
+    changedNights: [],
+    keptNights: [plan],
+  });
+});
+
+it.each(DECIDED_PLANS)('replaces %j when replaceAll is true', plan => {
+  const { changedNights } = copyPlans([SOUP], [plan], { replaceAll: true });
+
+  expect(changedNights).toMatchObject([{ status: 'meal', mealName: 'Soup' }]);
+});
+
+it('removes the meal and backup that a status replaces', () => {
+  const { changedNights } = copyPlans(
+    [{ status: 'eating_out' }],
+    [{ mealName: 'Soup', ideaId: 'soup', backupName: 'Toast' }],
+    { replaceAll: true },
+  );
+
+  expect(changedNights).toEqual([
+    buildNight({ date: '2027-01-11', status: 'eating_out' }),
+  ]);
+});
+
+it('does not clear a night for which the source has no plan', () => {
+  expect(copyPlans([], [SOUP], { replaceAll: true }).changedNights).toEqual([]);
+});
+
+it('leaves notes on their own date', () => {
+  const { changedNights } = copyPlans(
+    [{ ...SOUP, notes: 'Use the old leeks' }],
+    [{ notes: 'Home late' }],
+  );
+
+  expect(changedNights[0].notes).toBe('Home late');
+});
+
+it('skips dates before today even when replaceAll is true', () => {
+  const result = copyPlans([SOUP, SOUP], [], {
+    replaceAll: true,
+    today: '2027-01-12',
+  });
+
+  expect(result).toMatchObject({
+    changedNights: [{ date: '2027-01-12' }],
+    pastCount: 1,
+  });
+});
+
+it('ignores a night that already has the same plan', () => {
+  expect(copyPlans([SOUP], [SOUP])).toEqual({
+    changedNights: [],
+    keptNights: [],
+    pastCount: 0,
+  });
+});
+
+it('keeps each weekday in a week with a clock change', () => {
+  setTimeZone('America/New_York');
+  const plans = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'].map(
+    mealName => ({ mealName }),
+  );
+
+  const { changedNights } = applyTemplate(
+    createTemplateNights(buildWeek('2023-10-29', plans)),
+    buildWeek('2023-11-05'),
+    { replaceAll: false, today: '2023-11-01' },
+  );
+
+  expect(changedNights.map(night => `${night.mealName} ${night.date}`)).toEqual(
+    [
+      'Sun 2023-11-05',
+      'Mon 2023-11-06',
+      'Tue 2023-11-07',
+      'Wed 2023-11-08',
+      'Thu 2023-11-09',
+      'Fri 2023-11-10',
+      'Sat 2023-11-11',
+    ],
+  );
+});

@@ -1,0 +1,38 @@
+import { act } from '@testing-library/react-native';
+import {
+  createSubscription,
+  type FakeBillingService,
+} from '../dev/billing.fake';
+import { advanceTime, openTab, pressButton } from './userActions';
+
+export const PAYWALL_TITLE = 'Plan the week in one tap';
+
+export async function chooseWeekTool(title: string) {
+  await openTab('Week');
+  await pressButton('Week menu');
+  await pressButton(new RegExp(`^${title}`));
+}
+
+export async function openProTool(title: string) {
+  await openTab('Settings');
+  await pressButton(new RegExp(`^${title}`));
+}
+
+/** Makes the store report a subscription that ends in `dayCount` days, or has ended if that is negative. */
+export async function reportSubscription(
+  billing: FakeBillingService,
+  dayCount: number,
+) {
+  await act(async () => billing.setEntitlement(createSubscription(dayCount)));
+  await advanceTime();
+}
+
+/** Returns the meal name or status of each stored night, keyed by date. */
+export async function readStoredPlan(connection) {
+  const rows = await connection.executeSql(
+    'SELECT date, status, mealName FROM nights',
+  );
+  return Object.fromEntries(
+    rows.map(row => [row.date, row.mealName ?? row.status]),
+  );
+}
