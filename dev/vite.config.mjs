@@ -1,7 +1,7 @@
 import { transformAsync } from '@babel/core';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
-import { createPdfPlugin } from './pdfPlugin';
+import { createPdfPlugin } from './pdfPlugin.mjs';
 import { createRecognizerFilesPlugin } from './scan/recognizerFilesPlugin.mjs';
 
 const LIBRARY_PATTERN =

@@ -1,4 +1,5 @@
 import { expect, type FileChooser, type Page } from '@playwright/test';
+import sharp from 'sharp';
 import { openTab, pressButton } from './preview';
 
 /** Opens Scan and grants the camera permission. */
@@ -19,4 +20,14 @@ export async function choosePhoto(
     pressButton(page, 'Choose photo'),
   ]);
   await fileChooser.setFiles(file);
+}
+
+/** Returns a PNG file of a label that reads `text`. */
+export async function createPackagePhoto(text: string) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">
+    <rect width="800" height="600" fill="#F4E6CF"/>
+    <text x="400" y="320" text-anchor="middle" font-family="sans-serif" font-size="52">${text}</text>
+  </svg>`;
+  const buffer = await sharp(Buffer.from(svg)).png().toBuffer();
+  return { name: 'package.png', mimeType: 'image/png', buffer };
 }

@@ -1,4 +1,4 @@
-import { type ConfirmedItem, MAX_ITEM_COUNT } from '../foods/types';
+import type { ConfirmedItem } from '../foods/types';
 import type { DetectionResult } from './applyDetection';
 import { findPackageItems } from './matchPackageText';
 import { mergeLabels } from './mergeLabels';
@@ -27,9 +27,7 @@ export async function detectFoods(
     results.flatMap(result =>
       result.status === 'fulfilled' ? result.value : [],
     ),
-  )
-    .sort((first, second) => (second.confidence ?? 0) - (first.confidence ?? 0))
-    .slice(0, MAX_ITEM_COUNT);
+  ).sort((first, second) => (second.confidence ?? 0) - (first.confidence ?? 0));
 
   if (items.length > 0) {
     return { outcome: 'found', items };

@@ -4,7 +4,7 @@ import type { ViewfinderHandle } from '../../services/camera';
 import { useServices } from '../../services/ServicesContext';
 import AnalysedPhoto from './AnalysedPhoto';
 import CameraIntro from './CameraIntro';
-import FrameCaption from './FrameCaption';
+import ProgressPill from './ProgressPill';
 import PhotoFrame from './PhotoFrame';
 import type { CameraState } from './useCamera';
 
@@ -24,18 +24,14 @@ export default function CameraFrame({
   const isFocused = useIsFocused();
   const isAnalysing = photoUri !== null;
 
-  function renderCaption(): ReactElement {
+  function renderOverlay(): ReactElement | null {
     if (isAnalysing) {
-      return <FrameCaption text="Looking for food…" isBusy />;
+      return <ProgressPill text="Looking for food…" />;
     }
     if (status === 'starting') {
-      return <FrameCaption text="Starting the camera…" isBusy />;
+      return <ProgressPill text="Starting the camera…" />;
     }
-    return status === 'ready' ? (
-      <FrameCaption text="Spread it out, labels up" isBusy={false} />
-    ) : (
-      <CameraIntro />
-    );
+    return status === 'ready' ? null : <CameraIntro />;
   }
 
   const background = (
@@ -51,5 +47,5 @@ export default function CameraFrame({
       {isAnalysing && <AnalysedPhoto uri={photoUri} />}
     </>
   );
-  return <PhotoFrame background={background}>{renderCaption()}</PhotoFrame>;
+  return <PhotoFrame background={background}>{renderOverlay()}</PhotoFrame>;
 }

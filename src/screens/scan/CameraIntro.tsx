@@ -25,9 +25,9 @@ export default function CameraIntro(): ReactElement {
   const [width, setWidth] = useState(0);
 
   return (
-    <>
+    <View className="grow justify-center">
       <View
-        className="grow items-center justify-center"
+        className="max-h-[260px] grow items-center justify-center"
         onLayout={({ nativeEvent: { layout } }) =>
           setWidth(Math.min(layout.width, layout.height * PICTURE_ASPECT_RATIO))
         }
@@ -66,6 +66,6 @@ export default function CameraIntro(): ReactElement {
       >
         {'Leftovers, vegetables or packets.\nTap the shutter to start.'}
       </Typography>
-    </>
+    </View>
   );
 }

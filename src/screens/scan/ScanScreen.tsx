@@ -1,3 +1,5 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
@@ -10,7 +12,7 @@ import CameraFrame from './CameraFrame';
 import CameraProblemPanel from './CameraProblemPanel';
 import CaptureControls from './CaptureControls';
 import CurrentListCard from './CurrentListCard';
-import PrivacyNote from './PrivacyNote';
+import FrameNote from './FrameNote';
 import { useCamera } from './useCamera';
 import { usePhotoAnalysis } from './usePhotoAnalysis';
 import { useSaveDetection } from './useSaveDetection';
@@ -89,7 +91,11 @@ export default function ScanScreen({
               viewfinderRef={viewfinderRef}
               photoUri={photoUri}
             />
-            <PrivacyNote />
+            {status === 'ready' && !isAnalysing ? (
+              <FrameNote icon={Lightbulb} text="Spread it out, labels up" />
+            ) : (
+              <FrameNote icon={Lock} text="Photos never leave your phone" />
+            )}
             <View className="min-h-[84px] justify-center">
               {isAnalysing ? (
                 <Button

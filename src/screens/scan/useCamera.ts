@@ -17,11 +17,9 @@ export interface CameraState {
 /** Tracks the camera's permission and readiness. Only `startCamera` prompts. */
 export function useCamera(): CameraState {
   const { camera } = useServices();
-  const [status, setStatus] = useState<CameraStatus>(() =>
-    camera.hasPermission() ? 'starting' : 'needs_permission',
-  );
+  const [status, setStatus] = useState<CameraStatus>('needs_permission');
 
-  // Permission may have been granted in the system settings, or another app may have released the camera.
+  // Runs on mount too. In the background, permission may be granted or another app may release the camera.
   const resumeCamera = useCallback(() => {
     if (camera.hasPermission()) {
       setStatus(current => (current === 'ready' ? current : 'starting'));

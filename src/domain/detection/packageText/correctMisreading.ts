@@ -1,99 +1,110 @@
 import { distance } from 'fastest-levenshtein';
 import pluralize from 'pluralize';
+import { FOODS } from '../../foods/catalog';
 import { isDescriptor } from '../../foods/descriptors';
 import { getFoodPhrases } from '../../foods/phraseIndex';
 import { tokenize } from '../../foods/tokenize';
 import {
-  DERIVATIVE_TOKENS,
   NEUTRAL_TOKENS,
   NON_INGREDIENT_TOKENS,
   ORDINARY_WORDS,
 } from './vocabulary';
 
-/** Characters that text recognition confuses with each other, in either case. */
-const SIMILAR_GLYPHS = [
-  'o0qd',
-  'il1',
-  's5',
-  'b8',
-  'e3',
-  'a4',
-  'g69',
-  'ceo',
-  'cg',
-  'ef',
-  'uv',
-  'rp',
-  'hn',
-  'mn',
+/** The letters for which text recognition returns each digit. */
+const LETTERS_BY_DIGIT = ['od', 'il', 'z', 'e', 'a', 's', 'g', 't', 'b', 'g'];
+
+/** A shorter word is too often another real word after one edit: "batter", "price". */
+const MIN_EDITED_WORD_LENGTH = 7;
+const MIN_EDITED_STEM_LENGTH = 6;
+const MIN_CORRECTED_WORD_LENGTH = 4;
+
+/** Words that decide what a package holds without being in a food's label. */
+const OTHER_CORRECTED_WORDS = [
+  'flavour',
+  'shampoo',
+  'vegetarian',
+  'uncooked',
+  'fillet',
+  'breast',
 ];
 
-/** Shorter words are too often another real word after one change: "rice", "ride". */
-const MIN_GLYPH_CORRECTION_LENGTH = 5;
-const MIN_DIGIT_CORRECTION_LENGTH = 4;
-const MIN_EDIT_CORRECTION_LENGTH = 7;
-
 let productTokens: Set<string> | undefined;
+let labelWords: string[] | undefined;
+let labelWordsByShape: Map<string, string> | undefined;
 
-/** Includes the tokens that rule a food out, so that "LEMON SHAMP00" is still shampoo. */
-function getProductTokens(): Set<string> {
+function isKnownWord(word: string): boolean {
   productTokens ??= new Set([
     ...getFoodPhrases().flatMap(phrase => phrase.tokens),
-    ...DERIVATIVE_TOKENS,
+    ...NEUTRAL_TOKENS,
     ...NON_INGREDIENT_TOKENS,
+    ...ORDINARY_WORDS,
   ]);
-  return productTokens;
+  const [token] = tokenize(word);
+  return productTokens.has(token) || isDescriptor(token);
 }
 
-function isKnownToken(token: string): boolean {
-  return (
-    getProductTokens().has(token) ||
-    isDescriptor(token) ||
-    NEUTRAL_TOKENS.has(token)
-  );
+/** Returns the singular and the plural of each word in a food's label. */
+function getLabelWords(): string[] {
+  labelWords ??= [
+    ...new Set(FOODS.flatMap(food => tokenize(food.label))),
+    ...OTHER_CORRECTED_WORDS,
+  ].flatMap(token => [token, pluralize(token)]);
+  return labelWords;
 }
 
-function findGlyphCorrections(word: string): string[] {
-  const minLength = /\d/.test(word)
-    ? MIN_DIGIT_CORRECTION_LENGTH
-    : MIN_GLYPH_CORRECTION_LENGTH;
-  if (word.length < minLength) {
-    return [];
-  }
-  const variants = [...word].flatMap((glyph, index) =>
-    SIMILAR_GLYPHS.filter(glyphs => glyphs.includes(glyph))
-      .flatMap(glyphs => [...glyphs])
-      .flatMap(replacement => [
-        word.slice(0, index) + replacement + word.slice(index + 1),
-        word.replaceAll(glyph, replacement),
-      ]),
-  );
-  return [...variants, word.replace('rn', 'm')]
-    .flatMap(tokenize)
-    .filter(isKnownToken);
+function findDigitCorrections(word: string): string[] {
+  return (word.match(/\d/g) ?? [])
+    .flatMap(digit =>
+      [...LETTERS_BY_DIGIT[Number(digit)]].map(letter =>
+        word.replaceAll(digit, letter),
+      ),
+    )
+    .filter(isKnownWord);
 }
 
 /** A different first letter ("thicken") or an added last one ("buttery") usually makes a real word. */
 function findEditCorrections(word: string): string[] {
-  if (word.length < MIN_EDIT_CORRECTION_LENGTH) {
-    return [];
-  }
-  return [...getProductTokens()].filter(
-    token =>
-      token[0] === word[0] &&
-      token !== word.slice(0, -1) &&
-      [token, pluralize(token)].some(form => distance(form, word) === 1),
+  return getLabelWords().filter(
+    labelWord =>
+      labelWord.length >= MIN_EDITED_WORD_LENGTH &&
+      labelWord[0] === word[0] &&
+      labelWord !== word.slice(0, -1) &&
+      distance(labelWord, word) === 1 &&
+      pluralize.singular(labelWord).length >= MIN_EDITED_STEM_LENGTH &&
+      pluralize.singular(word).length >= MIN_EDITED_STEM_LENGTH,
   );
+}
+
+/** Returns `word` with each set of similar glyphs as one letter, so that "RlCE" equals "RICE". */
+function mergeSimilarGlyphs(word: string): string {
+  return word
+    .replace(/rn/g, 'm')
+    .replace(/l/g, 'i')
+    .replace(/[dq]/g, 'o')
+    .replace(/f/g, 'e')
+    .replace(/v/g, 'u');
+}
+
+function findGlyphCorrections(word: string): string[] {
+  labelWordsByShape ??= new Map(
+    getLabelWords().map(labelWord => [
+      mergeSimilarGlyphs(labelWord),
+      labelWord,
+    ]),
+  );
+  const labelWord = labelWordsByShape.get(mergeSimilarGlyphs(word));
+  return labelWord ? [labelWord] : [];
 }
 
 /** Returns the one known token of which the lower-case `word` is a misreading, if there is one. */
 export function correctMisreading(word: string): string | undefined {
-  const [token] = tokenize(word);
-  if (isKnownToken(token) || ORDINARY_WORDS.has(token) || !/[a-z]/.test(word)) {
+  if (word.length < MIN_CORRECTED_WORD_LENGTH || isKnownWord(word)) {
     return undefined;
   }
-  const glyphCorrections = findGlyphCorrections(word);
-  const corrections =
-    glyphCorrections.length > 0 ? glyphCorrections : findEditCorrections(word);
+  const corrections = [
+    ...findDigitCorrections(word),
+    ...findEditCorrections(word),
+    ...findGlyphCorrections(word),
+  ].flatMap(tokenize);
   return new Set(corrections).size === 1 ? corrections[0] : undefined;
 }

@@ -12,7 +12,7 @@ import {
   MIN_PIECES,
 } from '../../foods/types';
 import type { ProductName } from './findProductNames';
-import { parseCount, type Term } from './parseTerms';
+import { isFoodTerm, joinTerms, parseCount, type Term } from './parseTerms';
 import type { PackageLabel } from './splitPackages';
 import { MEAT_FREE_TOKENS } from './vocabulary';
 
@@ -22,10 +22,6 @@ const DOZEN = 12;
 const COUNTED_CATEGORIES: FoodCategory[] = ['meat', 'fish', 'bread'];
 const TIN_LIQUID_PATTERN =
   /^in\b.*\b(juice|brine|water|oil|syrup|tomato sauce)\b/;
-
-function joinTerms(terms: Term[]): string {
-  return terms.map(term => term.text).join(' ');
-}
 
 function joinDescriptors(terms: Term[]): string {
   return joinTerms(terms.filter(term => isDescriptor(term.text)));
@@ -53,8 +49,10 @@ function resolveState(
   food: FoodRef,
   isTinned: boolean,
 ): FoodState {
+  // In "roasted garlic chicken" only the garlic is cooked.
+  const flavourIndex = leadingTerms.map(isFoodTerm).lastIndexOf(true);
   const stateWords = [
-    joinTerms(leadingTerms.filter(term => !term.food)),
+    joinTerms(leadingTerms.slice(flavourIndex + 1)),
     ...head.text.split(' ').slice(0, -1),
     joinTerms(
       trailingTerms.filter(term => /^(raw|(un)?cooked)$/.test(term.text)),
@@ -97,9 +95,8 @@ export function createPackageItem(
   label: PackageLabel,
 ): ConfirmedItem | undefined {
   const isTinned = TIN_LIQUID_PATTERN.test(joinTerms(name.accompaniment));
-  const isMeatFree = label.lines
-    .flat()
-    .some(term => MEAT_FREE_TOKENS.has(term.text));
+  const labelTerms = label.lines.flat();
+  const isMeatFree = labelTerms.some(term => MEAT_FREE_TOKENS.has(term.text));
   const namedFood = resolveFood(name, isTinned);
   const food =
     isMeatFree && namedFood?.vegetarian === false
@@ -109,7 +106,10 @@ export function createPackageItem(
     return undefined;
   }
 
-  const state = label.needsCooking ? 'raw' : resolveState(name, food, isTinned);
+  const isRawMeat =
+    !food.vegetarian &&
+    (label.needsCooking || labelTerms.some(term => term.text === 'raw'));
+  const state = isRawMeat ? 'raw' : resolveState(name, food, isTinned);
   return createItem(food, {
     state,
     pieces: resolvePieces(name, food, state),

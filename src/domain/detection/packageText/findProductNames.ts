@@ -1,16 +1,19 @@
-import { canFlavourFood, isSoldInFlavours } from './flavours';
+import { canFlavourFood } from './flavours';
+import { joinNameLines } from './joinNameLines';
 import {
   type FoodTerm,
   isFoodTerm,
+  isLink,
+  isNonIngredient,
   isQualifier,
+  joinTerms,
   type Term,
 } from './parseTerms';
 import { WEIGHT_TOKEN } from './removeSmallPrint';
 import {
-  DERIVATIVE_TOKENS,
-  IMITATION_TOKENS,
-  LINK_TOKENS,
-  NON_INGREDIENT_TOKENS,
+  AMBIGUOUS_NAMES,
+  FLAVOURLESS_NAME_PATTERN,
+  IMITATION_PATTERN,
   SENTENCE_TOKENS,
 } from './vocabulary';
 
@@ -22,57 +25,18 @@ export interface ProductName {
   accompaniment: Term[];
 }
 
-function isLink(term: Term): boolean {
-  return LINK_TOKENS.has(term.text);
-}
-
-function hasOnlyQualifiers(line: Term[]): boolean {
-  return line.every(term => isQualifier(term) && !isFoodTerm(term));
-}
-
-/** Returns whether `line` belongs to the same name as `previousLine`. */
-function continuesLine(previousLine: Term[], line: Term[]): boolean {
-  const lastTerm = previousLine[previousLine.length - 1];
-  const [firstTerm] = line;
-  if ([lastTerm, firstTerm].some(term => isLink(term) || term.text === 'and')) {
-    return true;
-  }
-  if (hasOnlyQualifiers(previousLine)) {
-    return line.some(isFoodTerm) || hasOnlyQualifiers(line);
-  }
-  if (!previousLine.some(isFoodTerm) || lastTerm.text === WEIGHT_TOKEN) {
-    return false;
-  }
-  const food = line.find(isFoodTerm)?.food;
-  return (
-    DERIVATIVE_TOKENS.has(firstTerm.text) ||
-    (food !== undefined && isSoldInFlavours(food) && !previousLine.some(isLink))
-  );
-}
-
-/** Joins the lines of each name. Qualifiers belong to the next food, or to the last if none follows. */
-function joinNameLines(lines: Term[][]): Term[][] {
-  const names: Term[][] = [];
-  lines.forEach((line, index) => {
-    const previousName = names.at(-1);
-    const isTrailing =
-      hasOnlyQualifiers(line) && !lines[index + 1]?.some(isFoodTerm);
-    if (
-      previousName &&
-      ((isTrailing && previousName.some(isFoodTerm)) ||
-        continuesLine(previousName, line))
-    ) {
-      previousName.push(...line);
-    } else {
-      names.push([...line]);
-    }
-  });
-  return names;
-}
-
+/** A name ends at a link, or at other text after its weight. */
 function parseName(terms: Term[]): ProductName | undefined {
-  const linkIndex = terms.findIndex(isLink);
-  const nameTerms = linkIndex === -1 ? terms : terms.slice(0, linkIndex);
+  const firstFoodIndex = terms.findIndex(isFoodTerm);
+  const weightIndex = terms.findIndex(
+    (term, index) => index > firstFoodIndex && term.text === WEIGHT_TOKEN,
+  );
+  const endIndex = terms.findIndex(
+    (term, index) =>
+      isLink(term) ||
+      (weightIndex !== -1 && index > weightIndex && !isQualifier(term)),
+  );
+  const nameTerms = endIndex === -1 ? terms : terms.slice(0, endIndex);
   const foodTerms = nameTerms.filter(isFoodTerm);
   // In "feta cheese" and "garlic cloves" the last food only describes the first.
   const head =
@@ -110,16 +74,26 @@ function isNameOfHeadFood(name: ProductName): boolean {
     leadingTerms.every(({ text, food }) =>
       food ? canFlavourFood(food, head.food) : !SENTENCE_TOKENS.has(text),
     ) &&
-    !(
-      head.food.vegetarian &&
-      leadingTerms.some(term => IMITATION_TOKENS.has(term.text))
+    !AMBIGUOUS_NAMES.has(head.text) &&
+    !IMITATION_PATTERN.test(
+      joinTerms([...leadingTerms, head, ...trailingTerms]),
     )
+  );
+}
+
+/** Returns whether `name` is a word such as "cheese" on a package that also says "mozzarella". */
+function isCategoryOfAnother(
+  { head }: ProductName,
+  names: ProductName[],
+): boolean {
+  return names.some(
+    ({ head: { food } }) => food !== head.food && food.category === head.text,
   );
 }
 
 /** Returns the names of the foods that the package with these `lines` contains. */
 export function findProductNames(lines: Term[][]): ProductName[] {
-  if (lines.flat().some(term => NON_INGREDIENT_TOKENS.has(term.text))) {
+  if (lines.flat().some(isNonIngredient)) {
     return [];
   }
   const names = joinNameLines(lines).flatMap(terms => parseName(terms) ?? []);
@@ -129,8 +103,11 @@ export function findProductNames(lines: Term[][]): ProductName[] {
     const previousName: ProductName | undefined = names[index - 1];
     const isFlavour =
       previousName !== undefined &&
-      isSoldInFlavours(previousName.head.food) &&
+      FLAVOURLESS_NAME_PATTERN.test(previousName.head.text) &&
+      !previousName.leadingTerms.some(isFoodTerm) &&
       !previousName.trailingTerms.some(term => term.text === WEIGHT_TOKEN);
-    return !isFlavour && isNameOfHeadFood(name);
+    return (
+      !isFlavour && !isCategoryOfAnother(name, names) && isNameOfHeadFood(name)
+    );
   });
 }

@@ -7,7 +7,6 @@ type FoodKind = FoodCategory | FoodGroup;
 const FLAVOURED_KINDS: FoodKind[] = [
   'sauce',
   'prepared',
-  'bread',
   'filled_pasta',
   'noodle',
   'couscous',
@@ -28,16 +27,23 @@ const PLAIN_KINDS: FoodKind[] = [
 ];
 const SWEET_KINDS: FoodKind[] = ['fruit', 'sweetener', 'baking'];
 
+const ANIMAL_PATTERN = /chicken|beef|pork|lamb/i;
+
 function isOfKind(food: FoodRef, kinds: FoodKind[]): boolean {
   return kinds.includes(food.category) || kinds.includes(food.group);
 }
 
 export function isSoldInFlavours(food: FoodRef): boolean {
-  return isOfKind(food, FLAVOURED_KINDS);
+  return isOfKind(food, FLAVOURED_KINDS) && !isOfKind(food, PLAIN_KINDS);
 }
 
 /** Returns whether "`flavour` `food`" is still `food`. Garlic mushrooms are; cauliflower rice is not. */
 export function canFlavourFood(flavour: FoodRef, food: FoodRef): boolean {
+  // Alone, "thighs" and "mince" mean chicken and beef, but turkey thighs are not chicken.
+  const animal = food.label.match(ANIMAL_PATTERN)?.[0].toLowerCase();
+  if (animal && isOfKind(flavour, ['meat', 'fish'])) {
+    return flavour.foodKey.includes(animal);
+  }
   if (flavour.group === food.group) {
     return true;
   }
@@ -50,7 +56,8 @@ export function canFlavourFood(flavour: FoodRef, food: FoodRef): boolean {
   }
   return (
     isSoldInFlavours(food) ||
+    food.category === 'bread' ||
     !isMainCategory(flavour.category) ||
-    (flavour.category === food.category && food.category !== 'meat')
+    flavour.category === food.category
   );
 }

@@ -4,7 +4,14 @@ import { splitWords, tokenize } from '../../foods/tokenize';
 import type { FoodRef } from '../../foods/types';
 import { correctMisreading } from './correctMisreading';
 import { WEIGHT_TOKEN } from './removeSmallPrint';
-import { NEUTRAL_TOKENS } from './vocabulary';
+import {
+  DERIVATIVE_TOKENS,
+  FLAVOURLESS_NAME_PATTERN,
+  LINK_TOKENS,
+  NEUTRAL_TOKENS,
+  NON_INGREDIENT_TOKENS,
+  SNACK_FOOD_KEYS,
+} from './vocabulary';
 
 const MAX_PHRASE_LENGTH = 6;
 
@@ -21,6 +28,20 @@ export function isFoodTerm(term: Term): term is FoodTerm {
   return term.food !== undefined;
 }
 
+export function joinTerms(terms: Term[]): string {
+  return terms.map(term => term.text).join(' ');
+}
+
+export function isLink(term: Term): boolean {
+  return LINK_TOKENS.has(term.text);
+}
+
+export function isNonIngredient({ text, food }: Term): boolean {
+  return food
+    ? SNACK_FOOD_KEYS.has(food.foodKey)
+    : NON_INGREDIENT_TOKENS.has(text);
+}
+
 /** Returns the number in `6`, `x6` or `6pk`. */
 export function parseCount(term: Term): number | undefined {
   const match = term.text.match(/^x?([1-9]\d?)(x|pk|ct)?$/);
@@ -34,6 +55,21 @@ export function isQualifier(term: Term): boolean {
     NEUTRAL_TOKENS.has(term.text) ||
     ['and', WEIGHT_TOKEN].includes(term.text) ||
     /^x?\d/.test(term.text)
+  );
+}
+
+/** Returns whether `line` starts with a noun such as "soup" or "sauce", whose flavour is on the line before. */
+export function startsWithProductNoun(line: Term[]): boolean {
+  const term = line.find(candidate => !isQualifier(candidate));
+  const isUnflavoured = line.some(
+    ({ text }) => text === 'natural' || text === 'plain',
+  );
+  return (
+    term !== undefined &&
+    !isUnflavoured &&
+    (isNonIngredient(term) ||
+      DERIVATIVE_TOKENS.has(term.text) ||
+      FLAVOURLESS_NAME_PATTERN.test(term.text))
   );
 }
 

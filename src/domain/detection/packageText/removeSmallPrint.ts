@@ -2,20 +2,25 @@ import { removePackageClaims } from '../../foods/descriptors';
 
 /** Starts text that runs to the end of its block. */
 const SECTION_PATTERN =
-  /\b([il1]ngred[il1]ents?|allerg\w*|contains?|may contain|traces of|nutrition\w*|typical values|serving suggestions?|serve (with|on|over)|why not|try (it|our|with)|also (try|available)|recipe( ideas?|:)|(cooking )?instructions|directions|(made|produced|packed) in a)\b/i;
+  /\b([il1]ngred[il1]ents?|allerg\w*|contains?|may contain|traces of|nutrition\w*|typical values|serving suggestions?|serve (with|on|over)|why not|just add|you(.ll| will) need|try (it|our|with)|also (try|available)|recipe( ideas?|:)|(cooking )?instructions|directions|(made|produced|packed) in a)\b/i;
 /** A section's heading with nothing after it, so that its text is the next block. */
 const BARE_HEADING_PATTERN =
   /(\b(ingredients|allergy advice|allergens|contains?)|:)\s*$/i;
 const UNFINISHED_PATTERN = /([,(&]|\b(and|with|of|or))\s*$/i;
 
 const NEEDS_COOKING_PATTERN =
-  /\b((be|until|once|when|is|not)\s+(\w+ly\s+)?cooked|cook\s+(thoroughly|before)|requires\s+cooking|ready\s+to\s+(cook|roast|bake)|oven[\s-]+ready|roast[\s-]+in[\s-]+(the[\s-]+)?bag)\b/gi;
+  /\b(((must|should|(needs? )?to)\s+be|be|until|once|when|is|not)\s+(\w+ly\s+)?cooked|cook\s+(thoroughly|before|from\s+\w+)|par(t|tly|tially)?[\s-]*(cooked|baked|boiled)|requires\s+cooking|ready\s+to\s+(cook|roast|bake)|oven[\s-]+ready|roast[\s-]+in[\s-]+(the[\s-]+)?bag)\b/gi;
 
 /** Each match is text that names no product. */
 const NOISE_PATTERNS = [
-  // Storage, dates, claims and suggestions, to the end of the line
-  /\b(keep|store|once opened|use by|best before|sell by|display until|expiry|exp|(pack|packed|packing|production) date|(not )?suitable for|free from|source of|high in|rich in|(perfect|ideal|great|delicious|good) (for|with|in|on|as)|(great|delicious|best) (roasted|grilled|baked|fried|steamed|cooked|mashed)$)\b.*/gim,
-  /\bready\s+to\s+(eat|use|serve)\b|\btaste the difference\b|\bno added \w+|\b(egg|nut|wheat|milk|soya?|cage)[ -]free\b(?![\s-]+range)/gi,
+  // Storage, dates, origins and claims, to the end of the line
+  /\b(keep|store|once opened|use by|best before|sell by|display until|expiry|exp|(pack|packed|packing|production) date|(produce|product) of|origin|cooked weight|source of|(great|delicious|best) (roasted|grilled|baked|fried|steamed|cooked|mashed)$)\b.*/gim,
+  // Claims within a name
+  /\bready\s+to\s+(eat|use|serve)\b|\btaste the difference\b|\bcorn[ -]fed\b|\bno added \w+|\b(egg|nut|wheat|milk|soya?|cage)[ -]free\b(?![\s-]+range)/gi,
+  // Suggestions and claims whose subject may be on the next line
+  /\b((not )?suitable for|free from|high in|(perfect|ideal|great|delicious|good) (for|with|in|on|as))\s+.*/gi,
+  // Adjectives that would be taken for a snack
+  /\b(crisp|snack[ -]sized?)\b/gi,
   // Rows of a nutrition table, and a date field
   /^\W*(energy|saturates|sugars|of which|(sugar|fat|protein|fibre)\W+\d{1,2}(\.\d+)? ?g|date)\b.*/gim,
   // A list of three or more
@@ -41,7 +46,7 @@ export interface TextBlock {
 function cleanLines(text: string): string[] {
   const nameText = NOISE_PATTERNS.reduce(
     (remainingText, pattern) => remainingText.replace(pattern, ' '),
-    text.replace(NEEDS_COOKING_PATTERN, ' '),
+    text.replace(NEEDS_COOKING_PATTERN, '\n'),
   );
   return removePackageClaims(nameText)
     .replace(WEIGHT_PATTERN, ` ${WEIGHT_TOKEN} `)

@@ -1,17 +1,15 @@
-import { isSoldInFlavours } from './flavours';
 import {
   isFoodTerm,
-  isQualifier,
   parseTerms,
+  startsWithProductNoun,
   type Term,
   tokenizeLine,
 } from './parseTerms';
 import { removeSmallPrint, WEIGHT_TOKEN } from './removeSmallPrint';
 import {
-  DERIVATIVE_TOKENS,
+  FLAVOURLESS_NAME_PATTERN,
   LINK_TOKENS,
   MEAT_FREE_TOKENS,
-  NON_INGREDIENT_TOKENS,
 } from './vocabulary';
 
 export interface PackageLabel {
@@ -19,28 +17,31 @@ export interface PackageLabel {
   needsCooking: boolean;
 }
 
-/** Returns whether `line` starts with a noun such as "soup" or "shampoo" that has no flavour before it. */
-function startsWithProductNoun(line: string[]): boolean {
-  const term = parseTerms([line])[0].find(
-    candidate => isFoodTerm(candidate) || !isQualifier(candidate),
+/** Returns whether `tokenLines` name a product such as "stock cubes" and no flavour for it. */
+function lacksFlavour(tokenLines: string[][]): boolean {
+  const lines = parseTerms(tokenLines);
+  const foodTerms = lines.flat().filter(isFoodTerm);
+  return (
+    lines.some(startsWithProductNoun) &&
+    foodTerms.every(term => FLAVOURLESS_NAME_PATTERN.test(term.text))
   );
-  if (!term) {
-    return false;
-  }
-  return term.food
-    ? isSoldInFlavours(term.food) && !term.text.includes(' ')
-    : DERIVATIVE_TOKENS.has(term.text) || NON_INGREDIENT_TOKENS.has(term.text);
 }
 
-function continuesName(previousLine: string[], line: string[]): boolean {
-  const lastToken = previousLine[previousLine.length - 1];
-  const hasSharedPhrase = parseTerms([previousLine, line]).length === 1;
+/** Returns whether `line` belongs to the name that ends `previousLines`. */
+function continuesName(previousLines: string[][], line: string[]): boolean {
+  const lastToken = previousLines.flat().at(-1);
+  if (lastToken === undefined || lastToken === WEIGHT_TOKEN) {
+    return false;
+  }
+  const hasSharedPhrase =
+    parseTerms([...previousLines.slice(-1), line]).length === 1;
   return (
     hasSharedPhrase ||
     lastToken === 'and' ||
     LINK_TOKENS.has(lastToken) ||
     MEAT_FREE_TOKENS.has(lastToken) ||
-    (lastToken !== WEIGHT_TOKEN && startsWithProductNoun(line))
+    startsWithProductNoun(parseTerms([line])[0]) ||
+    lacksFlavour(previousLines)
   );
 }
 
@@ -54,13 +55,11 @@ export function splitPackages(text: string): PackageLabel[] {
   for (const { lines, needsCooking } of removeSmallPrint(text)) {
     const tokenLines = lines.map(tokenizeLine).filter(line => line.length > 0);
     const previousPackage = packages.at(-1);
-    const previousLine = previousPackage?.tokenLines.at(-1);
-    const isContinuation =
-      previousLine &&
+    if (
+      previousPackage &&
       tokenLines.length > 0 &&
-      continuesName(previousLine, tokenLines[0]);
-
-    if (previousPackage && isContinuation) {
+      continuesName(previousPackage.tokenLines, tokenLines[0])
+    ) {
       previousPackage.tokenLines.push(...tokenLines);
       previousPackage.needsCooking ||= needsCooking;
     } else {

@@ -11,7 +11,7 @@ export const NEUTRAL_TOKENS = createWordSet(`
   farm farmhouse farmed outdoor bred reared barn cage caged grass fed responsibly
   sourced caught wonky loose mixed size sized grade class new young tender juicy
   crunchy crispy creamy smooth rich tasty delicious vintage aged matured strong
-  easy quick cook style wafer chunky very super
+  easy quick cook cooking grown produced made one recipe style wafer chunky very super
   joint loin breast flake tip heart tail segment baton medallion escalope
   x pk ct count dozen net wt weight approx each e multipack twin tray
   tesco sainsbury asda morrison waitrose aldi lidl iceland ocado
@@ -41,6 +41,20 @@ export const NON_INGREDIENT_TOKENS = createWordSet(`
   cleaner disinfectant polish wipe spray tablet capsule supplement paint
   dog cat puppy kitten pet whiska felix pedigree purina
   cooker maker slicer grater knife timer cookbook magazine iphone ipad macbook
+  walker haribo cadbury fanta tango ribena robinson tropicana lucozade muller
+  fairy radox
+`);
+
+/** Catalog foods whose packages mostly name a flavour, and that are treated like NON_INGREDIENT_TOKENS. */
+export const SNACK_FOOD_KEYS = createWordSet(
+  'crisp cracker cake ice_cream chocolate',
+);
+
+/** Catalog names that, printed alone, are more often a place, an aisle or another word. */
+export const AMBIGUOUS_NAMES = createWordSet(`
+  bay bass sole wing rib champ chuck ranch sake mace jerk savoy brussel madra
+  bologna dijon fruit vegetable green herb spice seed nut seafood fish toast curd
+  aam alu avo gur pav rai sev til
 `);
 
 /** Tokens that turn the food before them into a flavour or a source, even from the next line. */
@@ -50,10 +64,13 @@ export const DERIVATIVE_TOKENS = createWordSet(`
   pate filler filling conserve preserve compote alternative substitute bake
 `);
 
-/** Tokens that make the food after them a different product: "jelly beans", "Easter egg". */
-export const IMITATION_TOKENS = createWordSet(`
-  easter creme cadbury kinder scotch gummy candied glace shea mock
-`);
+/** Catalog names that are incomplete without a flavour, which is often on another line. */
+export const FLAVOURLESS_NAME_PATTERN =
+  /^((stock|bouillon)( cube| pot)?|oxo|broth|soup|gravy( granule)?|pie|instant noodle|yoghurt|jam|(potato )?crisp|(pasta|curry|stir fry) (sauce|paste|bake))$/;
+
+/** Names that end in a food and are a different product. */
+export const IMITATION_PATTERN =
+  /\b((easter|creme|kinder|scotch|mini) egg|(hand|face|foot|eye|sun|day|night|shaving|irish) cream|(toilet|kitchen|swiss|fig) roll|(food|cling|gift|plastic) wrap|mince pie|shea butter|glace cherry|(ginger|root) (beer|ale)|ginger nut|corn flake|dr pepper|potato chip|(egg|butter) cup)\b/;
 
 /** Tokens that mark a package as meat-free, whatever meat it names. */
 export const MEAT_FREE_TOKENS = createWordSet(`
@@ -62,5 +79,7 @@ export const MEAT_FREE_TOKENS = createWordSet(`
 
 /** Words that are one letter from a food's name and are not misreadings of it. */
 export const ORDINARY_WORDS = createWordSet(`
-  current hearing shallow waiting writing
+  bandana burner buttered created curried dipping dropping dumping foam funnel
+  mallet miller pantry picked preserve racket rocker snapped spout squashed
+  staffing sultan yarn
 `);

@@ -1,0 +1,60 @@
+import { MIN_CHECKED_CONFIDENCE } from '../confirmation/types';
+import { findLabelFood, FOOD_LABELS } from './findLabelFood';
+import { mergeLabels } from './mergeLabels';
+
+/** Each argument maps one region's labels to their scores. The first is the whole photo. */
+function getConfidences(...regions) {
+  const labelsByRegion = regions.map(region =>
+    Object.entries(region).map(([text, confidence]) => ({ text, confidence })),
+  );
+  const items = mergeLabels('object_labeler', labelsByRegion);
+  return Object.fromEntries(items.map(item => [item.foodKey, item.confidence]));
+}
+
+it.each(['object_labeler', 'apple_vision'])(
+  'has a catalog food for every allowed %s label',
+  labeler => {
+    const unmatchedLabels = [...FOOD_LABELS[labeler]].filter(
+      label => !findLabelFood(labeler, label),
+    );
+
+    expect(unmatchedLabels).toEqual([]);
+  },
+);
+
+it('ignores labels that mean an animal or an object', () => {
+  const labels = { Chicken: 0.9, Rocket: 0.9, Plate: 0.9 };
+
+  expect(getConfidences(labels, labels)).toEqual({});
+});
+
+it('is confident of a food that two tiles agree on', () => {
+  const { carrot } = getConfidences({}, { Carrot: 0.9 }, { Carrot: 0.7 });
+
+  expect(carrot).toBeGreaterThanOrEqual(MIN_CHECKED_CONFIDENCE);
+});
+
+it('is not confident of a food in only one tile', () => {
+  const { carrot } = getConfidences({}, { Carrot: 0.99 }, {});
+
+  expect(carrot).toBeLessThan(MIN_CHECKED_CONFIDENCE);
+});
+
+it('omits a food with one weak label', () => {
+  expect(getConfidences({}, { Carrot: 0.15 }, {})).toEqual({});
+});
+
+it('is not confident of other foods in the tiles of a close-up', () => {
+  const { egg } = getConfidences({ Lemon: 0.8 }, { Egg: 0.9 }, { Egg: 0.9 });
+
+  expect(egg).toBeLessThan(MIN_CHECKED_CONFIDENCE);
+});
+
+it('is confident of a common look-alike only as the subject of the photo', () => {
+  const labels = { Mushroom: 0.95 };
+
+  expect(getConfidences({}, labels, labels).mushroom).toBeLessThan(
+    MIN_CHECKED_CONFIDENCE,
+  );
+  expect(getConfidences(labels, labels).mushroom).toBe(0.95);
+});
