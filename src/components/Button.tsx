@@ -49,7 +49,7 @@ export default function Button({
       disabled={isDisabled || isBusy}
       onPress={onPress}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-full py-2',
+        'flex-row items-center justify-center gap-2 rounded-hero py-1.5',
         classes,
         isDisabled && 'opacity-40',
         className,

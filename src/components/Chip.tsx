@@ -36,7 +36,7 @@ export default function Chip({
       onPress={onPress}
       className={clsx(
         'min-h-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border py-1',
-        icon || leading ? 'pl-3 pr-3.5' : 'px-4',
+        icon || leading ? 'pl-3 pr-3.5' : 'px-3.5',
         isSelected
           ? 'border-textPrimary bg-textPrimary'
           : 'border-border bg-surface',

@@ -48,7 +48,7 @@ export default function SegmentedControl<Value extends string | number>({
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-full px-2',
+                'grow items-center justify-center rounded-full px-1',
                 isSelected ? 'bg-surfaceRaised' : 'bg-surfaceMuted',
               )}
               style={isSelected ? SHADOWS.card : undefined}

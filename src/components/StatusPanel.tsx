@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { EmojiName } from './illustration/emoji';
 import EmojiIcon from './illustration/EmojiIcon';
+import { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 import Typography from './Typography';
 
 interface StatusPanelProps {
@@ -19,14 +20,24 @@ export default function StatusPanel({
   message,
   children,
 }: StatusPanelProps): ReactElement {
+  const pictureSize = useIsNarrowScreen() ? 88 : 144;
   return (
-    <View className="grow items-center justify-center gap-2 px-2 py-6">
-      <View className="mb-3 h-36 w-36 items-center justify-center rounded-full bg-accentSurface">
-        <View className="h-28 w-28 items-center justify-center rounded-full bg-surface">
-          <EmojiIcon name={emojiName} size={68} />
-        </View>
+    <View className="grow items-center justify-center gap-2 p-2">
+      <View
+        className="mb-1 items-center justify-center rounded-full border-accentSurface bg-surface"
+        style={{
+          width: pictureSize,
+          height: pictureSize,
+          borderWidth: pictureSize / 9,
+        }}
+      >
+        <EmojiIcon name={emojiName} size={pictureSize / 2} />
       </View>
-      <Typography role="heading" variant="title" className="text-center">
+      <Typography
+        role="heading"
+        variant="title"
+        className="max-w-[264px] text-center"
+      >
         {title}
       </Typography>
       <Typography color="textSecondary" className="text-center">

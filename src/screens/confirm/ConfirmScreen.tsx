@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import Button from '../../components/Button';
 import ScrollContent from '../../components/layout/ScrollContent';
 import StackLayout from '../../components/layout/StackLayout';
+import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import SafetyNotice from '../../components/SafetyNotice';
 import TextField from '../../components/TextField';
 import { useToast } from '../../components/toast/ToastContext';
@@ -40,6 +41,7 @@ export default function ConfirmScreen({
     useFoodInput();
   const { clearRows } = useRowActions();
   const resolveItem = useEntryItem();
+  const isNarrowScreen = useIsNarrowScreen();
   const showToast = useToast();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
@@ -134,7 +136,9 @@ export default function ConfirmScreen({
           aria-hidden={text !== ''}
           className={clsx(text !== '' && 'hidden')}
         >
-          <QuickItemChips lineCount={detectionOutcome === 'found' ? 1 : 2} />
+          <QuickItemChips
+            lineCount={isNarrowScreen || detectionOutcome === 'found' ? 1 : 2}
+          />
         </View>
         <SafetyNotice title="Recognition can be wrong, so confirm every item." />
         {detectionOutcome && <PhotoSummary outcome={detectionOutcome} />}

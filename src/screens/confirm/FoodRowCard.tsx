@@ -99,7 +99,7 @@ function FoodRowCard({ row }: { row: FoodRow }): ReactElement {
           />
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="-mx-0.5 flex-row flex-wrap gap-1.5">
         <PieceStepper
           item={item}
           onChange={pieces => setItem(row.id, { ...item, pieces })}
@@ -109,7 +109,7 @@ function FoodRowCard({ row }: { row: FoodRow }): ReactElement {
           segments={STATE_SEGMENTS}
           value={item.state}
           onChange={state => setItem(row.id, { ...item, state })}
-          className="min-w-[136px] grow"
+          className="grow"
         />
       </View>
     </Card>

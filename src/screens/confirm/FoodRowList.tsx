@@ -31,7 +31,7 @@ function FoodRowList(): ReactElement {
       <StatusPanel
         emojiName="basket"
         title="Your list is empty"
-        message="Tap a food above, or type a few at once: “2 eggs, leftover rice and peas”."
+        message="Tap a food above, or type several at once, such as “leftover rice, 2 eggs and peas”."
       >
         {previousItems.length > 0 && (
           <Button

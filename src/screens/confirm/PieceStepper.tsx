@@ -1,8 +1,10 @@
+import clsx from 'clsx';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import IconButton from '../../components/IconButton';
+import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import Typography from '../../components/Typography';
 import { formatPieces } from '../../domain/foods/formatPieces';
 import {
@@ -20,8 +22,14 @@ export default function PieceStepper({
   item,
   onChange,
 }: PieceStepperProps): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
-    <View className="min-w-[182px] max-w-full grow flex-row items-center justify-between rounded-full bg-surfaceMuted">
+    <View
+      className={clsx(
+        'max-w-full grow flex-row items-center justify-between rounded-full bg-surfaceMuted',
+        !isNarrowScreen && 'min-w-[182px]',
+      )}
+    >
       <IconButton
         icon={Minus}
         label={`Fewer ${item.label}`}
@@ -32,7 +40,7 @@ export default function PieceStepper({
       <Typography
         aria-live="polite"
         variant="captionBold"
-        className="shrink text-center"
+        className="-mx-1 shrink text-center"
       >
         {formatPieces(item).replace(' (', '\n(')}
       </Typography>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useToast } from '../../components/toast/ToastContext';
 import { LIMIT_MESSAGES } from '../../domain/confirmation/limitMessages';
 import {
@@ -6,8 +6,11 @@ import {
   parseTypedText,
 } from '../../domain/confirmation/typedText';
 import type { FoodEntry } from '../../domain/foods/foodEntry';
+import { suggestFoods } from '../../domain/foods/suggestFoods';
 import type { ConfirmedItem } from '../../domain/foods/types';
 import { useRowActions } from './useRowActions';
+
+const INDEX_BUILD_DELAY_MS = 100;
 
 interface FoodInput {
   text: string;
@@ -33,6 +36,12 @@ export function useFoodInput(): FoodInput {
     () => parseTypedText(text),
     [text],
   );
+
+  // The first search builds the indexes, so it runs during the screen's transition and not on a keystroke.
+  useEffect(() => {
+    const timer = setTimeout(() => suggestFoods('a', 1), INDEX_BUILD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   /** Returns the reason for which `entry` was rejected, if it was. */
   function addEntry(

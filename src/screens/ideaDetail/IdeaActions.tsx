@@ -51,13 +51,13 @@ export default function IdeaActions({ idea }: { idea: Idea }): ReactElement {
       <Button
         label="Add to another night"
         variant="secondary"
-        className="grow"
+        className="grow-[4] basis-[148px]"
         onPress={addToAnotherNight}
       />
       <Button
         label={isPlannedTonight ? 'On for tonight' : 'Add to tonight'}
         isDisabled={isPlannedTonight}
-        className="grow"
+        className="grow-[3] basis-[124px]"
         onPress={addToTonight}
       />
     </ActionBar>

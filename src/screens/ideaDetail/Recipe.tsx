@@ -45,7 +45,7 @@ function Recipe({ idea }: { idea: Idea }): ReactElement {
         <View className="flex-row flex-wrap gap-1.5 pt-1.5">
           <Badge icon={Clock} label={`${idea.minutes} min`} />
           <Badge icon={Flame} label={`${formatKcal(idea.kcalApprox)} in all`} />
-          <Badge icon={Users} label={`Feeds about ${idea.servingCount}`} />
+          <Badge icon={Users} label={`Feeds ${idea.servingCount}`} />
           {idea.vegetarian && (
             <Badge icon={Leaf} tone="success" label="Vegetarian" />
           )}

@@ -32,17 +32,19 @@ export default function IdeaCard({
   idea,
   onPress,
 }: IdeaCardProps): ReactElement {
-  const thumbnailSize = useIsNarrowScreen() ? 88 : 112;
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card onPress={onPress} className="flex-row items-center gap-3.5 p-2.5">
       <MealThumbnail
         status="meal"
         mealName={idea.title}
         idea={idea}
-        size={thumbnailSize}
+        size={isNarrowScreen ? 88 : 112}
       />
       <View className="flex-1 gap-1">
-        <Typography variant="heading">{idea.title}</Typography>
+        <Typography variant={isNarrowScreen ? 'subheading' : 'heading'}>
+          {idea.title}
+        </Typography>
         <Typography variant="caption" color="textSecondary">
           {`${idea.minutes} min · ${formatKcal(idea.kcalApprox)}`}
         </Typography>

@@ -46,8 +46,8 @@ export default function StyleChips({
       showsHorizontalScrollIndicator={false}
       className="-mx-gutter grow-0"
     >
-      <View className="flex-row gap-2 px-gutter">
-        <View role="radiogroup" aria-label="Style" className="flex-row gap-2">
+      <View className="flex-row gap-1.5 px-gutter">
+        <View role="radiogroup" aria-label="Style" className="flex-row gap-1.5">
           {[...BUILT_IN_STYLES, ...customStyles].map(style => {
             const label =
               typeof style === 'string' ? STYLE_LABELS[style] : style.name;
