@@ -90,7 +90,7 @@ export const CATEGORY_DEFAULTS: Record<FoodCategory, FoodDefaults> = {
     unit: null,
     gramsPerPiece: 50,
     kcalPer100g: 143,
-    cookMinutesRaw: 5,
+    cookMinutesRaw: 3,
     doneness: 'set',
     rawPreparation: { verb: 'beat' },
     cookedPreparation: { verb: 'roughly chop' },

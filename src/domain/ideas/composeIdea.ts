@@ -9,15 +9,13 @@ import {
 import type { Candidate } from './fitDish';
 import type { Ingredient } from './ingredients';
 import { formatBasicAmount } from './labels';
-import { scheduleTasks } from './scheduleTasks';
+import { scheduleTasks } from './schedule/scheduleTasks';
 import type { StyleProfile } from './styles';
 import { writeSteps } from './text/writeSteps';
 import { writeTitle } from './text/writeTitle';
 import type { Idea, IdeaItem, OmissionReason } from './types';
 
-const HASH_MULTIPLIER = 131;
-/** The largest prime below 2^45, which keeps every intermediate value a safe integer. */
-const HASH_MODULUS = 2 ** 45 - 55;
+const HASH_MULTIPLIER = 16_777_619;
 
 export interface IdeaContext {
   style: StyleProfile;
@@ -29,9 +27,9 @@ export interface IdeaContext {
 function hashText(text: string): string {
   let hash = 0;
   for (let index = 0; index < text.length; index += 1) {
-    hash = (hash * HASH_MULTIPLIER + text.charCodeAt(index)) % HASH_MODULUS;
+    hash = Math.imul(hash + text.charCodeAt(index), HASH_MULTIPLIER);
   }
-  return hash.toString(36);
+  return (hash + 2 ** 31).toString(36);
 }
 
 function createIdeaItem({ item }: Ingredient): IdeaItem {
@@ -48,7 +46,7 @@ export function composeIdea(
   const { dish, ingredients, method, omissions } = candidate;
   const minutes = calculateMinutes(ingredients);
   const tasks = scheduleTasks(candidate, minutes);
-  const title = tasks && writeTitle(candidate);
+  const title = tasks && writeTitle(candidate, style.adjective);
   if (!tasks || !title) {
     return undefined;
   }

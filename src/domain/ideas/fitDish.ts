@@ -1,5 +1,6 @@
 import type { CookingMethod } from '../foods/types';
 import { calculateMinutes, sumMainGrams } from './amounts';
+import { PROTEINS } from './dishes/foodSets';
 import type { Dish, Requirement } from './dishes/types';
 import {
   compareIngredients,
@@ -13,6 +14,8 @@ import type { OmissionReason } from './types';
 
 const MAX_MAIN_COUNT = 8;
 const MAX_FLAVOURING_COUNT = 5;
+/** More raw meat or fish than this crowds a pan, and no longer cooks in its usual time. */
+const MAX_FRIED_PROTEIN_GRAMS = 900;
 
 export interface FitOptions {
   maxMinutes: number;
@@ -51,6 +54,20 @@ function isRequirementMet(
     matches.length <= maxCount &&
     share >= minShare &&
     share <= maxShare
+  );
+}
+
+function fitsCookware(
+  { method, maxGrams }: Dish,
+  ingredients: Ingredient[],
+): boolean {
+  const rawProteins = ingredients.filter(
+    ingredient => ingredient.isRaw && isSelected(ingredient, PROTEINS),
+  );
+  const isFried = method === 'pan_fry' || method === 'stir_fry';
+  return (
+    sumMainGrams(ingredients) <= maxGrams &&
+    !(isFried && sumMainGrams(rawProteins) > MAX_FRIED_PROTEIN_GRAMS)
   );
 }
 
@@ -148,7 +165,7 @@ export function fitDish(
   }
 
   if (
-    sumMainGrams(ingredients) > dish.maxGrams ||
+    !fitsCookware(dish, ingredients) ||
     !dish.requires.every(requirement =>
       isRequirementMet(requirement, ingredients),
     )

@@ -52,13 +52,27 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
   [
     'incompatible',
     FISH,
-    selectGroups('mince', 'patty', 'offal', 'stewing_meat'),
+    selectGroups(
+      'mince',
+      'patty',
+      'offal',
+      'stewing_meat',
+      'saucy_dish',
+      'soup',
+      'baked_dish',
+    ),
   ],
   [
     'incompatible',
     SALAD_FRUIT,
     selectGroups('mince', 'offal', 'sauced_bean', 'tinned_tomato'),
   ],
+  [
+    'incompatible',
+    selectGroups('sauced_bean'),
+    combineSelectors(SEAFOOD, NOODLES, PASTA),
+  ],
+  ['incompatible', MASH, STARCHES],
   // Couscous is steeped and the others are boiled, and the water can be used only once.
   [
     'incompatible',
@@ -75,23 +89,56 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
       'noodle',
     ),
   ],
-  ['unusual', combineSelectors(STARCHES, MASH)],
+  ['unusual', STARCHES],
+  [
+    'unusual',
+    selectGroups('sliced_bread', 'bread_roll', 'flatbread', 'tortilla'),
+  ],
+  [
+    'unusual',
+    NOODLES,
+    combineSelectors(
+      CHEESES,
+      selectGroups('bean', 'lentil', 'sliced_bread', 'bread_roll'),
+    ),
+  ],
+  [
+    'unusual',
+    combineSelectors(NOODLES, PASTA),
+    selectGroups('flatbread', 'tortilla'),
+  ],
+  [
+    'unusual',
+    selectGroups('tofu'),
+    combineSelectors(CHEESES, FISH, selectGroups('frying_cheese', 'sausage')),
+  ],
+  [
+    'unusual',
+    selectGroups('oily_fish', 'shellfish'),
+    selectGroups('melting_cheese'),
+  ],
   ['unusual', POTATOES, combineSelectors(PASTA, NOODLES, MASH)],
   [
     'unusual',
     FISH,
     selectGroups('poultry', 'red_meat', 'bone_in_meat', 'sausage'),
   ],
+  ['unusual', selectGroups('sauced_bean'), SALAD],
   [
     'unusual',
-    selectGroups('sauced_bean'),
-    combineSelectors(SEAFOOD, NOODLES, SALAD),
+    selectFoods('beef_mince', 'lamb_mince'),
+    selectGroups('shellfish'),
   ],
   ['unusual', selectGroups('meat_substitute'), combineSelectors(MEAT, SEAFOOD)],
 ];
 
 /** Sauces and spices with a strong regional character, and the styles that they suit. */
 const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
+  [
+    selectFoods('yoghurt', 'greek_yoghurt', 'soured_cream'),
+    ['indian', 'mexican', 'mediterranean'],
+  ],
+  [selectFoods('mayonnaise'), ['mexican', 'british', 'mediterranean']],
   [
     combineSelectors(
       selectGroups('stir_fry_sauce'),
@@ -146,6 +193,8 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
       'ajwain',
       'asafoetida',
       'amchur',
+      'poppadom',
+      'bombay_mix',
     ),
     ['indian'],
   ],
@@ -184,6 +233,8 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
       'salsa',
       'guacamole',
       'taco_seasoning',
+      'tortilla_chip',
+      'taco_shell',
     ),
     ['mexican'],
   ],
@@ -194,6 +245,8 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
       'gravy_granule',
       'yeast_extract',
       'brown_sauce',
+      'ketchup',
+      'salad_cream',
       'horseradish',
       'pickle',
       'mint_sauce',

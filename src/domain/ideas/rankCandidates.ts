@@ -1,4 +1,5 @@
 import type { Candidate } from './fitDish';
+import { isSideDish } from './routeIngredient';
 import type { StyleProfile } from './styles';
 
 /** An idea uses at least this fraction of the best idea's main food count. */
@@ -24,9 +25,8 @@ function countUncoveredFoods(
 }
 
 function countSides({ ingredients, routes }: Candidate): number {
-  return ingredients.filter(ingredient =>
-    routes.get(ingredient)?.some(action => action.isSide),
-  ).length;
+  return ingredients.filter(ingredient => isSideDish(ingredient, routes))
+    .length;
 }
 
 function isWorthOffering(
@@ -41,11 +41,13 @@ function isWorthOffering(
   const isRepeat = chosen.some(
     other =>
       getFamily(other) === getFamily(candidate) ||
+      (candidate.dish.fallbackFor?.includes(getFamily(other)) &&
+        other.mainCount >= candidate.mainCount) ||
       (other.hasUnusualPair && candidate.hasUnusualPair),
   );
   const isPadding =
     chosen.length >= SUFFICIENT_IDEA_COUNT &&
-    candidate.mainCount < bestMainCount &&
+    (candidate.dish.fallbackFor || candidate.mainCount < bestMainCount) &&
     !style.dishes.includes(candidate.dish) &&
     countUncoveredFoods(candidate, chosen) === 0;
   return (
@@ -69,6 +71,7 @@ function scoreCandidate(
     candidate.mainCount,
     Number(candidate.method === style.preferredMethod),
     Number(!candidate.hasUnusualPair),
+    Number(!candidate.dish.fallbackFor),
     candidate.ingredients.length,
     Number(style.dishes.includes(candidate.dish)),
     -chosen.filter(({ method }) => method === candidate.method).length,

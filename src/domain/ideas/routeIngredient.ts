@@ -27,26 +27,35 @@ export function routeIngredient(
   dish: Dish,
   ingredient: Ingredient,
 ): Action[] | undefined {
-  const ownActions: Action[] = [];
-  const fallbackRoutes: Action[][] = [];
-  const mentioningActions: Action[] = [];
-  for (const action of dish.actions) {
-    if (isSelected(ingredient, action.foods)) {
-      ownActions.push(action);
-    } else if (isSelected(ingredient, action.otherFoods)) {
-      fallbackRoutes.push([action]);
-    } else if (isSelected(ingredient, action.mentions)) {
-      mentioningActions.push(action);
+  const matchingActions = dish.actions.filter(
+    ({ foods, otherFoods, mentions }) =>
+      (foods && isSelected(ingredient, foods)) ||
+      (otherFoods && isSelected(ingredient, otherFoods)) ||
+      (mentions && isSelected(ingredient, mentions)),
+  );
+  const ownActions = matchingActions.filter(({ foods }) =>
+    isSelected(ingredient, foods),
+  );
+  const acceptingOptions =
+    ownActions.length > 0
+      ? [ownActions]
+      : matchingActions
+          .filter(({ otherFoods }) => isSelected(ingredient, otherFoods))
+          .map(action => [action]);
+
+  for (const acceptingActions of acceptingOptions) {
+    const route = matchingActions.filter(
+      action =>
+        acceptingActions.includes(action) ||
+        isSelected(ingredient, action.mentions),
+    );
+    if (isHeatSuitable(ingredient, route.find(action => action.heat)?.heat)) {
+      return route;
     }
   }
+  return undefined;
+}
 
-  return (ownActions.length > 0 ? [ownActions] : fallbackRoutes)
-    .map(route =>
-      route
-        .concat(mentioningActions)
-        .sort((a, b) => dish.actions.indexOf(a) - dish.actions.indexOf(b)),
-    )
-    .find(route =>
-      isHeatSuitable(ingredient, route.find(action => action.heat)?.heat),
-    );
+export function isSideDish(ingredient: Ingredient, routes: Routes): boolean {
+  return routes.get(ingredient)?.some(action => action.isSide) ?? false;
 }

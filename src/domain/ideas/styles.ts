@@ -15,26 +15,30 @@ export interface StyleProfile {
   seasoningLabel: string;
   /** Follows the amount in a step: `1 tsp <seasoningPhrase>`. */
   seasoningPhrase: string;
+  /** Marks a shared dish's title as this style's: `masala`. Empty for a custom style. */
+  adjective: string;
   isVegetarian: boolean;
 }
 
-const SEASONING_NAMES: Record<BuiltInStyle, string> = {
-  chinese: 'five-spice seasoning',
-  italian: 'Italian herb seasoning',
-  indian: 'garam masala seasoning',
-  mexican: 'fajita seasoning',
-  british: 'mixed herb seasoning',
-  mediterranean: 'Mediterranean seasoning',
+const SEASONINGS: Record<BuiltInStyle, [name: string, adjective: string]> = {
+  chinese: ['five-spice seasoning', 'five-spice'],
+  italian: ['Italian herb seasoning', 'herby'],
+  indian: ['garam masala seasoning', 'masala'],
+  mexican: ['fajita seasoning', 'smoky'],
+  british: ['mixed herb seasoning', 'herby'],
+  mediterranean: ['Mediterranean seasoning', 'herby'],
 };
 
 export function getStyleProfile(style: IdeaFilters['style']): StyleProfile {
   if (typeof style === 'string') {
+    const [seasoningName, adjective] = SEASONINGS[style];
     return {
       name: style,
       builtInStyle: style,
       dishes: STYLE_DISHES[style],
-      seasoningLabel: capitalizeText(SEASONING_NAMES[style]),
-      seasoningPhrase: SEASONING_NAMES[style],
+      seasoningLabel: capitalizeText(seasoningName),
+      seasoningPhrase: seasoningName,
+      adjective,
       isVegetarian: true,
     };
   }
@@ -44,6 +48,7 @@ export function getStyleProfile(style: IdeaFilters['style']): StyleProfile {
     preferredMethod: style.method,
     seasoningLabel: capitalizeText(formatList(style.seasonings) || 'seasoning'),
     seasoningPhrase: 'of your seasoning',
+    adjective: '',
     isVegetarian: style.seasonings.every(
       seasoning => findFood(seasoning)?.vegetarian ?? true,
     ),

@@ -1,11 +1,17 @@
-import { combineSelectors, selectGroups, selectRaw } from '../selectors';
-import { RAW_FISH, RAW_MEAT, RAW_POTATOES, ROOTS } from './foodSets';
+import {
+  combineSelectors,
+  selectFoods,
+  selectGroups,
+  selectRaw,
+} from '../selectors';
+import { RAW_FISH, RAW_MEAT, RAW_MINCE, RAW_POTATOES, ROOTS } from './foodSets';
 import type { Cut } from './types';
 
 export const PAN_CUTS: Cut[] = [
   [RAW_FISH, { verb: 'cut', suffix: 'into large chunks' }],
-  [selectRaw('sausage'), { verb: 'cut', suffix: 'into chunks' }],
-  [RAW_POTATOES, { verb: 'cut', suffix: 'into 1 cm cubes' }],
+  [RAW_MINCE, { verb: 'break up' }],
+  [selectGroups('frying_cheese'), { verb: 'cube' }],
+  [selectRaw('potato'), { verb: 'cut', suffix: 'into 1 cm cubes' }],
 ];
 
 /** For dishes eaten with a spoon or by hand. */
@@ -30,10 +36,9 @@ export const WOK_CUTS: Cut[] = [
 export const POT_CUTS: Cut[] = [
   [
     combineSelectors(
-      RAW_MEAT,
       RAW_POTATOES,
       ROOTS,
-      selectRaw('pepper', 'soft_vegetable'),
+      selectRaw('poultry', 'pepper', 'soft_vegetable'),
       selectGroups('tofu', 'frying_cheese'),
     ),
     { verb: 'dice' },
@@ -41,6 +46,11 @@ export const POT_CUTS: Cut[] = [
   [selectRaw('onion', 'tomato'), { verb: 'chop' }],
   [selectRaw('long_pasta'), { verb: 'snap', suffix: 'into short lengths' }],
   ...PAN_CUTS,
+];
+
+export const WHOLE_CHOPS: Cut = [
+  selectFoods('steak', 'pork_chop', 'lamb_chop', 'gammon'),
+  null,
 ];
 
 export const OVEN_CUTS: Cut[] = [

@@ -87,11 +87,19 @@ export const CHEESES = selectGroups(
 export const ONIONS = selectRaw('onion');
 export const TOMATOES = selectRaw('tomato');
 export const GREENS = selectRaw('leafy_green');
+const TOUGH_GREENS = selectFoods(
+  'kale',
+  'spring_greens',
+  'chard',
+  'mustard_greens',
+  'turnip_greens',
+);
 export const ROOTS = selectRaw('root', 'squash');
 export const RAW_POTATOES = selectRaw('potato');
 export const COOKED_POTATOES = selectCooked('potato', 'cooked_potato');
 export const POTATOES = combineSelectors(RAW_POTATOES, COOKED_POTATOES);
-export const MASH = selectGroups('mash');
+export const MASH = selectCooked('mash');
+export const MASHABLES = combineSelectors(MASH, selectGroups('potato'));
 export const QUICK_VEGETABLES = selectRaw(...QUICK_VEGETABLE_GROUPS);
 export const COOKED_VEGETABLES = selectCooked(
   ...QUICK_VEGETABLE_GROUPS,
@@ -149,19 +157,33 @@ export const FLAVOURINGS = selectGroups(
 );
 export const COOKING_SAUCES = selectGroups('tinned_tomato', 'cooking_sauce');
 
-/** Foods that cook in bite-sized pieces, in a pan or a pot. */
-export const PAN_FOODS = combineSelectors(
+export const WOK_FOODS = combineSelectors(
   RAW_MEAT,
   RAW_MINCE,
   RAW_PORK_PRODUCTS,
   COOKED_MEAT,
-  SEAFOOD,
+  RAW_FISH,
+  SHELLFISH,
   MEAT_ALTERNATIVES,
-  PULSES,
   ROOTS,
   QUICK_VEGETABLES,
+  TOUGH_GREENS,
   COOKED_VEGETABLES,
 );
+/** Foods that stand up to being stirred in a hot pan. */
+export const FRIED_FOODS = combineSelectors(WOK_FOODS, PULSES);
+/** Foods that taste good boiled in a broth. */
+export const BROTH_FOODS = combineSelectors(
+  RAW_MEAT,
+  RAW_MINCE,
+  RAW_PORK_PRODUCTS,
+  COOKED_MEAT,
+  SHELLFISH,
+  PULSES,
+  VEGETABLES,
+  selectGroups(...FISH_GROUPS, 'tofu', 'meat_substitute'),
+);
+export const PAN_FOODS = combineSelectors(FRIED_FOODS, COOKED_FISH);
 export const PAN_FOODS_AND_POTATOES = combineSelectors(PAN_FOODS, POTATOES);
 
 /** Foods that give a starch or bread enough substance to be a dish. */
@@ -191,6 +213,7 @@ export const TIME_SENSITIVE_FOODS = combineSelectors(
   SEAFOOD,
   STARCHES,
   GREENS,
+  RAW_MEAT,
   selectRaw('floret', 'pod', 'pea', 'shoot'),
 );
 
@@ -209,25 +232,29 @@ export const WOK_VEGETABLES = selectRaw(
   'shoot',
 );
 
-/** Foods that give plain water enough flavour or body for a soup. */
-export const SOUP_BASES = selectGroups(
-  'onion',
-  'root',
-  'squash',
-  'stalk',
-  'floret',
-  'cabbage',
-  'pea',
-  'sweetcorn',
-  'pepper',
-  'soft_vegetable',
-  'mushroom',
-  'tomato',
-  'tinned_tomato',
-  'potato',
-  'lentil',
-  'bean',
-  'stock',
+/** Foods that give a soup its body. */
+export const SOUP_BASES = combineSelectors(
+  selectFoods('leek'),
+  selectRaw('bone_in_meat', 'stewing_meat'),
+  selectGroups(
+    'root',
+    'squash',
+    'stalk',
+    'floret',
+    'cabbage',
+    'leafy_green',
+    'pod',
+    'pea',
+    'sweetcorn',
+    'pepper',
+    'soft_vegetable',
+    'mushroom',
+    'tomato',
+    'tinned_tomato',
+    'potato',
+    'lentil',
+    'bean',
+  ),
 );
 
 export const WRAP_TOPPINGS = combineSelectors(
@@ -240,4 +267,37 @@ export const WRAP_TOPPINGS = combineSelectors(
     'preserved_vegetable',
     'cold_sauce',
   ),
+);
+
+/** Foods that are fried first and flavour the water. */
+export const SOUP_FLAVOURS = combineSelectors(
+  selectRaw(
+    'onion',
+    'stalk',
+    'root',
+    'squash',
+    'pepper',
+    'mushroom',
+    'tomato',
+    'poultry',
+    'mince',
+    'sausage',
+    'bone_in_meat',
+    'stewing_meat',
+  ),
+  selectGroups(
+    'tinned_tomato',
+    'stock',
+    'bacon',
+    'cured_meat',
+    'aromatic',
+    'cooking_paste',
+    'cooking_sauce',
+  ),
+);
+
+export const HOT_SIDES = combineSelectors(
+  GRAINS,
+  MASH,
+  selectGroups('sauced_bean'),
 );

@@ -1,13 +1,18 @@
 import type { BuiltInStyle } from '../types';
-import { BRITISH_DISHES } from './british';
-import { CHINESE_DISHES } from './chinese';
-import { GENERAL_DISHES } from './general';
-import { INDIAN_DISHES } from './indian';
-import { ITALIAN_DISHES } from './italian';
-import { LEFTOVER_DISHES } from './leftovers';
-import { MEDITERRANEAN_DISHES } from './mediterranean';
-import { MEXICAN_DISHES } from './mexican';
-import { STAPLE_DISHES } from './staples';
+import { BREAD_DISHES } from './shared/breads';
+import { EGG_DISHES } from './shared/eggs';
+import { LEFTOVER_DISHES } from './shared/leftovers';
+import { OVEN_DISHES } from './shared/oven';
+import { PAN_DISHES } from './shared/pan';
+import { SALAD_DISHES } from './shared/salads';
+import { SOUP_DISHES } from './shared/soups';
+import { STARCH_DISHES } from './shared/starches';
+import { BRITISH_DISHES } from './styles/british';
+import { CHINESE_DISHES } from './styles/chinese';
+import { INDIAN_DISHES } from './styles/indian';
+import { ITALIAN_DISHES } from './styles/italian';
+import { MEDITERRANEAN_DISHES } from './styles/mediterranean';
+import { MEXICAN_DISHES } from './styles/mexican';
 import type { Dish } from './types';
 
 /** Within each list, an earlier dish wins a tie in the ranking. */
@@ -23,6 +28,11 @@ export const STYLE_DISHES: Record<BuiltInStyle, Dish[]> = {
 /** Offered in every style, including custom ones. */
 export const SHARED_DISHES: Dish[] = [
   ...LEFTOVER_DISHES,
-  ...STAPLE_DISHES,
-  ...GENERAL_DISHES,
+  ...EGG_DISHES,
+  ...STARCH_DISHES,
+  ...BREAD_DISHES,
+  ...OVEN_DISHES,
+  ...PAN_DISHES,
+  ...SALAD_DISHES,
+  ...SOUP_DISHES,
 ];

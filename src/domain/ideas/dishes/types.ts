@@ -13,6 +13,8 @@ export interface Heat {
   optionalMinutes?: number;
   /** A `start` action lasts `minMinutes`; the next `finish` action completes its foods. */
   phase?: 'start' | 'finish';
+  /** Lengthens a `start` action until its foods need no more than this from the `finish` action. */
+  maxCarriedMinutes?: number;
   /** Whether the main pan is left as it was, because the action has its own or lifts its foods out. */
   isSeparate?: boolean;
   /** An adjective that precedes `{done}` where the grammar allows: `golden`. */
@@ -24,7 +26,7 @@ export type Cut = [Selector, Preparation | null];
 
 /**
  * One instruction of a dish. Its texts may contain `{foods}`, `{it}`, `{minutes}`, `{done}`,
- * `{trays}` and the four basics. `{foods+salt}` makes one list, and `[a segment]` is dropped if a
+ * `{pan}`, `{trays}` and the four basics. `{foods+salt}` makes one list, and `[a segment]` is dropped if a
  * placeholder in it is empty.
  */
 export interface Action {
@@ -33,8 +35,8 @@ export interface Action {
   emptyPanText?: string;
   /** Makes the action add its foods in batches, slowest first. Used from the second batch on. */
   laterText?: string;
-  /** Replaces `text` if the action must run in parallel with the others to fit the minutes. */
-  parallelText?: string;
+  /** Lets the action run beside the others to fit the minutes. A later action must mention its food. */
+  overlap?: { startText: string; finishText: string };
   /** Foods that the dish accepts for this action. A food may pass through several. */
   foods?: Selector;
   /** Foods accepted for this action unless any `foods` or an earlier `otherFoods` takes them. */
@@ -77,5 +79,9 @@ export interface Dish {
   maxGrams: number;
   /** Whether the dish can carry an unusual pairing, such as chicken with salmon. */
   allowsUnusualPairs?: boolean;
+  /** Families that this plain dish resembles. It ranks last, and is offered only if it uses more food than theirs. */
+  fallbackFor?: string[];
+  /** Opens the first step, so that the oven or grill heats during the knife work. */
+  preheatText?: string;
   actions: Action[];
 }

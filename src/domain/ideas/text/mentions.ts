@@ -14,6 +14,7 @@ const TRAILING_UNITS = [
   'pod',
 ];
 const ABBREVIATED_UNITS = ['tbsp', 'tsp'];
+const LEADING_COUNT = /^\d/;
 const COOKABLE_CATEGORIES: FoodCategory[] = [
   'meat',
   'fish',
@@ -24,8 +25,8 @@ const COOKABLE_CATEGORIES: FoodCategory[] = [
 ];
 
 export interface Mentions {
-  /** Returns `the 2 chicken breasts` on the first call for `ingredient`, then `the chicken`. */
-  mention(ingredient: Ingredient): string;
+  /** Returns the phrases of a list: `the 2 chicken breasts` at first mention, then `the chicken`. */
+  mentionFoods(ingredients: Ingredient[]): string[];
   /** The first mention of each ingredient so far, without its article. */
   introductions: Map<Ingredient, string>;
 }
@@ -71,7 +72,7 @@ function addCount(
 export function createMentions(allIngredients: Ingredient[]): Mentions {
   const introductions = new Map<Ingredient, string>();
 
-  function mention(ingredient: Ingredient): string {
+  function formatMention(ingredient: Ingredient): string {
     const { food, item } = ingredient;
     const isIntroduced = introductions.has(ingredient);
     const hasBothStates = allIngredients.some(
@@ -82,12 +83,25 @@ export function createMentions(allIngredients: Ingredient[]): Mentions {
       hasBothStates || (!isIntroduced && needsCookedAdjective(ingredient));
     const name = `${needsState ? `${item.state} ` : ''}${formatFoodName(food, item.pieces)}`;
     if (isIntroduced) {
-      return `the ${name}`;
+      return name;
     }
     const introduction = addCount(name, ingredient);
     introductions.set(ingredient, introduction);
-    return `the ${introduction}`;
+    return introduction;
   }
 
-  return { mention, introductions };
+  function mentionFoods(ingredients: Ingredient[]): string[] {
+    // Counted phrases go last, or "3 handfuls of peas and kale" would count the kale too.
+    return ingredients
+      .map(formatMention)
+      .sort(
+        (a, b) => Number(LEADING_COUNT.test(a)) - Number(LEADING_COUNT.test(b)),
+      )
+      .map((phrase, index) => (index === 0 ? `the ${phrase}` : phrase));
+  }
+
+  return {
+    mentionFoods,
+    introductions,
+  };
 }

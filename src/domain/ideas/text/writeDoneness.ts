@@ -1,41 +1,46 @@
-import type { FoodCategory } from '../../foods/types';
 import { formatList } from '../../formatText';
+import { PROTEINS, TOMATO_BASES } from '../dishes/foodSets';
+import type { Heat } from '../dishes/types';
 import type { Ingredient } from '../ingredients';
-import type { Task } from '../scheduleTasks';
+import type { Task } from '../schedule/createTasks';
+import { isSelected } from '../selectors';
 import { isPluralSubject, type Mentions } from './mentions';
 
-/** Raw foods of these categories are always named in the doneness check. */
-const NAMED_CATEGORIES: FoodCategory[] = ['meat', 'fish', 'prepared'];
+const MIN_BROWNING_MINUTES = 6;
+
+/** Whether the doneness check must name `ingredient`, which "everything" may not stand for. */
+function needsOwnCheck(ingredient: Ingredient): boolean {
+  return (
+    ingredient.isRaw &&
+    (isSelected(ingredient, PROTEINS) ||
+      ingredient.food.category === 'prepared')
+  );
+}
 
 function getSharedDoneness(
   ingredients: Ingredient[],
   fallback: string,
+  heat?: Heat,
 ): string {
   const { doneness } = ingredients[0].food;
-  return ingredients.every(({ food }) => food.doneness === doneness)
-    ? doneness
-    : fallback;
+  const isShared = ingredients.every(({ food }) => food.doneness === doneness);
+  const isReachable = heat?.method !== 'simmer' || doneness !== 'golden';
+  return isShared && isReachable ? doneness : fallback;
 }
 
-function describeOthers(others: Ingredient[], isSimmered: boolean): string {
-  // "Golden" and "thickened" describe a frying pan, not a pot of water.
-  const raw = others.filter(
-    ({ isRaw, food }) =>
-      isRaw && !(isSimmered && ['golden', 'thickened'].includes(food.doneness)),
-  );
-  if (raw.length === 0) {
-    return 'piping hot';
+function describeOthers(others: Ingredient[], heat?: Heat): string {
+  const rawCount = others.filter(({ isRaw }) => isRaw).length;
+  if (rawCount === others.length) {
+    return getSharedDoneness(others, 'tender', heat);
   }
-  return raw.length === others.length
-    ? getSharedDoneness(raw, 'tender')
-    : 'tender and piping hot';
+  return rawCount === 0 ? 'piping hot' : 'tender and piping hot';
 }
 
 function writeSubject(
   ingredients: Ingredient[],
-  { mention }: Mentions,
+  { mentionFoods }: Mentions,
 ): string {
-  return `${formatList(ingredients.map(mention))} ${isPluralSubject(ingredients) ? 'are' : 'is'}`;
+  return `${formatList(mentionFoods(ingredients))} ${isPluralSubject(ingredients) ? 'are' : 'is'}`;
 }
 
 function writeOthersSubject(others: Ingredient[], mentions: Mentions): string {
@@ -54,22 +59,32 @@ export function writeDoneness(task: Task, mentions: Mentions): string {
     return '';
   }
   const { heat } = task.action;
-  const named = finished.filter(
-    ({ isRaw, food }) => isRaw && NAMED_CATEGORIES.includes(food.category),
+  const named = finished.filter(needsOwnCheck);
+  // Tomatoes that have cooked down into the liquid can no longer be checked.
+  const others = finished.filter(
+    ingredient =>
+      !named.includes(ingredient) &&
+      !(heat?.phase === 'finish' && isSelected(ingredient, TOMATO_BASES)),
   );
-  const others = finished.filter(ingredient => !named.includes(ingredient));
+  if (named.length + others.length === 0) {
+    return heat?.appearance ?? 'piping hot';
+  }
   const namedDoneness =
-    named.length > 0 && getSharedDoneness(named, 'cooked through');
-  const othersDoneness =
-    others.length > 0 && describeOthers(others, heat?.method === 'simmer');
+    named.length > 0 && getSharedDoneness(named, 'cooked through', heat);
+  const othersDoneness = others.length > 0 && describeOthers(others, heat);
 
   const isSubjectObvious =
     !(namedDoneness && othersDoneness) &&
-    finished.every(ingredient => task.ingredients.includes(ingredient));
+    [...named, ...others].every(ingredient =>
+      task.ingredients.includes(ingredient),
+    );
   if (isSubjectObvious) {
     const doneness = `${namedDoneness || othersDoneness}`;
     const takesAppearance =
-      heat?.appearance && ['cooked through', 'tender'].includes(doneness);
+      heat?.appearance &&
+      !heat.phase &&
+      task.minutes >= MIN_BROWNING_MINUTES &&
+      ['cooked through', 'tender', 'soft'].includes(doneness);
     return takesAppearance ? `${heat.appearance} and ${doneness}` : doneness;
   }
   return [

@@ -45,7 +45,7 @@ function canShareSentence(clauses: string[]): boolean {
 /** Returns the sentences of knife work. Foods that are cut alike share a clause. */
 export function writePreparation(
   candidate: Candidate,
-  { mention }: Mentions,
+  { mentionFoods }: Mentions,
 ): string[] {
   const groups = new Map<string, [Preparation, Ingredient[]]>();
   for (const ingredient of candidate.ingredients) {
@@ -61,7 +61,7 @@ export function writePreparation(
 
   const sentences: string[][] = [];
   for (const [{ verb, suffix }, ingredients] of groups.values()) {
-    const clause = [verb, formatList(ingredients.map(mention)), suffix]
+    const clause = [verb, formatList(mentionFoods(ingredients)), suffix]
       .filter(Boolean)
       .join(' ');
     const current: string[] | undefined = sentences[sentences.length - 1];

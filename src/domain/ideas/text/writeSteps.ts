@@ -2,7 +2,7 @@ import { capitalizeText, formatList } from '../../formatText';
 import { sumMainGrams } from '../amounts';
 import type { Candidate } from '../fitDish';
 import type { Ingredient } from '../ingredients';
-import type { Task } from '../scheduleTasks';
+import type { Task } from '../schedule/createTasks';
 import type { Idea } from '../types';
 import { fillPattern } from './fillPattern';
 import { createMentions, isPluralSubject } from './mentions';
@@ -13,6 +13,8 @@ import { writePreparation } from './writePreparation';
 const SHORT_LIST_ITEM_COUNT = 4;
 const SHORT_LIST_STEP_LENGTH = 160;
 const LONG_LIST_STEP_LENGTH = 240;
+const SMALL_PAN_GRAMS = 600;
+const LARGE_PAN_GRAMS = 1200;
 const GRAMS_PER_TRAY = 1500;
 
 interface StepsInput {
@@ -23,9 +25,23 @@ interface StepsInput {
   allIngredients: Ingredient[];
 }
 
+function formatPan(mainGrams: number): string {
+  if (mainGrams > LARGE_PAN_GRAMS) {
+    return 'your widest, deepest pan';
+  }
+  return mainGrams > SMALL_PAN_GRAMS ? 'a large frying pan' : 'a frying pan';
+}
+
 function formatTrays(mainGrams: number): string {
   const trayCount = Math.ceil(mainGrams / GRAMS_PER_TRAY);
   return trayCount === 1 ? 'a large tray' : `${trayCount} large trays`;
+}
+
+/** Turns an overlong "Add the peas and cook for 3 minutes" into two sentences. Empty `text` gives none. */
+function splitLongSentence(text: string, maxLength: number): string[] {
+  const clauses =
+    text.length > maxLength && /^(.+) and ([\w-]+ for \d.+)$/.exec(text);
+  return clauses ? [`${clauses[1]}.`, clauses[2]] : [text].filter(Boolean);
 }
 
 /** Returns undefined if the text does not fit 3 to 5 steps. */
@@ -36,11 +52,17 @@ export function writeSteps({
   allIngredients,
 }: StepsInput): Pick<Idea, 'steps' | 'emphasizedPhrases'> | undefined {
   const mentions = createMentions(allIngredients);
+  const mainGrams = sumMainGrams(candidate.ingredients);
+  const maxLength =
+    candidate.ingredients.length <= SHORT_LIST_ITEM_COUNT
+      ? SHORT_LIST_STEP_LENGTH
+      : LONG_LIST_STEP_LENGTH;
+  const unusedBasics = new Set(Object.keys(basicPhrases));
 
   function resolveName(name: string, task: Task): string | string[] {
     switch (name) {
       case 'foods':
-        return task.ingredients.map(mentions.mention);
+        return mentions.mentionFoods(task.ingredients);
       case 'it':
         return isPluralSubject(task.ingredients) ? 'them' : 'it';
       case 'minutes':
@@ -48,13 +70,20 @@ export function writeSteps({
       case 'done':
         return writeDoneness(task, mentions);
       case 'trays':
-        return formatTrays(sumMainGrams(candidate.ingredients));
+        return formatTrays(mainGrams);
+      case 'pan':
+        return formatPan(mainGrams);
       default:
-        return basicPhrases[name];
+        // Only the first action that asks for a basic receives it.
+        return unusedBasics.delete(name) ? basicPhrases[name] : [];
     }
   }
 
-  const sentences = writePreparation(candidate, mentions).map(text => ({
+  const { preheatText } = candidate.dish;
+  const sentences = [
+    ...(preheatText ? [preheatText] : []),
+    ...writePreparation(candidate, mentions),
+  ].map(text => ({
     text,
     startsStep: false,
   }));
@@ -67,20 +96,15 @@ export function writeSteps({
           .flatMap(name => resolveName(name, task)),
       ),
     );
-    if (text) {
+    splitLongSentence(text ?? '', maxLength).forEach((sentence, index) =>
       sentences.push({
-        text: capitalizeText(text),
-        startsStep: task.startsStep,
-      });
-    }
+        text: capitalizeText(sentence),
+        startsStep: index === 0 && task.startsStep,
+      }),
+    );
   }
 
-  const steps = packSteps(
-    sentences,
-    candidate.ingredients.length <= SHORT_LIST_ITEM_COUNT
-      ? SHORT_LIST_STEP_LENGTH
-      : LONG_LIST_STEP_LENGTH,
-  );
+  const steps = packSteps(sentences, maxLength);
   return (
     steps && {
       steps,

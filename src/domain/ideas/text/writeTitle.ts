@@ -1,4 +1,3 @@
-import { formatFoodName } from '../../foods/formatPieces';
 import { capitalizeText, formatList } from '../../formatText';
 import {
   CHEESES,
@@ -11,6 +10,7 @@ import {
 } from '../dishes/foodSets';
 import type { Candidate } from '../fitDish';
 import type { Ingredient } from '../ingredients';
+import { isSideDish } from '../routeIngredient';
 import {
   combineSelectors,
   isSelected,
@@ -18,6 +18,7 @@ import {
   type Selector,
 } from '../selectors';
 import { fillPattern } from './fillPattern';
+import { formatAttributiveName, formatMenuName } from './menuNames';
 
 const MAX_TITLE_LENGTH = 80;
 const MAX_NAMED_FOOD_COUNT = 3;
@@ -30,6 +31,13 @@ const EXTRA_PRIORITIES = [
   selectGroups('egg'),
 ];
 
+const CURED_MEATS = selectGroups('bacon', 'cured_meat');
+const UNREMARKABLE_SIDES = selectGroups(
+  'salad_leaf',
+  'sour_citrus',
+  'sliced_bread',
+);
+
 const ROLE_FOODS: Record<string, Selector> = {
   protein: PROTEINS,
   rawProtein: new Set([...PROTEINS].filter(tag => tag.startsWith('raw '))),
@@ -38,20 +46,6 @@ const ROLE_FOODS: Record<string, Selector> = {
   cheese: CHEESES,
   egg: EGGS,
 };
-
-/** A menu says `beef keema` and `tomato soup`, whatever the packet says. */
-const PACKAGING_WORDS = /^(tinned|stir-fry) /;
-const FORM_WORDS = /^((?!veggie).+) (mince|piece)$/;
-
-function formatTitleName(
-  { food, item }: Ingredient,
-  isAttributive: boolean,
-): string {
-  const name = isAttributive
-    ? formatFoodName({ ...food, unit: null }, 1).replace(FORM_WORDS, '$1')
-    : formatFoodName(food, item.pieces);
-  return name.replace(PACKAGING_WORDS, '');
-}
 
 function getExtraRank(ingredient: Ingredient): number {
   const index = EXTRA_PRIORITIES.findIndex(foods =>
@@ -77,35 +71,71 @@ function listRoleIngredients(
         ({ foods, isImplied }) => isImplied && isSelected(ingredient, foods),
       ),
   );
+  const isSide = (ingredient: Ingredient): boolean =>
+    isSideDish(ingredient, routes);
+  // Bacon beside another meat is a seasoning, so the vegetables are named first.
+  const isSecondary = (ingredient: Ingredient): boolean =>
+    ingredient !== ingredients[0] && isSelected(ingredient, CURED_MEATS);
+  const inDish = nameable
+    .filter(ingredient => !isSide(ingredient))
+    .sort((a, b) => Number(isSecondary(a)) - Number(isSecondary(b)));
   if (role === 'extra') {
-    return nameable.sort((a, b) => getExtraRank(a) - getExtraRank(b));
+    const sides = nameable.filter(
+      ingredient =>
+        isSide(ingredient) && !isSelected(ingredient, UNREMARKABLE_SIDES),
+    );
+    return [...inDish, ...sides].sort(
+      (a, b) => getExtraRank(a) - getExtraRank(b),
+    );
   }
-  return nameable.filter(
-    ingredient =>
-      !routes.get(ingredient)?.some(action => action.isSide) &&
-      (role === 'food' || isSelected(ingredient, ROLE_FOODS[role])),
+  if (role === 'hotFood') {
+    return inDish.filter(ingredient =>
+      routes.get(ingredient)?.some(action => action.heat),
+    );
+  }
+  return role === 'food'
+    ? inDish
+    : inDish.filter(ingredient => isSelected(ingredient, ROLE_FOODS[role]));
+}
+
+/** `Chicken` already covers `roast chicken`, and `red onion` covers `onion`. */
+function isAlreadyNamed(name: string, usedNames: string[]): boolean {
+  return usedNames.some(
+    usedName =>
+      ` ${usedName}`.endsWith(` ${name}`) || name.endsWith(` ${usedName}`),
   );
 }
 
-function fillTitle(pattern: string, candidate: Candidate): string | undefined {
+function fillTitle(
+  pattern: string,
+  candidate: Candidate,
+  styleAdjective: string,
+): string | undefined {
   const impliedCount = candidate.dish.requires.filter(
     ({ isImplied }, index) =>
       isImplied && !(index === 0 && pattern.includes('base')),
   ).length;
-  const usedNames = new Set<string>();
+  const usedNames: string[] = [];
 
   return fillPattern(pattern, placeholder => {
+    if (placeholder === '{style}') {
+      return styleAdjective;
+    }
     const isList = placeholder[placeholder.length - 2] === 's';
     const role = placeholder.slice(1, isList ? -2 : -1);
     const names: string[] = [];
     for (const ingredient of listRoleIngredients(role, candidate)) {
-      const singularName = formatTitleName(ingredient, true);
+      const attributiveName = formatAttributiveName(ingredient);
       const hasRoom =
         names.length < (isList ? MAX_LIST_LENGTH : 1) &&
-        usedNames.size + impliedCount < MAX_NAMED_FOOD_COUNT;
-      if (hasRoom && !usedNames.has(singularName)) {
-        usedNames.add(singularName);
-        names.push(formatTitleName(ingredient, placeholder.startsWith('<')));
+        usedNames.length + impliedCount < MAX_NAMED_FOOD_COUNT;
+      if (hasRoom && !isAlreadyNamed(attributiveName, usedNames)) {
+        usedNames.push(attributiveName);
+        names.push(
+          placeholder.startsWith('<')
+            ? attributiveName
+            : formatMenuName(ingredient),
+        );
       }
     }
     return formatList(names);
@@ -117,11 +147,15 @@ function fillTitle(pattern: string, candidate: Candidate): string | undefined {
  *
  * `{role}` gives a noun (`peas`) and `<role>` its attributive form (`pea soup`). A role ending in
  * `s` takes up to two foods. The roles are `base` (the first requirement), `food` (anything in the
- * dish), `extra` (anything, including sides) and the keys of ROLE_FOODS. No food is named twice.
+ * dish), `hotFood` (anything heated in it), `extra` (anything, including sides) and the keys of
+ * ROLE_FOODS. No food is named twice. `{style}` gives `styleAdjective`.
  */
-export function writeTitle(candidate: Candidate): string | undefined {
+export function writeTitle(
+  candidate: Candidate,
+  styleAdjective: string,
+): string | undefined {
   for (const pattern of candidate.dish.titles) {
-    const title = fillTitle(pattern, candidate);
+    const title = fillTitle(pattern, candidate, styleAdjective);
     if (title && title.length <= MAX_TITLE_LENGTH) {
       return capitalizeText(title);
     }

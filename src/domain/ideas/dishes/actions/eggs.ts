@@ -4,7 +4,7 @@ import type { Action } from '../types';
 
 export const BEAT_EGGS: Action = {
   foods: combineSelectors(EGGS, selectGroups('cream')),
-  text: 'Beat together {foods+seasoning+salt}.',
+  text: 'Beat {foods} with {seasoning+salt}.',
   cuts: [[EGGS, null]],
 };
 

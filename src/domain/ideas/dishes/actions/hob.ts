@@ -7,64 +7,28 @@ import {
 } from '../../selectors';
 import { FINE_CUTS, PAN_CUTS, WOK_CUTS } from '../cuts';
 import {
-  CHEESES,
-  COOKING_SAUCES,
-  DRY_LENTILS,
-  DRY_STARCHES,
+  COOKED_FISH,
   EGGS,
   FATS,
   FLAVOURINGS,
+  FRIED_FOODS,
   GREENS,
-  PAN_FOODS,
-  PAN_FOODS_AND_POTATOES,
-  TOMATO_BASES,
-  TOMATOES,
+  POTATOES,
+  RAW_FISH,
+  RAW_MEAT,
+  WOK_FOODS,
 } from '../foodSets';
 import type { Action } from '../types';
 
-/** Cooks any dry starch or lentils that a later action uses. */
-export const BOIL_DRY_FOODS: Action[] = [
-  {
-    mentions: combineSelectors(DRY_STARCHES, DRY_LENTILS),
-    text: 'Boil {foods} in {water} for {minutes}[, until {done}, then drain].',
-    laterText:
-      'Add {foods} and boil for {minutes}[, until {done}, then drain].',
-    parallelText:
-      'Put {foods} on to boil in {water} while you cook the rest. Boil until tender, then drain.',
-    heat: { method: 'simmer', isSeparate: true },
-    startsStep: true,
-  },
-  {
-    mentions: selectRaw('couscous'),
-    text: 'Bring {water} to the boil and steep {foods} in it off the heat for {minutes}, until tender. Drain in a fine sieve.',
-    heat: { method: 'simmer', isSeparate: true },
-    startsStep: true,
-  },
-];
-
-/** As `BOIL_DRY_FOODS`, for a side that cooks while the dish is in the oven. */
-export const BOIL_DRY_SIDE: Action[] = [
-  {
-    ...BOIL_DRY_FOODS[0],
-    text: 'Meanwhile, boil {foods} in {water} for {minutes}[, until {done}, then drain].',
-    parallelText:
-      'Meanwhile, boil {foods} in {water} until tender, then drain.',
-  },
-  {
-    ...BOIL_DRY_FOODS[1],
-    text: 'Meanwhile, boil {water} and steep {foods} in it for {minutes}, until tender. Drain in a fine sieve.',
-  },
-];
-
 export const HEAT_PAN: Action = {
   otherFoods: FATS,
-  text: 'Heat {oil+foods} in a large frying pan on medium-high.',
+  text: 'Heat {oil+foods} in {pan} on medium-high.',
   isRequired: true,
   startsStep: true,
 };
 
 export const HEAT_WOK: Action = {
-  text: 'Heat {oil} in a wok on high.',
+  text: 'Heat {oil} in a wok until shimmering.',
   startsStep: true,
 };
 
@@ -80,11 +44,11 @@ export const TEMPER_SPICES: Action[] = [
 ];
 
 export const FRY: Action = {
-  otherFoods: PAN_FOODS,
+  otherFoods: FRIED_FOODS,
   text: 'Add {foods} and fry for {minutes}[, until {done}].',
-  emptyPanText: 'Fry {foods} for {minutes}[, until {done}].',
+  emptyPanText: 'Fry {foods} for {minutes}, turning often[, until {done}].',
   laterText: 'Add {foods} and cook for {minutes}[, until {done}].',
-  heat: { method: 'pan_fry' },
+  heat: { method: 'pan_fry', appearance: 'browned' },
   cuts: PAN_CUTS,
 };
 
@@ -92,11 +56,11 @@ export const FRY_FINELY_CUT: Action = { ...FRY, cuts: FINE_CUTS };
 
 export const FRY_WITH_POTATOES: Action = {
   ...FRY,
-  otherFoods: PAN_FOODS_AND_POTATOES,
+  otherFoods: combineSelectors(FRIED_FOODS, POTATOES),
 };
 
 export const STIR_FRY: Action = {
-  otherFoods: PAN_FOODS,
+  otherFoods: WOK_FOODS,
   text: 'Add {foods} and stir-fry for {minutes}[, until {done}].',
   emptyPanText: 'Stir-fry {foods} for {minutes}[, until {done}].',
   laterText: 'Add {foods} and toss for {minutes}[, until {done}].',
@@ -106,24 +70,18 @@ export const STIR_FRY: Action = {
 
 export const SEASON: Action = {
   otherFoods: FLAVOURINGS,
-  text: 'Stir in {foods+seasoning+salt} for {minutes}.',
+  text: 'Stir in {foods+seasoning+salt} and fry for {minutes}, until fragrant.',
   emptyPanText: 'Sizzle {foods+seasoning+salt} for {minutes}.',
   heat: { method: 'pan_fry' },
   isRequired: true,
   startsStep: true,
 };
 
-export const WILT_GREENS: Action = {
-  otherFoods: GREENS,
-  text: 'Fold in {foods} for {minutes}, until {done}.',
+export const FOLD_IN_DELICATES: Action = {
+  otherFoods: combineSelectors(GREENS, COOKED_FISH),
+  text: 'Fold in {foods} and cook for {minutes}, until {done}.',
   emptyPanText: 'Add {foods} and turn in the oil for {minutes}, until {done}.',
   heat: { method: 'pan_fry' },
-};
-
-export const REDUCE_SAUCE: Action = {
-  otherFoods: combineSelectors(COOKING_SAUCES, selectGroups('wine')),
-  text: 'Pour in {foods} and let it all bubble for {minutes}, until reduced.',
-  heat: { method: 'simmer', minMinutes: 3, optionalMinutes: 3 },
 };
 
 export const GLAZE: Action = {
@@ -156,11 +114,6 @@ export const COOK_EGGS_IN_HOLLOWS: Action = {
   startsStep: true,
 };
 
-export const MELT_CHEESE: Action = {
-  otherFoods: CHEESES,
-  text: 'Top with {foods} and leave covered, off the heat, to soften.',
-};
-
 export function tossThrough(foods: Selector): Action {
   return {
     foods,
@@ -174,16 +127,19 @@ export function rubWithSeasoning(foods: Selector): Action {
   return { mentions: foods, text: 'Rub {foods} with {seasoning+salt}.' };
 }
 
+/** Gives the seasoning to raw meat, fish or tofu if there is any. `SEASON` covers the other case. */
+export const SEASON_RAW_PROTEIN: Action = {
+  mentions: combineSelectors(
+    RAW_MEAT,
+    RAW_FISH,
+    selectRaw('shellfish', 'tofu'),
+  ),
+  text: 'Toss {foods} with {seasoning+salt}.',
+};
+
 export const ADD_FLAVOURINGS: Action = {
   otherFoods: FLAVOURINGS,
   text: 'Stir in {foods} for {minutes}.',
   emptyPanText: 'Sizzle {foods} in the same pan for {minutes}.',
   heat: { method: 'pan_fry' },
-};
-
-export const COOK_DOWN_TOMATOES: Action = {
-  foods: combineSelectors(TOMATO_BASES, COOKING_SAUCES, selectGroups('wine')),
-  text: 'Add {foods} and bubble for {minutes}, crushing with a spoon, until thick and piping hot.',
-  heat: { method: 'simmer', minMinutes: 5, optionalMinutes: 4 },
-  cuts: [[TOMATOES, { verb: 'chop' }]],
 };

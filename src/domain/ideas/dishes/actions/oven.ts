@@ -1,10 +1,12 @@
 import {
   combineSelectors,
   selectCooked,
+  selectFoods,
   selectGroups,
   selectRaw,
+  type Selector,
 } from '../../selectors';
-import { OVEN_CUTS } from '../cuts';
+import { OVEN_CUTS, WHOLE_CHOPS } from '../cuts';
 import {
   CHEESES,
   COOKED_MEAT,
@@ -13,17 +15,19 @@ import {
   FLAVOURINGS,
   GREENS,
   MEAT_ALTERNATIVES,
+  MELTING_CHEESES,
   POTATOES,
   QUICK_VEGETABLES,
-  RAW_MEAT,
   RAW_PORK_PRODUCTS,
   ROOTS,
   SEAFOOD,
 } from '../foodSets';
 import type { Action } from '../types';
+import { TOP_WITH_CHEESE } from './serving';
 
 export const OVEN_FOODS = combineSelectors(
-  RAW_MEAT,
+  selectRaw('poultry'),
+  selectFoods('pork', 'pork_chop', 'pork_belly', 'lamb', 'lamb_chop'),
   RAW_PORK_PRODUCTS,
   COOKED_MEAT,
   SEAFOOD,
@@ -36,11 +40,8 @@ export const OVEN_FOODS = combineSelectors(
   selectCooked('bean'),
 );
 
-export const HEAT_OVEN: Action = {
-  text: 'Heat the oven to 220°C (200°C fan).',
-};
-
-export const HEAT_GRILL: Action = { text: 'Heat the grill to high.' };
+export const HEAT_OVEN = 'Heat the oven to 220°C (200°C fan).';
+export const HEAT_GRILL = 'Heat the grill to high.';
 
 export const MIX_SEASONED_OIL: Action = {
   otherFoods: combineSelectors(
@@ -57,7 +58,7 @@ export const ROAST: Action = {
   text: 'Coat {foods} in the oil and roast on {trays} for {minutes}[, until {done}].',
   laterText: 'Add {foods}, baste and roast for {minutes}[, until {done}].',
   heat: { method: 'bake', minMinutes: 12, addedMinutes: 5, optionalMinutes: 6 },
-  cuts: OVEN_CUTS,
+  cuts: [WHOLE_CHOPS, ...OVEN_CUTS],
   startsStep: true,
 };
 
@@ -73,7 +74,11 @@ export const FINISH_IN_OVEN: Action[] = [
     heat: { method: 'bake', minMinutes: 6 },
     cuts: [[EGGS, null]],
   },
-  { otherFoods: CHEESES, text: 'Top with {foods} straight from the oven.' },
+  {
+    otherFoods: MELTING_CHEESES,
+    text: 'Top with {foods} and leave in the switched-off oven to melt.',
+  },
+  TOP_WITH_CHEESE,
 ];
 
 export const GRILL_WITH_CHEESE: Action = {
@@ -82,3 +87,22 @@ export const GRILL_WITH_CHEESE: Action = {
   heat: { method: 'bake', minMinutes: 4 },
   startsStep: true,
 };
+
+export function grillOnSkewers(foods: Selector): Action[] {
+  return [
+    {
+      mentions: foods,
+      text: 'Coat {foods} in the oil and thread on to skewers.',
+    },
+    {
+      foods,
+      text: 'Grill for {minutes}, turning, until lightly charred and cooked through.',
+      heat: { method: 'bake', minMinutes: 10 },
+      cuts: [
+        [selectRaw('onion', 'sausage'), { verb: 'cut', suffix: 'into chunks' }],
+        ...OVEN_CUTS,
+      ],
+      startsStep: true,
+    },
+  ];
+}

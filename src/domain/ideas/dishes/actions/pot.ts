@@ -1,24 +1,38 @@
 import { combineSelectors, selectGroups, selectRaw } from '../../selectors';
 import { POT_CUTS } from '../cuts';
 import {
+  BROTH_FOODS,
   COOKING_SAUCES,
   DRY_LENTILS,
+  EGGS,
   FATS,
-  GREENS,
-  PAN_FOODS,
+  MEAT,
   RAW_MEAT,
   RAW_MINCE,
   RAW_PORK_PRODUCTS,
   ROOTS,
+  SOUP_FLAVOURS,
+  STARCHES,
+  TOMATO_BASES,
+  TOMATOES,
 } from '../foodSets';
-import type { Action } from '../types';
+import type { Action, Requirement } from '../types';
 
 export const POT_FOODS = combineSelectors(
-  PAN_FOODS,
-  GREENS,
+  BROTH_FOODS,
   DRY_LENTILS,
   selectGroups('potato', 'sauced_bean'),
 );
+
+/** The water is scaled to all of the food, so a soup is thin unless most of that goes into the pot. */
+export const SOUP_REQUIREMENTS: Requirement[] = [
+  {
+    foods: combineSelectors(POT_FOODS, MEAT, TOMATO_BASES, STARCHES, EGGS),
+    minCount: 2,
+    minShare: 0.72,
+  },
+  { foods: SOUP_FLAVOURS },
+];
 
 export const HEAT_POT: Action = {
   otherFoods: FATS,
@@ -41,7 +55,7 @@ export const FRY_BASE: Action = {
       'stalk',
       'pepper',
       'mushroom',
-      'tomato',
+      'soft_vegetable',
     ),
   ),
   text: 'Fry {foods} for {minutes}, stirring.',
@@ -51,6 +65,7 @@ export const FRY_BASE: Action = {
 
 export const ADD_WATER: Action = {
   otherFoods: combineSelectors(
+    TOMATOES,
     COOKING_SAUCES,
     selectGroups('stock', 'wine', 'stir_fry_sauce'),
   ),
@@ -62,14 +77,19 @@ export const ADD_WATER: Action = {
 export const SIMMER: Action = {
   otherFoods: POT_FOODS,
   text: '[Add {foods} and ]simmer for {minutes}[, until {done}].',
-  laterText: 'Add {foods} for {minutes} more[, until {done}].',
+  laterText: 'Add {foods} and cook for {minutes} more[, until {done}].',
   heat: {
     method: 'simmer',
     phase: 'finish',
-    minMinutes: 5,
+    minMinutes: 8,
     optionalMinutes: 5,
   },
   cuts: POT_CUTS,
   isRequired: true,
   startsStep: true,
+};
+
+export const REMOVE_BONES: Action = {
+  mentions: selectRaw('bone_in_meat'),
+  text: 'Lift out {foods}, pull the meat off the bones and return it.',
 };

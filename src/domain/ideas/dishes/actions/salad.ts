@@ -11,11 +11,8 @@ import {
   CHEESES,
   COLD_CUTS,
   COOKED_FISH,
-  COOKED_VEGETABLES,
   CRUNCHY_TOPPINGS,
-  GREENS,
   PULSES,
-  QUICK_VEGETABLES,
   SALAD,
   SALAD_FRUIT,
 } from '../foodSets';
@@ -31,10 +28,19 @@ export const SALAD_BASES = combineSelectors(
 /** Foods eaten cold. A raw one that must be cooked never joins an action without heat. */
 export const COLD_VEGETABLES = combineSelectors(
   SALAD_BASES,
-  QUICK_VEGETABLES,
-  GREENS,
-  COOKED_VEGETABLES,
   PULSES,
+  selectRaw('onion', 'stalk'),
+  selectCooked(
+    'pod',
+    'floret',
+    'pea',
+    'sweetcorn',
+    'root',
+    'squash',
+    'pepper',
+    'stalk',
+    'cooked_vegetable',
+  ),
 );
 
 export const COLD_PROTEINS = combineSelectors(
@@ -100,5 +106,18 @@ export const TOSS_SALAD: Action = {
 export const TOP_SALAD: Action = {
   otherFoods: COLD_TOPPINGS,
   text: 'Top with {foods}.',
+  startsStep: true,
+};
+
+export const CUPPED_LETTUCES = selectFoods(
+  'lettuce',
+  'little_gem',
+  'iceberg_lettuce',
+);
+
+export const FILL_LETTUCE_LEAVES: Action = {
+  foods: CUPPED_LETTUCES,
+  text: 'Separate {foods} into whole leaves, spoon in the filling and eat with your fingers.',
+  cuts: [[CUPPED_LETTUCES, null]],
   startsStep: true,
 };

@@ -11,6 +11,7 @@ import {
   CHEESES,
   CRUNCHY_TOPPINGS,
   FLATBREADS,
+  MELTING_CHEESES,
   SALAD,
 } from '../foodSets';
 import type { Action } from '../types';
@@ -20,13 +21,13 @@ export function serveHotSide(foods: Selector): Action[] {
   return [
     {
       otherFoods: new Set([...foods].filter(tag => tag.startsWith('cooked '))),
-      text: 'Microwave {foods}, covered, for {minutes}, until piping hot, to go alongside.',
+      text: 'Microwave {foods}, covered, for {minutes}, until piping hot, and serve alongside.',
       heat: { method: 'reheat', isSeparate: true },
       cuts: [[foods, null]],
       isSide: true,
       startsStep: true,
     },
-    { otherFoods: foods, text: 'Dish up with {foods}.', isSide: true },
+    { otherFoods: foods, text: 'Serve with {foods}.', isSide: true },
   ];
 }
 
@@ -37,6 +38,7 @@ export const TOP: Action = {
     CRUNCHY_TOPPINGS,
   ),
   text: 'Finish with {foods}.',
+  isSide: true,
 };
 
 export const TOP_WITH_CHEESE: Action = {
@@ -47,6 +49,7 @@ export const TOP_WITH_CHEESE: Action = {
 export const SQUEEZE_CITRUS: Action = {
   otherFoods: selectGroups('sour_citrus'),
   text: 'Squeeze over {foods}, to taste.',
+  isSide: true,
 };
 
 export const SERVE_COLD_SIDES: Action = {
@@ -64,7 +67,7 @@ export const SERVE_COLD_SIDES: Action = {
       'sweet_chilli_sauce',
     ),
   ),
-  text: 'Serve with {foods} on the side.',
+  text: 'Serve {foods} on the side.',
   cuts: SALAD_CUTS,
   isSide: true,
 };
@@ -93,4 +96,12 @@ export const SERVE_WITH_BREAD: Action[] = [
   ...GARNISH,
   ...SERVE_BREAD,
   SERVE_COLD_SIDES,
+];
+
+export const MELT_CHEESE: Action[] = [
+  {
+    otherFoods: MELTING_CHEESES,
+    text: 'Top with {foods} and leave covered, off the heat, to melt.',
+  },
+  TOP_WITH_CHEESE,
 ];

@@ -4,34 +4,39 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
-} from '../selectors';
-import { BEAT_EGGS, SOFTLY_SCRAMBLE } from './actions/eggs';
+} from '../../selectors';
+import { BOIL_DRY_FOODS } from '../actions/boiling';
+import { BEAT_EGGS, SOFTLY_SCRAMBLE } from '../actions/eggs';
 import {
   ADD_FLAVOURINGS,
-  BOIL_DRY_FOODS,
-  COOK_DOWN_TOMATOES,
   COOK_EGGS_IN_HOLLOWS,
+  FOLD_IN_DELICATES,
   FRY,
   FRY_WITH_POTATOES,
   HEAT_PAN,
-  REDUCE_SAUCE,
   SCRAMBLE_ASIDE,
   SEASON,
+  SEASON_RAW_PROTEIN,
   STIR_FRY,
   tossThrough,
-  WILT_GREENS,
-} from './actions/hob';
-import { GRILL_WITH_CHEESE, HEAT_GRILL } from './actions/oven';
+} from '../actions/hob';
+import { GRILL_WITH_CHEESE, HEAT_GRILL } from '../actions/oven';
 import {
   ADD_WATER,
   FRY_BASE,
   HEAT_POT,
-  POT_FOODS,
   SIMMER,
-} from './actions/pot';
-import { SALAD_BASES, TOP_SALAD, TOSS_SALAD } from './actions/salad';
+  SOUP_REQUIREMENTS,
+} from '../actions/pot';
+import { SALAD_BASES, TOP_SALAD, TOSS_SALAD } from '../actions/salad';
+import {
+  ADD_READY_SAUCE,
+  BROWN_FOR_STEWING,
+  STEW_IN_TOMATOES,
+} from '../actions/sauces';
 import {
   GARNISH,
+  MELT_CHEESE,
   SERVE,
   SERVE_BREAD,
   SERVE_COLD_SIDES,
@@ -39,13 +44,14 @@ import {
   serveHotSide,
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
-} from './actions/serving';
-import { BREAD_CUTS, FINE_CUTS } from './cuts';
+} from '../actions/serving';
+import { BREAD_CUTS, FINE_CUTS } from '../cuts';
 import {
   CHEESES,
   COOKING_SAUCES,
   EGGS,
   FILLINGS,
+  FRIED_FOODS,
   GRAINS,
   MELTING_CHEESES,
   PAN_FOODS_AND_POTATOES,
@@ -53,18 +59,19 @@ import {
   PROTEINS,
   PULSES,
   RICE,
-  ROOTS,
   TOMATO_BASES,
+  TOMATOES,
   TORTILLAS,
   WRAP_TOPPINGS,
-} from './foodSets';
-import type { Action, Dish } from './types';
+} from '../foodSets';
+import type { Action, Dish } from '../types';
 
 const PEPPERS = selectRaw('pepper');
 const BEANS = selectGroups('bean');
 const SWEETCORN = selectFoods('sweetcorn');
 const TORTILLA_CHIPS = selectFoods('tortilla_chip');
 const STUFFINGS = combineSelectors(GRAINS, PULSES, selectGroups('mince'));
+const TACO_SHELLS = combineSelectors(TORTILLAS, selectFoods('taco_shell'));
 const TACO_TOPPINGS = combineSelectors(
   WRAP_TOPPINGS,
   selectFoods('mango', 'pineapple'),
@@ -74,7 +81,14 @@ const FRY_FILLING: Action[] = [
   HEAT_PAN,
   { ...FRY_WITH_POTATOES, cuts: FINE_CUTS },
   SEASON,
-  WILT_GREENS,
+  FOLD_IN_DELICATES,
+];
+
+const STEW_FILLING: Action[] = [
+  HEAT_PAN,
+  { ...BROWN_FOR_STEWING, cuts: FINE_CUTS },
+  SEASON,
+  ...STEW_IN_TOMATOES,
 ];
 
 export const MEXICAN_DISHES: Dish[] = [
@@ -90,16 +104,18 @@ export const MEXICAN_DISHES: Dish[] = [
     ],
     maxGrams: 1800,
     actions: [
+      SEASON_RAW_PROTEIN,
       {
         ...HEAT_PAN,
         text: 'Heat {oil+foods} in your heaviest frying pan on high.',
       },
       {
         ...STIR_FRY,
+        otherFoods: FRIED_FOODS,
         emptyPanText: 'Sear {foods} for {minutes}[, until {done}].',
       },
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       {
         foods: TORTILLAS,
         text: 'Warm {foods} in a dry pan.',
@@ -121,16 +137,17 @@ export const MEXICAN_DISHES: Dish[] = [
     presentation: 'tacos',
     titles: ['<foods> tacos'],
     requires: [
-      { foods: TORTILLAS, minShare: 0.1, isImplied: true },
+      { foods: TACO_SHELLS, minShare: 0.08, isImplied: true },
       { foods: TORTILLA_FILLINGS },
     ],
     maxGrams: 1800,
     actions: [
+      SEASON_RAW_PROTEIN,
       ...FRY_FILLING,
       SCRAMBLE_ASIDE,
       {
-        foods: TORTILLAS,
-        text: 'Char {foods} briefly in a dry pan, then fold and fill.',
+        foods: TACO_SHELLS,
+        text: 'Toast {foods} briefly in a dry pan, then cup and fill.',
         cuts: BREAD_CUTS,
         startsStep: true,
       },
@@ -151,6 +168,7 @@ export const MEXICAN_DISHES: Dish[] = [
     ],
     maxGrams: 2000,
     actions: [
+      SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
       ...FRY_FILLING,
       SCRAMBLE_ASIDE,
@@ -183,7 +201,7 @@ export const MEXICAN_DISHES: Dish[] = [
       ...FRY_FILLING,
       {
         foods: TORTILLAS,
-        text: 'Spread over one half of {foods}.',
+        text: 'Lay out {foods} and half cover with the filling.',
         emptyPanText: 'Brush the spiced oil over {foods}.',
         cuts: BREAD_CUTS,
         startsStep: true,
@@ -208,10 +226,9 @@ export const MEXICAN_DISHES: Dish[] = [
       { foods: combineSelectors(TOMATO_BASES, COOKING_SAUCES) },
     ],
     maxGrams: 2000,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
-      ...FRY_FILLING,
-      COOK_DOWN_TOMATOES,
+      ...STEW_FILLING,
       {
         foods: TORTILLAS,
         text: 'Roll most of it up in {foods}, pack into an ovenproof dish and spoon the rest over.',
@@ -238,8 +255,7 @@ export const MEXICAN_DISHES: Dish[] = [
     ],
     maxGrams: 1600,
     actions: [
-      ...FRY_FILLING,
-      COOK_DOWN_TOMATOES,
+      ...STEW_FILLING,
       COOK_EGGS_IN_HOLLOWS,
       {
         foods: TORTILLAS,
@@ -274,7 +290,7 @@ export const MEXICAN_DISHES: Dish[] = [
       },
       { ...FRY_WITH_POTATOES, cuts: FINE_CUTS },
       ADD_FLAVOURINGS,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       SOFTLY_SCRAMBLE,
       { mentions: TORTILLAS, text: 'Fold the crisp strips back in.' },
       TOP_WITH_CHEESE,
@@ -288,24 +304,32 @@ export const MEXICAN_DISHES: Dish[] = [
     titles: ['{base} stuffed with {foods}'],
     requires: [{ foods: PEPPERS, minShare: 0.3 }, { foods: STUFFINGS }],
     maxGrams: 2000,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
       ...BOIL_DRY_FOODS,
       {
         foods: PEPPERS,
         text: 'Grill {foods} for {minutes}, turning once, until tender and blistered.',
-        parallelText:
-          'Grill {foods} while you cook the rest, turning once, until tender.',
+        overlap: {
+          startText:
+            'Grill {foods} while you cook the rest, turning once[, until {done}].',
+          finishText: 'Give {foods} {minutes} more, until tender.',
+        },
         heat: { method: 'bake', minMinutes: 8, isSeparate: true },
         cuts: [[PEPPERS, { verb: 'halve and deseed' }]],
         startsStep: true,
       },
       ...FRY_FILLING,
-      REDUCE_SAUCE,
+      ADD_READY_SAUCE,
       tossThrough(GRAINS),
       {
+        foods: PEPPERS,
+        text: 'Pack the filling into {foods}.',
+        startsStep: true,
+      },
+      {
         foods: CHEESES,
-        text: 'Pack into the halves[, top with {foods}] and grill for {minutes}, until browned.',
+        text: '[Top with {foods} and ]grill for {minutes}, until browned.',
         heat: { method: 'bake', minMinutes: 2 },
         isRequired: true,
         startsStep: true,
@@ -324,8 +348,8 @@ export const MEXICAN_DISHES: Dish[] = [
       { foods: MELTING_CHEESES },
     ],
     maxGrams: 1400,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
       ...FRY_FILLING,
       {
         foods: TORTILLA_CHIPS,
@@ -350,19 +374,38 @@ export const MEXICAN_DISHES: Dish[] = [
     titles: ['<base> picadillo[ with {extras}]'],
     requires: [
       { foods: selectGroups('mince'), minShare: 0.15 },
-      { foods: combineSelectors(POTATOES, ROOTS, TOMATO_BASES) },
+      { foods: TOMATO_BASES, minShare: 0.18 },
     ],
     maxGrams: 2000,
     actions: [
       ...BOIL_DRY_FOODS,
-      ...FRY_FILLING,
-      COOK_DOWN_TOMATOES,
+      ...STEW_FILLING,
       { foods: selectGroups('dried_fruit'), text: 'Stir in {foods}.' },
       TOP_WITH_CHEESE,
       ...GARNISH,
       ...serveHotSide(RICE),
       ...SERVE_BREAD,
       SERVE_COLD_SIDES,
+    ],
+  },
+  {
+    key: 'papas_fritas',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'frying_pan',
+    titles: ['Taquería-style {base} with {foods}'],
+    requires: [{ foods: POTATOES, minShare: 0.25 }, { foods: FILLINGS }],
+    maxGrams: 1700,
+    actions: [
+      ...FRY_FILLING,
+      {
+        mentions: POTATOES,
+        text: 'Crush {foods} into the spiced oil and leave for {minutes}, until crusty.',
+        heat: { method: 'pan_fry', minMinutes: 2 },
+      },
+      COOK_EGGS_IN_HOLLOWS,
+      ...MELT_CHEESE,
+      ...SERVE,
     ],
   },
   {
@@ -378,8 +421,7 @@ export const MEXICAN_DISHES: Dish[] = [
     maxGrams: 1800,
     actions: [
       ...BOIL_DRY_FOODS,
-      ...FRY_FILLING,
-      COOK_DOWN_TOMATOES,
+      ...STEW_FILLING,
       {
         ...tossThrough(RICE),
         text: 'Fold in {foods} for {minutes}, until red all through and piping hot.',
@@ -395,18 +437,19 @@ export const MEXICAN_DISHES: Dish[] = [
     family: 'one_pan',
     method: 'pan_fry',
     presentation: 'bowl',
-    titles: ['Smoky <food> <base> bowl[ with {extra}]'],
+    titles: ['<base> bowl with smoky {hotFood}[ and {extra}]'],
     requires: [
       { foods: GRAINS, minShare: 0.12, isImplied: true },
       { foods: FILLINGS },
     ],
     maxGrams: 2000,
     actions: [
+      SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       FRY,
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       COOK_EGGS_IN_HOLLOWS,
       {
         mentions: selectCooked('rice', 'whole_grain', 'couscous'),
@@ -462,7 +505,10 @@ export const MEXICAN_DISHES: Dish[] = [
     family: 'stir_fry',
     method: 'stir_fry',
     presentation: 'frying_pan',
-    titles: ['Sizzling fajita-spiced {foods}[ with {extra}]'],
+    titles: [
+      'Fajita-spiced {food} and {base}[ with {extra}]',
+      'Fajita-spiced {foods}[ with {extra}]',
+    ],
     requires: [
       { foods: selectRaw('pepper', 'onion') },
       {
@@ -475,6 +521,7 @@ export const MEXICAN_DISHES: Dish[] = [
     ],
     maxGrams: 1600,
     actions: [
+      SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
       {
         ...HEAT_PAN,
@@ -482,6 +529,7 @@ export const MEXICAN_DISHES: Dish[] = [
       },
       {
         ...STIR_FRY,
+        otherFoods: FRIED_FOODS,
         emptyPanText: 'Sear {foods} for {minutes}[, until {done}].',
       },
       SEASON,
@@ -489,7 +537,7 @@ export const MEXICAN_DISHES: Dish[] = [
         text: 'Leave untouched for {minutes}, so that the edges char.',
         heat: { method: 'stir_fry' },
       },
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       TOP_WITH_CHEESE,
       ...GARNISH,
       ...serveHotSide(GRAINS),
@@ -542,7 +590,8 @@ export const MEXICAN_DISHES: Dish[] = [
           'squash',
         ),
       },
-      { foods: combineSelectors(POT_FOODS, TOMATO_BASES), minCount: 2 },
+
+      ...SOUP_REQUIREMENTS,
     ],
     maxGrams: 2400,
     actions: [
@@ -556,7 +605,8 @@ export const MEXICAN_DISHES: Dish[] = [
       },
       {
         ...FRY_BASE,
-        text: 'Fry {foods} hard for {minutes}, until lightly charred.',
+        foods: TOMATOES,
+        text: 'Fry {foods} hard for {minutes}, letting the edges catch.',
       },
       SEASON,
       ADD_WATER,

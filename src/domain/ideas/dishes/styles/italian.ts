@@ -3,30 +3,41 @@ import {
   selectCooked,
   selectGroups,
   selectRaw,
-} from '../selectors';
-import { BEAT_EGGS } from './actions/eggs';
+} from '../../selectors';
+import { BOIL_DRY_FOODS } from '../actions/boiling';
+import { BEAT_EGGS } from '../actions/eggs';
 import {
   ADD_FLAVOURINGS,
-  BOIL_DRY_FOODS,
-  COOK_DOWN_TOMATOES,
   COOK_EGGS_IN_HOLLOWS,
   ENRICH,
+  FOLD_IN_DELICATES,
   FRY,
   FRY_FINELY_CUT,
   FRY_WITH_POTATOES,
   HEAT_PAN,
-  MELT_CHEESE,
-  REDUCE_SAUCE,
   rubWithSeasoning,
   SEASON,
+  SEASON_RAW_PROTEIN,
   tossThrough,
-  WILT_GREENS,
-} from './actions/hob';
-import { GRILL_WITH_CHEESE, HEAT_GRILL } from './actions/oven';
-import { ADD_WATER, FRY_BASE, HEAT_POT, SIMMER } from './actions/pot';
-import { TOP_SALAD, TOSS_SALAD, WHISK_DRESSING } from './actions/salad';
+} from '../actions/hob';
+import { GRILL_WITH_CHEESE, HEAT_GRILL } from '../actions/oven';
+import {
+  ADD_WATER,
+  FRY_BASE,
+  HEAT_POT,
+  SIMMER,
+  SOUP_REQUIREMENTS,
+} from '../actions/pot';
+import { TOP_SALAD, TOSS_SALAD, WHISK_DRESSING } from '../actions/salad';
+import {
+  ADD_READY_SAUCE,
+  BROWN_FOR_STEWING,
+  FINISH_FILLING,
+  STEW_IN_TOMATOES,
+} from '../actions/sauces';
 import {
   GARNISH,
+  MELT_CHEESE,
   SERVE,
   SERVE_BREAD,
   SERVE_COLD_SIDES,
@@ -34,8 +45,8 @@ import {
   serveHotSide,
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
-} from './actions/serving';
-import { BREAD_CUTS, FINE_CUTS, PAN_CUTS, SALAD_CUTS } from './cuts';
+} from '../actions/serving';
+import { BREAD_CUTS, FINE_CUTS, PAN_CUTS, SALAD_CUTS } from '../cuts';
 import {
   BREAD,
   CHEESES,
@@ -53,11 +64,12 @@ import {
   PASTA,
   PULSES,
   RICE,
+  SALAD,
   TOMATO_BASES,
   TOMATOES,
   VEGETABLES,
-} from './foodSets';
-import type { Dish } from './types';
+} from '../foodSets';
+import type { Dish } from '../types';
 
 const TOSSED_PASTA = selectGroups('short_pasta', 'long_pasta');
 const GNOCCHI = selectGroups('gnocchi');
@@ -65,6 +77,12 @@ const BACON = selectGroups('bacon', 'cured_meat');
 const POULTRY = selectRaw('poultry');
 const LAYERED_VEGETABLES = selectRaw('soft_vegetable');
 const PIZZA_TOPPINGS = combineSelectors(PAN_FOODS, GREENS);
+const SUMMER_VEGETABLES = combineSelectors(
+  SALAD,
+  PULSES,
+  GREENS,
+  selectRaw('tomato', 'onion', 'pepper', 'stalk'),
+);
 const FINISH_PASTA = [ENRICH, TOP_WITH_CHEESE, ...SERVE];
 
 export const ITALIAN_DISHES: Dish[] = [
@@ -86,7 +104,7 @@ export const ITALIAN_DISHES: Dish[] = [
       HEAT_PAN,
       FRY_FINELY_CUT,
       ADD_FLAVOURINGS,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       tossThrough(TOSSED_PASTA),
       {
         foods: EGGS,
@@ -106,7 +124,7 @@ export const ITALIAN_DISHES: Dish[] = [
     titles: ['Quick <base> ragù with {starch}'],
     requires: [
       { foods: selectGroups('mince', 'sausage') },
-      { foods: TOMATO_BASES, minShare: 0.15 },
+      { foods: TOMATO_BASES, minShare: 0.18 },
       { foods: PASTA },
     ],
     maxGrams: 2200,
@@ -114,15 +132,11 @@ export const ITALIAN_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       {
-        ...FRY,
-        cuts: [
-          [selectRaw('sausage'), { verb: 'skin and crumble' }],
-          ...FINE_CUTS,
-        ],
+        ...BROWN_FOR_STEWING,
+        cuts: [[selectRaw('sausage'), { verb: 'skin and chop' }], ...FINE_CUTS],
       },
       SEASON,
-      COOK_DOWN_TOMATOES,
-      WILT_GREENS,
+      ...STEW_IN_TOMATOES,
       tossThrough(PASTA),
       ...FINISH_PASTA,
     ],
@@ -141,10 +155,9 @@ export const ITALIAN_DISHES: Dish[] = [
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
-      FRY_FINELY_CUT,
+      { ...BROWN_FOR_STEWING, cuts: FINE_CUTS },
       SEASON,
-      COOK_DOWN_TOMATOES,
-      WILT_GREENS,
+      ...STEW_IN_TOMATOES,
       tossThrough(PASTA),
       ...FINISH_PASTA,
     ],
@@ -169,7 +182,7 @@ export const ITALIAN_DISHES: Dish[] = [
         heat: { method: 'pan_fry', minMinutes: 4 },
       },
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       ...FINISH_PASTA,
     ],
   },
@@ -185,12 +198,13 @@ export const ITALIAN_DISHES: Dish[] = [
     ],
     maxGrams: 2000,
     actions: [
+      SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       FRY,
       SEASON,
-      REDUCE_SAUCE,
-      WILT_GREENS,
+      ADD_READY_SAUCE,
+      FOLD_IN_DELICATES,
       {
         ...tossThrough(PASTA),
         text: 'Add {foods} and toss hard for {minutes}, until glossy and piping hot.',
@@ -209,14 +223,13 @@ export const ITALIAN_DISHES: Dish[] = [
       { foods: MELTING_CHEESES },
     ],
     maxGrams: 2200,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       FRY,
       SEASON,
-      REDUCE_SAUCE,
-      WILT_GREENS,
+      ...FINISH_FILLING,
       tossThrough(PASTA),
       ENRICH,
       GRILL_WITH_CHEESE,
@@ -271,19 +284,20 @@ export const ITALIAN_DISHES: Dish[] = [
     ],
     maxGrams: 1300,
     actions: [
+      SEASON_RAW_PROTEIN,
       HEAT_PAN,
       { ...FRY, heat: { method: 'pan_fry', appearance: 'golden' } },
       SEASON,
       {
         foods: RICE,
-        text: 'Push it aside, press in {foods} and leave for {minutes}, until crisp underneath and piping hot.',
+        text: 'Push everything aside, press in {foods} and leave for {minutes}, until crisp underneath and piping hot.',
         emptyPanText:
           'Press in {foods} and leave for {minutes}, until crisp underneath and piping hot.',
         heat: { method: 'pan_fry', minMinutes: 4 },
       },
-      { ...WILT_GREENS, startsStep: true },
+      { ...FOLD_IN_DELICATES, startsStep: true },
       COOK_EGGS_IN_HOLLOWS,
-      MELT_CHEESE,
+      ...MELT_CHEESE,
       ...SERVE,
     ],
   },
@@ -298,8 +312,8 @@ export const ITALIAN_DISHES: Dish[] = [
       { foods: combineSelectors(PAN_FOODS_AND_POTATOES, GREENS, TOSSED_PASTA) },
     ],
     maxGrams: 1400,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
       BEAT_EGGS,
       ...BOIL_DRY_FOODS,
       {
@@ -308,7 +322,7 @@ export const ITALIAN_DISHES: Dish[] = [
       },
       { ...FRY_WITH_POTATOES, cuts: FINE_CUTS },
       ADD_FLAVOURINGS,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       tossThrough(TOSSED_PASTA),
       {
         foods: EGGS,
@@ -331,7 +345,11 @@ export const ITALIAN_DISHES: Dish[] = [
     method: 'simmer',
     presentation: 'soup',
     titles: ['<starch> and <base> soup[ with {food}]'],
-    requires: [{ foods: PULSES, minShare: 0.15 }, { foods: TOSSED_PASTA }],
+    requires: [
+      { foods: PULSES, minShare: 0.15 },
+      { foods: TOSSED_PASTA },
+      ...SOUP_REQUIREMENTS,
+    ],
     maxGrams: 2400,
     actions: [
       HEAT_POT,
@@ -370,6 +388,7 @@ export const ITALIAN_DISHES: Dish[] = [
           selectGroups('potato'),
         ),
       },
+      ...SOUP_REQUIREMENTS,
     ],
     maxGrams: 2400,
     actions: [
@@ -405,15 +424,11 @@ export const ITALIAN_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       {
-        ...FRY_WITH_POTATOES,
-        cuts: [
-          [POULTRY, { verb: 'cut', suffix: 'into large chunks' }],
-          ...PAN_CUTS,
-        ],
+        ...BROWN_FOR_STEWING,
+        cuts: [[POULTRY, { verb: 'cut', suffix: 'into chunks' }], ...PAN_CUTS],
       },
       ADD_FLAVOURINGS,
-      { ...COOK_DOWN_TOMATOES, startsStep: true },
-      WILT_GREENS,
+      ...STEW_IN_TOMATOES,
       TOP_WITH_CHEESE,
       ...GARNISH,
       ...serveHotSide(combineSelectors(GRAINS, MASH)),
@@ -433,8 +448,8 @@ export const ITALIAN_DISHES: Dish[] = [
       { foods: CHEESES },
     ],
     maxGrams: 1500,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
       HEAT_PAN,
       {
         foods: combineSelectors(LAYERED_VEGETABLES, ONIONS),
@@ -443,8 +458,7 @@ export const ITALIAN_DISHES: Dish[] = [
         cuts: [[LAYERED_VEGETABLES, { verb: 'thinly slice' }]],
       },
       SEASON,
-      COOK_DOWN_TOMATOES,
-      WILT_GREENS,
+      ...STEW_IN_TOMATOES,
       {
         ...GRILL_WITH_CHEESE,
         text: 'Layer it all in an ovenproof dish, cover with {foods} and grill for {minutes}, until bubbling.',
@@ -463,13 +477,12 @@ export const ITALIAN_DISHES: Dish[] = [
       { foods: combineSelectors(PIZZA_TOPPINGS, COOKING_SAUCES) },
     ],
     maxGrams: 1300,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
       HEAT_PAN,
       FRY,
       SEASON,
-      REDUCE_SAUCE,
-      WILT_GREENS,
+      ...FINISH_FILLING,
       {
         foods: FLATBREADS,
         text: 'Lay {foods} on a tray and spread the topping to the edges.',
@@ -499,6 +512,7 @@ export const ITALIAN_DISHES: Dish[] = [
       WHISK_DRESSING,
       {
         ...TOSS_SALAD,
+        otherFoods: SUMMER_VEGETABLES,
         text: 'Add {foods} and scrunch lightly to release the juices.',
       },
       {
@@ -526,6 +540,7 @@ export const ITALIAN_DISHES: Dish[] = [
       WHISK_DRESSING,
       {
         ...TOSS_SALAD,
+        otherFoods: SUMMER_VEGETABLES,
         cuts: [
           [
             selectRaw(

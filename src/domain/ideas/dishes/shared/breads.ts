@@ -1,27 +1,18 @@
+import { combineSelectors, selectGroups, selectRaw } from '../../selectors';
+import { BOIL_DRY_FOODS } from '../actions/boiling';
 import {
-  combineSelectors,
-  selectCooked,
-  selectGroups,
-  selectRaw,
-} from '../selectors';
-import { BEAT_EGGS, SET_OMELETTE, SOFTLY_SCRAMBLE } from './actions/eggs';
-import {
-  ADD_FLAVOURINGS,
-  BOIL_DRY_FOODS,
-  COOK_EGGS_IN_HOLLOWS,
   ENRICH,
+  FOLD_IN_DELICATES,
   FRY,
-  FRY_FINELY_CUT,
   FRY_WITH_POTATOES,
   GLAZE,
   HEAT_PAN,
-  REDUCE_SAUCE,
   SCRAMBLE_ASIDE,
   SEASON,
+  SEASON_RAW_PROTEIN,
   tossThrough,
-  WILT_GREENS,
-} from './actions/hob';
-import { HEAT_GRILL, HEAT_OVEN, MIX_SEASONED_OIL } from './actions/oven';
+} from '../actions/hob';
+import { HEAT_GRILL, HEAT_OVEN, MIX_SEASONED_OIL } from '../actions/oven';
 import {
   COLD_PROTEINS,
   COLD_TOPPINGS,
@@ -30,31 +21,24 @@ import {
   TOP_SALAD,
   TOSS_SALAD,
   WHISK_DRESSING,
-} from './actions/salad';
+} from '../actions/salad';
+import { FINISH_FILLING } from '../actions/sauces';
 import {
   SERVE,
-  SERVE_BREAD,
   SERVE_COLD_SIDES,
-  SERVE_WITH_BREAD,
-  serveHotSide,
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
-} from './actions/serving';
-import { BREAD_CUTS, FINE_CUTS, SALAD_CUTS } from './cuts';
+} from '../actions/serving';
+import { BREAD_CUTS, SALAD_CUTS } from '../cuts';
 import {
   BREAD,
   CHEESES,
   COLD_CUTS,
   COOKED_FISH,
   COOKED_VEGETABLES,
-  EGGS,
   FILLINGS,
   FLATBREADS,
   FLAVOURINGS,
-  GRAINS,
-  MASH,
-  NOODLES,
-  PASTA,
   POTATOES,
   PULSES,
   RICE,
@@ -62,8 +46,8 @@ import {
   TOMATO_BASES,
   TOMATOES,
   WRAP_TOPPINGS,
-} from './foodSets';
-import type { Dish } from './types';
+} from '../foodSets';
+import type { Dish } from '../types';
 
 const PASTRY = selectRaw('pastry');
 const TOAST_CHEESES = selectGroups('melting_cheese', 'hard_cheese');
@@ -71,145 +55,15 @@ const TART_TOPPINGS = combineSelectors(
   CHEESES,
   selectRaw('bacon', 'onion', 'pepper', 'soft_vegetable', 'mushroom', 'tomato'),
 );
-const PATTY_FILLINGS = combineSelectors(
-  COLD_CUTS,
-  COOKED_FISH,
-  COOKED_VEGETABLES,
-  CHEESES,
-  selectGroups('spring_onion', 'flour'),
-);
 
-/** Dishes that eggs, pasta, grains, bread and pastry call for, offered in every style. */
-export const STAPLE_DISHES: Dish[] = [
-  {
-    key: 'omelette',
-    method: 'pan_fry',
-    presentation: 'frittata',
-    titles: [
-      '<foods> omelette[ with {extra}]',
-      'Folded omelette[ with {extras}]',
-    ],
-    requires: [{ foods: EGGS, minShare: 0.35, isImplied: true }],
-    maxGrams: 700,
-    actions: [
-      BEAT_EGGS,
-      HEAT_PAN,
-      { ...FRY_WITH_POTATOES, cuts: FINE_CUTS },
-      ADD_FLAVOURINGS,
-      WILT_GREENS,
-      ...SET_OMELETTE,
-      ...SERVE_WITH_BREAD,
-    ],
-  },
-  {
-    key: 'scramble',
-    method: 'pan_fry',
-    presentation: 'scramble',
-    titles: ['Scrambled {base}[ with {extras}]'],
-    requires: [{ foods: EGGS, minShare: 0.25 }],
-    maxGrams: 1200,
-    actions: [
-      BEAT_EGGS,
-      HEAT_PAN,
-      FRY_FINELY_CUT,
-      ADD_FLAVOURINGS,
-      WILT_GREENS,
-      SOFTLY_SCRAMBLE,
-      TOP_WITH_CHEESE,
-      ...serveHotSide(selectGroups('sauced_bean')),
-      ...SERVE_WITH_BREAD,
-    ],
-  },
-  {
-    key: 'boiled_egg_salad',
-    method: 'simmer',
-    presentation: 'salad',
-    titles: ['<foods> salad with boiled {base}'],
-    requires: [{ foods: EGGS, isImplied: true }, { foods: SALAD_BASES }],
-    maxGrams: 2000,
-    actions: [
-      {
-        foods: EGGS,
-        text: 'Boil {foods} in {water}, covered, for {minutes}, until set. Cool under the tap, peel and halve.',
-        heat: { method: 'simmer', minMinutes: 8, isSeparate: true },
-        cuts: [[EGGS, null]],
-        startsStep: true,
-      },
-      WHISK_DRESSING,
-      {
-        ...TOSS_SALAD,
-        otherFoods: combineSelectors(
-          COLD_VEGETABLES,
-          selectCooked('potato', 'short_pasta', 'whole_grain', 'couscous'),
-        ),
-      },
-      { ...TOP_SALAD, mentions: EGGS },
-      SQUEEZE_CITRUS,
-      ...SERVE_BREAD,
-    ],
-  },
-  {
-    key: 'tossed_pasta',
-    family: 'pasta',
-    method: 'pan_fry',
-    presentation: 'bowl',
-    titles: [
-      '{base} tossed with {foods}',
-      '{base} in seasoned oil[ with {extras}]',
-    ],
-    requires: [{ foods: combineSelectors(PASTA, NOODLES), minShare: 0.12 }],
-    maxGrams: 2200,
-    actions: [
-      ...BOIL_DRY_FOODS,
-      HEAT_PAN,
-      FRY,
-      SEASON,
-      REDUCE_SAUCE,
-      WILT_GREENS,
-      SCRAMBLE_ASIDE,
-      tossThrough(combineSelectors(PASTA, NOODLES)),
-      GLAZE,
-      ENRICH,
-      TOP_WITH_CHEESE,
-      ...SERVE_WITH_BREAD,
-    ],
-  },
-  {
-    key: 'fried_grains',
-    family: 'fried_rice',
-    method: 'stir_fry',
-    presentation: 'wok',
-    titles: ['Fried {base} with {foods}'],
-    requires: [
-      { foods: GRAINS, minShare: 0.12 },
-      {
-        foods: combineSelectors(
-          FILLINGS,
-          POTATOES,
-          selectGroups('spring_onion', 'nut'),
-        ),
-      },
-    ],
-    maxGrams: 1800,
-    actions: [
-      ...BOIL_DRY_FOODS,
-      HEAT_PAN,
-      { ...FRY_WITH_POTATOES, cuts: FINE_CUTS },
-      SEASON,
-      WILT_GREENS,
-      SCRAMBLE_ASIDE,
-      tossThrough(combineSelectors(GRAINS, selectGroups('dried_fruit'))),
-      GLAZE,
-      TOP_WITH_CHEESE,
-      ...SERVE,
-    ],
-  },
+/** Dishes built on bread or pastry. */
+export const BREAD_DISHES: Dish[] = [
   {
     key: 'loaded_toast',
     family: 'toast',
     method: 'pan_fry',
     presentation: 'toast',
-    titles: ['{foods} on toast'],
+    titles: ['[{style} ]{foods} on toast'],
     requires: [
       { foods: BREAD, minShare: 0.12, isImplied: true },
       {
@@ -222,11 +76,11 @@ export const STAPLE_DISHES: Dish[] = [
     ],
     maxGrams: 1400,
     actions: [
+      SEASON_RAW_PROTEIN,
       HEAT_PAN,
       FRY,
       SEASON,
-      REDUCE_SAUCE,
-      WILT_GREENS,
+      ...FINISH_FILLING,
       {
         ...tossThrough(selectGroups('sauced_bean')),
         text: 'Add {foods} and stir for {minutes}, until piping hot.',
@@ -253,8 +107,8 @@ export const STAPLE_DISHES: Dish[] = [
       { foods: TOAST_CHEESES },
     ],
     maxGrams: 1200,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
       MIX_SEASONED_OIL,
       {
         foods: BREAD,
@@ -278,6 +132,40 @@ export const STAPLE_DISHES: Dish[] = [
         heat: { method: 'bake', minMinutes: 4 },
       },
       ...SERVE,
+    ],
+  },
+  {
+    key: 'crouton_salad',
+    family: 'warm_salad',
+    method: 'pan_fry',
+    presentation: 'salad',
+    titles: ['<foods> salad with crisp fried {base}'],
+    requires: [
+      { foods: combineSelectors(BREAD, FLATBREADS), isImplied: true },
+      { foods: SALAD_BASES, minShare: 0.25 },
+    ],
+    maxGrams: 1600,
+    actions: [
+      HEAT_PAN,
+      {
+        foods: combineSelectors(BREAD, FLATBREADS),
+        text: 'Fry {foods} with {seasoning} for {minutes}, tossing, until crisp.',
+        heat: { method: 'pan_fry', minMinutes: 4 },
+        cuts: [
+          [
+            combineSelectors(BREAD, FLATBREADS),
+            { verb: 'tear', suffix: 'into bite-sized pieces' },
+          ],
+        ],
+      },
+      {
+        ...TOSS_SALAD,
+        foods: selectGroups('vinegar'),
+        text: 'Toss {foods} with {salt}, then tip the pan over, oil and all.',
+      },
+      TOP_SALAD,
+      SQUEEZE_CITRUS,
+      SERVE_COLD_SIDES,
     ],
   },
   {
@@ -322,18 +210,19 @@ export const STAPLE_DISHES: Dish[] = [
     family: 'wrap',
     method: 'pan_fry',
     presentation: 'wrap',
-    titles: ['{foods} in warm {base}'],
+    titles: ['[{style} ]<foods> wraps'],
     requires: [
       { foods: FLATBREADS, minShare: 0.1, isImplied: true },
-      { foods: combineSelectors(FILLINGS, POTATOES) },
+      { foods: combineSelectors(FILLINGS, POTATOES, RICE) },
     ],
     maxGrams: 1800,
     actions: [
+      SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       FRY_WITH_POTATOES,
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       SCRAMBLE_ASIDE,
       tossThrough(RICE),
       GLAZE,
@@ -370,7 +259,7 @@ export const STAPLE_DISHES: Dish[] = [
       SQUEEZE_CITRUS,
       {
         foods: FLATBREADS,
-        text: 'Pile on to {foods}, roll up tightly and cut in half.',
+        text: 'Pile on to {foods} and fold up snugly.',
         cuts: BREAD_CUTS,
         startsStep: true,
       },
@@ -387,8 +276,8 @@ export const STAPLE_DISHES: Dish[] = [
       { foods: TART_TOPPINGS },
     ],
     maxGrams: 1500,
+    preheatText: HEAT_OVEN,
     actions: [
-      HEAT_OVEN,
       {
         foods: PASTRY,
         text: 'Lay {foods} on a lined tray and fold in a narrow rim.',
@@ -418,31 +307,6 @@ export const STAPLE_DISHES: Dish[] = [
         heat: { method: 'bake', minMinutes: 20 },
         startsStep: true,
       },
-      ...SERVE,
-    ],
-  },
-  {
-    key: 'potato_cakes',
-    family: 'patties',
-    method: 'pan_fry',
-    presentation: 'patties',
-    titles: ['<foods> potato cakes', 'Crisp potato cakes[ with {extras}]'],
-    requires: [{ foods: MASH, minShare: 0.5, isImplied: true }],
-    maxGrams: 1200,
-    actions: [
-      {
-        foods: combineSelectors(MASH, PATTY_FILLINGS),
-        text: 'Mix {foods} with {seasoning+salt}.',
-        startsStep: true,
-      },
-      { text: 'Press into small, flat cakes.' },
-      HEAT_PAN,
-      {
-        mentions: combineSelectors(MASH, PATTY_FILLINGS),
-        text: 'Fry the cakes for {minutes}, turning once, until crisp and piping hot.',
-        heat: { method: 'reheat', minMinutes: 7 },
-      },
-      COOK_EGGS_IN_HOLLOWS,
       ...SERVE,
     ],
   },

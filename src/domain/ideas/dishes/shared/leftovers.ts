@@ -4,29 +4,29 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
-} from '../selectors';
+} from '../../selectors';
+import { BOIL_DRY_FOODS } from '../actions/boiling';
 import {
-  BOIL_DRY_FOODS,
   COOK_EGGS_IN_HOLLOWS,
   ENRICH,
+  FOLD_IN_DELICATES,
   FRY,
   FRY_FINELY_CUT,
   HEAT_PAN,
-  MELT_CHEESE,
   SEASON,
   tossThrough,
-  WILT_GREENS,
-} from './actions/hob';
+} from '../actions/hob';
 import {
   GRILL_WITH_CHEESE,
   HEAT_GRILL,
   MIX_SEASONED_OIL,
   ROAST,
-} from './actions/oven';
-import { HEAT_POT } from './actions/pot';
-import { COLD_VEGETABLES, SALAD_BASES, TOP_SALAD } from './actions/salad';
+} from '../actions/oven';
+import { HEAT_POT } from '../actions/pot';
+import { COLD_VEGETABLES, SALAD_BASES, TOP_SALAD } from '../actions/salad';
 import {
   GARNISH,
+  MELT_CHEESE,
   SERVE,
   SERVE_BREAD,
   SERVE_COLD_SIDES,
@@ -34,8 +34,8 @@ import {
   serveHotSide,
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
-} from './actions/serving';
-import { BREAD_CUTS, SALAD_CUTS } from './cuts';
+} from '../actions/serving';
+import { BREAD_CUTS, SALAD_CUTS } from '../cuts';
 import {
   CHEESES,
   COOKED_MEAT,
@@ -46,21 +46,19 @@ import {
   GRAINS,
   GREENS,
   MASH,
-  MEAT_ALTERNATIVES,
   MELTING_CHEESES,
   PASTA,
   POTATOES,
   PULSES,
   QUICK_VEGETABLES,
-  RAW_MEAT,
   RAW_MINCE,
   RAW_PORK_PRODUCTS,
   RICE,
   ROOTS,
   STARCHES,
   WRAP_TOPPINGS,
-} from './foodSets';
-import type { Action, Dish } from './types';
+} from '../foodSets';
+import type { Action, Dish } from '../types';
 
 const SAUCY_DISHES = selectGroups('saucy_dish');
 const SOUPS = selectGroups('soup');
@@ -74,6 +72,8 @@ const OVEN_READY_FOODS = selectRaw(
   'baked_dish',
   'finger_food',
   'cooked_potato',
+  'cooked_vegetable',
+  'mash',
 );
 const SIDE_VEGETABLES = combineSelectors(
   ROOTS,
@@ -83,25 +83,33 @@ const SIDE_VEGETABLES = combineSelectors(
   PULSES,
 );
 const ADDITIONS = combineSelectors(
-  SIDE_VEGETABLES,
-  MEAT_ALTERNATIVES,
-  RAW_MEAT,
+  ROOTS,
+  QUICK_VEGETABLES,
+  COOKED_VEGETABLES,
+  PULSES,
+  selectGroups('potato'),
+  selectFoods('paneer'),
+  selectRaw('poultry'),
   RAW_MINCE,
   RAW_PORK_PRODUCTS,
   COOKED_MEAT,
 );
 const SOFT_SIDES = selectGroups('mash', 'sauced_bean');
 
+const HEAT_DEEP_PAN: Action = {
+  ...HEAT_PAN,
+  text: 'Heat {oil+foods} in a deep frying pan on medium.',
+};
+
 const REHEAT_SAUCY_DISH: Action[] = [
-  { ...HEAT_PAN, text: 'Heat {oil+foods} in a deep frying pan on medium.' },
   { ...FRY_FINELY_CUT, otherFoods: ADDITIONS },
   SEASON,
   {
     foods: combineSelectors(SAUCY_DISHES, COOKING_SAUCES),
-    text: 'Add {foods}, cover and heat for {minutes}, stirring often, until piping hot.',
+    text: 'Add {foods}, cover and heat for {minutes}, stirring often, until {done}.',
     heat: { method: 'pan_fry', minMinutes: 5 },
   },
-  WILT_GREENS,
+  FOLD_IN_DELICATES,
 ];
 
 const MICROWAVE_BAKED_DISH: Action = {
@@ -131,6 +139,13 @@ export const LEFTOVER_DISHES: Dish[] = [
     allowsUnusualPairs: true,
     actions: [
       ...BOIL_DRY_FOODS,
+      HEAT_DEEP_PAN,
+      {
+        foods: selectCooked('cooked_potato'),
+        text: 'Fry {foods} for {minutes}, until crisp and piping hot. Keep warm, to serve alongside.',
+        heat: { method: 'pan_fry', isSeparate: true },
+        isSide: true,
+      },
       ...REHEAT_SAUCY_DISH,
       ENRICH,
       TOP_WITH_CHEESE,
@@ -149,6 +164,7 @@ export const LEFTOVER_DISHES: Dish[] = [
     maxGrams: 1800,
     actions: [
       ...BOIL_DRY_FOODS,
+      HEAT_DEEP_PAN,
       ...REHEAT_SAUCY_DISH,
       COOK_EGGS_IN_HOLLOWS,
       TOP_WITH_CHEESE,
@@ -166,9 +182,10 @@ export const LEFTOVER_DISHES: Dish[] = [
     titles: ['{base}[ and {starch}] under bubbling {cheese}'],
     requires: [{ foods: SAUCY_DISHES }, { foods: MELTING_CHEESES }],
     maxGrams: 2000,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
       ...BOIL_DRY_FOODS,
+      HEAT_DEEP_PAN,
       ...REHEAT_SAUCY_DISH,
       tossThrough(combineSelectors(PASTA, RICE)),
       GRILL_WITH_CHEESE,
@@ -188,6 +205,7 @@ export const LEFTOVER_DISHES: Dish[] = [
     maxGrams: 1800,
     actions: [
       ...BOIL_DRY_FOODS,
+      HEAT_DEEP_PAN,
       ...REHEAT_SAUCY_DISH,
       tossThrough(RICE),
       {
@@ -198,7 +216,7 @@ export const LEFTOVER_DISHES: Dish[] = [
       },
       {
         otherFoods: WRAP_TOPPINGS,
-        text: '[Add {foods}, ]tuck in the ends and roll up.',
+        text: '[Add {foods} and ]fold up snugly.',
         isRequired: true,
       },
       ...SERVE,
@@ -218,11 +236,15 @@ export const LEFTOVER_DISHES: Dish[] = [
       { ...FRY_FINELY_CUT, otherFoods: ADDITIONS },
       SEASON,
       {
-        foods: combineSelectors(SOUPS, STARCHES, selectGroups('tinned_tomato')),
-        text: 'Add {foods} and heat for {minutes}, stirring, until piping hot.',
+        foods: combineSelectors(SOUPS, selectGroups('tinned_tomato')),
+        text: 'Add {foods} and heat for {minutes}, stirring, until {done}.',
         heat: { method: 'simmer', minMinutes: 5 },
       },
-      WILT_GREENS,
+      {
+        ...tossThrough(STARCHES),
+        text: 'Stir in {foods} for {minutes}, until piping hot.',
+      },
+      FOLD_IN_DELICATES,
       ENRICH,
       TOP_WITH_CHEESE,
       ...SERVE_WITH_BREAD,
@@ -239,14 +261,14 @@ export const LEFTOVER_DISHES: Dish[] = [
       HEAT_PAN,
       FRY_FINELY_CUT,
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       {
         foods: GRAIN_DISHES,
-        text: 'Add {foods} and fry for {minutes}, turning now and then, until piping hot.',
+        text: 'Add {foods} and fry for {minutes}, turning now and then, until {done}.',
         heat: { method: 'pan_fry', minMinutes: 5 },
       },
       COOK_EGGS_IN_HOLLOWS,
-      MELT_CHEESE,
+      ...MELT_CHEESE,
       ...SERVE_WITH_BREAD,
     ],
   },
@@ -296,7 +318,7 @@ export const LEFTOVER_DISHES: Dish[] = [
       HEAT_PAN,
       { ...FRY, otherFoods: SIDE_VEGETABLES },
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       MICROWAVE_BAKED_DISH,
       { text: 'Plate up together.' },
       TOP_WITH_CHEESE,
@@ -309,7 +331,7 @@ export const LEFTOVER_DISHES: Dish[] = [
     method: 'assemble',
     presentation: 'plate',
     titles: ['{base} with <foods> salad'],
-    requires: [{ foods: BAKED_DISHES }, { foods: SALAD_BASES }],
+    requires: [{ foods: BAKED_DISHES }, { foods: SALAD_BASES, minShare: 0.3 }],
     maxGrams: 2000,
     actions: [
       DRESS_SIDE_SALAD,
@@ -329,8 +351,8 @@ export const LEFTOVER_DISHES: Dish[] = [
     titles: ['Crisp-topped {base}[ with {extras}]'],
     requires: [{ foods: BAKED_DISHES }],
     maxGrams: 1500,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
       { text: 'Mix {oil} with {seasoning+salt}.' },
       MICROWAVE_BAKED_DISH,
       {
@@ -350,10 +372,10 @@ export const LEFTOVER_DISHES: Dish[] = [
     method: 'bake',
     presentation: 'traybake',
     titles: ['Oven-baked {base}[ with {extras}]'],
-    requires: [{ foods: selectRaw('baked_dish', 'finger_food') }],
+    requires: [{ foods: OVEN_READY_FOODS }],
     maxGrams: 6000,
+    preheatText: 'Heat the oven to 200°C (180°C fan).',
     actions: [
-      { text: 'Heat the oven to 200°C (180°C fan).' },
       MIX_SEASONED_OIL,
       {
         ...ROAST,

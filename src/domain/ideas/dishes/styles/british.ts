@@ -1,60 +1,58 @@
 import {
   combineSelectors,
+  selectCooked,
   selectFoods,
   selectGroups,
   selectRaw,
-} from '../selectors';
-import { BEAT_EGGS } from './actions/eggs';
+} from '../../selectors';
+import { BOIL_DRY_FOODS, boilFirst } from '../actions/boiling';
+import { BEAT_EGGS } from '../actions/eggs';
 import {
-  BOIL_DRY_FOODS,
   COOK_EGGS_IN_HOLLOWS,
   ENRICH,
+  FOLD_IN_DELICATES,
   FRY,
   FRY_FINELY_CUT,
   FRY_WITH_POTATOES,
   GLAZE,
   HEAT_PAN,
-  MELT_CHEESE,
-  REDUCE_SAUCE,
   rubWithSeasoning,
   SEASON,
   tossThrough,
-  WILT_GREENS,
-} from './actions/hob';
+} from '../actions/hob';
 import {
   FINISH_IN_OVEN,
   GRILL_WITH_CHEESE,
   HEAT_GRILL,
+  HEAT_OVEN,
   ROAST,
-} from './actions/oven';
+} from '../actions/oven';
 import {
   ADD_WATER,
   FRY_BASE,
   HEAT_POT,
-  POT_FOODS,
+  REMOVE_BONES,
   SIMMER,
-} from './actions/pot';
-import {
-  BOIL_POTATOES,
-  LEFTOVER_MASHABLES,
-  MASHABLES,
-} from './actions/potatoes';
+  SOUP_REQUIREMENTS,
+} from '../actions/pot';
 import {
   SALAD_BASES,
   TOP_SALAD,
   TOSS_SALAD,
   WHISK_DRESSING,
-} from './actions/salad';
+} from '../actions/salad';
+import { ADD_READY_SAUCE } from '../actions/sauces';
 import {
   GARNISH,
+  MELT_CHEESE,
   SERVE,
   SERVE_BREAD,
   SERVE_COLD_SIDES,
   SERVE_WITH_BREAD,
   serveHotSide,
   TOP_WITH_CHEESE,
-} from './actions/serving';
-import { BREAD_CUTS, FINE_CUTS, PAN_CUTS } from './cuts';
+} from '../actions/serving';
+import { BREAD_CUTS, FINE_CUTS, PAN_CUTS } from '../cuts';
 import {
   BREAD,
   CHEESES,
@@ -67,14 +65,16 @@ import {
   FLAVOURINGS,
   GREENS,
   MASH,
+  MASHABLES,
   MELTING_CHEESES,
   POTATOES,
+  RAW_POTATOES,
   RICE,
   ROOTS,
   SEAFOOD,
   VEGETABLES,
-} from './foodSets';
-import type { Action, Dish } from './types';
+} from '../foodSets';
+import type { Action, Cut, Dish } from '../types';
 
 const SAUSAGES = selectGroups('sausage');
 const BAKED_BEANS = selectGroups('sauced_bean');
@@ -106,14 +106,20 @@ const FRY_UP_FOODS = combineSelectors(
   selectGroups('sausage', 'bacon', 'cured_meat', 'mushroom', 'tomato', 'onion'),
 );
 
+const SAUSAGE_CUTS: Cut[] = [
+  [selectRaw('sausage', 'bacon'), null],
+  [selectCooked('sausage'), { verb: 'halve', suffix: 'lengthways' }],
+];
+
 const MAKE_MASH: Action[] = [
   {
-    mentions: LEFTOVER_MASHABLES,
+    mentions: selectCooked('mash', 'potato'),
     text: 'Microwave {foods}, covered, for {minutes}, until piping hot.',
     heat: { method: 'reheat', isSeparate: true },
     startsStep: true,
   },
-  { foods: MASHABLES, text: 'Beat {foods} with {salt} until smooth.' },
+  { foods: selectGroups('potato'), text: 'Mash {foods} with {salt}.' },
+  { foods: MASH, text: 'Beat {foods}[ with {salt}] until fluffy.' },
   { foods: selectGroups('fat', 'cream'), text: 'Stir in {foods}.' },
 ];
 
@@ -143,7 +149,7 @@ export const BRITISH_DISHES: Dish[] = [
     ],
     maxGrams: 2200,
     actions: [
-      BOIL_POTATOES,
+      boilFirst(RAW_POTATOES),
       { text: 'Heat {oil} in a large frying pan on medium.', startsStep: true },
       {
         ...FRY,
@@ -153,7 +159,7 @@ export const BRITISH_DISHES: Dish[] = [
           selectGroups('bacon'),
         ),
         emptyPanText: 'Fry {foods} for {minutes}, turning[, until {done}].',
-        cuts: [[SAUSAGES, null]],
+        cuts: SAUSAGE_CUTS,
       },
       SEASON_WITHOUT_SALT,
       ...MAKE_MASH,
@@ -174,18 +180,15 @@ export const BRITISH_DISHES: Dish[] = [
       { foods: MASHABLES, minShare: 0.25, isImplied: true },
     ],
     maxGrams: 2200,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
-      BOIL_POTATOES,
+      boilFirst(RAW_POTATOES),
       HEAT_PAN,
       FRY_FINELY_CUT,
       SEASON_WITHOUT_SALT,
-      {
-        ...REDUCE_SAUCE,
-        foods: BAKED_BEANS,
-        text: 'Add {foods} and bubble for {minutes}, until thick and piping hot.',
-      },
-      WILT_GREENS,
+      ADD_READY_SAUCE,
+      tossThrough(BAKED_BEANS),
+      FOLD_IN_DELICATES,
       ...MAKE_MASH,
       GRILL_POTATO_TOPPING,
       ...SERVE,
@@ -203,10 +206,10 @@ export const BRITISH_DISHES: Dish[] = [
     ],
     maxGrams: 1300,
     actions: [
-      BOIL_POTATOES,
+      boilFirst(RAW_POTATOES),
       {
         foods: FISHCAKE_FOODS,
-        text: 'Crush together {foods+seasoning+salt}.',
+        text: 'Crush {foods} together with {seasoning+salt}.',
         startsStep: true,
       },
       {
@@ -236,11 +239,11 @@ export const BRITISH_DISHES: Dish[] = [
     ],
     maxGrams: 1500,
     actions: [
-      BOIL_POTATOES,
+      boilFirst(RAW_POTATOES),
       HEAT_PAN,
       FRY_FINELY_CUT,
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       {
         foods: CRUSHED_POTATOES,
         text: 'Crush in {foods}, press flat and fry for {minutes}, turning once, until crusty and piping hot.',
@@ -248,7 +251,7 @@ export const BRITISH_DISHES: Dish[] = [
         startsStep: true,
       },
       COOK_EGGS_IN_HOLLOWS,
-      MELT_CHEESE,
+      ...MELT_CHEESE,
       ...SERVE,
     ],
   },
@@ -266,12 +269,12 @@ export const BRITISH_DISHES: Dish[] = [
         ...FRY,
         otherFoods: FRY_UP_FOODS,
         cuts: [
-          [selectGroups('sausage', 'bacon'), null],
+          ...SAUSAGE_CUTS,
           [selectRaw('tomato', 'mushroom'), { verb: 'halve' }],
           ...PAN_CUTS,
         ],
       },
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       COOK_EGGS_IN_HOLLOWS,
       { text: 'Sprinkle with {seasoning+salt}.' },
       ...serveHotSide(BAKED_BEANS),
@@ -293,13 +296,13 @@ export const BRITISH_DISHES: Dish[] = [
       HEAT_PAN,
       { ...FRY_WITH_POTATOES, cuts: FINE_CUTS },
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       {
         text: 'Press everything flat and leave for {minutes}, until a crust forms.',
         heat: { method: 'pan_fry', minMinutes: 3 },
       },
       COOK_EGGS_IN_HOLLOWS,
-      MELT_CHEESE,
+      ...MELT_CHEESE,
       ...serveHotSide(BAKED_BEANS),
       ...SERVE,
     ],
@@ -364,7 +367,7 @@ export const BRITISH_DISHES: Dish[] = [
         startsStep: true,
       },
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       GLAZE,
       ...serveHotSide(MASH),
       ...SERVE_WITH_BREAD,
@@ -381,9 +384,10 @@ export const BRITISH_DISHES: Dish[] = [
       { foods: combineSelectors(POTATOES, ROOTS) },
     ],
     maxGrams: 6000,
+    preheatText: HEAT_OVEN,
     actions: [
       {
-        text: 'Heat the oven to 220°C (200°C fan) with {oil} on {trays} inside.',
+        text: 'Pour {oil} on to {trays} and put in the oven to heat.',
         startsStep: true,
       },
       rubWithSeasoning(ROAST_MEATS),
@@ -428,13 +432,13 @@ export const BRITISH_DISHES: Dish[] = [
       { foods: MELTING_CHEESES },
     ],
     maxGrams: 1800,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       FRY_WITH_POTATOES,
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       tossThrough(selectGroups('short_pasta')),
       ENRICH,
       GRILL_WITH_CHEESE,
@@ -456,7 +460,7 @@ export const BRITISH_DISHES: Dish[] = [
       { ...HEAT_PAN, text: 'Heat {oil+foods} in a frying pan on medium.' },
       FRY_FINELY_CUT,
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       {
         foods: SLICED_BREAD,
         text: 'Lay out {foods} and spoon the filling over half.',
@@ -489,7 +493,7 @@ export const BRITISH_DISHES: Dish[] = [
         text: 'Add {foods} and bubble gently for {minutes}, until thick and piping hot.',
         heat: { method: 'pan_fry', minMinutes: 4 },
       },
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       COOK_EGGS_IN_HOLLOWS,
       {
         foods: BREAD,
@@ -564,7 +568,8 @@ export const BRITISH_DISHES: Dish[] = [
         ),
         minShare: 0.25,
       },
-      { foods: POT_FOODS, minCount: 2 },
+
+      ...SOUP_REQUIREMENTS,
     ],
     maxGrams: 2600,
     actions: [
@@ -581,6 +586,7 @@ export const BRITISH_DISHES: Dish[] = [
         mentions: selectGroups('potato', 'root', 'squash'),
         text: 'Crush some of {foods} to thicken it.',
       },
+      REMOVE_BONES,
       ENRICH,
       { ...TOP_WITH_CHEESE, isSide: true },
       ...GARNISH,
@@ -592,7 +598,7 @@ export const BRITISH_DISHES: Dish[] = [
     family: 'salad',
     method: 'assemble',
     presentation: 'plate',
-    titles: ['<base> ploughman’s with {food}'],
+    titles: ['<base> ploughman’s[ with {protein}]'],
     requires: [
       { foods: CHEESES },
       { foods: BREAD, isImplied: true },
@@ -613,7 +619,7 @@ export const BRITISH_DISHES: Dish[] = [
         cuts: [
           [
             selectGroups('melting_cheese', 'hard_cheese', 'crumbly_cheese'),
-            { verb: 'thickly slice' },
+            null,
           ],
           ...BREAD_CUTS,
         ],

@@ -4,27 +4,37 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
-} from '../selectors';
+} from '../../selectors';
+import { BOIL_DRY_FOODS, BOIL_DRY_SIDE, boilFirst } from '../actions/boiling';
 import {
-  BOIL_DRY_FOODS,
-  BOIL_DRY_SIDE,
-  COOK_DOWN_TOMATOES,
+  COOK_EGGS_IN_HOLLOWS,
   ENRICH,
+  FOLD_IN_DELICATES,
   FRY_WITH_POTATOES,
   HEAT_PAN,
   HEAT_WOK,
-  REDUCE_SAUCE,
   SCRAMBLE_ASIDE,
   SEASON,
   STIR_FRY,
   TEMPER_SPICES,
   tossThrough,
-  WILT_GREENS,
-} from './actions/hob';
-import { FINISH_IN_OVEN, MIX_SEASONED_OIL, ROAST } from './actions/oven';
-import { SIMMER } from './actions/pot';
-import { BOIL_POTATOES, MASHABLES } from './actions/potatoes';
-import { SALAD_BASES, TOP_SALAD, TOSS_SALAD } from './actions/salad';
+} from '../actions/hob';
+import { FINISH_IN_OVEN, MIX_SEASONED_OIL, ROAST } from '../actions/oven';
+import {
+  ADD_WATER,
+  FRY_BASE,
+  HEAT_POT,
+  SIMMER,
+  SOUP_REQUIREMENTS,
+} from '../actions/pot';
+import { SALAD_BASES, TOP_SALAD, TOSS_SALAD } from '../actions/salad';
+import {
+  ADD_READY_SAUCE,
+  ADD_TOMATOES,
+  BROWN_FOR_STEWING,
+  STEW,
+  STEW_IN_TOMATOES,
+} from '../actions/sauces';
 import {
   GARNISH,
   SERVE,
@@ -34,10 +44,11 @@ import {
   serveHotSide,
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
-} from './actions/serving';
-import { BREAD_CUTS, FINE_CUTS } from './cuts';
+} from '../actions/serving';
+import { BREAD_CUTS, FINE_CUTS } from '../cuts';
 import {
   COOKED_MEAT,
+  COOKED_POTATOES,
   COOKED_VEGETABLES,
   COOKING_SAUCES,
   DRY_LENTILS,
@@ -47,12 +58,14 @@ import {
   FLATBREADS,
   FLAVOURINGS,
   GRAINS,
+  MASHABLES,
   MEAT_ALTERNATIVES,
   ONIONS,
   POTATOES,
   PULSES,
   RAW_FISH,
   RAW_MEAT,
+  RAW_POTATOES,
   RICE,
   SEAFOOD,
   SHELLFISH,
@@ -60,8 +73,8 @@ import {
   TOMATOES,
   VEGETABLES,
   WRAP_TOPPINGS,
-} from './foodSets';
-import type { Action, Dish } from './types';
+} from '../foodSets';
+import type { Action, Dish } from '../types';
 
 const TIKKA_FOODS = combineSelectors(
   RAW_MEAT,
@@ -163,16 +176,16 @@ export const INDIAN_DISHES: Dish[] = [
     ],
     maxGrams: 1800,
     actions: [
-      { ...BOIL_DRY_FOODS[0], mentions: DRY_LENTILS },
+      boilFirst(DRY_LENTILS),
       ...TEMPER_SPICES,
       { ...FRY_IN_SPICES, cuts: FINE_CUTS },
-      COOK_DOWN_TOMATOES,
       {
         ...tossThrough(selectGroups('lentil')),
         text: 'Add {foods} and fry for {minutes}, mashing lightly, until piping hot.',
         startsStep: true,
       },
-      WILT_GREENS,
+      ADD_READY_SAUCE,
+      FOLD_IN_DELICATES,
       ENRICH,
       ...SERVE_WITH_RICE_OR_BREAD,
     ],
@@ -189,8 +202,8 @@ export const INDIAN_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       ...TEMPER_SPICES,
       { ...FRY_IN_SPICES, cuts: FINE_CUTS },
-      COOK_DOWN_TOMATOES,
-      WILT_GREENS,
+      ADD_READY_SAUCE,
+      FOLD_IN_DELICATES,
       {
         text: 'Turn up the heat for {minutes}, until dry and catching at the edges.',
         heat: { method: 'pan_fry', minMinutes: 2 },
@@ -206,20 +219,15 @@ export const INDIAN_DISHES: Dish[] = [
     titles: ['<base> masala[ with {extras}]'],
     requires: [
       { foods: BEANS, minShare: 0.2 },
-      { foods: combineSelectors(TOMATO_BASES, COOKING_SAUCES) },
+      { foods: TOMATO_BASES, minShare: 0.18 },
     ],
     maxGrams: 2200,
     actions: [
       ...BOIL_DRY_FOODS,
       ...TEMPER_SPICES,
-      { ...FRY_IN_SPICES, cuts: FINE_CUTS },
-      COOK_DOWN_TOMATOES,
-      {
-        ...tossThrough(BEANS),
-        text: 'Stir in {foods} for {minutes}, crushing a few, until piping hot.',
-        startsStep: true,
-      },
-      WILT_GREENS,
+      { ...BROWN_FOR_STEWING, cuts: FINE_CUTS },
+      ...STEW_IN_TOMATOES,
+      { mentions: BEANS, text: 'Crush a few of {foods} to thicken it.' },
       ENRICH,
       ...SERVE_WITH_RICE_OR_BREAD,
     ],
@@ -251,8 +259,8 @@ export const INDIAN_DISHES: Dish[] = [
         text: 'Toss in {foods} for {minutes}, until soft at the edges.',
         heat: { method: 'stir_fry' },
       },
-      REDUCE_SAUCE,
-      WILT_GREENS,
+      ADD_READY_SAUCE,
+      FOLD_IN_DELICATES,
       ...SERVE_WITH_RICE_OR_BREAD,
     ],
   },
@@ -263,12 +271,13 @@ export const INDIAN_DISHES: Dish[] = [
     presentation: 'stew',
     titles: ['<food> bhuna[ with {extra}]'],
     requires: [
-      { foods: TOMATO_BASES, minShare: 0.15, isImplied: true },
+      { foods: TOMATO_BASES, minShare: 0.2, isImplied: true },
       {
         foods: combineSelectors(
           selectGroups(
             'poultry',
             'red_meat',
+            'mince',
             'mushroom',
             'soft_vegetable',
             'floret',
@@ -283,13 +292,12 @@ export const INDIAN_DISHES: Dish[] = [
     actions: [
       ...BOIL_DRY_FOODS,
       ...TEMPER_SPICES,
-      FRY_IN_SPICES,
+      BROWN_FOR_STEWING,
+      ADD_TOMATOES,
       {
-        ...COOK_DOWN_TOMATOES,
-        text: 'Add {foods} and fry hard for {minutes}, until thick, clinging and piping hot.',
-        startsStep: true,
+        ...STEW,
+        text: '[Add {foods} and ]cook down hard for {minutes}, scraping the pan[, until {done}].',
       },
-      WILT_GREENS,
       ENRICH,
       ...SERVE_WITH_RICE_OR_BREAD,
     ],
@@ -309,7 +317,7 @@ export const INDIAN_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       ...TEMPER_SPICES,
       { ...FRY_IN_SPICES, cuts: FINE_CUTS },
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       SCRAMBLE_ASIDE,
       {
         foods: combineSelectors(RICE, selectGroups('dried_fruit')),
@@ -328,8 +336,8 @@ export const INDIAN_DISHES: Dish[] = [
     titles: ['<base> tikka traybake[ with {extras}]'],
     requires: [{ foods: TIKKA_FOODS }],
     maxGrams: 6000,
+    preheatText: 'Heat the oven to 240°C (220°C fan).',
     actions: [
-      { text: 'Heat the oven to 240°C (220°C fan).' },
       {
         ...MIX_SEASONED_OIL,
         foods: selectFoods('yoghurt', 'greek_yoghurt'),
@@ -363,7 +371,7 @@ export const INDIAN_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       ...TEMPER_SPICES,
       { ...FRY_IN_SPICES, cuts: FINE_CUTS },
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       {
         foods: EGGS,
         text: 'Crack in {foods} and stir briskly for {minutes}, until set in small, dry curds.',
@@ -389,7 +397,7 @@ export const INDIAN_DISHES: Dish[] = [
     actions: [
       ...TEMPER_SPICES,
       FRY_IN_SPICES,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       SCRAMBLE_ASIDE,
       {
         foods: FLATBREADS,
@@ -414,10 +422,10 @@ export const INDIAN_DISHES: Dish[] = [
     requires: [{ foods: MASHABLES, minShare: 0.55, isImplied: true }],
     maxGrams: 1200,
     actions: [
-      BOIL_POTATOES,
+      boilFirst(RAW_POTATOES),
       {
         foods: TIKKI_FOODS,
-        text: 'Crush {foods} with {seasoning+salt}.',
+        text: 'Work {foods} to a stiff mixture with {seasoning+salt}.',
         startsStep: true,
       },
       { text: 'Shape into small, flat patties.' },
@@ -428,6 +436,85 @@ export const INDIAN_DISHES: Dish[] = [
         heat: { method: 'pan_fry', minMinutes: 6 },
       },
       ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'masala_omelette',
+    family: 'omelette',
+    method: 'pan_fry',
+    presentation: 'frittata',
+    titles: ['Masala omelette with {foods}'],
+    requires: [
+      { foods: EGGS, minShare: 0.35, isImplied: true },
+      { foods: VEGETABLES },
+    ],
+    maxGrams: 700,
+    actions: [
+      ...TEMPER_SPICES,
+      { ...FRY_IN_SPICES, cuts: FINE_CUTS },
+      FOLD_IN_DELICATES,
+      {
+        foods: EGGS,
+        text: 'Pour in {foods}, tilt to spread thinly and fry for {minutes}, flipping once, until browned and set.',
+        heat: { method: 'pan_fry', minMinutes: 4 },
+        startsStep: true,
+      },
+      TOP_WITH_CHEESE,
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'bombay_potatoes',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'frying_pan',
+    titles: ['Bombay-style {base}[ with {foods}]'],
+    requires: [{ foods: COOKED_POTATOES, minShare: 0.25 }],
+    maxGrams: 1700,
+    actions: [
+      ...TEMPER_SPICES,
+      FRY_IN_SPICES,
+      FOLD_IN_DELICATES,
+      {
+        mentions: COOKED_POTATOES,
+        text: 'Lightly crush {foods}, turn up the heat and leave for {minutes}, until crusty.',
+        heat: { method: 'pan_fry', minMinutes: 3 },
+        startsStep: true,
+      },
+      COOK_EGGS_IN_HOLLOWS,
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'shorba',
+    family: 'soup',
+    method: 'simmer',
+    presentation: 'soup',
+    titles: ['<foods> shorba[ with {extra}]'],
+    requires: [
+      {
+        foods: selectGroups('onion', 'tomato', 'tinned_tomato'),
+        minShare: 0.12,
+      },
+      ...SOUP_REQUIREMENTS,
+    ],
+    maxGrams: 2400,
+    actions: [
+      HEAT_POT,
+      SEASON,
+      {
+        ...FRY_BASE,
+        foods: TOMATOES,
+        text: 'Add {foods} and fry for {minutes}, scraping the pan as the spices catch.',
+        heat: { method: 'simmer', phase: 'start', minMinutes: 5 },
+      },
+      ADD_WATER,
+      SIMMER,
+      ENRICH,
+      ...GARNISH,
+      ...serveHotSide(GRAINS),
+      ...SERVE_BREAD,
+      SERVE_COLD_SIDES,
     ],
   },
   {
@@ -460,7 +547,7 @@ export const INDIAN_DISHES: Dish[] = [
         ...FRY_IN_SPICES,
         text: 'Stir in {foods}, cover and cook for {minutes}, shaking now and then[, until {done}].',
       },
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       {
         text: 'Fry uncovered for {minutes}, until dry and lightly browned.',
         heat: { method: 'pan_fry', minMinutes: 2 },

@@ -4,11 +4,13 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
-} from '../selectors';
-import { BEAT_EGGS } from './actions/eggs';
+} from '../../selectors';
+import { BOIL_DRY_FOODS } from '../actions/boiling';
+import { BEAT_EGGS } from '../actions/eggs';
 import {
   ADD_FLAVOURINGS,
-  BOIL_DRY_FOODS,
+  FOLD_IN_DELICATES,
+  FRY,
   GLAZE,
   HEAT_PAN,
   HEAT_WOK,
@@ -17,18 +19,24 @@ import {
   SEASON,
   STIR_FRY,
   tossThrough,
-  WILT_GREENS,
-} from './actions/hob';
-import { ADD_WATER, FRY_BASE, HEAT_POT, SIMMER } from './actions/pot';
-import { COLD_VEGETABLES, TOSS_SALAD, WHISK_DRESSING } from './actions/salad';
+} from '../actions/hob';
+import { ADD_WATER, FRY_BASE, HEAT_POT, SIMMER } from '../actions/pot';
+import {
+  COLD_VEGETABLES,
+  CUPPED_LETTUCES,
+  FILL_LETTUCE_LEAVES,
+  TOSS_SALAD,
+  WHISK_DRESSING,
+} from '../actions/salad';
 import {
   GARNISH,
   SERVE,
   SERVE_COLD_SIDES,
   serveHotSide,
-} from './actions/serving';
-import { FINE_CUTS, WOK_CUTS } from './cuts';
+} from '../actions/serving';
+import { FINE_CUTS, PAN_CUTS, WOK_CUTS } from '../cuts';
 import {
+  BROTH_FOODS,
   COLD_CUTS,
   COOKED_FISH,
   COOKED_VEGETABLES,
@@ -36,8 +44,7 @@ import {
   FILLINGS,
   GREENS,
   NOODLES,
-  PAN_FOODS,
-  PAN_FOODS_AND_POTATOES,
+  POTATOES,
   PROTEINS,
   QUICK_VEGETABLES,
   RAW_MEAT,
@@ -46,11 +53,11 @@ import {
   SHELLFISH,
   TOMATOES,
   VEGETABLES,
+  WOK_FOODS,
   WOK_VEGETABLES,
-} from './foodSets';
-import type { Action, Dish } from './types';
+} from '../foodSets';
+import type { Action, Dish } from '../types';
 
-const LETTUCE = selectFoods('lettuce', 'little_gem');
 const CUCUMBER = selectFoods('cucumber');
 const TOFU = selectGroups('tofu');
 const CRISPED_PROTEINS = selectRaw(
@@ -60,7 +67,6 @@ const CRISPED_PROTEINS = selectRaw(
   'white_fish',
 );
 const BLISTERED_VEGETABLES = selectRaw('pod', 'floret', 'cabbage');
-const BROTH_FOODS = combineSelectors(PAN_FOODS, GREENS);
 const FINELY_STIR_FRY: Action = { ...STIR_FRY, cuts: FINE_CUTS };
 const SERVE_WITH_RICE = [...GARNISH, ...serveHotSide(RICE), SERVE_COLD_SIDES];
 
@@ -69,7 +75,11 @@ export const CHINESE_DISHES: Dish[] = [
     key: 'fried_rice',
     method: 'stir_fry',
     presentation: 'wok',
-    titles: ['<egg>-fried {base}[ with {food}]', '<foods> fried {base}'],
+    titles: [
+      '<egg>-fried {base}[ with {food}]',
+      '<foods> fried {base}',
+      '<extra> fried {base}',
+    ],
     requires: [
       { foods: RICE, minShare: 0.15, isImplied: true },
       {
@@ -91,7 +101,7 @@ export const CHINESE_DISHES: Dish[] = [
         text: 'Add {foods} and stir-fry for {minutes}, pressing out any lumps, until piping hot.',
         heat: { method: 'stir_fry', minMinutes: 3 },
       },
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       GLAZE,
       ...SERVE,
     ],
@@ -122,7 +132,7 @@ export const CHINESE_DISHES: Dish[] = [
         text: 'Add {foods} and fry for {minutes}, letting {it} catch between tosses, until piping hot.',
         heat: { method: 'stir_fry', minMinutes: 3 },
       },
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       GLAZE,
       ...SERVE,
     ],
@@ -160,12 +170,11 @@ export const CHINESE_DISHES: Dish[] = [
   },
   {
     key: 'lettuce_cups',
-    family: 'warm_salad',
     method: 'stir_fry',
     presentation: 'lettuce_cups',
-    titles: ['<foods> lettuce cups'],
+    titles: ['Stir-fried <foods> lettuce cups'],
     requires: [
-      { foods: LETTUCE, isImplied: true },
+      { foods: CUPPED_LETTUCES, isImplied: true },
       { foods: combineSelectors(PROTEINS, selectGroups('mushroom')) },
     ],
     maxGrams: 1200,
@@ -174,15 +183,10 @@ export const CHINESE_DISHES: Dish[] = [
       HEAT_WOK,
       FINELY_STIR_FRY,
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       tossThrough(combineSelectors(RICE, NOODLES)),
       GLAZE,
-      {
-        foods: LETTUCE,
-        text: 'Spoon into the leaves of {foods}, to eat with your fingers.',
-        cuts: [[LETTUCE, { verb: 'separate', suffix: 'into whole leaves' }]],
-        startsStep: true,
-      },
+      FILL_LETTUCE_LEAVES,
       ...SERVE,
     ],
   },
@@ -212,7 +216,7 @@ export const CHINESE_DISHES: Dish[] = [
     family: 'soup',
     method: 'simmer',
     presentation: 'soup',
-    titles: ['<foods> congee'],
+    titles: ['Quick <foods> congee'],
     requires: [
       {
         foods: selectRaw('rice'),
@@ -226,14 +230,14 @@ export const CHINESE_DISHES: Dish[] = [
     actions: [
       {
         foods: RICE,
-        text: 'Bring {foods+water+salt} to the boil in a large saucepan and boil for {minutes}.',
+        text: 'In a large saucepan, boil {foods} hard in {water} with {salt} for {minutes}.',
         heat: { method: 'simmer', phase: 'start', minMinutes: 2 },
         startsStep: true,
       },
       {
         ...SIMMER,
         otherFoods: combineSelectors(BROTH_FOODS, selectGroups('stock')),
-        heat: { method: 'simmer', phase: 'finish', minMinutes: 20 },
+        heat: { method: 'simmer', phase: 'finish', minMinutes: 23 },
         startsStep: false,
       },
       {
@@ -293,7 +297,7 @@ export const CHINESE_DISHES: Dish[] = [
       HEAT_WOK,
       FINELY_STIR_FRY,
       ADD_FLAVOURINGS,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       {
         foods: EGGS,
         text: 'Pour in {foods} and fry for {minutes}, flipping in large pieces, until puffed, browned and set.',
@@ -323,7 +327,7 @@ export const CHINESE_DISHES: Dish[] = [
       },
       { ...STIR_FRY, startsStep: true },
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       { foods: TOFU, text: 'Return {foods} and turn gently to coat.' },
       { ...GLAZE, text: 'Drizzle with {foods}.' },
       ...SERVE_WITH_RICE,
@@ -390,30 +394,40 @@ export const CHINESE_DISHES: Dish[] = [
       },
       { ...FINELY_STIR_FRY, startsStep: true },
       SEASON,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       { foods: BLISTERED_VEGETABLES, text: 'Toss {foods} back through.' },
       GLAZE,
       ...SERVE_WITH_RICE,
     ],
   },
   {
-    key: 'shredded_potato',
+    key: 'wok_potatoes',
     family: 'one_pan',
     method: 'stir_fry',
     presentation: 'wok',
-    titles: ['Wok-fried <base> matchsticks[ with {foods}]'],
-    requires: [{ foods: RAW_POTATOES, minShare: 0.3 }],
+    titles: ['Five-spice wok-fried {base}[ with {foods}]'],
+    requires: [{ foods: POTATOES, minShare: 0.3 }],
     maxGrams: 1200,
     actions: [
-      { mentions: RAW_POTATOES, text: 'Squeeze {foods} dry in a clean cloth.' },
+      {
+        mentions: RAW_POTATOES,
+        text: 'Rinse the starch off {foods} and pat very dry.',
+      },
       { ...HEAT_WOK, text: 'Heat {oil} in a wok on medium-high.' },
       {
-        ...STIR_FRY,
-        otherFoods: PAN_FOODS_AND_POTATOES,
-        heat: { method: 'pan_fry' },
+        ...FRY,
+        otherFoods: combineSelectors(WOK_FOODS, POTATOES),
+        heat: { method: 'pan_fry', appearance: 'crisp' },
+        cuts: [
+          [RAW_POTATOES, { verb: 'cut', suffix: 'into 1 cm batons' }],
+          ...PAN_CUTS,
+        ],
       },
-      SEASON,
-      WILT_GREENS,
+      {
+        ...SEASON,
+        text: 'Turn the heat to high and toss with {foods+seasoning+salt} for {minutes}.',
+      },
+      FOLD_IN_DELICATES,
       SCRAMBLE_ASIDE,
       GLAZE,
       ...SERVE,
@@ -440,7 +454,7 @@ export const CHINESE_DISHES: Dish[] = [
       },
       {
         ...TOSS_SALAD,
-        mentions: CUCUMBER,
+        foods: CUCUMBER,
         otherFoods: combineSelectors(
           COLD_VEGETABLES,
           COLD_CUTS,
@@ -456,7 +470,7 @@ export const CHINESE_DISHES: Dish[] = [
     family: 'bowl',
     method: 'simmer',
     presentation: 'bowl',
-    titles: ['Hot-oil {base}[ with {foods}]'],
+    titles: ['Hot-oil {base}[ with {extras}]'],
     requires: [{ foods: NOODLES, minShare: 0.3 }],
     maxGrams: 1400,
     actions: [
@@ -509,7 +523,7 @@ export const CHINESE_DISHES: Dish[] = [
       HEAT_WOK,
       STIR_FRY,
       ADD_FLAVOURINGS,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       SCRAMBLE_ASIDE,
       GLAZE,
       ...SERVE_WITH_RICE,

@@ -4,32 +4,42 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
-} from '../selectors';
-import { BEAT_EGGS } from './actions/eggs';
+} from '../../selectors';
+import { BOIL_DRY_FOODS, BOIL_DRY_SIDE } from '../actions/boiling';
+import { BEAT_EGGS } from '../actions/eggs';
 import {
   ADD_FLAVOURINGS,
-  BOIL_DRY_FOODS,
-  BOIL_DRY_SIDE,
-  COOK_DOWN_TOMATOES,
   COOK_EGGS_IN_HOLLOWS,
   ENRICH,
+  FOLD_IN_DELICATES,
   FRY,
   FRY_FINELY_CUT,
   FRY_WITH_POTATOES,
   HEAT_PAN,
-  REDUCE_SAUCE,
   SEASON,
-  WILT_GREENS,
-} from './actions/hob';
+} from '../actions/hob';
 import {
   FINISH_IN_OVEN,
+  grillOnSkewers,
   HEAT_GRILL,
   HEAT_OVEN,
   MIX_SEASONED_OIL,
   ROAST,
-} from './actions/oven';
-import { ADD_WATER, FRY_BASE, HEAT_POT, SIMMER } from './actions/pot';
-import { TOP_SALAD, TOSS_SALAD, WHISK_DRESSING } from './actions/salad';
+} from '../actions/oven';
+import {
+  ADD_WATER,
+  FRY_BASE,
+  HEAT_POT,
+  SIMMER,
+  SOUP_REQUIREMENTS,
+} from '../actions/pot';
+import { TOP_SALAD, TOSS_SALAD, WHISK_DRESSING } from '../actions/salad';
+import {
+  ADD_READY_SAUCE,
+  BROWN_FOR_STEWING,
+  FINISH_FILLING,
+  STEW_IN_TOMATOES,
+} from '../actions/sauces';
 import {
   GARNISH,
   SERVE,
@@ -39,8 +49,14 @@ import {
   serveHotSide,
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
-} from './actions/serving';
-import { BREAD_CUTS, FINE_CUTS, OVEN_CUTS, POT_CUTS, SALAD_CUTS } from './cuts';
+} from '../actions/serving';
+import {
+  BREAD_CUTS,
+  FINE_CUTS,
+  OVEN_CUTS,
+  POT_CUTS,
+  SALAD_CUTS,
+} from '../cuts';
 import {
   CHEESES,
   COOKED_POTATOES,
@@ -63,8 +79,8 @@ import {
   TOMATO_BASES,
   TOMATOES,
   VEGETABLES,
-} from './foodSets';
-import type { Action, Dish } from './types';
+} from '../foodSets';
+import type { Action, Dish } from '../types';
 
 const WHOLE_POTATOES = selectGroups('potato');
 const RATATOUILLE_VEGETABLES = selectRaw('soft_vegetable', 'pepper', 'onion');
@@ -112,10 +128,9 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     maxGrams: 1800,
     actions: [
       HEAT_PAN,
-      FRY_WITH_POTATOES,
+      BROWN_FOR_STEWING,
       SEASON,
-      COOK_DOWN_TOMATOES,
-      WILT_GREENS,
+      ...STEW_IN_TOMATOES,
       COOK_EGGS_IN_HOLLOWS,
       TOP_WITH_CHEESE,
       ...SERVE_WITH_BREAD,
@@ -146,7 +161,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
         ],
       },
       ADD_FLAVOURINGS,
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       {
         foods: combineSelectors(EGGS, CHEESES),
         text: 'Add {foods}, cover and cook on low for {minutes}.',
@@ -185,8 +200,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
       HEAT_PAN,
       FRY,
       SEASON,
-      REDUCE_SAUCE,
-      WILT_GREENS,
+      ...FINISH_FILLING,
       {
         foods: RICE,
         text: 'Stir in {foods}, spread flat and leave for {minutes}, until crackling underneath and piping hot.',
@@ -212,8 +226,8 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
       HEAT_PAN,
       FRY_FINELY_CUT,
       SEASON,
-      REDUCE_SAUCE,
-      WILT_GREENS,
+      ADD_READY_SAUCE,
+      FOLD_IN_DELICATES,
       {
         foods: combineSelectors(
           GRAINS,
@@ -234,7 +248,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'patties',
     titles: ['<base> köfte[ with {extras}]'],
-    requires: [{ foods: RAW_MINCE, minShare: 0.2 }],
+    requires: [{ foods: RAW_MINCE, minShare: 0.2, maxCount: 1 }],
     maxGrams: 1500,
     actions: [
       {
@@ -246,7 +260,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
       HEAT_PAN,
       {
         foods: RAW_MINCE,
-        text: 'Fry the köfte for {minutes}, turning, until browned and cooked through. Lift out.',
+        text: 'Fry the köfte for {minutes}, turning, until {foods} is browned and cooked through. Lift out.',
         heat: { method: 'pan_fry', minMinutes: 10, isSeparate: true },
       },
       {
@@ -266,25 +280,22 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
   },
   {
     key: 'souvlaki',
+    family: 'grilled',
     method: 'bake',
     presentation: 'plate',
     titles: ['<base> souvlaki[ with {extras}]'],
     requires: [{ foods: SKEWERED_FOODS, minShare: 0.3, maxCount: 1 }],
     maxGrams: 1800,
+    preheatText: HEAT_GRILL,
     actions: [
-      HEAT_GRILL,
       MIX_SEASONED_OIL,
-      {
-        foods: combineSelectors(
+      ...grillOnSkewers(
+        combineSelectors(
           SKEWERED_FOODS,
           RATATOUILLE_VEGETABLES,
           selectRaw('mushroom'),
         ),
-        text: 'Coat {foods} in it, thread on to skewers and grill for {minutes}, turning, until {done}.',
-        heat: { method: 'bake', minMinutes: 10, appearance: 'charred' },
-        cuts: [[ONIONS, { verb: 'cut', suffix: 'into chunks' }], ...OVEN_CUTS],
-        startsStep: true,
-      },
+      ),
       TOP_WITH_CHEESE,
       ...BOIL_DRY_SIDE,
       ...GARNISH,
@@ -301,15 +312,15 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     titles: ['Greek baked {base} with {extras}'],
     requires: [{ foods: RAW_FISH }, { foods: TOMATOES }],
     maxGrams: 2000,
+    preheatText: HEAT_OVEN,
     actions: [
-      HEAT_OVEN,
       MIX_SEASONED_OIL,
       {
         ...ROAST,
         otherFoods: combineSelectors(
           SEAFOOD,
           ROASTING_VEGETABLES,
-          POTATOES,
+          selectCooked('potato'),
           PULSES,
         ),
         text: 'Layer {foods} snugly in a baking dish with the oil and bake for {minutes}[, until {done}].',
@@ -349,13 +360,9 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
-      { ...FRY, cuts: POT_CUTS },
+      { ...BROWN_FOR_STEWING, cuts: POT_CUTS },
       SEASON,
-      {
-        ...COOK_DOWN_TOMATOES,
-        text: 'Add {foods}, half cover and stew for {minutes}, until silky and piping hot.',
-      },
-      WILT_GREENS,
+      ...STEW_IN_TOMATOES,
       TOP_WITH_CHEESE,
       ...SERVE_WITH_GRAINS,
     ],
@@ -379,8 +386,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
       },
       { text: 'Lift on to a warm plate.' },
       SEASON,
-      COOK_DOWN_TOMATOES,
-      WILT_GREENS,
+      ...STEW_IN_TOMATOES,
       { mentions: POTATOES, text: 'Spoon over {foods}.' },
       TOP_WITH_CHEESE,
       ...SERVE_WITH_BREAD,
@@ -395,6 +401,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     requires: [
       { foods: combineSelectors(PULSES, DRY_LENTILS), minShare: 0.2 },
       { foods: combineSelectors(VEGETABLES, TOMATO_BASES) },
+      ...SOUP_REQUIREMENTS,
     ],
     maxGrams: 2400,
     actions: [
@@ -426,8 +433,8 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     titles: ['Roast {bases}[ with {extra}]'],
     requires: [{ foods: ROASTING_VEGETABLES, minCount: 2, minShare: 0.4 }],
     maxGrams: 6000,
+    preheatText: HEAT_OVEN,
     actions: [
-      HEAT_OVEN,
       MIX_SEASONED_OIL,
       {
         ...ROAST,
@@ -469,7 +476,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
         text: 'Turn the heat to high, add {foods} and sizzle for {minutes}, until {done}.',
         heat: { method: 'pan_fry' },
       },
-      WILT_GREENS,
+      FOLD_IN_DELICATES,
       ...SERVE_WITH_GRAINS,
     ],
   },

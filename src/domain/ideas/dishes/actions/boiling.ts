@@ -1,0 +1,51 @@
+import { combineSelectors, selectRaw, type Selector } from '../../selectors';
+import { DRY_LENTILS, DRY_STARCHES, RAW_POTATOES } from '../foodSets';
+import type { Action } from '../types';
+
+export const BOIL: Action = {
+  text: 'Boil {foods} in {water} for {minutes}[, until {done}, then drain].',
+  laterText: 'Add {foods} and boil for {minutes}[, until {done}, then drain].',
+  heat: { method: 'simmer', isSeparate: true },
+  cuts: [[RAW_POTATOES, { verb: 'cut', suffix: 'into chunks' }]],
+  startsStep: true,
+};
+
+export const OVERLAPPED_BOILING = {
+  startText:
+    'While you cook the rest, boil {foods} in {water}[ until {done}, then drain].',
+  finishText: 'Give {foods} {minutes} more, until tender, then drain.',
+};
+
+/** Boils the raw `foods` that a later action uses. */
+export function boilFirst(foods: Selector): Action {
+  return {
+    ...BOIL,
+    mentions: foods,
+    overlap: OVERLAPPED_BOILING,
+  };
+}
+
+const BOIL_STARCHES = boilFirst(combineSelectors(DRY_STARCHES, DRY_LENTILS));
+
+const STEEP_COUSCOUS: Action = {
+  mentions: selectRaw('couscous'),
+  text: 'Boil {water} and steep {foods} in it, covered, for {minutes}, until tender. Drain in a fine sieve.',
+  heat: { method: 'simmer', isSeparate: true },
+  startsStep: true,
+};
+
+export const BOIL_DRY_FOODS: Action[] = [BOIL_STARCHES, STEEP_COUSCOUS];
+
+/** As `BOIL_DRY_FOODS`, for a side that cooks while the dish is in the oven. */
+export const BOIL_DRY_SIDE: Action[] = [
+  {
+    ...BOIL_STARCHES,
+    text: 'Meanwhile, boil {foods} in {water} for {minutes}[, until {done}, then drain].',
+    overlap: {
+      ...OVERLAPPED_BOILING,
+      startText:
+        'While that cooks, boil {foods} in {water}[ until {done}, then drain].',
+    },
+  },
+  STEEP_COUSCOUS,
+];

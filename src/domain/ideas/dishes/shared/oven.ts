@@ -1,0 +1,299 @@
+import {
+  combineSelectors,
+  selectFoods,
+  selectGroups,
+  selectRaw,
+} from '../../selectors';
+import { BOIL_DRY_FOODS, BOIL_DRY_SIDE } from '../actions/boiling';
+import {
+  ENRICH,
+  FOLD_IN_DELICATES,
+  FRY_WITH_POTATOES,
+  HEAT_PAN,
+  SEASON,
+  tossThrough,
+} from '../actions/hob';
+import {
+  FINISH_IN_OVEN,
+  GRILL_WITH_CHEESE,
+  grillOnSkewers,
+  HEAT_GRILL,
+  HEAT_OVEN,
+  MIX_SEASONED_OIL,
+  ROAST,
+} from '../actions/oven';
+import { FINISH_FILLING } from '../actions/sauces';
+import {
+  GARNISH,
+  SERVE_BREAD,
+  SERVE_COLD_SIDES,
+  SERVE_WITH_BREAD,
+  serveHotSide,
+  TOP_WITH_CHEESE,
+} from '../actions/serving';
+import { OVEN_CUTS, WHOLE_CHOPS } from '../cuts';
+import {
+  COOKED_VEGETABLES,
+  DRY_LENTILS,
+  GRAINS,
+  GREENS,
+  HOT_SIDES,
+  MASH,
+  MELTING_CHEESES,
+  ONIONS,
+  PASTA,
+  POTATOES,
+  PULSES,
+  RAW_FISH,
+  RAW_MEAT,
+  RICE,
+  ROOTS,
+  VEGETABLES,
+} from '../foodSets';
+import type { Dish } from '../types';
+
+const GRILLED_FOODS = combineSelectors(
+  RAW_FISH,
+  selectRaw(
+    'poultry',
+    'sausage',
+    'patty',
+    'red_meat',
+    'shellfish',
+    'bacon',
+    'frying_cheese',
+    'pepper',
+    'soft_vegetable',
+    'mushroom',
+    'tomato',
+  ),
+);
+const PARCEL_FOODS = combineSelectors(
+  RAW_FISH,
+  GREENS,
+  selectRaw(
+    'onion',
+    'stalk',
+    'pod',
+    'pea',
+    'sweetcorn',
+    'pepper',
+    'mushroom',
+    'tomato',
+  ),
+);
+const SKEWERED_PROTEINS = combineSelectors(
+  RAW_MEAT,
+  selectRaw('sausage', 'frying_cheese', 'tofu'),
+);
+
+/** Dishes from the oven or grill. */
+export const OVEN_DISHES: Dish[] = [
+  {
+    key: 'traybake',
+    method: 'bake',
+    presentation: 'traybake',
+    titles: [
+      '[{style} ]<hotFood> and <hotFood> traybake[ with {extra}]',
+      '[{style} ]oven-roasted {hotFood}[ with {extras}]',
+    ],
+    requires: [
+      {
+        foods: combineSelectors(
+          RAW_MEAT,
+          RAW_FISH,
+          POTATOES,
+          ROOTS,
+          selectRaw(
+            'bone_in_meat',
+            'sausage',
+            'patty',
+            'cooked_potato',
+            'floret',
+            'pepper',
+            'soft_vegetable',
+            'mushroom',
+            'frying_cheese',
+          ),
+        ),
+      },
+    ],
+    maxGrams: 6000,
+    allowsUnusualPairs: true,
+    preheatText: HEAT_OVEN,
+    actions: [
+      MIX_SEASONED_OIL,
+      ROAST,
+      ...FINISH_IN_OVEN,
+      ...BOIL_DRY_SIDE,
+      ...serveHotSide(HOT_SIDES),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'skewers',
+    family: 'grilled',
+    method: 'bake',
+    presentation: 'plate',
+    titles: ['[{style} ]<foods> skewers[ with {extra}]'],
+    requires: [{ foods: SKEWERED_PROTEINS, minShare: 0.25 }],
+    maxGrams: 1800,
+    preheatText: HEAT_GRILL,
+    actions: [
+      MIX_SEASONED_OIL,
+      ...grillOnSkewers(
+        combineSelectors(
+          SKEWERED_PROTEINS,
+          selectRaw('pepper', 'onion', 'mushroom', 'soft_vegetable'),
+          selectFoods('pineapple'),
+        ),
+      ),
+      ...BOIL_DRY_SIDE,
+      ...GARNISH,
+      ...serveHotSide(combineSelectors(GRAINS, MASH, COOKED_VEGETABLES)),
+      ...SERVE_BREAD,
+      { ...SERVE_COLD_SIDES, foods: selectRaw('tomato', 'crumbly_cheese') },
+    ],
+  },
+  {
+    key: 'grill',
+    family: 'grilled',
+    method: 'bake',
+    presentation: 'traybake',
+    titles: ['[{style} ]grilled {bases}[ with {extras}]'],
+    requires: [{ foods: GRILLED_FOODS, minShare: 0.35 }],
+    maxGrams: 1200,
+    preheatText: HEAT_GRILL,
+    actions: [
+      MIX_SEASONED_OIL,
+      {
+        foods: combineSelectors(GRILLED_FOODS, ONIONS),
+        text: 'Brush {foods} with the oil and grill on a tray for {minutes}[, turning once, until {done}].',
+        laterText:
+          'Add {foods}, baste and grill for {minutes}[, until {done}].',
+        heat: {
+          method: 'bake',
+          minMinutes: 6,
+          addedMinutes: 2,
+          optionalMinutes: 3,
+        },
+        cuts: [
+          WHOLE_CHOPS,
+          [selectRaw('bacon'), null],
+          [RAW_MEAT, { verb: 'cut', suffix: 'into thick slices' }],
+          ...OVEN_CUTS,
+        ],
+        startsStep: true,
+      },
+      {
+        foods: MELTING_CHEESES,
+        text: 'Top with {foods} and grill for {minutes} more, until melted.',
+        heat: { method: 'bake' },
+      },
+      TOP_WITH_CHEESE,
+      ...BOIL_DRY_SIDE,
+      ...serveHotSide(HOT_SIDES),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'foil_parcels',
+    method: 'bake',
+    presentation: 'plate',
+    titles: ['<base> and <vegetable> parcels[ with {extra}]'],
+    requires: [{ foods: RAW_FISH, minShare: 0.2 }],
+    maxGrams: 2500,
+    preheatText: HEAT_OVEN,
+    actions: [
+      MIX_SEASONED_OIL,
+      {
+        mentions: PARCEL_FOODS,
+        text: 'Divide {foods} between squares of foil, spoon the oil over and seal.',
+      },
+      {
+        foods: PARCEL_FOODS,
+        text: 'Bake on {trays} for {minutes}, until the fish is cooked through and the vegetables are tender.',
+        heat: { method: 'bake', addedMinutes: 8 },
+        cuts: [
+          [RAW_FISH, null],
+          [
+            selectRaw(
+              'pepper',
+              'soft_vegetable',
+              'mushroom',
+              'tomato',
+              'onion',
+            ),
+            { verb: 'thinly slice' },
+          ],
+        ],
+        startsStep: true,
+      },
+      ...BOIL_DRY_SIDE,
+      TOP_WITH_CHEESE,
+      ...GARNISH,
+      ...serveHotSide(HOT_SIDES),
+      ...SERVE_BREAD,
+      SERVE_COLD_SIDES,
+    ],
+  },
+  {
+    key: 'gratin',
+    method: 'bake',
+    presentation: 'gratin',
+    titles: [
+      '[<protein> and ]<vegetable> gratin with {base}',
+      '{foods} under bubbling {base}',
+    ],
+    requires: [
+      { foods: MELTING_CHEESES, minShare: 0.05, isImplied: true },
+      {
+        foods: combineSelectors(
+          VEGETABLES,
+          POTATOES,
+          PASTA,
+          PULSES,
+          selectGroups('poultry'),
+        ),
+        minShare: 0.25,
+      },
+    ],
+    maxGrams: 1800,
+    preheatText: HEAT_GRILL,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      HEAT_PAN,
+      FRY_WITH_POTATOES,
+      SEASON,
+      ...FINISH_FILLING,
+      tossThrough(combineSelectors(PASTA, RICE, DRY_LENTILS)),
+      ENRICH,
+      GRILL_WITH_CHEESE,
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'baked_cheese',
+    family: 'gratin',
+    method: 'bake',
+    presentation: 'gratin',
+    titles: ['Grilled {base} over [{style} ]{food}[ and {vegetable}]'],
+    requires: [
+      { foods: selectFoods('feta', 'goats_cheese'), minShare: 0.08 },
+      { foods: combineSelectors(VEGETABLES, POTATOES, PULSES), minShare: 0.25 },
+    ],
+    maxGrams: 1400,
+    preheatText: HEAT_GRILL,
+    actions: [
+      HEAT_PAN,
+      FRY_WITH_POTATOES,
+      SEASON,
+      FOLD_IN_DELICATES,
+      {
+        ...GRILL_WITH_CHEESE,
+        text: 'Tip into an ovenproof dish, top with {foods} and grill for {minutes}, until soft and browned at the edges.',
+      },
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+];

@@ -1,0 +1,186 @@
+import { combineSelectors, selectGroups, selectRaw } from '../../selectors';
+import { ENRICH, SEASON } from '../actions/hob';
+import {
+  ADD_WATER,
+  FRY_BASE,
+  HEAT_POT,
+  POT_FOODS,
+  REMOVE_BONES,
+  SIMMER,
+  SOUP_REQUIREMENTS,
+} from '../actions/pot';
+import {
+  GARNISH,
+  SERVE_BREAD,
+  SERVE_COLD_SIDES,
+  serveHotSide,
+  TOP_WITH_CHEESE,
+} from '../actions/serving';
+import {
+  DRY_LENTILS,
+  EGGS,
+  MASH,
+  PULSES,
+  SALAD,
+  SOUP_BASES,
+  SOUP_FLAVOURS,
+  STARCHES,
+  VEGETABLES,
+} from '../foodSets';
+import type { Dish } from '../types';
+
+const SOUP_STARCHES = selectGroups(
+  'rice',
+  'whole_grain',
+  'short_pasta',
+  'long_pasta',
+  'noodle',
+);
+
+/** Dishes that keep all of their water. */
+export const SOUP_DISHES: Dish[] = [
+  {
+    key: 'soup',
+    method: 'simmer',
+    presentation: 'soup',
+    titles: [
+      '{style} <foods> soup[ with {extra}]',
+      'Chunky <foods> soup[ with {extra}]',
+    ],
+    requires: [{ foods: SOUP_BASES, minShare: 0.18 }, ...SOUP_REQUIREMENTS],
+    maxGrams: 2600,
+    actions: [
+      HEAT_POT,
+      FRY_BASE,
+      SEASON,
+      ADD_WATER,
+      { ...SIMMER, otherFoods: combineSelectors(POT_FOODS, STARCHES) },
+      {
+        foods: EGGS,
+        text: 'Crack in {foods} and poach gently for {minutes}, until set.',
+        heat: { method: 'simmer', minMinutes: 4 },
+        cuts: [[EGGS, null]],
+        isSide: true,
+      },
+      REMOVE_BONES,
+      ENRICH,
+      { ...TOP_WITH_CHEESE, isSide: true },
+      ...GARNISH,
+      ...SERVE_BREAD,
+      { ...SERVE_COLD_SIDES, otherFoods: SALAD },
+    ],
+  },
+  {
+    key: 'slow_simmered_meat',
+    family: 'soup',
+    method: 'simmer',
+    presentation: 'stew',
+    titles: ['Slow-simmered {base} in [{style} ]broth'],
+    requires: [
+      { foods: selectRaw('stewing_meat', 'bone_in_meat'), minShare: 0.6 },
+    ],
+    maxGrams: 2600,
+    actions: [
+      HEAT_POT,
+      { ...FRY_BASE, text: 'Brown {foods} well for {minutes}.' },
+      SEASON,
+      ADD_WATER,
+      {
+        ...SIMMER,
+        text: '[Add {foods} and ]simmer uncovered for {minutes}[, until {done}].',
+      },
+      ...GARNISH,
+      ...serveHotSide(MASH),
+      ...SERVE_BREAD,
+    ],
+  },
+  {
+    key: 'starch_soup',
+    family: 'soup',
+    method: 'simmer',
+    presentation: 'soup',
+    titles: ['<base> and <starch> soup[ with {food}]'],
+    requires: [
+      { foods: selectRaw('poultry', 'sausage', 'mince', 'bacon') },
+      { foods: SOUP_STARCHES, maxShare: 0.55 },
+      {
+        foods: combineSelectors(
+          VEGETABLES,
+          selectGroups('spring_onion', 'stock', 'aromatic'),
+        ),
+      },
+    ],
+    maxGrams: 2400,
+    actions: [
+      HEAT_POT,
+      { ...FRY_BASE, text: 'Brown {foods} for {minutes}.' },
+      SEASON,
+      ADD_WATER,
+      { ...SIMMER, foods: SOUP_STARCHES },
+      ...GARNISH,
+      ...SERVE_BREAD,
+    ],
+  },
+  {
+    key: 'smooth_soup',
+    family: 'soup',
+    method: 'simmer',
+    presentation: 'soup',
+    titles: ['Smooth <foods> soup[ with {extra}]'],
+    requires: [
+      {
+        foods: combineSelectors(
+          selectGroups(
+            'potato',
+            'root',
+            'squash',
+            'floret',
+            'pea',
+            'lentil',
+            'tinned_tomato',
+            'mushroom',
+            'bean',
+          ),
+          MASH,
+        ),
+        minShare: 0.6,
+      },
+      { foods: SOUP_FLAVOURS },
+    ],
+    maxGrams: 2600,
+    actions: [
+      HEAT_POT,
+      {
+        ...FRY_BASE,
+        otherFoods: selectRaw(
+          'onion',
+          'stalk',
+          'root',
+          'squash',
+          'pepper',
+          'mushroom',
+        ),
+      },
+      SEASON,
+      ADD_WATER,
+      {
+        ...SIMMER,
+        otherFoods: combineSelectors(
+          VEGETABLES,
+          selectGroups('potato'),
+          MASH,
+          PULSES,
+          DRY_LENTILS,
+        ),
+      },
+      {
+        text: 'Blend until smooth, or mash for a rougher soup.',
+        startsStep: true,
+      },
+      { ...ENRICH, text: 'Stir in {foods}.' },
+      { ...TOP_WITH_CHEESE, isSide: true },
+      ...GARNISH,
+      ...SERVE_BREAD,
+    ],
+  },
+];
