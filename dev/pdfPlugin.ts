@@ -1,1 +1,0 @@
-export { createPdfPlugin } from './pdfPlugin.mjs';
