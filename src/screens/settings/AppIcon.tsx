@@ -1,14 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import DishIllustration from '../../components/illustration/DishIllustration';
+import { drawDish } from '../../components/illustration/drawDish';
 import { LOGO_DISH } from '../../components/illustration/logoDish';
+import PathPicture from '../../components/illustration/PathPicture';
 import ThemeScope from '../../theme/ThemeScope';
+
+/** The size at which the dish has as many pieces as on the launcher icon. */
+const DRAWING_SIZE = 100;
 
 export default function AppIcon(): ReactElement {
   return (
     <ThemeScope colorScheme="light">
       <View className="h-[52px] w-[52px] items-center justify-center rounded-control bg-accent">
-        <DishIllustration dish={LOGO_DISH} size={44} />
+        <PathPicture
+          paths={drawDish(LOGO_DISH, DRAWING_SIZE, 'light')}
+          size={44}
+        />
       </View>
     </ThemeScope>
   );

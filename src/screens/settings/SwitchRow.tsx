@@ -9,7 +9,7 @@ import Animated, {
 import ListItem from '../../components/ListItem';
 import PressTarget from '../../components/PressTarget';
 
-const THUMB_TRAVEL = 20;
+const THUMB_TRAVEL = 16;
 const THUMB_ANIMATION = { duration: 150 };
 
 interface SwitchRowProps {
@@ -34,7 +34,7 @@ export default function SwitchRow({
   const track = (
     <View
       className={clsx(
-        'h-8 w-[52px] items-start justify-center rounded-full border-2 px-[3px]',
+        '-ml-1.5 h-7 w-11 items-start justify-center rounded-full border-2 px-[3px]',
         isChecked
           ? 'border-accent bg-accent'
           : 'border-textSecondary bg-surfaceMuted',
@@ -43,7 +43,7 @@ export default function SwitchRow({
       <Animated.View style={thumbStyle}>
         <View
           className={clsx(
-            'h-[22px] w-[22px] rounded-full',
+            'h-[18px] w-[18px] rounded-full',
             isChecked ? 'bg-onAccent' : 'bg-textSecondary',
           )}
         />

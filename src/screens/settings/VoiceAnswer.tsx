@@ -16,12 +16,12 @@ export default function VoiceAnswer({
 }: VoiceAnswerProps): ReactElement {
   return (
     <Card variant="hero" className="gap-3 p-4">
-      <View className="ml-6 self-end rounded-card rounded-br-md bg-accent px-4 py-3">
+      <View className="max-w-[92%] self-end rounded-card rounded-br-md bg-accent px-4 py-3">
         <Typography variant="label" color="onAccent">
           {question}
         </Typography>
       </View>
-      <View className="mr-6 gap-1 self-start rounded-card rounded-bl-md bg-surfaceMuted px-4 py-3">
+      <View className="max-w-[92%] gap-1 self-start rounded-card rounded-bl-md bg-surfaceMuted px-4 py-3">
         <View className="flex-row items-center gap-1.5">
           <Icon icon={Volume2} size={16} color="textSecondary" />
           <Typography

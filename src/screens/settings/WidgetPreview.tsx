@@ -44,13 +44,11 @@ export default function WidgetPreview({
           </View>
           <AppIcon />
         </View>
-        <View className="flex-row items-center gap-2.5 rounded-control bg-surface p-2.5">
-          <View>
-            <Typography {...lineProps} variant="overline" color="textSecondary">
-              Tomorrow
-            </Typography>
-          </View>
-          <Typography {...lineProps} variant="subheading" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2.5 rounded-control bg-surface p-2.5">
+          <Typography {...lineProps} variant="overline" color="textSecondary">
+            Tomorrow
+          </Typography>
+          <Typography {...lineProps} variant="subheading">
             {tomorrowTitle}
           </Typography>
         </View>

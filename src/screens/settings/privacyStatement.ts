@@ -34,7 +34,7 @@ export function listPrivacySections(
     {
       emojiName: 'camera',
       title: 'Your photos',
-      text: `Photos are never uploaded. Once our copy is 24 hours old, it’s deleted the next time you open the app.\n\n${recognition}`,
+      text: `Photos are never uploaded. Once the app’s copy is 24 hours old, it’s deleted the next time you open the app.\n\n${recognition}`,
     },
     {
       emojiName: 'spiral-calendar',
