@@ -26,9 +26,9 @@ export default function OptionsPanel(): ReactElement {
         are stand-ins: nothing is charged, and exports download.
       </p>
       <p>
-        The camera’s drawn scenes have canned labels. A photo you choose gets
-        real text recognition, and real labelling if the preview was started
-        with a model file.
+        The camera’s drawn scenes have canned labels; tap the viewfinder for the
+        next one. A photo you choose gets real text recognition, and real
+        labelling if LABELER_MODEL_PATH names the model file.
       </p>
       {OPTION_LABELS.map(([name, label]) => (
         <label key={name}>
