@@ -32,7 +32,6 @@ export default function TemplateNameForm({
         label="Template name"
         placeholder="Busy week"
         isInSheet
-        autoFocus
         returnKeyType="done"
         value={field.value}
         errorMessage={fieldState.error?.message}

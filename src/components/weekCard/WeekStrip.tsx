@@ -19,11 +19,7 @@ export default function WeekStrip({
       <View aria-hidden className="flex-row justify-between">
         {nights.map(night => (
           <View key={night.dayLabel} className="items-center gap-1">
-            <Typography
-              variant="tabLabel"
-              color="textSecondary"
-              maxFontSizeMultiplier={1.2}
-            >
+            <Typography variant="tabLabel" color="textSecondary">
               {night.dayLabel.slice(0, 3)}
             </Typography>
             {night.status === 'empty' ? (

@@ -55,10 +55,10 @@ it('uses a new style’s method and seasonings in the next ideas', async () => {
 it('updates the example idea while editing', async () => {
   await openEditor();
 
-  await pressControl('radio', 'Assemble');
+  await pressControl('radio', 'Stir-fry');
   await fillField('Seasonings', 'sumac');
 
-  expect(screen.getByText(/salad/)).toBeOnTheScreen();
+  expect(screen.getByText(/fried rice/i)).toBeOnTheScreen();
   expect(screen.getByText(/^Sumac.* tsp$/)).toBeOnTheScreen();
 });
 

@@ -4,7 +4,7 @@ import { generateIdeas } from '../../domain/ideas/generateIdeas';
 import type { CustomStyle, Idea } from '../../domain/ideas/types';
 
 /** Vegetarian foods that give a dinner with every cooking method. */
-const EXAMPLE_ITEMS = ['chickpea', 'bell_pepper', 'tomato', 'spinach']
+const EXAMPLE_ITEMS = ['rice', 'bell_pepper', 'carrot', 'spinach']
   .flatMap(foodKey => getFood(foodKey) ?? [])
   .map(food => createItem(food));
 
