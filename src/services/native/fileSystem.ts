@@ -12,7 +12,10 @@ export async function listFiles(
 ): Promise<ReadDirResItemT[]> {
   await mkdir(directoryPath);
   const entries = await readDir(directoryPath);
-  return entries.filter(entry => entry.isFile());
+  // An iPhone resolves `/var` to `/private/var` in `entry.path`, which then equals no stored path.
+  return entries
+    .filter(entry => entry.isFile())
+    .map(entry => ({ ...entry, path: `${directoryPath}/${entry.name}` }));
 }
 
 /** Deletes the file or directory at `path`, if there is one. */
