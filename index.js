@@ -12,6 +12,10 @@ import { createNativeServices } from './src/services/native/createNativeServices
 
 const services = createNativeServices();
 
+// A share target may read an export after the share sheet closes, so exports stay until the next
+// launch. A failure is retried at the launch after that.
+services.files.deleteTemporaryFiles().catch(() => {});
+
 function Root() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
