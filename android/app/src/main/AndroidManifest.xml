@@ -22,6 +22,7 @@
         </intent>
     </queries>
 
+    <!-- The app is English only. With supportsRtl, a right-to-left system language would mirror it. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -29,9 +30,10 @@
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:roundIcon="@mipmap/ic_launcher_round"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:supportsRtl">
 
         <activity
             android:name=".MainActivity"
