@@ -4,4 +4,5 @@ const { withNativeWind } = require('nativewind/metro');
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: './global.css',
   inlineRem: 16,
+  disableTypeScriptGeneration: true,
 });
