@@ -11,7 +11,7 @@ import type { NightWithIdeas } from '../../planning/types';
 import { SAFETY_NOTE } from '../../safetyNote';
 import type { PrintTheme } from './types';
 
-const PICTURE_SIZE_PX = 112;
+const PICTURE_SIZE_PX = 88;
 
 interface Recipe {
   idea: Idea;

@@ -34,17 +34,17 @@ figure { display: flex; flex: none; padding: 4px; border-radius: 18px; }
 .day-number { font-size: 30px; }
 .blank-line { height: 40px; border-bottom: 2px dotted ${colors.border}; }
 
-.recipe { break-inside: avoid; padding: 36px 40px 12px; }
+.recipe { break-inside: avoid; padding: 32px 40px 12px; }
 .week + .recipe { break-before: page; }
 .recipe header { display: flex; align-items: center; gap: 22px; }
 .recipe h2 { margin: 4px 0 6px; font-size: 26px; }
 .recipe h3 { margin-bottom: 8px; }
 .columns { display: flex; align-items: flex-start; gap: 24px; margin: 16px 0 10px; }
-.ingredients { width: 36%; padding: 16px 18px 12px; border-radius: 18px; background: ${colors.background}; font-size: 13px; }
+.ingredients { width: 33%; padding: 16px 18px 12px; border-radius: 18px; background: ${colors.background}; font-size: 13px; }
 .ingredients li { padding: 3px 0; border-top: 1px solid ${colors.border}; }
 .ingredients b { max-width: 50%; text-align: right; }
 .steps { padding-top: 16px; }
-.steps li { margin-bottom: 9px; line-height: 20px; }
+.steps li { margin-bottom: 7px; line-height: 20px; }
 .step-number { flex: none; width: 21px; height: 21px; border-radius: 50%; background: ${colors.accentSurface};
   color: ${colors.accent}; font-size: 11px; text-align: center; }
 .recipe footer { font-size: 10px; }`;
