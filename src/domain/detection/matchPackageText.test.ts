@@ -149,6 +149,10 @@ describe('matchPackageText', () => {
     expect(matchFoodKeys(text)).toEqual(['carrot', 'soy_sauce', 'egg']);
   });
 
+  it('reads a product beside a very long number', () => {
+    expect(matchFoodKeys(`Leeks\n\n${'1'.repeat(10_000)}`)).toEqual(['leek']);
+  });
+
   it('lists a food once when its name is repeated', () => {
     expect(matchFoodKeys('Leeks\n\nLEEKS')).toEqual(['leek']);
   });

@@ -51,11 +51,7 @@ export default function CameraIntro(): ReactElement {
           ))}
         </View>
       </View>
-      <Typography
-        variant="heading"
-        maxFontSizeMultiplier={1.4}
-        className="text-center"
-      >
+      <Typography variant="heading" className="text-center">
         Spread it out, labels up
       </Typography>
       <Typography

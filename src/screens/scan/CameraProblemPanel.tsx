@@ -58,8 +58,8 @@ export default function CameraProblemPanel({
           aria-live="polite"
           className="grow items-center justify-center gap-1"
         >
-          <View className="mb-2 h-[88px] w-[88px] items-center justify-center rounded-full border-[10px] border-surfaceMuted bg-accentSurface">
-            <Icon icon={CameraOff} size={32} color="accent" />
+          <View className="mb-2 h-[72px] w-[72px] items-center justify-center rounded-full border-8 border-surfaceMuted bg-accentSurface">
+            <Icon icon={CameraOff} size={28} color="accent" />
           </View>
           <Typography role="heading" variant="heading" className="text-center">
             {title}

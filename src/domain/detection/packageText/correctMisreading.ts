@@ -17,6 +17,7 @@ const LETTERS_BY_DIGIT = ['od', 'il', 'z', 'e', 'a', 's', 'g', 't', 'b', 'g'];
 const MIN_EDITED_WORD_LENGTH = 7;
 const MIN_EDITED_STEM_LENGTH = 6;
 const MIN_CORRECTED_WORD_LENGTH = 4;
+const MAX_CORRECTED_WORD_LENGTH = 16;
 
 /** Words that decide what a package holds without being in a food's label. */
 const OTHER_CORRECTED_WORDS = [
@@ -98,7 +99,11 @@ function findGlyphCorrections(word: string): string[] {
 
 /** Returns the one known token of which the lower-case `word` is a misreading, if there is one. */
 export function correctMisreading(word: string): string | undefined {
-  if (word.length < MIN_CORRECTED_WORD_LENGTH || isKnownWord(word)) {
+  if (
+    word.length < MIN_CORRECTED_WORD_LENGTH ||
+    word.length > MAX_CORRECTED_WORD_LENGTH ||
+    isKnownWord(word)
+  ) {
     return undefined;
   }
   const corrections = [

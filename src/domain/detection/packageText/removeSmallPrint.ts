@@ -2,7 +2,7 @@ import { removePackageClaims } from '../../foods/descriptors';
 
 /** Starts text that runs to the end of its block. */
 const SECTION_PATTERN =
-  /\b([il1]ngred[il1]ents?|allerg\w*|contains?|may contain|traces of|nutrition\w*|typical values|serving suggestions?|serve (with|on|over)|why not|just add|you(.ll| will) need|try (it|our|with)|also (try|available)|recipe( ideas?|:)|(cooking )?instructions|directions|(made|produced|packed) in a)\b/i;
+  /\b([il1]ngred[il1]ents?|allerg\w*|contains?|may contain|traces of|nutrition\w*\b(?! yeast)|typical values|serving suggestions?|serve (with|on|over)|why not|just add|you(.ll| will) need|try (it|our|with)|also (try|available)|recipe( ideas?|:)|(cooking )?instructions|directions|(made|produced|packed) in a)\b/i;
 /** A section's heading with nothing after it, so that its text is the next block. */
 const BARE_HEADING_PATTERN =
   /(\b(ingredients|allergy advice|allergens|contains?)|:)\s*$/i;
@@ -22,7 +22,7 @@ const NOISE_PATTERNS = [
   // Adjectives that would be taken for a snack
   /\b(crisp|snack[ -]sized?)\b/gi,
   // Rows of a nutrition table, and a date field
-  /^\W*(energy|saturates|sugars|of which|(sugar|fat|protein|fibre)\W+\d{1,2}(\.\d+)? ?g|date)\b.*/gim,
+  /^[^\w\n]*(energy|saturates|sugars|of which|(sugar|fat|protein|fibre)\W+\d{1,2}(\.\d+)? ?g|date)\b.*/gim,
   // A list of three or more
   /^.*,.*,.*$/gm,
   // Numbers that are not a count

@@ -12,6 +12,8 @@ import {
   MEAT_FREE_TOKENS,
 } from './vocabulary';
 
+const MAX_NAME_LINE_COUNT = 3;
+
 export interface PackageLabel {
   lines: Term[][];
   needsCooking: boolean;
@@ -29,7 +31,7 @@ function lacksFlavour(tokenLines: string[][]): boolean {
 
 /** Returns whether `line` belongs to the name that ends `previousLines`. */
 function continuesName(previousLines: string[][], line: string[]): boolean {
-  const lastToken = previousLines.flat().at(-1);
+  const lastToken = previousLines.at(-1)?.at(-1);
   if (lastToken === undefined || lastToken === WEIGHT_TOKEN) {
     return false;
   }
@@ -41,7 +43,7 @@ function continuesName(previousLines: string[][], line: string[]): boolean {
     LINK_TOKENS.has(lastToken) ||
     MEAT_FREE_TOKENS.has(lastToken) ||
     startsWithProductNoun(parseTerms([line])[0]) ||
-    lacksFlavour(previousLines)
+    (previousLines.length <= MAX_NAME_LINE_COUNT && lacksFlavour(previousLines))
   );
 }
 
