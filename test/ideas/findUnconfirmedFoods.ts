@@ -17,10 +17,11 @@ const IMPLICATIONS: [RegExp, string[]][] = [
     /tacos|quesadillas|burritos|enchiladas|fajitas/g,
     ['tortilla', 'crunchy_topping'],
   ],
+  [/pizza(?!-)/g, ['pastry']],
   [/nachos/g, ['crunchy_topping']],
   [/wraps|kathi rolls|fattoush|pizza-style/g, ['tortilla', 'flatbread']],
   [
-    /toast|bruschetta|panzanella|sandwich|ploughman|(eggy|soaked) bread/g,
+    /on toast|toastie|bruschetta|panzanella|sandwich|ploughman|(eggy|soaked) bread/g,
     BREADS,
   ],
   [/\bdal\b|khichdi|lentil/g, ['lentil']],
@@ -45,7 +46,7 @@ const IMPLICATIONS: [RegExp, string[]][] = [
 
 /** Catalog names that are also ordinary words for a kind of dish, a texture or the seasoning. */
 const COOKING_WORDS =
-  /\b(soup|stew|stir-fry|minestrone|sabzi|pie|cakes?|mash|crisp|spices?|five-spice)\b|@ steaks/g;
+  /\b(soup|stew|curry|stir-fry|minestrone|sabzi|pie|cakes?|mash|crisp|spices?|five-spice)\b|@ steaks/g;
 
 const FOOD_NAMES = new RegExp(
   `\\b(${FOODS.flatMap(({ label, pluralLabel }) => [pluralLabel, label])

@@ -46,7 +46,7 @@ export function maskItemNames(
         .toLowerCase()
         .replace(`tsp ${seasoningLabel.toLowerCase()}`, 'tsp blend')
         .replace('your seasoning', 'blend')
-        .replace('garlic cloves', 'garlic'),
+        .replaceAll('garlic cloves', 'garlic'),
     );
 }
 

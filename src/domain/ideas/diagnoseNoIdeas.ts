@@ -7,6 +7,7 @@ import {
   needsSoaking,
   type Ingredient,
 } from './ingredients';
+import { getStyleProfile } from './styles';
 import {
   BUILT_IN_STYLES,
   MAX_MINUTES_OPTIONS,
@@ -27,21 +28,25 @@ export type NoIdeasDiagnosis =
 
 const LONGEST_MINUTES = Math.max(...MAX_MINUTES_OPTIONS);
 
-/** Returns every loosening of `filters`, smallest first: time, then vegetarian, then style. */
+/** Returns the alternatives to `filters`, smallest change first: time, then vegetarian, then style. */
 function listLooserFilters(filters: IdeaFilters): IdeaFilters[] {
-  const styles = new Set([filters.style, ...BUILT_IN_STYLES]);
+  // A vegetarian gives up a style with fish sauce sooner than the filter.
+  const isStyleUsable =
+    !filters.vegetarian || getStyleProfile(filters.style).isVegetarian;
+  const styles = new Set([
+    ...(isStyleUsable ? [filters.style] : []),
+    ...BUILT_IN_STYLES,
+  ]);
   const vegetarianOptions = new Set([filters.vegetarian, false]);
   const minutesOptions = [
     filters.maxMinutes,
     ...MAX_MINUTES_OPTIONS.filter(minutes => minutes > filters.maxMinutes),
   ];
-  return [...styles]
-    .flatMap(style =>
-      [...vegetarianOptions].flatMap(vegetarian =>
-        minutesOptions.map(maxMinutes => ({ style, maxMinutes, vegetarian })),
-      ),
-    )
-    .slice(1);
+  return [...styles].flatMap(style =>
+    [...vegetarianOptions].flatMap(vegetarian =>
+      minutesOptions.map(maxMinutes => ({ style, maxMinutes, vegetarian })),
+    ),
+  );
 }
 
 function findCause(

@@ -1,6 +1,6 @@
 import type { CookingMethod } from '../foods/types';
 import { calculateMinutes, sumMainGrams } from './amounts';
-import { PROTEINS } from './dishes/foodSets';
+import { EGGS, PROTEINS } from './dishes/foodSets';
 import type { Dish, Requirement } from './dishes/types';
 import {
   compareIngredients,
@@ -16,6 +16,8 @@ const MAX_MAIN_COUNT = 8;
 const MAX_FLAVOURING_COUNT = 5;
 /** More raw meat or fish than this crowds a pan, and no longer cooks in its usual time. */
 const MAX_FRIED_PROTEIN_GRAMS = 900;
+/** A dozen eggs. More would not set in the minutes that the formula allows. */
+const MAX_EGG_GRAMS = 600;
 
 export interface FitOptions {
   maxMinutes: number;
@@ -65,8 +67,12 @@ function fitsCookware(
     ingredient => ingredient.isRaw && isSelected(ingredient, PROTEINS),
   );
   const isFried = method === 'pan_fry' || method === 'stir_fry';
+  const rawEggs = ingredients.filter(ingredient =>
+    isSelected(ingredient, EGGS),
+  );
   return (
     sumMainGrams(ingredients) <= maxGrams &&
+    sumMainGrams(rawEggs) <= MAX_EGG_GRAMS &&
     !(isFried && sumMainGrams(rawProteins) > MAX_FRIED_PROTEIN_GRAMS)
   );
 }

@@ -9,9 +9,10 @@ import {
   type Ingredient,
 } from './ingredients';
 import { isDinner } from './isDinner';
-import { createPairingTable, suitsStyle } from './pairings';
+import { createPairingTable } from './pairings';
 import { rankCandidates } from './rankCandidates';
 import { getStyleProfile, type StyleProfile } from './styles';
+import { suitsStyle } from './suitsStyle';
 import type { Idea, IdeaFilters, OmissionReason } from './types';
 
 const MAX_IDEA_COUNT = 5;

@@ -1,5 +1,6 @@
 import {
   CHEESES,
+  CURED_MEATS,
   FISH,
   MASH,
   MEAT,
@@ -21,7 +22,6 @@ import {
   selectRaw,
   type Selector,
 } from './selectors';
-import type { BuiltInStyle } from './types';
 
 /** `unusual` foods share only a dish that sets `allowsUnusualPairs`. */
 export type Pairing = 'good' | 'unusual' | 'incompatible';
@@ -132,158 +132,7 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
   ['unusual', selectGroups('meat_substitute'), combineSelectors(MEAT, SEAFOOD)],
 ];
 
-/** Sauces and spices with a strong regional character, and the styles that they suit. */
-const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
-  [
-    selectFoods('yoghurt', 'greek_yoghurt', 'soured_cream'),
-    ['indian', 'mexican', 'mediterranean'],
-  ],
-  [selectFoods('mayonnaise'), ['mexican', 'british', 'mediterranean']],
-  [
-    combineSelectors(
-      selectGroups('stir_fry_sauce'),
-      selectFoods(
-        'miso',
-        'gochujang',
-        'shrimp_paste',
-        'peanut_butter',
-        'satay_sauce',
-        'wasabi',
-        'rice_wine',
-        'mirin',
-        'five_spice',
-        'sichuan_pepper',
-        'seaweed',
-      ),
-    ),
-    ['chinese'],
-  ],
-  [
-    selectFoods(
-      'coconut_milk',
-      'coconut_cream',
-      'curry_sauce',
-      'curry_powder',
-      'thai_red_curry_paste',
-      'thai_green_curry_paste',
-      'tamarind_paste',
-      'ginger',
-      'ginger_paste',
-      'ginger_garlic_paste',
-      'lemongrass',
-      'galangal',
-      'lime_leaf',
-      'star_anise',
-    ),
-    ['chinese', 'indian'],
-  ],
-  [
-    selectFoods(
-      'curry_paste',
-      'raita',
-      'mango_chutney',
-      'green_chutney',
-      'lime_pickle',
-      'garam_masala',
-      'chaat_masala',
-      'curry_leaf',
-      'cardamom',
-      'fenugreek',
-      'kasuri_methi',
-      'ajwain',
-      'asafoetida',
-      'amchur',
-      'poppadom',
-      'bombay_mix',
-    ),
-    ['indian'],
-  ],
-  [
-    selectFoods(
-      'pesto',
-      'red_pesto',
-      'veggie_pesto',
-      'tapenade',
-      'anchovy_paste',
-      'aioli',
-      'caper',
-      'marsala',
-    ),
-    ['italian', 'mediterranean'],
-  ],
-  [
-    selectFoods(
-      'pasta_sauce',
-      'pizza_sauce',
-      'cheese_sauce',
-      'white_sauce',
-      'alfredo_sauce',
-      'white_wine',
-      'red_wine',
-      'rosemary',
-      'sage',
-    ),
-    ['italian', 'mediterranean', 'british'],
-  ],
-  [
-    selectFoods(
-      'enchilada_sauce',
-      'chipotle_paste',
-      'jerk_paste',
-      'salsa',
-      'guacamole',
-      'taco_seasoning',
-      'tortilla_chip',
-      'taco_shell',
-    ),
-    ['mexican'],
-  ],
-  [
-    selectFoods(
-      'gravy',
-      'veggie_gravy',
-      'gravy_granule',
-      'yeast_extract',
-      'brown_sauce',
-      'ketchup',
-      'salad_cream',
-      'horseradish',
-      'pickle',
-      'mint_sauce',
-      'cranberry_sauce',
-      'apple_sauce',
-      'tartare_sauce',
-      'beer',
-      'cider',
-    ),
-    ['british'],
-  ],
-  [
-    selectFoods(
-      'harissa',
-      'hummus',
-      'tzatziki',
-      'tahini',
-      'ras_el_hanout',
-      'zaatar',
-      'sumac',
-      'preserved_lemon',
-    ),
-    ['mediterranean'],
-  ],
-];
-
 const MAX_USUAL_PROTEIN_COUNT = 2;
-
-export function suitsStyle(
-  ingredient: Ingredient,
-  style: BuiltInStyle,
-): boolean {
-  const rule = REGIONAL_FLAVOURS.find(([foods]) =>
-    isSelected(ingredient, foods),
-  );
-  return !rule || rule[1].includes(style);
-}
 
 export function createPairingTable(ingredients: Ingredient[]): PairingTable {
   const table: PairingTable = new Map(
@@ -297,10 +146,12 @@ export function createPairingTable(ingredients: Ingredient[]): PairingTable {
       isSelected(ingredient, firstFoods),
     )) {
       for (const second of seconds) {
-        if (
-          first.food.foodKey !== second.food.foodKey &&
-          !table.get(first)?.has(second)
-        ) {
+        // Raw rice beside cooked rice is still one starch.
+        const isSameFood =
+          pairing === 'unusual'
+            ? first.food.foodKey === second.food.foodKey
+            : first === second;
+        if (!isSameFood && !table.get(first)?.has(second)) {
           table.get(first)?.set(second, pairing);
           table.get(second)?.set(first, pairing);
         }
@@ -322,13 +173,18 @@ export function ratePairing(
       pairings.push(pairing);
     }
   });
-  const otherProteinCount = isSelected(ingredient, PROTEINS)
-    ? dishIngredients.filter(other => isSelected(other, PROTEINS)).length
-    : 0;
+  const otherProteins = isSelected(ingredient, PROTEINS)
+    ? dishIngredients.filter(other => isSelected(other, PROTEINS))
+    : [];
+  // One cured meat is a seasoning, so it does not count.
+  const hasCuredMeat = [ingredient, ...otherProteins].some(protein =>
+    isSelected(protein, CURED_MEATS),
+  );
+  const otherProteinCount = otherProteins.length - Number(hasCuredMeat);
 
   if (
     pairings.includes('incompatible') ||
-    otherProteinCount > MAX_USUAL_PROTEIN_COUNT
+    otherProteins.length > MAX_USUAL_PROTEIN_COUNT
   ) {
     return 'incompatible';
   }

@@ -1,5 +1,7 @@
+import { HOT_SIDES } from './dishes/foodSets';
 import type { Candidate } from './fitDish';
 import { isSideDish } from './routeIngredient';
+import { isSelected } from './selectors';
 import type { StyleProfile } from './styles';
 
 /** An idea uses at least this fraction of the best idea's main food count. */
@@ -24,9 +26,12 @@ function countUncoveredFoods(
   ).length;
 }
 
+/** Counts the foods that the dish only puts beside itself. Rice or mash belongs there. */
 function countSides({ ingredients, routes }: Candidate): number {
-  return ingredients.filter(ingredient => isSideDish(ingredient, routes))
-    .length;
+  return ingredients.filter(
+    ingredient =>
+      isSideDish(ingredient, routes) && !isSelected(ingredient, HOT_SIDES),
+  ).length;
 }
 
 function isWorthOffering(

@@ -1,4 +1,4 @@
-import type { FoodGroup } from '../foods/types';
+import type { FoodGroup, FoodState } from '../foods/types';
 import type { Ingredient } from './ingredients';
 
 /** A set of food keys and of `<state> <group>` tags. */
@@ -34,4 +34,9 @@ export function isSelected(
     selector !== undefined &&
     (selector.has(ingredient.tag) || selector.has(ingredient.food.foodKey))
   );
+}
+
+/** Returns the group tags of `selector` that have `state`. */
+export function filterByState(selector: Selector, state: FoodState): Selector {
+  return new Set([...selector].filter(tag => tag.startsWith(`${state} `)));
 }

@@ -42,12 +42,14 @@ export const COLD_CUTS = selectCooked(
   'poultry',
   'red_meat',
   'bone_in_meat',
+  'sausage',
   'bacon',
   'cured_meat',
 );
+export const CURED_MEATS = selectGroups('bacon', 'cured_meat');
 export const RAW_FISH = selectRaw(...FISH_GROUPS);
 export const COOKED_FISH = selectCooked(...FISH_GROUPS, 'tinned_fish');
-export const FISH = combineSelectors(RAW_FISH, COOKED_FISH);
+export const FISH = selectGroups(...FISH_GROUPS, 'tinned_fish');
 export const SHELLFISH = selectGroups('shellfish');
 export const SEAFOOD = combineSelectors(FISH, SHELLFISH);
 export const MEAT_ALTERNATIVES = selectGroups(
@@ -168,10 +170,16 @@ export const WOK_FOODS = combineSelectors(
   ROOTS,
   QUICK_VEGETABLES,
   TOUGH_GREENS,
+  selectRaw('tinned_fish'),
+  selectFoods('jackfruit'),
   COOKED_VEGETABLES,
 );
 /** Foods that stand up to being stirred in a hot pan. */
-export const FRIED_FOODS = combineSelectors(WOK_FOODS, PULSES);
+export const FRIED_FOODS = combineSelectors(
+  WOK_FOODS,
+  PULSES,
+  selectFoods('meatball'),
+);
 /** Foods that taste good boiled in a broth. */
 export const BROTH_FOODS = combineSelectors(
   RAW_MEAT,

@@ -8,6 +8,7 @@ const GRAMS_PER_EXTRA_REHEAT_MINUTE = 400;
 const MAX_EXTRA_REHEAT_MINUTES = 5;
 /** Cooked food dries out if it takes all of an oven's added minutes. */
 const MAX_ADDED_REHEAT_MINUTES = 3;
+const GRAMS_PER_EXTRA_EGG_MINUTE = 200;
 const CRISPING_MINUTES = 3;
 
 function getOptionalMinutes(
@@ -20,27 +21,37 @@ function getOptionalMinutes(
   return isSelected(ingredient, HARDY_FOODS) ? optionalMinutes : 0;
 }
 
-/** Returns the minutes of `heat` that cook or reheat `ingredient`. */
+function getRequiredMinutes(
+  { food, grams, isRaw }: Ingredient,
+  { addedMinutes = 0 }: Heat,
+): number {
+  if (isRaw) {
+    const bulkMinutes =
+      food.group === 'egg' ? Math.floor(grams / GRAMS_PER_EXTRA_EGG_MINUTE) : 0;
+    return food.cookMinutesRaw + bulkMinutes + addedMinutes;
+  }
+  const bulkMinutes = Math.min(
+    Math.floor(grams / GRAMS_PER_EXTRA_REHEAT_MINUTE),
+    MAX_EXTRA_REHEAT_MINUTES,
+  );
+  return (
+    REHEAT_MINUTES +
+    bulkMinutes +
+    Math.min(addedMinutes, MAX_ADDED_REHEAT_MINUTES)
+  );
+}
+
+/** Returns the minutes of `heat` that cook or reheat `ingredient`. Sauces and spices need none. */
 export function getHeatMinutes(
   ingredient: Ingredient,
   heat: Heat,
   includesOptionalMinutes: boolean,
 ): number {
-  const { food, grams, isMain, isRaw } = ingredient;
-  if (!isMain) {
-    return food.cookMinutesRaw;
+  if (!ingredient.isMain) {
+    return 0;
   }
-  const { addedMinutes = 0 } = heat;
-  const requiredMinutes = isRaw
-    ? food.cookMinutesRaw + addedMinutes
-    : REHEAT_MINUTES +
-      Math.min(
-        Math.floor(grams / GRAMS_PER_EXTRA_REHEAT_MINUTE),
-        MAX_EXTRA_REHEAT_MINUTES,
-      ) +
-      Math.min(addedMinutes, MAX_ADDED_REHEAT_MINUTES);
   return (
-    requiredMinutes +
+    getRequiredMinutes(ingredient, heat) +
     (includesOptionalMinutes ? getOptionalMinutes(ingredient, heat) : 0)
   );
 }

@@ -18,8 +18,8 @@ function overlapUnattendedTask(tasks: Task[]): Task[] {
     return tasks;
   }
   const useIndex = tasks.findIndex(
-    task =>
-      task !== unattended &&
+    (task, index) =>
+      index > tasks.indexOf(unattended) &&
       task.ingredients.includes(unattended.ingredients[0]),
   );
   const earlierTasks = tasks.slice(0, useIndex);

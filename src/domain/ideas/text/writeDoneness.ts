@@ -7,6 +7,8 @@ import { isSelected } from '../selectors';
 import { isPluralSubject, type Mentions } from './mentions';
 
 const MIN_BROWNING_MINUTES = 6;
+/** A quicker vegetable is done as soon as it is hot. */
+const MIN_FIRM_FOOD_MINUTES = 6;
 
 /** Whether the doneness check must name `ingredient`, which "everything" may not stand for. */
 function needsOwnCheck(ingredient: Ingredient): boolean {
@@ -29,11 +31,13 @@ function getSharedDoneness(
 }
 
 function describeOthers(others: Ingredient[], heat?: Heat): string {
-  const rawCount = others.filter(({ isRaw }) => isRaw).length;
-  if (rawCount === others.length) {
+  if (others.every(({ isRaw }) => isRaw)) {
     return getSharedDoneness(others, 'tender', heat);
   }
-  return rawCount === 0 ? 'piping hot' : 'tender and piping hot';
+  const hasFirmFood = others.some(
+    ({ isRaw, food }) => isRaw && food.cookMinutesRaw >= MIN_FIRM_FOOD_MINUTES,
+  );
+  return hasFirmFood ? 'tender and piping hot' : 'piping hot';
 }
 
 function writeSubject(

@@ -16,6 +16,8 @@ const LONG_LIST_STEP_LENGTH = 240;
 const SMALL_PAN_GRAMS = 600;
 const LARGE_PAN_GRAMS = 1200;
 const GRAMS_PER_TRAY = 1500;
+const CLAUSES_AROUND_COOKING_VERB =
+  /^(.+?)(?:,| and) ((?:half cover|cover|baste|cook|fry|stir-fry|toss|roast|bake|grill|simmer|boil),? (?:and|for|on|well) .+)$/;
 
 interface StepsInput {
   candidate: Candidate;
@@ -40,7 +42,7 @@ function formatTrays(mainGrams: number): string {
 /** Turns an overlong "Add the peas and cook for 3 minutes" into two sentences. Empty `text` gives none. */
 function splitLongSentence(text: string, maxLength: number): string[] {
   const clauses =
-    text.length > maxLength && /^(.+) and ([\w-]+ for \d.+)$/.exec(text);
+    text.length > maxLength && CLAUSES_AROUND_COOKING_VERB.exec(text);
   return clauses ? [`${clauses[1]}.`, clauses[2]] : [text].filter(Boolean);
 }
 

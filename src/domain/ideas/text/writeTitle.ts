@@ -1,6 +1,8 @@
 import { capitalizeText, formatList } from '../../formatText';
 import {
+  BREAD,
   CHEESES,
+  CURED_MEATS,
   EGGS,
   MASH,
   POTATOES,
@@ -13,6 +15,7 @@ import type { Ingredient } from '../ingredients';
 import { isSideDish } from '../routeIngredient';
 import {
   combineSelectors,
+  filterByState,
   isSelected,
   selectGroups,
   type Selector,
@@ -31,7 +34,11 @@ const EXTRA_PRIORITIES = [
   selectGroups('egg'),
 ];
 
-const CURED_MEATS = selectGroups('bacon', 'cured_meat');
+const NAMEABLE_SAUCES = selectGroups(
+  'cooking_sauce',
+  'stir_in_sauce',
+  'stir_fry_sauce',
+);
 const UNREMARKABLE_SIDES = selectGroups(
   'salad_leaf',
   'sour_citrus',
@@ -40,11 +47,12 @@ const UNREMARKABLE_SIDES = selectGroups(
 
 const ROLE_FOODS: Record<string, Selector> = {
   protein: PROTEINS,
-  rawProtein: new Set([...PROTEINS].filter(tag => tag.startsWith('raw '))),
+  rawProtein: filterByState(PROTEINS, 'raw'),
   vegetable: combineSelectors(VEGETABLES, POTATOES),
   starch: STARCHES,
   cheese: CHEESES,
   egg: EGGS,
+  bread: BREAD,
 };
 
 function getExtraRank(ingredient: Ingredient): number {
@@ -62,6 +70,11 @@ function listRoleIngredients(
   if (role === 'base') {
     return ingredients.filter(ingredient =>
       isSelected(ingredient, dish.requires[0].foods),
+    );
+  }
+  if (role === 'sauce') {
+    return ingredients.filter(ingredient =>
+      isSelected(ingredient, NAMEABLE_SAUCES),
     );
   }
   const nameable = ingredients.filter(
@@ -147,8 +160,8 @@ function fillTitle(
  *
  * `{role}` gives a noun (`peas`) and `<role>` its attributive form (`pea soup`). A role ending in
  * `s` takes up to two foods. The roles are `base` (the first requirement), `food` (anything in the
- * dish), `hotFood` (anything heated in it), `extra` (anything, including sides) and the keys of
- * ROLE_FOODS. No food is named twice. `{style}` gives `styleAdjective`.
+ * dish), `hotFood` (anything heated in it), `extra` (anything, including sides), `sauce` and the
+ * keys of ROLE_FOODS. No food is named twice. `{style}` gives `styleAdjective`.
  */
 export function writeTitle(
   candidate: Candidate,

@@ -106,3 +106,23 @@ export function grillOnSkewers(foods: Selector): Action[] {
     },
   ];
 }
+
+export const FINISH_UNDER_GRILL: Action = {
+  ...GRILL_WITH_CHEESE,
+  text: 'Cover with {foods} and grill for {minutes}, until bubbling.',
+  startsStep: false,
+};
+
+export function grillWhileCooking(foods: Selector): Action {
+  return {
+    foods,
+    text: 'Grill {foods} for {minutes}, turning once, until tender.',
+    overlap: {
+      startText:
+        'While you cook the rest, grill {foods}, turning once[, until {done}].',
+      finishText: 'Give {foods} {minutes} more, until tender.',
+    },
+    heat: { method: 'bake', minMinutes: 8, isSeparate: true },
+    startsStep: true,
+  };
+}

@@ -68,7 +68,7 @@ export const BROWN_FOR_STEWING: Action = {
   cuts: PAN_CUTS,
 };
 
-export const ADD_TOMATOES: Action = {
+export const ADD_SAUCE_BASE: Action = {
   foods: combineSelectors(TOMATO_BASES, COOKING_SAUCES, selectGroups('wine')),
   text: 'Tip in {foods} and bring to a bubble.',
   heat: { method: 'simmer', phase: 'start', minMinutes: 0, optionalMinutes: 5 },
@@ -89,8 +89,8 @@ export const STEW: Action = {
   startsStep: true,
 };
 
-/** Follows `BROWN_FOR_STEWING`. The tomatoes are the only liquid, so the dish needs no water. */
-export const STEW_IN_TOMATOES: Action[] = [ADD_TOMATOES, STEW];
+/** Follows `BROWN_FOR_STEWING`. Tomatoes or a ready sauce are the only liquid, so the dish needs no water. */
+export const STEW_IN_SAUCE: Action[] = [ADD_SAUCE_BASE, STEW];
 
 export const ADD_READY_SAUCE: Action = {
   otherFoods: selectGroups('cooking_sauce', 'wine'),

@@ -1,5 +1,6 @@
 import {
   combineSelectors,
+  filterByState,
   selectFoods,
   selectGroups,
   type Selector,
@@ -20,7 +21,7 @@ import type { Action } from '../types';
 export function serveHotSide(foods: Selector): Action[] {
   return [
     {
-      otherFoods: new Set([...foods].filter(tag => tag.startsWith('cooked '))),
+      otherFoods: filterByState(foods, 'cooked'),
       text: 'Microwave {foods}, covered, for {minutes}, until piping hot, and serve alongside.',
       heat: { method: 'reheat', isSeparate: true },
       cuts: [[foods, null]],

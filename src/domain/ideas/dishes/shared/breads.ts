@@ -1,6 +1,12 @@
-import { combineSelectors, selectGroups, selectRaw } from '../../selectors';
+import {
+  combineSelectors,
+  selectFoods,
+  selectGroups,
+  selectRaw,
+} from '../../selectors';
 import { BOIL_DRY_FOODS } from '../actions/boiling';
 import {
+  COOK_EGGS_IN_HOLLOWS,
   ENRICH,
   FOLD_IN_DELICATES,
   FRY,
@@ -24,6 +30,7 @@ import {
 } from '../actions/salad';
 import { FINISH_FILLING } from '../actions/sauces';
 import {
+  MELT_CHEESE,
   SERVE,
   SERVE_COLD_SIDES,
   SQUEEZE_CITRUS,
@@ -47,17 +54,84 @@ import {
   TOMATOES,
   WRAP_TOPPINGS,
 } from '../foodSets';
-import type { Dish } from '../types';
+import type { Cut, Dish } from '../types';
 
 const PASTRY = selectRaw('pastry');
 const TOAST_CHEESES = selectGroups('melting_cheese', 'hard_cheese');
+const PIZZA_BASES = selectFoods('pizza_dough', 'pizza_base');
+const ROLLS = selectFoods(
+  'bread_roll',
+  'burger_bun',
+  'hot_dog_bun',
+  'bagel',
+  'english_muffin',
+);
+const ROLL_FILLINGS = combineSelectors(
+  selectGroups('patty', 'sausage', 'bacon', 'frying_cheese'),
+  selectFoods(
+    'veggie_burger',
+    'veggie_sausage',
+    'fish_finger',
+    'pulled_pork',
+    'falafel',
+  ),
+);
+const TOPPING_CUTS: Cut[] = [
+  [
+    selectRaw('onion', 'pepper', 'soft_vegetable', 'mushroom', 'tomato'),
+    { verb: 'thinly slice' },
+  ],
+];
 const TART_TOPPINGS = combineSelectors(
   CHEESES,
+  selectGroups('cured_meat'),
   selectRaw('bacon', 'onion', 'pepper', 'soft_vegetable', 'mushroom', 'tomato'),
 );
 
 /** Dishes built on bread or pastry. */
 export const BREAD_DISHES: Dish[] = [
+  {
+    key: 'hot_rolls',
+    family: 'toast',
+    method: 'pan_fry',
+    presentation: 'sandwich',
+    titles: ['{base} in toasted {bread}[ with {cheese}]'],
+    requires: [{ foods: ROLL_FILLINGS }, { foods: ROLLS, minShare: 0.12 }],
+    maxGrams: 1800,
+    actions: [
+      HEAT_PAN,
+      {
+        ...FRY,
+        otherFoods: combineSelectors(
+          ROLL_FILLINGS,
+          selectGroups('onion', 'mushroom', 'pepper'),
+        ),
+        cuts: [[selectRaw('sausage', 'bacon', 'meat_substitute'), null]],
+      },
+      { text: 'Sprinkle with {seasoning+salt}.' },
+      COOK_EGGS_IN_HOLLOWS,
+      ...MELT_CHEESE,
+      {
+        foods: ROLLS,
+        text: 'Toast {foods} and fill straight from the pan.',
+        startsStep: true,
+      },
+      {
+        otherFoods: combineSelectors(
+          SALAD,
+          TOMATOES,
+          selectGroups(
+            'preserved_vegetable',
+            'cold_sauce',
+            'table_sauce',
+            'cold_side',
+          ),
+        ),
+        text: 'Tuck in {foods}.',
+        cuts: [[TOMATOES, { verb: 'slice' }]],
+      },
+    ],
+  },
   {
     key: 'loaded_toast',
     family: 'toast',
@@ -267,6 +341,46 @@ export const BREAD_DISHES: Dish[] = [
     ],
   },
   {
+    key: 'pizza',
+    family: 'tart',
+    method: 'bake',
+    presentation: 'flatbread',
+    titles: ['[<protein> and ]<cheese> pizza[ with {extra}]'],
+    requires: [
+      { foods: PIZZA_BASES, minShare: 0.2, isImplied: true },
+      { foods: CHEESES },
+    ],
+    maxGrams: 2000,
+    preheatText: 'Heat the oven to 240°C (220°C fan).',
+    actions: [
+      { foods: PIZZA_BASES, text: 'Lay {foods} on {trays}.', startsStep: true },
+      {
+        foods: selectFoods(
+          'pizza_sauce',
+          'pasta_sauce',
+          'tomato_sauce',
+          'tomato_puree',
+          'passata',
+          'pesto',
+        ),
+        text: 'Spread with {foods}.',
+      },
+      {
+        foods: TART_TOPPINGS,
+        text: 'Toss {foods} with {oil+seasoning+salt}, then scatter on top.',
+        cuts: TOPPING_CUTS,
+        startsStep: true,
+      },
+      {
+        mentions: combineSelectors(PIZZA_BASES, TART_TOPPINGS),
+        text: 'Bake for {minutes}, until the crust is golden and the topping is cooked through and piping hot.',
+        heat: { method: 'bake', minMinutes: 12 },
+        startsStep: true,
+      },
+      ...SERVE,
+    ],
+  },
+  {
     key: 'tart',
     method: 'bake',
     presentation: 'tart',
@@ -287,18 +401,7 @@ export const BREAD_DISHES: Dish[] = [
       {
         foods: combineSelectors(TART_TOPPINGS, FLAVOURINGS),
         text: 'Toss {foods} with {oil+seasoning+salt}, then spread on top.',
-        cuts: [
-          [
-            selectRaw(
-              'onion',
-              'pepper',
-              'soft_vegetable',
-              'mushroom',
-              'tomato',
-            ),
-            { verb: 'thinly slice' },
-          ],
-        ],
+        cuts: TOPPING_CUTS,
         startsStep: true,
       },
       {

@@ -56,6 +56,7 @@ import {
   RICE,
   ROOTS,
   STARCHES,
+  TORTILLAS,
   WRAP_TOPPINGS,
 } from '../foodSets';
 import type { Action, Dish } from '../types';
@@ -94,6 +95,15 @@ const ADDITIONS = combineSelectors(
   RAW_PORK_PRODUCTS,
   COOKED_MEAT,
 );
+const ROAST_MEATS = selectCooked(
+  'poultry',
+  'red_meat',
+  'bone_in_meat',
+  'stewing_meat',
+  'sausage',
+);
+const GRAVIES = selectFoods('gravy', 'veggie_gravy');
+const JACKET_POTATOES = selectFoods('jacket_potato');
 const SOFT_SIDES = selectGroups('mash', 'sauced_bean');
 
 const HEAT_DEEP_PAN: Action = {
@@ -200,7 +210,11 @@ export const LEFTOVER_DISHES: Dish[] = [
     titles: ['<base>[ and <food>] wraps'],
     requires: [
       { foods: SAUCY_DISHES },
-      { foods: FLATBREADS, minShare: 0.12, isImplied: true },
+      {
+        foods: combineSelectors(TORTILLAS, selectFoods('chapati', 'flatbread')),
+        minShare: 0.12,
+        isImplied: true,
+      },
     ],
     maxGrams: 1800,
     actions: [
@@ -273,6 +287,72 @@ export const LEFTOVER_DISHES: Dish[] = [
     ],
   },
   {
+    key: 'reheated_roast',
+    family: 'reheated_plate',
+    method: 'pan_fry',
+    presentation: 'plate',
+    titles: ['{base} in {sauce}[ with {extras}]'],
+    requires: [{ foods: ROAST_MEATS }, { foods: GRAVIES }],
+    maxGrams: 1800,
+    actions: [
+      HEAT_PAN,
+      {
+        ...FRY,
+        otherFoods: combineSelectors(
+          SIDE_VEGETABLES,
+          GREENS,
+          selectFoods('stuffing', 'yorkshire_pudding'),
+        ),
+      },
+      { ...SEASON, startsStep: false },
+      {
+        foods: combineSelectors(ROAST_MEATS, GRAVIES),
+        text: 'Lift on to warm plates. Put {foods} in the pan and bubble gently for {minutes}, until piping hot.',
+        emptyPanText:
+          'Add {foods} and bubble gently for {minutes}, until piping hot.',
+        heat: { method: 'reheat', minMinutes: 4 },
+        startsStep: true,
+      },
+      ...serveHotSide(MASH),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'loaded_jacket_potatoes',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'stuffed',
+    titles: ['{base} loaded with {extras}'],
+    requires: [{ foods: JACKET_POTATOES, minShare: 0.25 }],
+    maxGrams: 2200,
+    actions: [
+      {
+        foods: JACKET_POTATOES,
+        text: 'Microwave {foods} for {minutes}, until piping hot in the middle.',
+        heat: { method: 'reheat', minMinutes: 4, isSeparate: true },
+        cuts: [[JACKET_POTATOES, { verb: 'split' }]],
+      },
+      HEAT_PAN,
+      FRY_FINELY_CUT,
+      SEASON,
+      {
+        ...FOLD_IN_DELICATES,
+        foods: combineSelectors(
+          selectCooked('saucy_dish'),
+          selectGroups('sauced_bean'),
+        ),
+        emptyPanText: 'Add {foods} and stir for {minutes}, until {done}.',
+      },
+      {
+        foods: JACKET_POTATOES,
+        text: 'Fluff {foods} with a fork and spoon everything over.',
+        startsStep: true,
+      },
+      TOP_WITH_CHEESE,
+      ...SERVE,
+    ],
+  },
+  {
     key: 'crisped_leftovers',
     family: 'reheated_plate',
     method: 'pan_fry',
@@ -288,9 +368,10 @@ export const LEFTOVER_DISHES: Dish[] = [
       { ...FRY, otherFoods: combineSelectors(SIDE_VEGETABLES, GREENS) },
       {
         foods: CRISP_FOODS,
-        text: 'Tip on to a warm plate. Put {foods} in the pan, cover and cook for {minutes}, until {done}.',
+        text: 'Tip on to a warm plate. Put {foods} in the pan, cover and cook for {minutes}[, until {done}].',
         emptyPanText:
-          'Lay in {foods}, cover and cook for {minutes}, until {done}.',
+          'Lay in {foods}, cover and cook for {minutes}[, until {done}].',
+        laterText: 'Add {foods} and cook for {minutes} more[, until {done}].',
         heat: { method: 'pan_fry', minMinutes: 6 },
         cuts: [[CRISP_FOODS, null]],
         startsStep: true,

@@ -1,5 +1,6 @@
 import {
   combineSelectors,
+  selectCooked,
   selectFoods,
   selectGroups,
   selectRaw,
@@ -104,6 +105,7 @@ export const OVEN_DISHES: Dish[] = [
           RAW_FISH,
           POTATOES,
           ROOTS,
+          selectCooked('sausage'),
           selectRaw(
             'bone_in_meat',
             'sausage',
@@ -128,6 +130,47 @@ export const OVEN_DISHES: Dish[] = [
       ...BOIL_DRY_SIDE,
       ...serveHotSide(HOT_SIDES),
       ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'foil_parcels',
+    method: 'bake',
+    presentation: 'plate',
+    titles: ['<base> and <vegetable> parcels[ with {extra}]'],
+    requires: [{ foods: RAW_FISH, minShare: 0.2 }],
+    maxGrams: 2500,
+    preheatText: HEAT_OVEN,
+    actions: [
+      MIX_SEASONED_OIL,
+      {
+        mentions: PARCEL_FOODS,
+        text: 'Divide {foods} between squares of foil, spoon the oil over and seal.',
+      },
+      {
+        foods: PARCEL_FOODS,
+        text: 'Bake on {trays} for {minutes}, until the fish is cooked through and the vegetables are tender.',
+        heat: { method: 'bake', addedMinutes: 8 },
+        cuts: [
+          [RAW_FISH, null],
+          [
+            selectRaw(
+              'pepper',
+              'soft_vegetable',
+              'mushroom',
+              'tomato',
+              'onion',
+            ),
+            { verb: 'thinly slice' },
+          ],
+        ],
+        startsStep: true,
+      },
+      ...BOIL_DRY_SIDE,
+      TOP_WITH_CHEESE,
+      ...GARNISH,
+      ...serveHotSide(HOT_SIDES),
+      ...SERVE_BREAD,
+      SERVE_COLD_SIDES,
     ],
   },
   {
@@ -194,47 +237,6 @@ export const OVEN_DISHES: Dish[] = [
       ...BOIL_DRY_SIDE,
       ...serveHotSide(HOT_SIDES),
       ...SERVE_WITH_BREAD,
-    ],
-  },
-  {
-    key: 'foil_parcels',
-    method: 'bake',
-    presentation: 'plate',
-    titles: ['<base> and <vegetable> parcels[ with {extra}]'],
-    requires: [{ foods: RAW_FISH, minShare: 0.2 }],
-    maxGrams: 2500,
-    preheatText: HEAT_OVEN,
-    actions: [
-      MIX_SEASONED_OIL,
-      {
-        mentions: PARCEL_FOODS,
-        text: 'Divide {foods} between squares of foil, spoon the oil over and seal.',
-      },
-      {
-        foods: PARCEL_FOODS,
-        text: 'Bake on {trays} for {minutes}, until the fish is cooked through and the vegetables are tender.',
-        heat: { method: 'bake', addedMinutes: 8 },
-        cuts: [
-          [RAW_FISH, null],
-          [
-            selectRaw(
-              'pepper',
-              'soft_vegetable',
-              'mushroom',
-              'tomato',
-              'onion',
-            ),
-            { verb: 'thinly slice' },
-          ],
-        ],
-        startsStep: true,
-      },
-      ...BOIL_DRY_SIDE,
-      TOP_WITH_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(HOT_SIDES),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
     ],
   },
   {

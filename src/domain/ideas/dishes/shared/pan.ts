@@ -25,7 +25,7 @@ import {
 import {
   ADD_READY_SAUCE,
   BROWN_FOR_STEWING,
-  STEW_IN_TOMATOES,
+  STEW_IN_SAUCE,
 } from '../actions/sauces';
 import {
   GARNISH,
@@ -41,6 +41,7 @@ import {
   COOKED_MEAT,
   COOKED_POTATOES,
   COOKED_VEGETABLES,
+  CURED_MEATS,
   DRY_LENTILS,
   EGGS,
   FLAVOURINGS,
@@ -61,12 +62,13 @@ import {
   ROOTS,
   SEAFOOD,
   SHELLFISH,
+  STARCHES,
   TOMATO_BASES,
   VEGETABLES,
   WOK_FOODS,
   WOK_VEGETABLES,
 } from '../foodSets';
-import type { Dish } from '../types';
+import type { Action, Dish } from '../types';
 
 const SEARED_FOODS = combineSelectors(
   RAW_MEAT,
@@ -92,11 +94,63 @@ const CRISPED_TOPPINGS = combineSelectors(
 const SMOTHERED_VEGETABLES = selectRaw(
   'onion',
   'cabbage',
+  'pod',
+  'mushroom',
   'stalk',
   'pepper',
   'soft_vegetable',
   'root',
 );
+const BRAISED_FOODS = combineSelectors(
+  RAW_MEAT,
+  RAW_FISH,
+  SHELLFISH,
+  MEAT_ALTERNATIVES,
+  selectGroups('poultry', 'red_meat', 'mince', 'patty', 'sausage'),
+  PULSES,
+  DRY_LENTILS,
+  EGGS,
+  ROOTS,
+  GREENS,
+  selectGroups(
+    'potato',
+    'floret',
+    'cabbage',
+    'pod',
+    'pepper',
+    'soft_vegetable',
+    'mushroom',
+    'stalk',
+  ),
+);
+const SAUTEED_FOODS = combineSelectors(
+  PAN_FOODS_AND_POTATOES,
+  selectRaw('patty', 'offal'),
+);
+
+const SAUTE: Action[] = [
+  SEASON_RAW_PROTEIN,
+  ...BOIL_DRY_FOODS,
+  HEAT_PAN,
+  {
+    ...FRY,
+    otherFoods: SAUTEED_FOODS,
+  },
+  SEASON,
+  ADD_READY_SAUCE,
+  FOLD_IN_DELICATES,
+  tossThrough(
+    combineSelectors(PASTA, NOODLES, DRY_LENTILS, selectGroups('sauced_bean')),
+  ),
+  GLAZE,
+  COOK_EGGS_IN_HOLLOWS,
+  { ...ENRICH, text: 'Off the heat, spoon over {foods}.' },
+  ...MELT_CHEESE,
+  ...GARNISH,
+  ...serveHotSide(HOT_SIDES),
+  ...SERVE_BREAD,
+  SERVE_COLD_SIDES,
+];
 
 /** Dishes from a frying pan or wok. */
 export const PAN_DISHES: Dish[] = [
@@ -124,6 +178,8 @@ export const PAN_DISHES: Dish[] = [
           COOKED_VEGETABLES,
           COOKED_POTATOES,
           PULSES,
+          CURED_MEATS,
+          selectFoods('carrot'),
         ),
         emptyPanText:
           'In the same pan, fry {foods} for {minutes}[, until {done}].',
@@ -141,6 +197,10 @@ export const PAN_DISHES: Dish[] = [
         text: 'Spoon everything from the pan over {foods}.',
         emptyPanText: 'Spoon the pan juices over {foods}.',
       },
+      {
+        ...TOP_WITH_CHEESE,
+        otherFoods: selectGroups('hard_cheese', 'crumbly_cheese'),
+      },
       ...SERVE_WITH_BREAD,
     ],
   },
@@ -153,28 +213,7 @@ export const PAN_DISHES: Dish[] = [
     requires: [
       { foods: TOMATO_BASES, minShare: 0.3, isImplied: true },
       {
-        foods: combineSelectors(
-          RAW_MEAT,
-          RAW_FISH,
-          SHELLFISH,
-          MEAT_ALTERNATIVES,
-          selectGroups('poultry', 'red_meat', 'mince', 'patty', 'sausage'),
-          PULSES,
-          DRY_LENTILS,
-          EGGS,
-          ROOTS,
-          GREENS,
-          selectGroups(
-            'potato',
-            'floret',
-            'cabbage',
-            'pod',
-            'pepper',
-            'soft_vegetable',
-            'mushroom',
-            'stalk',
-          ),
-        ),
+        foods: BRAISED_FOODS,
       },
     ],
     maxGrams: 2200,
@@ -184,13 +223,37 @@ export const PAN_DISHES: Dish[] = [
       HEAT_PAN,
       BROWN_FOR_STEWING,
       SEASON,
-      ...STEW_IN_TOMATOES,
+      ...STEW_IN_SAUCE,
       tossThrough(DRY_LENTILS),
       COOK_EGGS_IN_HOLLOWS,
       { ...ENRICH, text: 'Off the heat, spoon over {foods}.' },
       ...MELT_CHEESE,
       ...GARNISH,
       ...serveHotSide(combineSelectors(GRAINS, MASH)),
+      ...SERVE_BREAD,
+      SERVE_COLD_SIDES,
+    ],
+  },
+  {
+    key: 'simmered_in_sauce',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'stew',
+    titles: ['{hotFoods} simmered in {sauce}[, with {extra}]'],
+    requires: [
+      { foods: selectGroups('cooking_sauce') },
+      { foods: BRAISED_FOODS },
+    ],
+    maxGrams: 2000,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      HEAT_PAN,
+      BROWN_FOR_STEWING,
+      SEASON,
+      ...STEW_IN_SAUCE,
+      TOP_WITH_CHEESE,
+      ...GARNISH,
+      ...serveHotSide(combineSelectors(STARCHES, MASH)),
       ...SERVE_BREAD,
       SERVE_COLD_SIDES,
     ],
@@ -419,7 +482,7 @@ export const PAN_DISHES: Dish[] = [
     family: 'refried_beans',
     method: 'pan_fry',
     presentation: 'plate',
-    titles: ['{hotFoods} on smashed {base}'],
+    titles: ['[{style} ]{hotFoods} on smashed {base}'],
     requires: [
       { foods: selectCooked('bean'), minShare: 0.3, isImplied: true },
       { foods: WOK_FOODS },
@@ -454,55 +517,27 @@ export const PAN_DISHES: Dish[] = [
     ],
   },
   {
-    key: 'one_pan',
+    key: 'saute',
+    family: 'one_pan',
     method: 'pan_fry',
     presentation: 'frying_pan',
-    titles: [
-      '[{style} ]<base> and <base> sauté[ with {extra}]',
-      '[{style} ]sautéed {base}[ with {extras}]',
-    ],
-    requires: [
-      {
-        foods: combineSelectors(
-          PAN_FOODS_AND_POTATOES,
-          GREENS,
-          selectRaw('patty', 'offal'),
-        ),
-      },
-    ],
+    titles: ['[{style} ]<base> and <base> sauté[ with {extra}]'],
+    requires: [{ foods: combineSelectors(SAUTEED_FOODS, GREENS), minCount: 2 }],
     maxGrams: 2200,
     allowsUnusualPairs: true,
-    fallbackFor: ['pasta', 'stir_fry', 'seared', 'warm_salad'],
-    actions: [
-      SEASON_RAW_PROTEIN,
-      ...BOIL_DRY_FOODS,
-      HEAT_PAN,
-      {
-        ...FRY,
-        otherFoods: combineSelectors(
-          PAN_FOODS_AND_POTATOES,
-          selectRaw('patty', 'offal'),
-        ),
-      },
-      SEASON,
-      ADD_READY_SAUCE,
-      FOLD_IN_DELICATES,
-      tossThrough(
-        combineSelectors(
-          PASTA,
-          NOODLES,
-          DRY_LENTILS,
-          selectGroups('sauced_bean'),
-        ),
-      ),
-      GLAZE,
-      COOK_EGGS_IN_HOLLOWS,
-      { ...ENRICH, text: 'Off the heat, spoon over {foods}.' },
-      ...MELT_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(HOT_SIDES),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
-    ],
+    fallbackFor: ['pasta', 'stir_fry', 'warm_salad'],
+    actions: SAUTE,
+  },
+  {
+    key: 'single_saute',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'frying_pan',
+    titles: ['[{style} ]sautéed {base}[ with {extras}]'],
+    requires: [{ foods: combineSelectors(SAUTEED_FOODS, GREENS) }],
+    maxGrams: 2200,
+    allowsUnusualPairs: true,
+    fallbackFor: ['pasta', 'stir_fry', 'warm_salad', 'seared', 'toast'],
+    actions: SAUTE,
   },
 ];

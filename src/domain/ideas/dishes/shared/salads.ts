@@ -62,6 +62,7 @@ import {
 import type { Dish } from '../types';
 
 const BLANCHED_FOODS = combineSelectors(
+  selectFoods('kale'),
   RAW_POTATOES,
   DRY_LENTILS,
   selectRaw(
@@ -217,7 +218,11 @@ export const SALAD_DISHES: Dish[] = [
         mentions: BLANCHED_FOODS,
         text: 'Tip in {foods} while hot, to soak up the dressing.',
       },
-      { ...TOSS_SALAD, text: 'Leave to cool a little, then fold in {foods}.' },
+      {
+        ...TOSS_SALAD,
+        otherFoods: combineSelectors(COLD_VEGETABLES, SALAD_STARCHES),
+        text: 'Leave to cool a little, then fold in {foods}.',
+      },
       TOP_SALAD,
       SQUEEZE_CITRUS,
       SERVE_COLD_SIDES,

@@ -29,7 +29,7 @@ import {
 import {
   ADD_READY_SAUCE,
   BROWN_FOR_STEWING,
-  STEW_IN_TOMATOES,
+  STEW_IN_SAUCE,
 } from '../actions/sauces';
 import {
   GARNISH,
@@ -85,7 +85,7 @@ export const STARCH_DISHES: Dish[] = [
       HEAT_PAN,
       BROWN_FOR_STEWING,
       SEASON,
-      ...STEW_IN_TOMATOES,
+      ...STEW_IN_SAUCE,
       tossThrough(combineSelectors(PASTA, NOODLES)),
       ENRICH,
       TOP_WITH_CHEESE,
@@ -98,7 +98,9 @@ export const STARCH_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'bowl',
     titles: [
+      '{base} with {food} and {sauce}',
       '[{style} ]{base} with {foods}',
+      '{base} tossed in {sauce}',
       '{base} in seasoned oil[ with {extras}]',
     ],
     requires: [{ foods: combineSelectors(PASTA, NOODLES), minShare: 0.12 }],

@@ -600,7 +600,7 @@ export const BRITISH_DISHES: Dish[] = [
     presentation: 'plate',
     titles: ['<base> ploughman’s[ with {protein}]'],
     requires: [
-      { foods: CHEESES },
+      { foods: selectGroups('melting_cheese', 'crumbly_cheese') },
       { foods: BREAD, isImplied: true },
       { foods: SALAD_BASES },
     ],

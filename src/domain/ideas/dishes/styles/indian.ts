@@ -30,10 +30,10 @@ import {
 import { SALAD_BASES, TOP_SALAD, TOSS_SALAD } from '../actions/salad';
 import {
   ADD_READY_SAUCE,
-  ADD_TOMATOES,
+  ADD_SAUCE_BASE,
   BROWN_FOR_STEWING,
   STEW,
-  STEW_IN_TOMATOES,
+  STEW_IN_SAUCE,
 } from '../actions/sauces';
 import {
   GARNISH,
@@ -45,7 +45,7 @@ import {
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
-import { BREAD_CUTS, FINE_CUTS } from '../cuts';
+import { BREAD_CUTS, FINE_CUTS, POT_CUTS } from '../cuts';
 import {
   COOKED_MEAT,
   COOKED_POTATOES,
@@ -61,6 +61,7 @@ import {
   MASHABLES,
   MEAT_ALTERNATIVES,
   ONIONS,
+  PAN_FOODS_AND_POTATOES,
   POTATOES,
   PULSES,
   RAW_FISH,
@@ -226,9 +227,32 @@ export const INDIAN_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       ...TEMPER_SPICES,
       { ...BROWN_FOR_STEWING, cuts: FINE_CUTS },
-      ...STEW_IN_TOMATOES,
+      ...STEW_IN_SAUCE,
       { mentions: BEANS, text: 'Crush a few of {foods} to thicken it.' },
       ENRICH,
+      ...SERVE_WITH_RICE_OR_BREAD,
+    ],
+  },
+  {
+    key: 'creamy_curry',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'stew',
+    titles: ['Creamy <hotFoods> curry[ with {extra}]'],
+    requires: [
+      { foods: selectFoods('coconut_milk') },
+      { foods: PAN_FOODS_AND_POTATOES },
+    ],
+    maxGrams: 2200,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      ...TEMPER_SPICES,
+      { ...BROWN_FOR_STEWING, cuts: POT_CUTS },
+      ADD_SAUCE_BASE,
+      {
+        ...STEW,
+        text: '[Add {foods} and ]simmer gently, uncovered, for {minutes}[, until {done}].',
+      },
       ...SERVE_WITH_RICE_OR_BREAD,
     ],
   },
@@ -293,7 +317,7 @@ export const INDIAN_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       ...TEMPER_SPICES,
       BROWN_FOR_STEWING,
-      ADD_TOMATOES,
+      ADD_SAUCE_BASE,
       {
         ...STEW,
         text: '[Add {foods} and ]cook down hard for {minutes}, scraping the pan[, until {done}].',

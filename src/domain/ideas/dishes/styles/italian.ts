@@ -20,7 +20,12 @@ import {
   SEASON_RAW_PROTEIN,
   tossThrough,
 } from '../actions/hob';
-import { GRILL_WITH_CHEESE, HEAT_GRILL } from '../actions/oven';
+import {
+  FINISH_UNDER_GRILL,
+  GRILL_WITH_CHEESE,
+  grillWhileCooking,
+  HEAT_GRILL,
+} from '../actions/oven';
 import {
   ADD_WATER,
   FRY_BASE,
@@ -33,7 +38,7 @@ import {
   ADD_READY_SAUCE,
   BROWN_FOR_STEWING,
   FINISH_FILLING,
-  STEW_IN_TOMATOES,
+  STEW_IN_SAUCE,
 } from '../actions/sauces';
 import {
   GARNISH,
@@ -51,6 +56,7 @@ import {
   BREAD,
   CHEESES,
   COOKING_SAUCES,
+  CURED_MEATS,
   EGGS,
   FILLINGS,
   FLATBREADS,
@@ -73,7 +79,6 @@ import type { Dish } from '../types';
 
 const TOSSED_PASTA = selectGroups('short_pasta', 'long_pasta');
 const GNOCCHI = selectGroups('gnocchi');
-const BACON = selectGroups('bacon', 'cured_meat');
 const POULTRY = selectRaw('poultry');
 const LAYERED_VEGETABLES = selectRaw('soft_vegetable');
 const PIZZA_TOPPINGS = combineSelectors(PAN_FOODS, GREENS);
@@ -95,7 +100,7 @@ export const ITALIAN_DISHES: Dish[] = [
     requires: [
       { foods: TOSSED_PASTA, minShare: 0.3 },
       { foods: EGGS, maxShare: 0.4, isImplied: true },
-      { foods: BACON },
+      { foods: CURED_MEATS },
     ],
     maxGrams: 1500,
     actions: [
@@ -136,7 +141,7 @@ export const ITALIAN_DISHES: Dish[] = [
         cuts: [[selectRaw('sausage'), { verb: 'skin and chop' }], ...FINE_CUTS],
       },
       SEASON,
-      ...STEW_IN_TOMATOES,
+      ...STEW_IN_SAUCE,
       tossThrough(PASTA),
       ...FINISH_PASTA,
     ],
@@ -157,7 +162,7 @@ export const ITALIAN_DISHES: Dish[] = [
       HEAT_PAN,
       { ...BROWN_FOR_STEWING, cuts: FINE_CUTS },
       SEASON,
-      ...STEW_IN_TOMATOES,
+      ...STEW_IN_SAUCE,
       tossThrough(PASTA),
       ...FINISH_PASTA,
     ],
@@ -191,7 +196,7 @@ export const ITALIAN_DISHES: Dish[] = [
     family: 'pasta',
     method: 'pan_fry',
     presentation: 'bowl',
-    titles: ['Herby {base} with {foods}'],
+    titles: ['{base} with {food} and {sauce}', 'Herby {base} with {foods}'],
     requires: [
       { foods: PASTA, minShare: 0.15 },
       { foods: combineSelectors(PAN_FOODS, GREENS, CHEESES) },
@@ -428,7 +433,7 @@ export const ITALIAN_DISHES: Dish[] = [
         cuts: [[POULTRY, { verb: 'cut', suffix: 'into chunks' }], ...PAN_CUTS],
       },
       ADD_FLAVOURINGS,
-      ...STEW_IN_TOMATOES,
+      ...STEW_IN_SAUCE,
       TOP_WITH_CHEESE,
       ...GARNISH,
       ...serveHotSide(combineSelectors(GRAINS, MASH)),
@@ -450,19 +455,24 @@ export const ITALIAN_DISHES: Dish[] = [
     maxGrams: 1500,
     preheatText: HEAT_GRILL,
     actions: [
-      HEAT_PAN,
       {
-        foods: combineSelectors(LAYERED_VEGETABLES, ONIONS),
-        text: 'Fry {foods} for {minutes}, turning, until golden and tender. Lift out.',
-        heat: { method: 'pan_fry', isSeparate: true },
+        mentions: LAYERED_VEGETABLES,
+        text: 'Brush {foods} with half of the {oil}.',
+      },
+      {
+        ...grillWhileCooking(LAYERED_VEGETABLES),
         cuts: [[LAYERED_VEGETABLES, { verb: 'thinly slice' }]],
       },
+      { text: 'Heat the remaining oil in a saucepan.', startsStep: true },
+      { ...BROWN_FOR_STEWING, otherFoods: ONIONS },
       SEASON,
-      ...STEW_IN_TOMATOES,
+      ...STEW_IN_SAUCE,
       {
-        ...GRILL_WITH_CHEESE,
-        text: 'Layer it all in an ovenproof dish, cover with {foods} and grill for {minutes}, until bubbling.',
+        mentions: LAYERED_VEGETABLES,
+        text: 'Layer with {foods} in an ovenproof dish.',
+        startsStep: true,
       },
+      FINISH_UNDER_GRILL,
       ...SERVE_WITH_BREAD,
     ],
   },
@@ -489,11 +499,7 @@ export const ITALIAN_DISHES: Dish[] = [
         cuts: BREAD_CUTS,
         startsStep: true,
       },
-      {
-        ...GRILL_WITH_CHEESE,
-        text: 'Cover with {foods} and grill for {minutes}, until bubbling.',
-        startsStep: false,
-      },
+      FINISH_UNDER_GRILL,
       ...SERVE,
     ],
   },

@@ -20,7 +20,11 @@ import {
   STIR_FRY,
   tossThrough,
 } from '../actions/hob';
-import { GRILL_WITH_CHEESE, HEAT_GRILL } from '../actions/oven';
+import {
+  FINISH_UNDER_GRILL,
+  grillWhileCooking,
+  HEAT_GRILL,
+} from '../actions/oven';
 import {
   ADD_WATER,
   FRY_BASE,
@@ -32,7 +36,7 @@ import { SALAD_BASES, TOP_SALAD, TOSS_SALAD } from '../actions/salad';
 import {
   ADD_READY_SAUCE,
   BROWN_FOR_STEWING,
-  STEW_IN_TOMATOES,
+  STEW_IN_SAUCE,
 } from '../actions/sauces';
 import {
   GARNISH,
@@ -88,7 +92,7 @@ const STEW_FILLING: Action[] = [
   HEAT_PAN,
   { ...BROWN_FOR_STEWING, cuts: FINE_CUTS },
   SEASON,
-  ...STEW_IN_TOMATOES,
+  ...STEW_IN_SAUCE,
 ];
 
 export const MEXICAN_DISHES: Dish[] = [
@@ -235,10 +239,7 @@ export const MEXICAN_DISHES: Dish[] = [
         cuts: BREAD_CUTS,
         startsStep: true,
       },
-      {
-        ...GRILL_WITH_CHEESE,
-        text: 'Cover with {foods} and grill for {minutes}, until bubbling.',
-      },
+      FINISH_UNDER_GRILL,
       ...SERVE,
     ],
   },
@@ -301,23 +302,15 @@ export const MEXICAN_DISHES: Dish[] = [
     key: 'stuffed_peppers',
     method: 'bake',
     presentation: 'stuffed',
-    titles: ['{base} stuffed with {foods}'],
+    titles: ['{base} stuffed with {extras}'],
     requires: [{ foods: PEPPERS, minShare: 0.3 }, { foods: STUFFINGS }],
     maxGrams: 2000,
     preheatText: HEAT_GRILL,
     actions: [
       ...BOIL_DRY_FOODS,
       {
-        foods: PEPPERS,
-        text: 'Grill {foods} for {minutes}, turning once, until tender and blistered.',
-        overlap: {
-          startText:
-            'Grill {foods} while you cook the rest, turning once[, until {done}].',
-          finishText: 'Give {foods} {minutes} more, until tender.',
-        },
-        heat: { method: 'bake', minMinutes: 8, isSeparate: true },
+        ...grillWhileCooking(PEPPERS),
         cuts: [[PEPPERS, { verb: 'halve and deseed' }]],
-        startsStep: true,
       },
       ...FRY_FILLING,
       ADD_READY_SAUCE,
@@ -357,13 +350,30 @@ export const MEXICAN_DISHES: Dish[] = [
         cuts: [[TORTILLA_CHIPS, null]],
         startsStep: true,
       },
-      {
-        ...GRILL_WITH_CHEESE,
-        text: 'Cover with {foods} and grill for {minutes}, until bubbling.',
-        heat: { method: 'bake', minMinutes: 2 },
-        startsStep: false,
-      },
+      { ...FINISH_UNDER_GRILL, heat: { method: 'bake', minMinutes: 2 } },
       ...SERVE,
+    ],
+  },
+  {
+    key: 'bean_pot',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'stew',
+    titles: ['Tex-Mex [<protein> and ]<base> pot[ with {extra}]'],
+    requires: [
+      { foods: BEANS, minShare: 0.12 },
+      { foods: selectGroups('tinned_tomato') },
+    ],
+    maxGrams: 2600,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      ...STEW_FILLING,
+      { mentions: BEANS, text: 'Crush a few of {foods} to thicken it.' },
+      TOP_WITH_CHEESE,
+      ...GARNISH,
+      ...serveHotSide(GRAINS),
+      ...SERVE_BREAD,
+      SERVE_COLD_SIDES,
     ],
   },
   {
@@ -477,7 +487,6 @@ export const MEXICAN_DISHES: Dish[] = [
           'kidney_bean',
           'pinto_bean',
           'borlotti_bean',
-          'mixed_bean',
         ),
         minShare: 0.35,
       },
