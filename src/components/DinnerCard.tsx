@@ -1,6 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getNightTitle } from '../domain/planning/nights';
 import Card from './Card';
 import IconButton from './IconButton';
@@ -10,7 +10,9 @@ import { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 import PressTarget, { type PressHandler } from './PressTarget';
 import Typography from './Typography';
 
-const CONTENT_CLASSES = 'flex-1 flex-row items-center gap-2.5 py-2 pl-2';
+/** Above this font scale the title needs the thumbnail's width. */
+const MAX_THUMBNAIL_FONT_SCALE = 1.4;
+const CONTENT_CLASSES = 'flex-1 flex-row items-center gap-1 py-2 pl-2';
 
 interface DinnerCardProps {
   meal: PicturedMeal;
@@ -31,12 +33,14 @@ export default function DinnerCard({
   menuButton,
 }: DinnerCardProps): ReactElement {
   const thumbnailSize = useIsNarrowScreen() ? 44 : 52;
+  const hasThumbnail =
+    useWindowDimensions().fontScale <= MAX_THUMBNAIL_FONT_SCALE;
   const title = getNightTitle(meal);
   const label = [labelPrefix, title, detail].filter(Boolean).join(', ');
   const content = (
     <>
-      <MealThumbnail {...meal} size={thumbnailSize} />
-      <View className="flex-1">
+      {hasThumbnail && <MealThumbnail {...meal} size={thumbnailSize} />}
+      <View className="flex-1 pl-1.5">
         <Typography variant="subheading">{title}</Typography>
         {detail !== null && (
           <Typography variant="caption" color="textSecondary" numberOfLines={2}>

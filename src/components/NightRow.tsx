@@ -9,8 +9,6 @@ import Icon from './Icon';
 import PressTarget, { type PressHandler } from './PressTarget';
 import Typography from './Typography';
 
-const MAX_DATE_FONT_SCALE = 1.2;
-
 interface NightRowProps {
   night: NightWithIdeas;
   detail: string | null;
@@ -44,7 +42,6 @@ export default function NightRow({
         <Typography
           variant="tabLabel"
           color={isToday ? 'onAccent' : 'textSecondary'}
-          maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}
           className="uppercase"
         >
           {formatLocalDate(night.date, 'EEE')}
@@ -52,7 +49,6 @@ export default function NightRow({
         <Typography
           variant="heading"
           color={isToday ? 'onAccent' : 'textPrimary'}
-          maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}
         >
           {formatLocalDate(night.date, 'd')}
         </Typography>

@@ -2,7 +2,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod/v3';
 import { collapseWhitespace } from '../normalizeText';
 
-export const MAX_MEAL_NAME_LENGTH = 80;
+const MAX_MEAL_NAME_LENGTH = 80;
 export const MAX_NOTES_LENGTH = 200;
 
 /** Counts the grapheme clusters of `text`, so an emoji or an accented letter is one character. */

@@ -8,7 +8,9 @@ import type { FavouriteWithIdea } from '../../domain/planning/types';
 import FavouriteRow from './FavouriteRow';
 
 /** The rendered part of the list, in screen heights. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
+/** Small batches keep each uninterruptible render short while the user types. */
+const ROWS_PER_BATCH = 4;
 
 interface FavouriteListProps {
   favourites: FavouriteWithIdea[];
@@ -32,6 +34,7 @@ function FavouriteList({
     <FlatList
       data={searchFavourites(favourites, query)}
       renderItem={renderRow}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={WINDOW_SIZE}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"

@@ -50,7 +50,11 @@ function FavouriteRow({
         onSelect: () => removeFavourite(favourite),
       },
     ];
-    return openMenu({ title: name, groups: [{ items }] });
+    return openMenu({
+      title: 'Your favourite',
+      message: name,
+      groups: [{ items }],
+    });
   }
 
   return (

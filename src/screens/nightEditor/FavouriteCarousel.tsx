@@ -44,7 +44,7 @@ export default function FavouriteCarousel({
             return (
               <Card
                 key={id}
-                className="w-32"
+                className="w-36"
                 onPress={() => onSelect({ name, idea })}
               >
                 <View
@@ -55,7 +55,7 @@ export default function FavouriteCarousel({
                 </View>
                 <Typography
                   variant="captionBold"
-                  numberOfLines={2}
+                  numberOfLines={3}
                   maxFontSizeMultiplier={1.4}
                   className="mx-2.5 my-2"
                 >

@@ -9,6 +9,7 @@ import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
+import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import Notice from '../../components/Notice';
 import Typography from '../../components/Typography';
 import { formatIdeaStyle, formatKcal } from '../../domain/ideas/labels';
@@ -36,6 +37,7 @@ export default function PlannedNightCard({
   night: NightInContext;
 }): ReactElement {
   const navigation = useNavigation();
+  const hasBadgeIcons = !useIsNarrowScreen();
   const { date, idea, notes } = night;
   const message = night.leftoversSource ?? STATUS_MESSAGES[night.status];
 
@@ -66,8 +68,14 @@ export default function PlannedNightCard({
         {idea && (
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <View className="shrink flex-row flex-wrap gap-1.5 py-2.5">
-              <Badge icon={Clock} label={`${idea.minutes} min`} />
-              <Badge icon={Flame} label={formatKcal(idea.kcalApprox)} />
+              <Badge
+                icon={hasBadgeIcons ? Clock : undefined}
+                label={`${idea.minutes} min`}
+              />
+              <Badge
+                icon={hasBadgeIcons ? Flame : undefined}
+                label={formatKcal(idea.kcalApprox)}
+              />
             </View>
             <Button
               label="See steps"
