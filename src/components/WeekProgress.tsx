@@ -16,9 +16,9 @@ export default function WeekProgress({
 }: WeekProgressProps): ReactElement {
   return (
     <View aria-hidden className={clsx('flex-row gap-1', className)}>
-      {nights.map(night => (
+      {nights.map((night, dayIndex) => (
         <View
-          key={night.date}
+          key={dayIndex}
           className={clsx(
             'h-1.5 flex-1 rounded-full',
             night.status === 'empty' ? 'bg-border' : 'bg-success',

@@ -101,9 +101,9 @@ export default function WeekScreen({
                   onPress={() => showWeek(today)}
                 />
               )}
-              {nights.map(night => (
+              {nights.map((night, dayIndex) => (
                 <NightRow
-                  key={night.date}
+                  key={dayIndex}
                   night={night}
                   detail={formatNightDetail(night)}
                   isToday={night.date === today}
