@@ -1,7 +1,7 @@
 import { getItemFood } from '../../src/domain/foods/items';
 import type { Idea, IdeaItem } from '../../src/domain/ideas/types';
 
-export interface ParsedSentence {
+interface ParsedSentence {
   /** Lower case, with each item's name replaced by `@<index of the item>@`. */
   text: string;
   minutes: number;

@@ -1,7 +1,6 @@
 import { formatFoodName, formatPieces } from '../foods/formatPieces';
 import {
   calculateBasics,
-  calculateKcal,
   calculateMinutes,
   estimateServingCount,
   sumMainGrams,
@@ -43,7 +42,7 @@ export function composeIdea(
   candidate: Candidate,
   { style, allIngredients, exclusions }: IdeaContext,
 ): Idea | undefined {
-  const { dish, ingredients, method, omissions } = candidate;
+  const { dish, ingredients, kcal, method, omissions } = candidate;
   const minutes = calculateMinutes(ingredients);
   const tasks = scheduleTasks(candidate, minutes);
   const title = tasks && writeTitle(candidate, style.adjective);
@@ -64,7 +63,6 @@ export function composeIdea(
     return undefined;
   }
 
-  const kcalApprox = calculateKcal(ingredients);
   const content: Omit<Idea, 'id'> = {
     dishKey: dish.key,
     title,
@@ -86,8 +84,8 @@ export function composeIdea(
           'incompatible',
       })),
     minutes,
-    kcalApprox,
-    servingCount: estimateServingCount(kcalApprox, mainGrams),
+    kcalApprox: kcal,
+    servingCount: estimateServingCount(kcal, mainGrams),
     vegetarian:
       style.isVegetarian && ingredients.every(({ food }) => food.vegetarian),
   };

@@ -1,5 +1,5 @@
 import type { CookingMethod } from '../foods/types';
-import { calculateMinutes, sumMainGrams } from './amounts';
+import { calculateKcal, calculateMinutes, sumMainGrams } from './amounts';
 import { EGGS, PROTEINS } from './dishes/foodSets';
 import type { Dish, Requirement } from './dishes/types';
 import {
@@ -34,6 +34,7 @@ export interface Candidate {
   /** Ingredients that suit the dish but exceed a limit. Any other unused one is incompatible. */
   omissions: Map<Ingredient, OmissionReason>;
   mainCount: number;
+  kcal: number;
   hasUnusualPair: boolean;
 }
 
@@ -188,6 +189,7 @@ export function fitDish(
     routes,
     omissions,
     mainCount: countMainFoods(ingredients),
+    kcal: calculateKcal(ingredients),
     hasUnusualPair: unusualIngredients.some(ingredient =>
       ingredients.includes(ingredient),
     ),

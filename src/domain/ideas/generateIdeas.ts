@@ -42,17 +42,17 @@ function preferUnusedFoods(
   available: Ingredient[],
   options: FitOptions,
 ): Candidate | undefined {
-  if (
-    chosen.length === 0 ||
-    candidate.ingredients.length === available.length
-  ) {
-    return undefined;
-  }
   const unused = available.filter(
     ingredient =>
       ingredient.isMain &&
       !chosen.some(({ ingredients }) => ingredients.includes(ingredient)),
   );
+  if (
+    chosen.length === 0 ||
+    unused.every(ingredient => candidate.ingredients.includes(ingredient))
+  ) {
+    return undefined;
+  }
   const variant = fitDish(
     candidate.dish,
     [...new Set([...unused, ...available])],

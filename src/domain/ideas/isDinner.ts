@@ -13,6 +13,7 @@ import { combineSelectors, isSelected, selectGroups } from './selectors';
 /** Foods that only ever accompany a dinner, so they do not count towards one. */
 const ACCOMPANIMENTS = selectGroups(
   'sour_citrus',
+  'preserved_vegetable',
   'nut',
   'dried_fruit',
   'crunchy_topping',

@@ -24,7 +24,7 @@ import {
 } from './selectors';
 
 /** `unusual` foods share only a dish that sets `allowsUnusualPairs`. */
-export type Pairing = 'good' | 'unusual' | 'incompatible';
+type Pairing = 'good' | 'unusual' | 'incompatible';
 
 /** For each ingredient, the others with which it does not pair well. */
 export type PairingTable = Map<Ingredient, Map<Ingredient, Pairing>>;

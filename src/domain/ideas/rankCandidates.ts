@@ -8,6 +8,8 @@ import type { StyleProfile } from './styles';
 const MIN_MAIN_FRACTION = 2 / 3;
 /** Beyond this many ideas, a shared dish must use as much as the best or use something new. */
 const SUFFICIENT_IDEA_COUNT = 3;
+/** An idea that omits food and falls below this is only a side dish. */
+const MIN_PARTIAL_IDEA_KCAL = 250;
 
 function getFamily({ dish }: Candidate): string {
   return dish.family ?? dish.key;
@@ -50,6 +52,9 @@ function isWorthOffering(
         other.mainCount >= candidate.mainCount) ||
       (other.hasUnusualPair && candidate.hasUnusualPair),
   );
+  const isMeagre =
+    candidate.mainCount < bestMainCount &&
+    candidate.kcal < MIN_PARTIAL_IDEA_KCAL;
   const isPadding =
     chosen.length >= SUFFICIENT_IDEA_COUNT &&
     (candidate.dish.fallbackFor || candidate.mainCount < bestMainCount) &&
@@ -58,6 +63,7 @@ function isWorthOffering(
   return (
     !isRepeat &&
     !isPadding &&
+    !isMeagre &&
     candidate.mainCount >= bestMainCount * MIN_MAIN_FRACTION
   );
 }

@@ -8,8 +8,12 @@ import {
 } from './selectors';
 import type { BuiltInStyle } from './types';
 
-/** Sauces and spices with a strong regional character, and the styles that they suit. */
+/** Flavourings with a strong regional character, and the styles that they suit. */
 const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
+  [
+    selectFoods('olive', 'green_olive'),
+    ['italian', 'mexican', 'british', 'mediterranean'],
+  ],
   [
     selectFoods('yoghurt', 'greek_yoghurt', 'soured_cream'),
     ['indian', 'mexican', 'mediterranean'],

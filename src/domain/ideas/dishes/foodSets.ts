@@ -100,6 +100,10 @@ export const ROOTS = selectRaw('root', 'squash');
 export const RAW_POTATOES = selectRaw('potato');
 export const COOKED_POTATOES = selectCooked('potato', 'cooked_potato');
 export const POTATOES = combineSelectors(RAW_POTATOES, COOKED_POTATOES);
+export const CRUSHABLE_POTATOES = combineSelectors(
+  selectGroups('potato'),
+  selectFoods('roast_potato'),
+);
 export const MASH = selectCooked('mash');
 export const MASHABLES = combineSelectors(MASH, selectGroups('potato'));
 export const QUICK_VEGETABLES = selectRaw(...QUICK_VEGETABLE_GROUPS);
@@ -287,13 +291,14 @@ export const SOUP_FLAVOURS = combineSelectors(
     'pepper',
     'mushroom',
     'tomato',
-    'poultry',
     'mince',
-    'sausage',
     'bone_in_meat',
     'stewing_meat',
   ),
   selectGroups(
+    'poultry',
+    'sausage',
+    'spring_onion',
     'tinned_tomato',
     'stock',
     'bacon',

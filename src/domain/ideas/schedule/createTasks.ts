@@ -30,6 +30,40 @@ function isSkippedWithoutFoods(action: Action, earlierTasks: Task[]): boolean {
   return selector !== undefined && !action.isRequired;
 }
 
+function getLongestMinutes(batches: Batch[]): number {
+  return Math.max(0, ...batches.map(({ minutes }) => minutes));
+}
+
+/** Returns one timed task per batch, so that all foods, including `startedBatches`, finish together. */
+function splitTask(
+  task: Task,
+  foodBatches: Batch[],
+  startedBatches: Batch[],
+): Task[] {
+  const { action } = task;
+  const minMinutes = Math.max(
+    action.heat?.minMinutes ?? 1,
+    getLongestMinutes(startedBatches),
+  );
+  const finishedIngredients = [...startedBatches, ...foodBatches].flatMap(
+    ({ ingredients }) => ingredients,
+  );
+
+  return mergeBatches(action, foodBatches, minMinutes).map(
+    (batch, index, batches) => {
+      const nextBatch: Batch | undefined = batches[index + 1];
+      return {
+        action,
+        pattern: (index > 0 && action.laterText) || task.pattern,
+        ingredients: batch.ingredients,
+        minutes: batch.minutes - (nextBatch?.minutes ?? 0),
+        finishedIngredients: nextBatch ? [] : finishedIngredients,
+        startsStep: index === 0 && task.startsStep,
+      };
+    },
+  );
+}
+
 /** Returns the instructions of `candidate`, timed as if they ran one after another. */
 export function createTasks(
   candidate: Candidate,
@@ -37,7 +71,7 @@ export function createTasks(
 ): Task[] {
   const tasks: Task[] = [];
   const heatedIngredients = new Set<Ingredient>();
-  const startedBatch: Batch = { ingredients: [], minutes: 0 };
+  const startedBatches: Batch[] = [];
   let isPanEmpty = true;
 
   for (const action of candidate.dish.actions) {
@@ -47,7 +81,7 @@ export function createTasks(
     if (ingredients.length === 0 && isSkippedWithoutFoods(action, tasks)) {
       continue;
     }
-    const { heat, laterText } = action;
+    const { heat } = action;
     const task: Task = {
       action,
       pattern: (isPanEmpty && action.emptyPanText) || action.text,
@@ -61,47 +95,30 @@ export function createTasks(
       continue;
     }
 
-    const minMinutes = heat.minMinutes ?? 1;
-    const singleBatches = ingredients.map(ingredient => ({
+    const foodBatches = ingredients.map(ingredient => ({
       ingredients: [ingredient],
       minutes: heatedIngredients.has(ingredient)
         ? 0
         : getHeatMinutes(ingredient, heat, includesOptionalMinutes),
     }));
     if (heat.phase === 'start') {
-      startedBatch.ingredients.push(...ingredients);
-      const slowestMinutes = Math.max(
-        0,
-        ...singleBatches.map(batch => batch.minutes),
-      );
       const minutes = Math.max(
-        minMinutes,
-        slowestMinutes - (heat.maxCarriedMinutes ?? Infinity),
+        heat.minMinutes ?? 1,
+        getLongestMinutes(foodBatches) - (heat.maxCarriedMinutes ?? Infinity),
       );
-      startedBatch.minutes = Math.max(
-        startedBatch.minutes,
-        slowestMinutes - minutes,
-      );
+      startedBatches.push({
+        ingredients,
+        minutes: getLongestMinutes(foodBatches) - minutes,
+      });
       tasks.push({ ...task, minutes });
     } else {
-      const carriedBatch = heat.phase === 'finish' ? startedBatch : undefined;
-      const batches = mergeBatches(
-        action,
-        singleBatches,
-        Math.max(minMinutes, carriedBatch?.minutes ?? 0),
+      tasks.push(
+        ...splitTask(
+          task,
+          foodBatches,
+          heat.phase === 'finish' ? startedBatches : [],
+        ),
       );
-      const finished = [...(carriedBatch?.ingredients ?? []), ...ingredients];
-      batches.forEach((batch, index) => {
-        const nextBatch: Batch | undefined = batches[index + 1];
-        tasks.push({
-          action,
-          pattern: (index > 0 && laterText) || task.pattern,
-          ingredients: batch.ingredients,
-          minutes: batch.minutes - (nextBatch?.minutes ?? 0),
-          finishedIngredients: nextBatch ? [] : finished,
-          startsStep: index === 0 && task.startsStep,
-        });
-      });
     }
 
     ingredients.forEach(ingredient => heatedIngredients.add(ingredient));

@@ -1,4 +1,4 @@
-export interface Sentence {
+interface Sentence {
   text: string;
   /** Whether a cook would naturally begin a new step here. */
   startsStep: boolean;

@@ -25,7 +25,7 @@ import {
 import type { Action } from '../types';
 import { TOP_WITH_CHEESE } from './serving';
 
-export const OVEN_FOODS = combineSelectors(
+const OVEN_FOODS = combineSelectors(
   selectRaw('poultry'),
   selectFoods('pork', 'pork_chop', 'pork_belly', 'lamb', 'lamb_chop'),
   RAW_PORK_PRODUCTS,

@@ -32,7 +32,7 @@ export function serveHotSide(foods: Selector): Action[] {
   ];
 }
 
-export const TOP: Action = {
+const TOP: Action = {
   otherFoods: combineSelectors(
     BOILED_EGGS,
     selectGroups('spring_onion', 'soft_herb', 'nut', 'preserved_vegetable'),

@@ -52,6 +52,7 @@ import {
   SALAD,
   TOMATO_BASES,
   TOMATOES,
+  VEGETABLES,
   WRAP_TOPPINGS,
 } from '../foodSets';
 import type { Cut, Dish } from '../types';
@@ -210,7 +211,7 @@ export const BREAD_DISHES: Dish[] = [
   },
   {
     key: 'crouton_salad',
-    family: 'warm_salad',
+    family: 'croutons',
     method: 'pan_fry',
     presentation: 'salad',
     titles: ['<foods> salad with crisp fried {base}'],
@@ -240,6 +241,33 @@ export const BREAD_DISHES: Dish[] = [
       TOP_SALAD,
       SQUEEZE_CITRUS,
       SERVE_COLD_SIDES,
+    ],
+  },
+  {
+    key: 'migas',
+    family: 'croutons',
+    method: 'pan_fry',
+    presentation: 'frying_pan',
+    titles: ['{hotFoods} with crunchy fried {base}'],
+    requires: [
+      { foods: BREAD, minShare: 0.12, isImplied: true },
+      { foods: combineSelectors(VEGETABLES, PULSES), minShare: 0.25 },
+    ],
+    maxGrams: 1200,
+    actions: [
+      HEAT_PAN,
+      {
+        foods: BREAD,
+        text: 'Fry {foods} for {minutes}, tossing, until crisp. Lift out.',
+        heat: { method: 'pan_fry', minMinutes: 3, isSeparate: true },
+        cuts: [[BREAD, { verb: 'tear', suffix: 'into small pieces' }]],
+      },
+      { ...FRY, startsStep: true },
+      SEASON,
+      FOLD_IN_DELICATES,
+      COOK_EGGS_IN_HOLLOWS,
+      { ...TOP_WITH_CHEESE, mentions: BREAD },
+      ...SERVE,
     ],
   },
   {

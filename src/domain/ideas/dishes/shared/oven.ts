@@ -141,6 +141,7 @@ export const OVEN_DISHES: Dish[] = [
     maxGrams: 2500,
     preheatText: HEAT_OVEN,
     actions: [
+      ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
       {
         mentions: PARCEL_FOODS,
@@ -165,7 +166,7 @@ export const OVEN_DISHES: Dish[] = [
         ],
         startsStep: true,
       },
-      ...BOIL_DRY_SIDE,
+
       TOP_WITH_CHEESE,
       ...GARNISH,
       ...serveHotSide(HOT_SIDES),
@@ -183,6 +184,7 @@ export const OVEN_DISHES: Dish[] = [
     maxGrams: 1800,
     preheatText: HEAT_GRILL,
     actions: [
+      ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
       ...grillOnSkewers(
         combineSelectors(
@@ -191,7 +193,7 @@ export const OVEN_DISHES: Dish[] = [
           selectFoods('pineapple'),
         ),
       ),
-      ...BOIL_DRY_SIDE,
+
       ...GARNISH,
       ...serveHotSide(combineSelectors(GRAINS, MASH, COOKED_VEGETABLES)),
       ...SERVE_BREAD,
@@ -208,6 +210,7 @@ export const OVEN_DISHES: Dish[] = [
     maxGrams: 1200,
     preheatText: HEAT_GRILL,
     actions: [
+      ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
       {
         foods: combineSelectors(GRILLED_FOODS, ONIONS),
@@ -234,7 +237,7 @@ export const OVEN_DISHES: Dish[] = [
         heat: { method: 'bake' },
       },
       TOP_WITH_CHEESE,
-      ...BOIL_DRY_SIDE,
+
       ...serveHotSide(HOT_SIDES),
       ...SERVE_WITH_BREAD,
     ],

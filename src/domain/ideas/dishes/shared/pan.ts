@@ -316,7 +316,13 @@ export const PAN_DISHES: Dish[] = [
       {
         foods: combineSelectors(
           SEARED_FOODS,
-          selectRaw('sausage', 'bacon', 'frying_cheese', 'meat_substitute'),
+          selectRaw(
+            'shellfish',
+            'sausage',
+            'bacon',
+            'frying_cheese',
+            'meat_substitute',
+          ),
         ),
       },
       { foods: BOILED_VEGETABLES, minShare: 0.2 },
@@ -335,6 +341,7 @@ export const PAN_DISHES: Dish[] = [
           SEARED_FOODS,
           MEAT_ALTERNATIVES,
           selectGroups(
+            'shellfish',
             'sausage',
             'bacon',
             'onion',
@@ -525,7 +532,7 @@ export const PAN_DISHES: Dish[] = [
     requires: [{ foods: combineSelectors(SAUTEED_FOODS, GREENS), minCount: 2 }],
     maxGrams: 2200,
     allowsUnusualPairs: true,
-    fallbackFor: ['pasta', 'stir_fry', 'warm_salad'],
+    fallbackFor: ['pasta', 'stir_fry'],
     actions: SAUTE,
   },
   {

@@ -4,7 +4,7 @@ import {
   selectGroups,
   selectRaw,
 } from '../../selectors';
-import { BOIL_DRY_FOODS, BOIL_DRY_SIDE, boilFirst } from '../actions/boiling';
+import { BOIL_DRY_FOODS, boilFirst } from '../actions/boiling';
 import {
   COOK_EGGS_IN_HOLLOWS,
   ENRICH,
@@ -101,6 +101,7 @@ export const STARCH_DISHES: Dish[] = [
       '{base} with {food} and {sauce}',
       '[{style} ]{base} with {foods}',
       '{base} tossed in {sauce}',
+      '{base} tossed in {style} oil[ with {extras}]',
       '{base} in seasoned oil[ with {extras}]',
     ],
     requires: [{ foods: combineSelectors(PASTA, NOODLES), minShare: 0.12 }],
@@ -145,6 +146,35 @@ export const STARCH_DISHES: Dish[] = [
       SCRAMBLE_ASIDE,
       GLAZE,
       { text: 'Spoon over the cake.' },
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'crispy_pasta',
+    method: 'pan_fry',
+    presentation: 'frying_pan',
+    titles: ['Crisp-fried {base} with {foods}'],
+    requires: [
+      { foods: selectCooked('short_pasta'), minShare: 0.25 },
+      { foods: combineSelectors(FILLINGS, CHEESES) },
+    ],
+    maxGrams: 1200,
+    actions: [
+      HEAT_PAN,
+      {
+        foods: selectCooked('short_pasta'),
+        text: 'Spread out {foods} and fry for {minutes}, turning once, until blistered and piping hot. Lift out.',
+        heat: { method: 'pan_fry', minMinutes: 5, isSeparate: true },
+      },
+      { ...FRY, startsStep: true },
+      SEASON,
+      FOLD_IN_DELICATES,
+      SCRAMBLE_ASIDE,
+      {
+        mentions: PASTA,
+        text: 'Toss {foods} back through at the last moment, to keep the crunch.',
+      },
+      TOP_WITH_CHEESE,
       ...SERVE,
     ],
   },
@@ -207,9 +237,10 @@ export const STARCH_DISHES: Dish[] = [
     maxGrams: 4500,
     preheatText: HEAT_OVEN,
     actions: [
+      ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
       ROAST,
-      ...BOIL_DRY_SIDE,
+
       {
         foods: combineSelectors(
           PASTA,

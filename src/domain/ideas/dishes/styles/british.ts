@@ -58,6 +58,7 @@ import {
   CHEESES,
   COOKED_FISH,
   COOKED_VEGETABLES,
+  CRUSHABLE_POTATOES,
   EGGS,
   FATS,
   FILLINGS,
@@ -79,10 +80,7 @@ import type { Action, Cut, Dish } from '../types';
 const SAUSAGES = selectGroups('sausage');
 const BAKED_BEANS = selectGroups('sauced_bean');
 const SLICED_BREAD = selectGroups('sliced_bread');
-const CRUSHED_POTATOES = combineSelectors(
-  MASHABLES,
-  selectFoods('roast_potato'),
-);
+const CRUSHED_POTATOES = combineSelectors(MASH, CRUSHABLE_POTATOES);
 const SQUEAK_GREENS = selectGroups(
   'cabbage',
   'leafy_green',

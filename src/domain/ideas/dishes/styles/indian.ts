@@ -51,6 +51,7 @@ import {
   COOKED_POTATOES,
   COOKED_VEGETABLES,
   COOKING_SAUCES,
+  CRUSHABLE_POTATOES,
   DRY_LENTILS,
   EGGS,
   FATS,
@@ -106,6 +107,11 @@ const SERVE_WITH_RICE_OR_BREAD = [
   SERVE_COLD_SIDES,
 ];
 const FRY_IN_SPICES: Action = { ...FRY_WITH_POTATOES, emptyPanText: undefined };
+
+const CRUMBLE_CHEESE: Action = {
+  ...TOP_WITH_CHEESE,
+  otherFoods: selectFoods('feta', 'queso_fresco'),
+};
 
 const POUR_TARKA: Action = {
   otherFoods: combineSelectors(FLAVOURINGS, FATS),
@@ -209,6 +215,8 @@ export const INDIAN_DISHES: Dish[] = [
         text: 'Turn up the heat for {minutes}, until dry and catching at the edges.',
         heat: { method: 'pan_fry', minMinutes: 2 },
       },
+      COOK_EGGS_IN_HOLLOWS,
+      CRUMBLE_CHEESE,
       ...SERVE_WITH_RICE_OR_BREAD,
     ],
   },
@@ -349,6 +357,7 @@ export const INDIAN_DISHES: Dish[] = [
         heat: { method: 'pan_fry', minMinutes: 4 },
         startsStep: true,
       },
+      CRUMBLE_CHEESE,
       ...SERVE,
     ],
   },
@@ -500,7 +509,7 @@ export const INDIAN_DISHES: Dish[] = [
       FRY_IN_SPICES,
       FOLD_IN_DELICATES,
       {
-        mentions: COOKED_POTATOES,
+        mentions: CRUSHABLE_POTATOES,
         text: 'Lightly crush {foods}, turn up the heat and leave for {minutes}, until crusty.',
         heat: { method: 'pan_fry', minMinutes: 3 },
         startsStep: true,
@@ -577,6 +586,8 @@ export const INDIAN_DISHES: Dish[] = [
         heat: { method: 'pan_fry', minMinutes: 2 },
         startsStep: true,
       },
+      SCRAMBLE_ASIDE,
+      CRUMBLE_CHEESE,
       ...SERVE_WITH_RICE_OR_BREAD,
     ],
   },

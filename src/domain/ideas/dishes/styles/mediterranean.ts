@@ -288,6 +288,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     maxGrams: 1800,
     preheatText: HEAT_GRILL,
     actions: [
+      ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
       ...grillOnSkewers(
         combineSelectors(
@@ -297,7 +298,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
         ),
       ),
       TOP_WITH_CHEESE,
-      ...BOIL_DRY_SIDE,
+
       ...GARNISH,
       ...serveHotSide(GRAINS),
       ...SERVE_BREAD,
@@ -314,6 +315,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     maxGrams: 2000,
     preheatText: HEAT_OVEN,
     actions: [
+      ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
       {
         ...ROAST,
@@ -342,7 +344,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
         ],
       },
       ...FINISH_IN_OVEN,
-      ...BOIL_DRY_SIDE,
+
       ...SERVE_WITH_GRAINS,
     ],
   },

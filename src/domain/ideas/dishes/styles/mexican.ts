@@ -53,6 +53,7 @@ import { BREAD_CUTS, FINE_CUTS } from '../cuts';
 import {
   CHEESES,
   COOKING_SAUCES,
+  CRUSHABLE_POTATOES,
   EGGS,
   FILLINGS,
   FRIED_FOODS,
@@ -404,12 +405,15 @@ export const MEXICAN_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'frying_pan',
     titles: ['Taquería-style {base} with {foods}'],
-    requires: [{ foods: POTATOES, minShare: 0.25 }, { foods: FILLINGS }],
+    requires: [
+      { foods: CRUSHABLE_POTATOES, minShare: 0.25 },
+      { foods: FILLINGS },
+    ],
     maxGrams: 1700,
     actions: [
       ...FRY_FILLING,
       {
-        mentions: POTATOES,
+        mentions: CRUSHABLE_POTATOES,
         text: 'Crush {foods} into the spiced oil and leave for {minutes}, until crusty.',
         heat: { method: 'pan_fry', minMinutes: 2 },
       },
