@@ -135,16 +135,18 @@ export function fitDish(
     essentials.push(essential);
   }
 
-  // An unusual pair is worthwhile only when it lets one dish use everything.
-  const allowsUnusualPairs =
-    dish.allowsUnusualPairs && countMainFoods(available) <= MAX_MAIN_COUNT;
+  // An unusual pair or a second protein is worthwhile only if one dish could use everything.
+  const isShortList = countMainFoods(available) <= MAX_MAIN_COUNT;
+  const allowsUnusualPairs = dish.allowsUnusualPairs && isShortList;
+  const usualProteinCount = isShortList ? 2 : 1;
   const routes: Routes = new Map();
   const unusualIngredients: Ingredient[] = [];
   let compatible: Ingredient[] = [];
   for (const ingredient of new Set(essentials.concat(available))) {
     const actions = routeIngredient(dish, ingredient);
     const pairing =
-      actions && ratePairing(ingredient, compatible, pairingTable);
+      actions &&
+      ratePairing(ingredient, compatible, pairingTable, usualProteinCount);
     if (
       actions &&
       (pairing === 'good' || (pairing === 'unusual' && allowsUnusualPairs))

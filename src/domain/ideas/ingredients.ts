@@ -6,6 +6,7 @@ import {
   MIN_PIECES,
   type ConfirmedItem,
   type FoodCategory,
+  type FoodGroup,
   type FoodRef,
 } from '../foods/types';
 
@@ -41,21 +42,21 @@ const CATEGORY_PROMINENCE: FoodCategory[] = [
   'sauce',
 ];
 
-/** Vegetables that season a dish more than they define it. */
-const BACKGROUND_VEGETABLE_KEYS = [
-  'onion',
-  'red_onion',
-  'shallot',
-  'spring_onion',
-  'celery',
-];
+/** Groups that rank with another category: halloumi leads a dish, and onions only season it. */
+const PROMINENCE_OVERRIDES: Partial<Record<FoodGroup, FoodCategory>> = {
+  frying_cheese: 'plant_protein',
+  bacon: 'plant_protein',
+  cured_meat: 'plant_protein',
+  cooked_potato: 'vegetable',
+  cooked_vegetable: 'vegetable',
+  mash: 'vegetable',
+  onion: 'egg',
+  spring_onion: 'fruit',
+};
 
 function getProminenceRank({ food }: Ingredient): number {
-  if (food.group === 'frying_cheese') {
-    return CATEGORY_PROMINENCE.indexOf('plant_protein');
-  }
   return CATEGORY_PROMINENCE.indexOf(
-    BACKGROUND_VEGETABLE_KEYS.includes(food.foodKey) ? 'fruit' : food.category,
+    PROMINENCE_OVERRIDES[food.group] ?? food.category,
   );
 }
 

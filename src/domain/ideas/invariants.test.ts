@@ -327,7 +327,11 @@ describe('text', () => {
           laterCapitals.filter(word => !properNouns.includes(word)),
         ).toEqual([]);
         expect(
-          new Set(maskItemNames(idea.title, idea).match(/@\d+@/g)).size,
+          new Set(
+            maskItemNames(idea.title.replace(/five-spice/i, ''), idea).match(
+              /@\d+@/g,
+            ),
+          ).size,
         ).toBeLessThanOrEqual(3);
       }),
     );

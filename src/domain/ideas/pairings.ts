@@ -132,7 +132,7 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
   ['unusual', selectGroups('meat_substitute'), combineSelectors(MEAT, SEAFOOD)],
 ];
 
-const MAX_USUAL_PROTEIN_COUNT = 2;
+const MAX_PROTEIN_COUNT = 3;
 
 export function createPairingTable(ingredients: Ingredient[]): PairingTable {
   const table: PairingTable = new Map(
@@ -166,6 +166,7 @@ export function ratePairing(
   ingredient: Ingredient,
   dishIngredients: Ingredient[],
   table: PairingTable,
+  usualProteinCount: number,
 ): Pairing {
   const pairings: Pairing[] = [];
   table.get(ingredient)?.forEach((pairing, other) => {
@@ -184,11 +185,11 @@ export function ratePairing(
 
   if (
     pairings.includes('incompatible') ||
-    otherProteins.length > MAX_USUAL_PROTEIN_COUNT
+    otherProteins.length >= MAX_PROTEIN_COUNT
   ) {
     return 'incompatible';
   }
-  return pairings.length > 0 || otherProteinCount === MAX_USUAL_PROTEIN_COUNT
+  return pairings.length > 0 || otherProteinCount >= usualProteinCount
     ? 'unusual'
     : 'good';
 }

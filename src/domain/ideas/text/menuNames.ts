@@ -5,7 +5,7 @@ import type { Ingredient } from '../ingredients';
 /** A menu says `tomato soup` and `beef keema`, whatever the packet says. */
 const PACKAGING_PREFIX = /^(tinned|stir-fry|bone-in|whole|deli) /;
 const CUT_SUFFIX =
-  /^((?!veggie|meat-free).+) (mince|piece|drumstick|leg|wing|thigh|chop|steak|fillet|rib)$/;
+  /^((?!veggie|meat-free).+) (mince|piece|drumstick|leg|wing|thigh|chop|steak|fillet|rib|tikka)$/;
 
 /** Groups that a menu names in the plural, however many there are: `with peppers`. */
 const PLURAL_GROUPS: FoodGroup[] = [

@@ -21,7 +21,7 @@ import type { Action, Requirement } from '../types';
 export const POT_FOODS = combineSelectors(
   BROTH_FOODS,
   DRY_LENTILS,
-  selectGroups('potato', 'sauced_bean'),
+  selectGroups('potato'),
 );
 
 /** The water is scaled to all of the food, so a soup is thin unless most of that goes into the pot. */
