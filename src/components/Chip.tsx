@@ -43,7 +43,7 @@ export default function Chip({
       )}
     >
       {leading}
-      {icon && <Icon icon={icon} color={color} />}
+      {icon && <Icon icon={icon} size={16} color={color} />}
       <Typography variant="label" color={color} className="shrink">
         {label}
       </Typography>

@@ -11,30 +11,42 @@ interface DatePickerButtonProps {
   onSelect(date: LocalDate): void;
 }
 
-/** A button that gives way to the system's date picker. */
+/** A button that is replaced by the system's date picker when pressed. */
 export default function DatePickerButton({
   minimumDate,
   onSelect,
 }: DatePickerButtonProps): ReactElement {
-  const { DatePicker } = useServices().device;
-  const [isOpen, setIsOpen] = useState(false);
+  const { DatePicker, platform } = useServices().device;
+  const [draftDate, setDraftDate] = useState<Date | null>(null);
+  // Android's dialog has its own OK button. The iOS calendar reports every change of month as a selection.
+  const hasConfirmButton = platform === 'ios';
 
-  if (!isOpen) {
+  function confirmDate(date: Date): void {
+    setDraftDate(null);
+    onSelect(toLocalDate(date));
+  }
+
+  if (draftDate === null) {
     return (
       <Button
         label="Pick a date"
         variant="secondary"
         icon={CalendarDays}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setDraftDate(parseLocalDate(minimumDate))}
       />
     );
   }
   return (
-    <DatePicker
-      value={parseLocalDate(minimumDate)}
-      minimumDate={parseLocalDate(minimumDate)}
-      onSelect={date => onSelect(toLocalDate(date))}
-      onDismiss={() => setIsOpen(false)}
-    />
+    <>
+      <DatePicker
+        value={draftDate}
+        minimumDate={parseLocalDate(minimumDate)}
+        onSelect={hasConfirmButton ? setDraftDate : confirmDate}
+        onDismiss={() => setDraftDate(null)}
+      />
+      {hasConfirmButton && (
+        <Button label="Use this date" onPress={() => confirmDate(draftDate)} />
+      )}
+    </>
   );
 }

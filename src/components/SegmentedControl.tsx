@@ -18,6 +18,8 @@ interface SegmentedControlProps<Value> {
   segments: readonly Segment<Value>[];
   value: Value;
   onChange(value: Value): void;
+  /** Stretches the segments. Not for a wrapping row, where Yoga would reserve an extra line. */
+  isFullWidth?: boolean;
   /** Layout classes only. */
   className?: string;
 }
@@ -27,13 +29,17 @@ export default function SegmentedControl<Value extends string | number>({
   segments,
   value,
   onChange,
+  isFullWidth = false,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={clsx('flex-row rounded-full bg-surfaceMuted', className)}
+      className={clsx(
+        'flex-row justify-between rounded-full bg-surfaceMuted',
+        className,
+      )}
     >
       {segments.map(segment => {
         const isSelected = segment.value === value;
@@ -44,11 +50,11 @@ export default function SegmentedControl<Value extends string | number>({
             aria-label={segment.label}
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
-            className="min-h-11 min-w-11 grow p-[3px]"
+            className={clsx('min-h-11 min-w-11 p-[3px]', isFullWidth && 'grow')}
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-full px-1',
+                'grow items-center justify-center rounded-full px-1.5',
                 isSelected ? 'bg-surfaceRaised' : 'bg-surfaceMuted',
               )}
               style={isSelected ? SHADOWS.card : undefined}

@@ -5,6 +5,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { FONT_FAMILIES, MAX_FONT_SCALES, TEXT_SIZES } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import FieldError from './FieldError';
 import Icon from './Icon';
 import Typography from './Typography';
 
@@ -89,11 +90,7 @@ export default function TextField({
         />
         {trailing}
       </View>
-      {hasError && (
-        <Typography role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </Typography>
-      )}
+      {hasError && <FieldError message={errorMessage} />}
     </View>
   );
 }

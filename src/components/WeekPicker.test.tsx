@@ -23,6 +23,7 @@ it('rejects a date in the excluded week', async () => {
   await pressButton('Pick a date');
 
   fireEvent.changeText(screen.getByLabelText('Date'), '2027-01-15');
+  await pressButton('Use this date');
 
   expect(screen.getByText(/That’s the same week/)).toBeOnTheScreen();
 });

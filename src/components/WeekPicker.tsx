@@ -13,6 +13,7 @@ import { useNights } from '../hooks/useNights';
 import { useSetting } from '../hooks/useSetting';
 import { useToday } from '../hooks/useToday';
 import DatePickerButton from './DatePickerButton';
+import FieldError from './FieldError';
 import ListGroup from './ListGroup';
 import ListItem from './ListItem';
 import QueryBoundary from './QueryBoundary';
@@ -38,12 +39,12 @@ export default function WeekPicker({
     currentWeekStartDate,
     LISTED_WEEK_COUNT * DAYS_PER_WEEK,
   );
-  const [rejectionCount, setRejectionCount] = useState(0);
+  const [isDateRejected, setIsDateRejected] = useState(false);
 
   function selectDate(date: LocalDate): void {
     const weekStartDate = findWeekStartDate(date, weekStart);
     if (weekStartDate === excludedWeekStartDate) {
-      setRejectionCount(rejectionCount + 1);
+      setIsDateRejected(true);
     } else {
       onSelect(weekStartDate);
     }
@@ -83,17 +84,10 @@ export default function WeekPicker({
                 );
               })}
           </ListGroup>
-          {rejectionCount > 0 && (
-            <Typography role="alert" variant="caption" color="danger">
-              That’s the same week. Pick a date in another one.
-            </Typography>
+          {isDateRejected && (
+            <FieldError message="That’s the same week. Pick a date in another one." />
           )}
-          {/* The key restores the button after Android's dialog has closed on a rejected date. */}
-          <DatePickerButton
-            key={rejectionCount}
-            minimumDate={today}
-            onSelect={selectDate}
-          />
+          <DatePickerButton minimumDate={today} onSelect={selectDate} />
         </View>
       )}
     </QueryBoundary>

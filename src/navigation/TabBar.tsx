@@ -18,6 +18,7 @@ import {
   useScreenInsets,
 } from '../components/layout/useScreenInsets';
 import PressTarget from '../components/PressTarget';
+import { useToast } from '../components/toast/ToastContext';
 import Typography from '../components/Typography';
 import { SHADOWS } from '../theme/tokens';
 
@@ -39,6 +40,7 @@ export default function TabBar({
   navigation,
 }: BottomTabBarProps): ReactElement {
   const { bottom } = useScreenInsets();
+  const showToast = useToast();
   const frame = useSafeAreaFrame();
   const tabWidth = Math.min(
     MAX_TAB_WIDTH,
@@ -48,6 +50,11 @@ export default function TabBar({
   const indicatorStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(indicatorOffset, INDICATOR_SPRING) }],
   }));
+
+  function openTab(routeName: string): void {
+    showToast(null);
+    navigation.navigate(routeName);
+  }
 
   return (
     <View
@@ -72,7 +79,7 @@ export default function TabBar({
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={route.name}
-              onPress={() => navigation.navigate(route.name)}
+              onPress={() => openTab(route.name)}
               className="items-center justify-center gap-0.5"
               style={{ width: tabWidth }}
             >

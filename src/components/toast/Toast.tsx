@@ -1,10 +1,11 @@
 import { type ReactElement, useLayoutEffect, useRef } from 'react';
-import { AccessibilityInfo, type ViewStyle, View } from 'react-native';
+import { type ViewStyle, View } from 'react-native';
 import { NotifierRoot } from 'react-native-notifier';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import ThemeScope from '../../theme/ThemeScope';
 import { SHADOWS } from '../../theme/tokens';
 import Button from '../Button';
+import { useAnnouncement } from '../useAnnouncement';
 import type { ToastOptions } from './ToastContext';
 import ToastMessage from './ToastMessage';
 
@@ -28,10 +29,8 @@ export default function Toast({
   const notifierRef = useRef<NotifierRoot>(null);
   const duration = action || detail ? LONG_DURATION_MS : SHORT_DURATION_MS;
 
+  useAnnouncement(detail ? `${message}. ${detail}` : message);
   useLayoutEffect(() => {
-    AccessibilityInfo.announceForAccessibility(
-      detail ? `${message}. ${detail}` : message,
-    );
     notifierRef.current?.showNotification({
       Component: ToastMessage,
       componentProps: { message, detail, kind },

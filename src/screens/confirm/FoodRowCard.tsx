@@ -109,7 +109,6 @@ function FoodRowCard({ row }: { row: FoodRow }): ReactElement {
           segments={STATE_SEGMENTS}
           value={item.state}
           onChange={state => setItem(row.id, { ...item, state })}
-          className="grow"
         />
       </View>
     </Card>

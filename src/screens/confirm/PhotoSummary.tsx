@@ -55,6 +55,7 @@ export default function PhotoSummary({
           <Image
             key={uri}
             source={{ uri }}
+            accessible
             aria-label="Your photo"
             resizeMode="contain"
             className="aspect-square w-full rounded-card bg-surfaceMuted"

@@ -5,8 +5,8 @@ import Card from '../../components/Card';
 import MealThumbnail from '../../components/illustration/MealThumbnail';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import Typography from '../../components/Typography';
-import { formatKcal } from '../../domain/ideas/labels';
 import type { Idea } from '../../domain/ideas/types';
+import { formatIdeaSummary } from '../../domain/planning/nightDetail';
 
 const MAX_NAMED_OMISSION_COUNT = 2;
 
@@ -46,7 +46,7 @@ export default function IdeaCard({
           {idea.title}
         </Typography>
         <Typography variant="caption" color="textSecondary">
-          {`${idea.minutes} min · ${formatKcal(idea.kcalApprox)}`}
+          {formatIdeaSummary(idea)}
         </Typography>
         <View className="items-start pt-0.5">
           <Badge

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import Chip from '../../components/Chip';
 import ScrollContent from '../../components/layout/ScrollContent';
 import StackLayout from '../../components/layout/StackLayout';
+import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { getConfirmedItems } from '../../domain/confirmation/rows';
 import { generateIdeas } from '../../domain/ideas/generateIdeas';
@@ -28,6 +29,7 @@ export default function IdeasScreen({
 }: StackRouteProps<'Ideas'>): ReactElement {
   const rows = useStore(useStores().scanSession, session => session.rows);
   const { filters, customStyles, setFilters } = useIdeaFilters();
+  const isNarrowScreen = useIsNarrowScreen();
   const items = useMemo(() => getConfirmedItems(rows), [rows]);
   const ideas = useMemo(() => generateIdeas(items, filters), [items, filters]);
 
@@ -39,7 +41,7 @@ export default function IdeasScreen({
           customStyles={customStyles}
           onSelect={style => setFilters({ ...filters, style })}
         />
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap gap-1.5">
           <SegmentedControl<number>
             label="Longest cooking time"
             segments={TIME_SEGMENTS}
@@ -50,7 +52,7 @@ export default function IdeasScreen({
           <Chip
             role="switch"
             label="Vegetarian"
-            icon={Leaf}
+            icon={isNarrowScreen ? undefined : Leaf}
             isSelected={filters.vegetarian}
             onPress={() =>
               setFilters({ ...filters, vegetarian: !filters.vegetarian })

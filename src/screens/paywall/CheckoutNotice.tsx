@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
 import Notice from '../../components/Notice';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { CheckoutIssue } from './useCheckout';
 
 const NOTICES: Record<CheckoutIssue, ComponentProps<typeof Notice>> = {
@@ -44,5 +45,7 @@ export default function CheckoutNotice({
 }: {
   issue: CheckoutIssue;
 }): ReactElement {
-  return <Notice {...NOTICES[issue]} />;
+  const notice = NOTICES[issue];
+  useAnnouncement(`${notice.title} ${notice.message}`);
+  return <Notice {...notice} />;
 }

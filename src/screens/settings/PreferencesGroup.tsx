@@ -41,6 +41,7 @@ export default function PreferencesGroup(): ReactElement {
       <View className="pb-3">
         <ListItem icon={CalendarDays} title="First day of the week" />
         <SegmentedControl
+          isFullWidth
           label="First day of the week"
           segments={WEEK_START_SEGMENTS}
           value={weekStart}

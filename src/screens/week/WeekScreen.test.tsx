@@ -125,6 +125,7 @@ describe('changing week', () => {
     await pressButton('Pick a date');
 
     await fillField('Date', '2027-06-17');
+    await pressButton('Use this date');
 
     expect(screen.getByText('14 – 20 June')).toBeOnTheScreen();
   });
