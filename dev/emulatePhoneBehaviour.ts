@@ -1,5 +1,6 @@
-import { BackHandler, TextInput } from 'react-native';
+import { BackHandler, Dimensions, TextInput } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { getPreviewOption } from './previewOptions';
 
 /** Makes the Escape key act as Android's back button. */
 function emulateBackButton(): void {
@@ -36,6 +37,9 @@ export function emulatePhoneBehaviour(): void {
   // BottomSheetTextInput calls currentlyFocusedInput on blur.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+  });
+  Object.assign(Dimensions.get('window'), {
+    fontScale: Number(getPreviewOption('textSize')) / 100,
   });
   // Hides inactive tabs.
   enableScreens();

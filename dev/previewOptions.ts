@@ -11,7 +11,7 @@ export const PREVIEW_OPTIONS = {
   ],
   camera: ['allowed', 'denied', 'missing'],
   detector: ['working', 'timeout', 'empty', 'error'],
-  database: ['working', 'full', 'unreadable'],
+  database: ['working', 'slow', 'full', 'corrupt', 'unreadable'],
   files: ['working', 'failing'],
   platform: ['ios', 'android'],
   textSize: ['100', '200'],

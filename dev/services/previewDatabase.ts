@@ -6,6 +6,23 @@ import { getPreviewOption } from '../previewOptions';
 import { insertSampleData } from '../sampleData';
 import { createSqlJsConnection } from './sqlJsConnection';
 
+const SLOW_READ_MS = 5000;
+
+/** Delays or rejects `sql` as the `database` option requires. */
+async function simulateFault(sql: string): Promise<void> {
+  const option = getPreviewOption('database');
+  const isRead = /^\s*(SELECT|WITH)/.test(sql);
+  if (option === 'slow' && isRead) {
+    await new Promise(resolve => setTimeout(resolve, SLOW_READ_MS));
+  }
+  if (option === 'corrupt' && isRead) {
+    throw new Error('database disk image is malformed');
+  }
+  if (option === 'full' && sql.startsWith('INSERT')) {
+    throw new Error('database or disk is full');
+  }
+}
+
 /** Opens SQLite in memory and copies its file to IndexedDB after each commit. Sample data has its own file. */
 export async function openPreviewConnection(): Promise<SqlConnection> {
   if (getPreviewOption('database') === 'unreadable') {
@@ -32,9 +49,7 @@ export async function openPreviewConnection(): Promise<SqlConnection> {
       sql: string,
       parameters?: SqlValue[],
     ): Promise<Row[]> {
-      if (sql.startsWith('INSERT') && getPreviewOption('database') === 'full') {
-        throw new Error('database or disk is full');
-      }
+      await simulateFault(sql);
       const rows = await memoryConnection.executeSql<Row>(sql, parameters);
       if (/^PRAGMA (foreign_keys|secure_delete) =/.test(sql)) {
         connectionPragmas.push(sql);
