@@ -173,3 +173,7 @@ export const CATEGORY_DEFAULTS: Record<FoodCategory, FoodDefaults> = {
 export function isMainCategory(category: FoodCategory): boolean {
   return category !== 'sauce' && category !== 'spice';
 }
+
+export function isMeatOrFish(food: FoodRef | undefined): boolean {
+  return food?.category === 'meat' || food?.category === 'fish';
+}

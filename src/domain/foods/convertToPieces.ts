@@ -1,4 +1,4 @@
-import { MEASURE_GRAMS, PACKAGE_GRAMS } from './measures';
+import { MEASURE_GRAMS, PACKAGE_GRAMS, WHOLE_MEASURES } from './measures';
 import type { Quantity } from './parseQuantity';
 import { MIN_PIECES, type FoodRef, type FoodState } from './types';
 
@@ -12,9 +12,9 @@ function calculatePiecesPerMeasure(
   food: FoodRef,
   state: FoodState,
 ): number {
+  const piecesPerWhole =
+    (food.gramsPerWhole ?? food.gramsPerPiece) / food.gramsPerPiece;
   if (measure === undefined) {
-    const piecesPerWhole =
-      (food.gramsPerWhole ?? food.gramsPerPiece) / food.gramsPerPiece;
     // "8 mushrooms" are 2 handfuls, but "2 broccoli" is 2 handfuls rather than 2 heads.
     return isShareOfWhole ? piecesPerWhole : Math.min(piecesPerWhole, 1);
   }
@@ -23,6 +23,9 @@ function calculatePiecesPerMeasure(
   }
   if (measure === food.unit) {
     return 1;
+  }
+  if (WHOLE_MEASURES.includes(measure)) {
+    return piecesPerWhole;
   }
   const pieceGrams =
     state === 'raw'

@@ -58,12 +58,9 @@ it('treats a custom pulse as needing soaking', () => {
 });
 
 it('lists the categories that do not decide vegetarian', () => {
-  expect(FOOD_CATEGORIES.filter(isVegetarianAmbiguous)).toEqual([
-    'cheese',
-    'pasta',
-    'prepared',
-    'sauce',
-  ]);
+  expect(
+    FOOD_CATEGORIES.filter(category => isVegetarianAmbiguous(category, 'Oca')),
+  ).toEqual(['cheese', 'pasta', 'prepared', 'sauce']);
 });
 
 it.each([
@@ -77,3 +74,9 @@ it.each([
     expect(buildFood(category, vegetarian).vegetarian).toBe(expected);
   },
 );
+
+it('does not let the category make a name with meat vegetarian', () => {
+  const item = createCustomItem({ name: 'ham toastie', category: 'bread' });
+
+  expect(getItemFood(item).vegetarian).toBe(false);
+});

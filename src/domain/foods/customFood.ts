@@ -1,7 +1,13 @@
 import { capitalizeText } from '../formatText';
 import { collapseWhitespace, normalizeText } from '../normalizeText';
 import { applyFoodDefaults, FOODS } from './catalog';
-import { CATEGORY_DEFAULTS, isMainCategory } from './categoryDefaults';
+import {
+  CATEGORY_DEFAULTS,
+  isMainCategory,
+  isMeatOrFish,
+} from './categoryDefaults';
+import { findFoodByTokens } from './phraseIndex';
+import { tokenize } from './tokenize';
 import {
   MIN_PIECES,
   type ConfirmedItem,
@@ -75,12 +81,21 @@ interface CustomItemInput {
   state?: FoodState;
 }
 
-/** Returns whether `category` holds both vegetarian and non-vegetarian foods. */
-export function isVegetarianAmbiguous(category: FoodCategory): boolean {
-  return VEGETARIAN_AMBIGUOUS_CATEGORIES.includes(category);
+/** Returns whether `category` leaves it open, or is vegetarian while `name` mentions meat or fish. */
+export function isVegetarianAmbiguous(
+  category: FoodCategory,
+  name: string,
+): boolean {
+  const mentionsMeat = tokenize(name).some(token =>
+    isMeatOrFish(findFoodByTokens([token])),
+  );
+  return (
+    VEGETARIAN_AMBIGUOUS_CATEGORIES.includes(category) ||
+    (CATEGORY_DEFAULTS[category].vegetarian && mentionsMeat)
+  );
 }
 
-/** Returns an item of a food that the catalog lacks. `vegetarian` applies only to an ambiguous category. */
+/** Returns an item of a food that the catalog lacks. `vegetarian` applies only if it is ambiguous. */
 export function createCustomItem({
   name,
   category,
@@ -101,7 +116,7 @@ export function createCustomItem({
     state,
     isMain: isMainCategory(category),
     category,
-    ...(isVegetarianAmbiguous(category) && { vegetarian }),
+    ...(isVegetarianAmbiguous(category, label) && { vegetarian }),
   };
 }
 
@@ -138,7 +153,7 @@ export function buildCustomFood({
     gramsPerPiece: defaults.gramsPerPiece,
     dryGramsPerPiece: defaults.dryGramsPerPiece,
     cookMinutesRaw: getLongestCookMinutes(category),
-    ...(isVegetarianAmbiguous(category) && { vegetarian }),
+    ...(isVegetarianAmbiguous(category, label) && { vegetarian }),
     ...(isCutSmall && {
       rawPreparation: { verb: 'cut', suffix: 'into small pieces' },
     }),

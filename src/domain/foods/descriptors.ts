@@ -16,7 +16,7 @@ export const COOKING_TOKENS = new Set(
 const GENERAL_DESCRIPTORS = new Set([
   ...COOKING_TOKENS,
   ...parseTokenList(`
-    a an the of some my our few bit little lot half quarter rest last
+    a an the of some my our few bit little lot load half quarter rest last
     leftover remaining spare old stale wilted yesterday night homemade takeaway
     large big medium small mini jumbo extra thick thin long whole
     fresh freshly frozen defrosted thawed chilled cold ripe organic plain natural
@@ -27,7 +27,8 @@ const GENERAL_DESCRIPTORS = new Set([
     boneless skinless seedless unsalted unsweetened unbleached nonfat lowfat
     piece slice chunk portion serving handful bunch head bowl plate cup
     bag pack packet box tub pot jar bottle bottled carton punnet block
-    tbsp tsp spoonful splash pinch knob dollop
+    tbsp tsp spoonful splash pinch knob dollop tray pouch
+    marinated
   `),
 ]);
 
@@ -106,7 +107,19 @@ const RESTRICTED_DESCRIPTORS = new Map(
     ground: ['spice', 'nut'],
     minced: ['spice', 'vegetable'],
     smoked: ['meat', 'cheese', 'tofu', 'spice', 'smoked_fish'],
-    joint: ['meat'],
+    joint: ['poultry', 'red_meat', 'bone_in_meat', 'stewing_meat', 'bacon'],
+    mashed: [
+      'vegetable',
+      'pulse',
+      'fruit',
+      'prepared',
+      'egg',
+      'tofu',
+      'cheese',
+      'aromatic',
+      'tinned_fish',
+    ],
+    scrambled: ['egg', 'tofu', 'prepared'],
     unsmoked: ['meat'],
     fillet: ['meat', 'fish'],
     strip: ['meat', 'vegetable', 'plant_protein'],

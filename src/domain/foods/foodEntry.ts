@@ -1,11 +1,12 @@
 import { collapseWhitespace } from '../normalizeText';
+import { isMeatOrFish } from './categoryDefaults';
 import { convertToPieces } from './convertToPieces';
 import { isDescriptor } from './descriptors';
 import { findFood } from './findFood';
 import { inferState } from './inferState';
 import { parseQuantity, type Quantity } from './parseQuantity';
 import { findFoodByTokens } from './phraseIndex';
-import { tokenize } from './tokenize';
+import { splitWords, tokenize } from './tokenize';
 import { MIN_PIECES, type FoodRef, type FoodState } from './types';
 
 export interface FoodEntry {
@@ -33,12 +34,30 @@ const BASIC_NAME_PATTERNS = [
 ];
 const STATE_WORD_PATTERN = /\b(left[ -]?overs?|(un)?cooked|raw|some)\b/gi;
 
+/** Letters and digits that `tokenize` discards, such as Cyrillic, Arabic and Chinese. */
+const NON_LATIN_PATTERN = /[\u0370-\u1DBF\u3040-\uD7FF]/;
+
 /** Returns whether `name` is plain cooking oil, salt or water. */
 export function isBasicName(name: string): boolean {
   const baseName = tokenize(name)
     .filter(token => !isDescriptor(token))
     .join(' ');
   return BASIC_NAME_PATTERNS.some(pattern => pattern.test(baseName));
+}
+
+/** Returns whether a plural food precedes another food: "eggs noodles" are not egg noodles. */
+function hasPluralModifier(name: string): boolean {
+  const words = splitWords(name).filter(word => !isDescriptor(word));
+  const foods = words.map(word => findFoodByTokens(tokenize(word)));
+  return words.some((word, index) => {
+    const nextFood = foods[index + 1];
+    const isPlural =
+      word.endsWith('s') && word === foods[index]?.pluralLabel.toLowerCase();
+    // "Veg curry" is one dish, but "veg chicken" may include real chicken.
+    return word === 'veg'
+      ? isMeatOrFish(nextFood)
+      : isPlural && nextFood !== undefined;
+  });
 }
 
 /** Returns `entry` as `food`, with the pieces and state that its text means for that food. */
@@ -76,6 +95,6 @@ export function parseFoodEntry(sourceText: string): FoodEntry {
       name: collapseWhitespace(name.replace(STATE_WORD_PATTERN, '')),
       quantity,
     },
-    food,
+    NON_LATIN_PATTERN.test(name) || hasPluralModifier(name) ? undefined : food,
   );
 }

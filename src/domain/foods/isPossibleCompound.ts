@@ -28,6 +28,10 @@ function isBasicOrOfKind({ food }: FoodEntry, kinds: FoodKind[]): boolean {
 
 /** Returns whether `entries`, typed with only spaces between them, could be the name of one food. */
 export function isPossibleCompound(entries: FoodEntry[]): boolean {
+  // Before another food, "veggie" means meat-free and not vegetables.
+  if (entries.slice(0, -1).some(entry => /\bveggie$/i.test(entry.sourceText))) {
+    return true;
+  }
   if (entries.length !== 2) {
     return false;
   }

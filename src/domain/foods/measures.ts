@@ -29,6 +29,9 @@ export const PACKAGE_GRAMS = new Map(
   }),
 );
 
+/** Measures that mean one whole food. */
+export const WHOLE_MEASURES = ['head', 'bulb'];
+
 /** Measures that count as one piece of any food. */
 const PIECE_MEASURES = [
   'piece',
@@ -44,6 +47,8 @@ const PIECE_MEASURES = [
   'spoonful',
   'bit',
   'bunch',
+  'tray',
+  'pouch',
   'tub',
   'pot',
   'box',
@@ -80,6 +85,7 @@ export function findMeasure(word: string): string | undefined {
   const measure = MEASURE_SYNONYMS.get(singular) ?? singular;
   return MEASURE_GRAMS.has(measure) ||
     PACKAGE_GRAMS.has(measure) ||
+    WHOLE_MEASURES.includes(measure) ||
     PIECE_MEASURES.includes(measure)
     ? measure
     : undefined;

@@ -1,6 +1,8 @@
 import { collapseWhitespace } from '../normalizeText';
+import { correctSpelling } from './correctSpelling';
 import { isDescriptor } from './descriptors';
 import { parseFoodEntry, type FoodEntry } from './foodEntry';
+import { inferState } from './inferState';
 import { isPossibleCompound } from './isPossibleCompound';
 import { tokenize } from './tokenize';
 
@@ -12,8 +14,10 @@ const MAX_WORDS_PER_FOOD = 7;
 const MAX_CONJUNCTIONS_PER_FOOD = 2;
 
 const LIST_MARKER_PATTERN = /^\s*(\d+[.)]\s|[-–*](?!\d))/gm;
-const EMOJI_PATTERN =
-  /[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2190-\u2BFF]|\uFE0F|[\u200B-\u200D]/g;
+const EMOJI_PATTERN = /[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2190-\u2BFF]|\uFE0F/g;
+/** Zero-width characters and text direction marks. */
+const INVISIBLE_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
+const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
 const PUNCTUATION_PATTERN = /["“”#$:<=>@[\\\]^_`{}~*–—…]|\s-+(?!\d)/g;
 const FILLER_PATTERN =
   /\b((i|we)(['’]ve| have)?( got)?(?= )|also|about|approx|maybe|just|please|left(?![ -]?over))\b/gi;
@@ -21,10 +25,12 @@ const PARTLY_COOKED_PATTERN =
   /\b(half|part|partly|partially|par|semi|under|un|not)[ -]?(cooked|boiled|baked)\b/gi;
 /** Excludes the punctuation of "1,5", "1.5" and "1/2". */
 const SEPARATOR_PATTERN = /[;\n\r\t|•!?，、]|[,./](?!\d)/;
-const CONJUNCTION_PATTERN = /(?:^| )(?:and|with|plus|&|\+)(?= |$)/i;
+const CONJUNCTION_PATTERN = /(?:^| )(?:and|n|with|plus|&|\+)(?= |$)/i;
 
 function cleanText(text: string): string {
   return text
+    .replace(INVISIBLE_PATTERN, ' ')
+    .replace(FULL_WIDTH_PATTERN, character => character.normalize('NFKC'))
     .replace(LIST_MARKER_PATTERN, '')
     .replace(EMOJI_PATTERN, ' ')
     .replace(PUNCTUATION_PATTERN, ' ')
@@ -33,6 +39,7 @@ function cleanText(text: string): string {
     .replace(/\band a half\b/gi, '½')
     .replace(/\b(lbs?|oz|tbsp|tsp)\./gi, '$1')
     .replace(/\bsalt[, ]+pepper\b/gi, 'salt and pepper')
+    .replace(/([a-z]) -(?=\d)/gi, '$1 ')
     .replace(/×/g, ' x ')
     .replace(/[&+]/g, ' $& ')
     .replace(/(\D),/g, '$1, ');
@@ -73,6 +80,20 @@ function splitAtSeparators(text: string): string[] {
   return segments;
 }
 
+function isStateWord(part: string): boolean {
+  return !part.includes(' ') && inferState(part, undefined) !== undefined;
+}
+
+/** Returns whether the part at `index` ends an earlier entry: "eggs x3 rice", "ham raw rice cooked". */
+function modifiesPrecedingFood(parts: string[], index: number): boolean {
+  return (
+    index > 0 &&
+    (/^x\d*$/i.test(parts[index]) ||
+      /^x$/i.test(parts[index - 1]) ||
+      (isStateWord(parts[index]) && isStateWord(parts[parts.length - 1])))
+  );
+}
+
 /** Returns the longest recognized entry at the end of `parts`, and the parts before it. */
 function parseLastEntry(
   parts: string[],
@@ -85,11 +106,7 @@ function parseLastEntry(
     index += 1
   ) {
     const entry = parseFoodEntry(parts.slice(index).join(separator));
-    // In "eggs x3 rice", the count belongs to the preceding food.
-    const hasPrecedingCount =
-      (index > 0 && /^x\d*$/i.test(parts[index])) ||
-      /^x$/i.test(parts[index - 1] ?? '');
-    if (isRecognized(entry) && !hasPrecedingCount) {
+    if (isRecognized(entry) && !modifiesPrecedingFood(parts, index)) {
       return { entry, precedingParts: parts.slice(0, index) };
     }
   }
@@ -110,10 +127,15 @@ function parseWordList(words: string[]): FoodEntry[] | undefined {
 }
 
 function parseUnseparatedText(text: string): FoodEntry[] {
-  const entries = parseWordList(text.split(' '));
-  return entries && !isPossibleCompound(entries)
-    ? entries
-    : [parseFoodEntry(text)];
+  const words = text.split(' ');
+  const entries = parseWordList(words.map(correctSpelling));
+  if (!entries || isPossibleCompound(entries)) {
+    return [parseFoodEntry(text)];
+  }
+  // Corrections only locate the boundaries. A misspelt food stays unmatched, so the user chooses it.
+  return entries.map(({ sourceText }) =>
+    parseFoodEntry(words.splice(0, sourceText.split(' ').length).join(' ')),
+  );
 }
 
 /** Parses the phrases between conjunctions, rejoining those of one name: "mac and cheese". */

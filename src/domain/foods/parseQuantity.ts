@@ -35,6 +35,7 @@ const ADDENDS = new Map([
 const MULTIPLIERS = new Map(
   Object.entries({
     quarter: 0.25,
+    quarters: 0.25,
     half: 0.5,
     couple: 2,
     pair: 2,
@@ -72,7 +73,7 @@ function isAmountWord(word: string): boolean {
   return parseNumber(word) !== undefined || MULTIPLIERS.has(word);
 }
 
-function isQuantityWord(word: string): boolean {
+export function isQuantityWord(word: string): boolean {
   return (
     isAmountWord(word) ||
     LINKING_WORDS.includes(word) ||
@@ -91,9 +92,17 @@ function calculateAmount(words: string[]): number {
   );
 }
 
+/** Rewrites packs of a stated size as products: "2 packs of 6" is "2 x 6", and "2 200 g" is "2 x 200 g". */
+function expandPackSizes(text: string): string {
+  return text
+    .replace(/\b(pack|packet|box|bag|tray)(e?s)? of (?=\d)/, 'x ')
+    .replace(/\b([3-9]|\d\d) pack\b/, '$1')
+    .replace(/\b(\d+|one|two|three|four) (?=\d+ (g|oz|ml)\b)/, '$1 x ');
+}
+
 function buildQuantity(words: string[]): Quantity {
-  const measures = words.flatMap(word => findMeasure(word) ?? []);
-  const text = words.join(' ');
+  const text = expandPackSizes(words.join(' '));
+  const measures = text.split(' ').flatMap(word => findMeasure(word) ?? []);
   // The weight on a tin includes its liquid, so "2 x 400 g tins" counts tins.
   const isTin = measures.includes('tin');
   const factors = (isTin ? text.replace(/\S+ (g|oz|ml)\b/, '') : text).split(

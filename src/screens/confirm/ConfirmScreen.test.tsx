@@ -59,6 +59,7 @@ describe('typed input', () => {
     ['25 eggs', 'Each food can have 1 to 20 pieces.'],
     ['0 eggs', 'Each food can have 1 to 20 pieces.'],
     ['???', 'Type the name of a food, like “2 eggs”.'],
+    ['pasta mince', /put commas between foods/],
     ['olive oil', 'No need to add oil, salt or water'],
   ])('explains why "%s" is not added', async (text, expectedMessage) => {
     await addFoods(text);

@@ -59,7 +59,7 @@ export function useEntryItem(): ResolveItem {
     if (category === undefined) {
       return undefined;
     }
-    if (!isVegetarianAmbiguous(category)) {
+    if (!isVegetarianAmbiguous(category, entry.name)) {
       return createCustomItem({ ...entry, category });
     }
     const vegetarian = await askIsVegetarian(entry.name);

@@ -60,7 +60,10 @@ export function useFoodInput(): FoodInput {
       });
       return undefined;
     }
-    return `We don’t know “${entry.name}”. Choose below, or check the spelling.`;
+    const advice = entry.name.includes(' ')
+      ? 'put commas between foods'
+      : 'check the spelling';
+    return `We don’t know “${entry.name}”. Choose below, or ${advice}.`;
   }
 
   function submitText(activeItem?: ConfirmedItem): boolean {
