@@ -26,6 +26,7 @@ describe('matchPackageText', () => {
     ['Salmon fillets with\nlemon and dill', 'salmon'],
     ['MEAT FREE\n6 Cumberland Style Sausages', 'veggie_sausage'],
     ['Quorn\n\nMince', 'veggie_mince'],
+    ['4 Cod Fillets\nin crispy batter', 'battered_fish'],
   ])('reads the product in %j', (text, expectedKey) => {
     expect(matchFoodKeys(text)).toEqual([expectedKey]);
   });
@@ -54,6 +55,7 @@ describe('matchPackageText', () => {
     'GRAHAM CRACKERS',
     'Strawberry Yoghurt',
     'Banana Milk',
+    'Alpro\nAlmond',
     'Strawberry\n\nYoghurt',
     'Tikka Masala\nCooking Sauce',
     'Corn Flakes',
@@ -143,6 +145,16 @@ describe('matchPackageText', () => {
     expect(matchFoodKeys(word)).toEqual([]);
   });
 
+  it.each([
+    'CHICKEN & VEGETABLE SOUP',
+    'BAKED BEANS\nWITH PORK SAUSAGES',
+    'Bacon Mac and Cheese',
+    'Prawn Coleslaw',
+    'Beef Dripping Chips',
+  ])('finds no vegetarian food in %j', text => {
+    expect(matchPackageText(text).filter(food => food.vegetarian)).toEqual([]);
+  });
+
   it('reads each of several packages', () => {
     const text = 'Carrots 1kg\n\nCheese & Onion Crisps\n\nSoy Sauce\n\n6 Eggs';
 
@@ -191,6 +203,13 @@ describe('findPackageItems', () => {
     ['Chicken Breast\nCooked in 20 minutes', 'raw'],
     ['Chicken Breast\nCooked weight 120g', 'raw'],
     ['Beef Chuck Roast', 'raw'],
+    ['Slow Roast Pork Shoulder Joint', 'raw'],
+    ['SOUTHERN FRIED\nCHICKEN MINI FILLETS', 'raw'],
+    ['CHARGRILLED CHICKEN\n\nMust be cooked', 'raw'],
+    ['Basmati Rice 1kg', 'raw'],
+    ['Basmati Rice\nReady in 2 minutes', 'cooked'],
+    ['RED KIDNEY BEANS\n\nSoak overnight', 'raw'],
+    ['Microwave\nBasmati Rice', 'cooked'],
     ['Roasted Garlic Chicken Breasts', 'raw'],
     ['Roast Beef Joint\nCook from frozen', 'raw'],
   ])('reads the state in %j', (text, expectedState) => {

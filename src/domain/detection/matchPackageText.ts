@@ -8,7 +8,7 @@ import { splitPackages } from './packageText/splitPackages';
 export function findPackageItems(text: string): ConfirmedItem[] {
   return splitPackages(text).flatMap(label =>
     findProductNames(label.lines).flatMap(
-      name => createPackageItem(name, label) ?? [],
+      name => createPackageItem(name, label, text) ?? [],
     ),
   );
 }

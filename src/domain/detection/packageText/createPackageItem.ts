@@ -1,8 +1,10 @@
+import { isMeatOrFish } from '../../foods/categoryDefaults';
 import { convertToPieces } from '../../foods/convertToPieces';
 import { isDescriptor } from '../../foods/descriptors';
 import { findFood } from '../../foods/findFood';
 import { inferState } from '../../foods/inferState';
 import { createItem } from '../../foods/items';
+import { findFoodByTokens } from '../../foods/phraseIndex';
 import {
   type ConfirmedItem,
   type FoodCategory,
@@ -22,6 +24,9 @@ const DOZEN = 12;
 const COUNTED_CATEGORIES: FoodCategory[] = ['meat', 'fish', 'bread'];
 const TIN_LIQUID_PATTERN =
   /^in\b.*\b(juice|brine|water|oil|syrup|tomato sauce)\b/;
+const COATING_PATTERN = /^in\b.*\b(batter|breadcrumb|crumb)\b/;
+const READY_RICE_PATTERN = /^microwav|\bready in (2 min|90 sec)/im;
+const SOAKING_PATTERN = /\bsoak(ed)?\s+(overnight|in|for|before)\b/i;
 
 function joinDescriptors(terms: Term[]): string {
   return joinTerms(terms.filter(term => isDescriptor(term.text)));
@@ -29,9 +34,12 @@ function joinDescriptors(terms: Term[]): string {
 
 /** Applies the name's descriptors: "chopped Italian tomatoes" are tinned, and "dried mango" is not mango. */
 function resolveFood(
-  { leadingTerms, head, trailingTerms }: ProductName,
+  { leadingTerms, head, trailingTerms, accompaniment }: ProductName,
   isTinned: boolean,
 ): FoodRef | undefined {
+  if (COATING_PATTERN.test(joinTerms(accompaniment))) {
+    return findFood(`breaded ${head.text}`);
+  }
   const leadingName = `${joinDescriptors(leadingTerms)} ${head.text}`;
   const fullName = `${leadingName} ${joinDescriptors(trailingTerms)}`;
   const tinnedFood = isTinned ? findFood(`tinned ${head.text}`) : undefined;
@@ -43,12 +51,40 @@ function resolveFood(
   );
 }
 
+/** Returns a food that is vegetarian only if the package is: "chicken and vegetable soup" is plain soup. */
+function resolveDiet(
+  name: ProductName,
+  label: PackageLabel,
+  food: FoodRef,
+): FoodRef | undefined {
+  if (label.lines.flat().some(term => MEAT_FREE_TOKENS.has(term.text))) {
+    return food.vegetarian ? food : findFood(`vegetarian ${name.head.text}`);
+  }
+  const addedTerms = /^(with|in)\b/.test(joinTerms(name.accompaniment))
+    ? name.accompaniment
+    : [];
+  const hasAnimalProduct = [...name.leadingTerms, ...addedTerms].some(
+    term => term.food?.vegetarian === false,
+  );
+  // The flavour of noodles is in a sachet, which no idea uses.
+  if (!food.vegetarian || !hasAnimalProduct || food.group === 'noodle') {
+    return food;
+  }
+  const genericFood = findFoodByTokens(name.head.text.split(' ').slice(-1));
+  return genericFood?.vegetarian ? undefined : genericFood;
+}
+
 /** A cooking word counts only before the product: "roast beef" is cooked, "chuck roast" is not. */
 function resolveState(
   { leadingTerms, head, trailingTerms }: ProductName,
+  label: PackageLabel,
   food: FoodRef,
   isTinned: boolean,
-): FoodState {
+): FoodState | undefined {
+  const labelTokens = joinTerms(label.lines.flat()).split(' ');
+  if (!food.vegetarian && (label.needsCooking || labelTokens.includes('raw'))) {
+    return 'raw';
+  }
   // In "roasted garlic chicken" only the garlic is cooked.
   const flavourIndex = leadingTerms.map(isFoodTerm).lastIndexOf(true);
   const stateWords = [
@@ -59,8 +95,19 @@ function resolveState(
     ),
     // Meat and fish are also sold raw in oil or sauce.
     isTinned && food.vegetarian ? 'tinned' : '',
+    labelTokens.includes('joint') ? 'joint' : '',
   ];
-  return inferState(stateWords.join(' '), food) ?? food.usualState;
+  return inferState(stateWords.join(' '), food);
+}
+
+/** Typed rice is usually left over, but packaged rice is usually dry. Instructions can be in any block of `photoText`. */
+function getPackagedState(food: FoodRef, photoText: string): FoodState {
+  if (food.group === 'rice') {
+    return READY_RICE_PATTERN.test(photoText) ? 'cooked' : 'raw';
+  }
+  return food.needsSoaking && SOAKING_PATTERN.test(photoText)
+    ? 'raw'
+    : food.usualState;
 }
 
 function resolvePieces(
@@ -93,23 +140,18 @@ function resolvePieces(
 export function createPackageItem(
   name: ProductName,
   label: PackageLabel,
+  photoText: string,
 ): ConfirmedItem | undefined {
   const isTinned = TIN_LIQUID_PATTERN.test(joinTerms(name.accompaniment));
-  const labelTerms = label.lines.flat();
-  const isMeatFree = labelTerms.some(term => MEAT_FREE_TOKENS.has(term.text));
   const namedFood = resolveFood(name, isTinned);
-  const food =
-    isMeatFree && namedFood?.vegetarian === false
-      ? findFood(`vegetarian ${name.head.text}`)
-      : namedFood;
+  const food = namedFood && resolveDiet(name, label, namedFood);
   if (!food) {
     return undefined;
   }
 
-  const isRawMeat =
-    !food.vegetarian &&
-    (label.needsCooking || labelTerms.some(term => term.text === 'raw'));
-  const state = isRawMeat ? 'raw' : resolveState(name, food, isTinned);
+  const state =
+    resolveState(name, label, food, isTinned) ??
+    getPackagedState(food, photoText);
   return createItem(food, {
     state,
     pieces: resolvePieces(name, food, state),

@@ -9,7 +9,7 @@ const BARE_HEADING_PATTERN =
 const UNFINISHED_PATTERN = /([,(&]|\b(and|with|of|or))\s*$/i;
 
 const NEEDS_COOKING_PATTERN =
-  /\b(((must|should|(needs? )?to)\s+be|be|until|once|when|is|not)\s+(\w+ly\s+)?cooked|cook\s+(thoroughly|before|from\s+\w+)|par(t|tly|tially)?[\s-]*(cooked|baked|boiled)|requires\s+cooking|ready\s+to\s+(cook|roast|bake)|oven[\s-]+ready|roast[\s-]+in[\s-]+(the[\s-]+)?bag)\b/gi;
+  /\b(((must|should|(needs? )?to)\s+be|be|until|once|when|is|not)\s+(\w+ly\s+)?cooked|cook\s+(thoroughly|before|from\s+\w+)|par(t|tly|tially)?[\s-]*(cooked|baked|boiled)|requires\s+cooking|cooking\s+instructions|ready\s+to\s+(cook|roast|bake)|oven[\s-]+ready|roast[\s-]+in[\s-]+(the[\s-]+)?bag)\b/gi;
 
 /** Each match is text that names no product. */
 const NOISE_PATTERNS = [

@@ -68,8 +68,15 @@ export function splitPackages(text: string): PackageLabel[] {
       packages.push({ tokenLines, needsCooking });
     }
   }
-  return packages.map(({ tokenLines, needsCooking }) => ({
+  const labels = packages.map(({ tokenLines, needsCooking }) => ({
     lines: parseTerms(tokenLines),
     needsCooking,
   }));
+  // A warning in a block of its own could belong to any of the packages.
+  const hasUnattributedWarning = labels.some(
+    label => label.needsCooking && !label.lines.flat().some(isFoodTerm),
+  );
+  return hasUnattributedWarning
+    ? labels.map(label => ({ ...label, needsCooking: true }))
+    : labels;
 }

@@ -41,8 +41,8 @@ export const NON_INGREDIENT_TOKENS = createWordSet(`
   cleaner disinfectant polish wipe spray tablet capsule supplement paint
   dog cat puppy kitten pet whiska felix pedigree purina
   cooker maker slicer grater knife timer cookbook magazine iphone ipad macbook
-  walker haribo cadbury fanta tango ribena robinson tropicana lucozade muller
-  fairy radox
+  walker haribo cadbury fanta tango ribena robinson tropicana lucozade muller fairy radox
+  alpro oatly
 `);
 
 /** Catalog foods whose packages mostly name a flavour, and that are treated like NON_INGREDIENT_TOKENS. */
