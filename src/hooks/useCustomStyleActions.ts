@@ -9,6 +9,7 @@ import type { CustomStyle } from '../domain/ideas/types';
 import { useStores } from '../stores/StoresContext';
 import { QUERY_SCOPES } from './queryScopes';
 import { useDatabaseWrite } from './useDatabaseWrite';
+import { useUndoAction } from './useUndoAction';
 
 /** Each action resolves with whether it was saved. */
 interface CustomStyleActions {
@@ -22,6 +23,7 @@ export function useCustomStyleActions(): CustomStyleActions {
   const { settings } = useStores();
   const showToast = useToast();
   const writeDatabase = useDatabaseWrite(QUERY_SCOPES.customStyles);
+  const createUndoAction = useUndoAction(QUERY_SCOPES.customStyles);
 
   function writeStyle(style: CustomStyle): Promise<boolean> {
     return writeDatabase(connection => saveCustomStyle(connection, style));
@@ -30,7 +32,9 @@ export function useCustomStyleActions(): CustomStyleActions {
   function offerUndo(message: string, previousStyle: CustomStyle): void {
     showToast({
       message,
-      action: { label: 'Undo', onPress: () => writeStyle(previousStyle) },
+      action: createUndoAction(connection =>
+        saveCustomStyle(connection, previousStyle),
+      ),
     });
   }
 

@@ -11,6 +11,7 @@ import { findFavourite } from '../domain/planning/favourites';
 import type { Favourite, Meal } from '../domain/planning/types';
 import { QUERY_SCOPES } from './queryScopes';
 import { useDatabaseWrite } from './useDatabaseWrite';
+import { useUndoAction } from './useUndoAction';
 
 interface FavouriteActions {
   /** Saves `meal`. A favourite of the same name takes the idea of `meal`, with Undo. */
@@ -21,17 +22,16 @@ interface FavouriteActions {
 
 export function useFavouriteActions(): FavouriteActions {
   const writeDatabase = useDatabaseWrite(QUERY_SCOPES.favourites);
+  const createUndoAction = useUndoAction(QUERY_SCOPES.favourites);
   const showToast = useToast();
 
   return useMemo(() => {
     function offerUndo(message: string, previousFavourite: Favourite): void {
-      const restoreFavourite = (): Promise<boolean> =>
-        writeDatabase(connection =>
-          saveFavourite(connection, previousFavourite),
-        );
       showToast({
         message,
-        action: { label: 'Undo', onPress: restoreFavourite },
+        action: createUndoAction(connection =>
+          saveFavourite(connection, previousFavourite),
+        ),
       });
     }
 
@@ -71,5 +71,5 @@ export function useFavouriteActions(): FavouriteActions {
     }
 
     return { addFavourite, removeFavourite };
-  }, [showToast, writeDatabase]);
+  }, [createUndoAction, showToast, writeDatabase]);
 }

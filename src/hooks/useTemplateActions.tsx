@@ -12,6 +12,7 @@ import type { Template, TemplateNight } from '../domain/planning/types';
 import { QUERY_SCOPES } from './queryScopes';
 import { useDatabaseRead } from './useDatabaseRead';
 import { useDatabaseWrite } from './useDatabaseWrite';
+import { useUndoAction } from './useUndoAction';
 
 interface TemplateActions {
   /** `sourceLabel` names the week that `nights` come from. */
@@ -26,6 +27,7 @@ export function useTemplateActions(): TemplateActions {
   const showToast = useToast();
   const readDatabase = useDatabaseRead();
   const writeDatabase = useDatabaseWrite(QUERY_SCOPES.templates);
+  const createUndoAction = useUndoAction(QUERY_SCOPES.templates);
 
   function writeTemplate(template: Template): Promise<boolean> {
     return writeDatabase(connection => saveTemplate(connection, template));
@@ -89,7 +91,9 @@ export function useTemplateActions(): TemplateActions {
     ) {
       showToast({
         message: `Deleted “${template.name}”`,
-        action: { label: 'Undo', onPress: () => writeTemplate(template) },
+        action: createUndoAction(connection =>
+          saveTemplate(connection, template),
+        ),
       });
     }
   }

@@ -6,6 +6,7 @@ import type { Idea } from '../domain/ideas/types';
 import type { Night } from '../domain/planning/types';
 import { QUERY_SCOPES } from './queryScopes';
 import { useDatabaseWrite } from './useDatabaseWrite';
+import { useUndoAction } from './useUndoAction';
 
 interface NightsUpdate {
   nights: Night[];
@@ -22,6 +23,7 @@ type UpdateNights = (update: NightsUpdate) => Promise<boolean>;
 /** Returns the function through which every plan change is saved: one transaction, then a toast with Undo. */
 export function useUpdateNights(): UpdateNights {
   const writeDatabase = useDatabaseWrite(QUERY_SCOPES.nights);
+  const createUndoAction = useUndoAction(QUERY_SCOPES.nights);
   const showToast = useToast();
 
   return useCallback(
@@ -39,16 +41,16 @@ export function useUpdateNights(): UpdateNights {
       });
 
       if (isSaved) {
-        const undoUpdate = (): Promise<boolean> =>
-          writeDatabase(connection => saveNights(connection, previousNights));
         showToast({
           message,
           detail,
-          action: { label: 'Undo', onPress: undoUpdate },
+          action: createUndoAction(connection =>
+            saveNights(connection, previousNights),
+          ),
         });
       }
       return isSaved;
     },
-    [showToast, writeDatabase],
+    [createUndoAction, showToast, writeDatabase],
   );
 }

@@ -6,6 +6,7 @@ import {
   fillField,
   pressButton,
   pressControl,
+  resumeApp,
 } from '../../../test/userActions';
 import { getNight } from '../../database/nightRepository';
 
@@ -196,4 +197,66 @@ it('scrolls to the focused notes when the keyboard shrinks the form', async () =
   fireEvent(notesLabel, 'layout');
 
   expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
+});
+
+describe('Undo while the form is open', () => {
+  async function reopenClearedNight() {
+    const services = await editPlannedNight();
+    await pressButton('Clear night');
+    await pressButton('Add by name');
+    return services;
+  }
+
+  it('displays the restored night', async () => {
+    await reopenClearedNight();
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Meal')).toHaveDisplayValue('Soup');
+  });
+
+  it('saves an edited field without erasing the restored ones', async () => {
+    const { connection } = await reopenClearedNight();
+    await fillField('Meal', 'Curry');
+
+    await pressButton('Undo');
+    await pressButton('Save');
+
+    expect(await getNight(connection, TODAY)).toMatchObject({
+      ...PLANNED_NIGHT,
+      mealName: 'Curry',
+    });
+  });
+
+  it('still asks before discarding an edit', async () => {
+    await reopenClearedNight();
+    await fillField('Meal', 'Curry');
+
+    await pressButton('Undo');
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+it('restores a cleared night on retry after Undo has failed', async () => {
+  const { connection } = await editPlannedNight();
+  await pressButton('Clear night');
+  connection.failingSql = /INSERT/;
+  await pressButton('Undo');
+  connection.failingSql = null;
+
+  await pressButton('Try again');
+
+  expect(await getNight(connection, TODAY)).toMatchObject(PLANNED_NIGHT);
+});
+
+it('saves to the opened date after midnight', async () => {
+  const { connection } = await editEmptyNight();
+  await fillField('Meal', 'Curry');
+  await resumeApp('2027-01-13T00:01');
+
+  await pressButton('Save');
+
+  expect((await getNight(connection, TODAY)).mealName).toBe('Curry');
 });

@@ -35,7 +35,9 @@ export default function NightForm({
   night: NightWithIdeas;
 }): ReactElement {
   const form = useForm<NightFormValues>({
-    defaultValues: createFormValues(night),
+    // Undo, or an idea opened from this form, can change `night` while the form is mounted.
+    values: createFormValues(night),
+    resetOptions: { keepDirtyValues: true },
     resolver: standardSchemaResolver(nightFormSchema),
     mode: 'onChange',
   });
