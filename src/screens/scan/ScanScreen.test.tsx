@@ -42,6 +42,15 @@ describe('a new photo', () => {
     expect(getRowLabels()).toEqual(['Carrots', 'Broccoli', 'Eggs']);
   });
 
+  it('keeps the unfinished list if no food is found', async () => {
+    const { detector } = await renderScan({ items: [buildItem('rice')] });
+    detector.scene.labels = {};
+
+    await pressButton('Take photo');
+
+    expect(getRowLabels()).toEqual(['Rice']);
+  });
+
   it('can be undone', async () => {
     await renderScan({ items: [buildItem('rice')] });
     await pressButton('Take photo');

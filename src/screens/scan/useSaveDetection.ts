@@ -17,7 +17,9 @@ export function useSaveDetection(shouldAppend: boolean): SaveDetection {
 
   return (uri, result) => {
     const previousSession = scanSession.getState();
-    const baseSession = shouldAppend
+    // A photo without results has nothing to replace the list with.
+    const shouldKeepRows = shouldAppend || result.items.length === 0;
+    const baseSession = shouldKeepRows
       ? previousSession
       : { ...previousSession, rows: [], photoUris: [] };
     const { session, droppedItems } = applyDetection(baseSession, {
@@ -27,7 +29,7 @@ export function useSaveDetection(shouldAppend: boolean): SaveDetection {
     });
     scanSession.setState(session);
 
-    if (!shouldAppend && previousSession.rows.length > 0) {
+    if (!shouldKeepRows && previousSession.rows.length > 0) {
       showToast({
         kind: 'info',
         message: 'Started a new list',
