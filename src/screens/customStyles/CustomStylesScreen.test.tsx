@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildItem } from '../../../test/builders/items';
 import { openIdea, openIdeas } from '../../../test/ideaActions';
-import { openProTool } from '../../../test/proActions';
+import { openProTool, reportSubscription } from '../../../test/proActions';
 import { renderApp } from '../../../test/renderApp';
 import {
   fillField,
@@ -121,4 +121,14 @@ it('restores a deleted style on Undo', async () => {
   await pressButton('Undo');
 
   expect(screen.getByText('Smoky')).toBeOnTheScreen();
+});
+
+it('keeps an edit while Pro lapses and is renewed', async () => {
+  const { billing } = await openEditor();
+  await fillField('Name', 'Very smoky');
+
+  await reportSubscription(billing, -1);
+  await reportSubscription(billing, 365);
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Very smoky');
 });

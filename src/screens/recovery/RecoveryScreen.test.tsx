@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildNight } from '../../../test/builders/planning';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/userActions';
+import { openTab, pressButton } from '../../../test/userActions';
 
 const STARTUP_ERROR_TITLE = 'We couldn’t open your plans';
 
@@ -50,4 +50,33 @@ it('starts when the stored settings are not valid JSON', async () => {
   });
 
   expect(screen.getByRole('tab', { name: 'Tonight' })).toBeSelected();
+});
+
+describe('a render error', () => {
+  let consoleError;
+
+  beforeEach(async () => {
+    // React logs every error that a boundary catches.
+    consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const { camera } = await renderApp({
+      nights: [buildNight({ mealName: 'Fish pie' })],
+    });
+    camera.permission = 'granted';
+    camera.Viewfinder = () => {
+      throw new Error('Viewfinder failed to render');
+    };
+    await openTab('Scan');
+  });
+
+  afterEach(() => consoleError.mockRestore());
+
+  it('is explained', () => {
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('returns to the stored plan on retry', async () => {
+    await pressButton('Try again');
+
+    expect(screen.getByText('Fish pie')).toBeOnTheScreen();
+  });
 });
