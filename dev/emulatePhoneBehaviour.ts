@@ -30,10 +30,27 @@ function keepFocusOnSubmit(): void {
   );
 }
 
+/** A browser scrolls a clipped view to reveal a focused field, such as one in an opening sheet. */
+function preventClippedViewScrolling(): void {
+  addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (
+        target instanceof HTMLDivElement &&
+        getComputedStyle(target).overflowY === 'hidden'
+      ) {
+        target.scrollTop = 0;
+      }
+    },
+    { capture: true },
+  );
+}
+
 /** Supplies the phone behaviour that react-native-web lacks. */
 export function emulatePhoneBehaviour(): void {
   emulateBackButton();
   keepFocusOnSubmit();
+  preventClippedViewScrolling();
   // BottomSheetTextInput calls currentlyFocusedInput on blur.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField,

@@ -20,6 +20,7 @@ interface SegmentedControlProps<Value> {
   onChange(value: Value): void;
   /** Stretches the segments. Not for a wrapping row, where Yoga would reserve an extra line. */
   isFullWidth?: boolean;
+  isCompact?: boolean;
   /** Layout classes only. */
   className?: string;
 }
@@ -30,6 +31,7 @@ export default function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   isFullWidth = false,
+  isCompact = false,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
@@ -54,7 +56,8 @@ export default function SegmentedControl<Value extends string | number>({
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-full px-1.5',
+                'grow items-center justify-center rounded-full',
+                isCompact ? 'px-1.5' : 'px-3',
                 isSelected ? 'bg-surfaceRaised' : 'bg-surfaceMuted',
               )}
               style={isSelected ? SHADOWS.card : undefined}

@@ -21,6 +21,7 @@ import PressTarget from '../components/PressTarget';
 import { useToast } from '../components/toast/ToastContext';
 import Typography from '../components/Typography';
 import { SHADOWS } from '../theme/tokens';
+import TabBarScrim from './TabBarScrim';
 
 const ROUTE_ICONS: Record<string, LucideIcon> = {
   Tonight: Utensils,
@@ -57,44 +58,47 @@ export default function TabBar({
   }
 
   return (
-    <View
-      className="absolute self-center rounded-full border border-border bg-surface p-[5px]"
-      style={[SHADOWS.floating, { bottom, height: TAB_BAR_HEIGHT }]}
-    >
-      <Animated.View style={indicatorStyle}>
-        <View
-          className="absolute -left-0.5 h-[52px] rounded-full bg-accent"
-          style={{ width: tabWidth + 4 }}
-        />
-      </Animated.View>
-      <View role="tablist" className="flex-1 flex-row">
-        {state.routes.map((route, index) => {
-          const isSelected = index === state.index;
-          const color = isSelected ? 'onAccent' : 'textSecondary';
-          return (
-            <PressTarget
-              key={route.key}
-              role="tab"
-              aria-label={route.name}
-              aria-selected={isSelected}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={route.name}
-              onPress={() => openTab(route.name)}
-              className="items-center justify-center gap-0.5"
-              style={{ width: tabWidth }}
-            >
-              <Icon icon={ROUTE_ICONS[route.name]} color={color} />
-              <Typography
-                variant="tabLabel"
-                color={color}
-                maxFontSizeMultiplier={1}
+    <>
+      <TabBarScrim height={bottom + TAB_BAR_HEIGHT} />
+      <View
+        className="absolute self-center rounded-full border border-border bg-surface p-[5px]"
+        style={[SHADOWS.floating, { bottom, height: TAB_BAR_HEIGHT }]}
+      >
+        <Animated.View style={indicatorStyle}>
+          <View
+            className="absolute -left-0.5 h-[52px] rounded-full bg-accent"
+            style={{ width: tabWidth + 4 }}
+          />
+        </Animated.View>
+        <View role="tablist" className="flex-1 flex-row">
+          {state.routes.map((route, index) => {
+            const isSelected = index === state.index;
+            const color = isSelected ? 'onAccent' : 'textSecondary';
+            return (
+              <PressTarget
+                key={route.key}
+                role="tab"
+                aria-label={route.name}
+                aria-selected={isSelected}
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={route.name}
+                onPress={() => openTab(route.name)}
+                className="items-center justify-center gap-0.5"
+                style={{ width: tabWidth }}
               >
-                {route.name}
-              </Typography>
-            </PressTarget>
-          );
-        })}
+                <Icon icon={ROUTE_ICONS[route.name]} color={color} />
+                <Typography
+                  variant="tabLabel"
+                  color={color}
+                  maxFontSizeMultiplier={1}
+                >
+                  {route.name}
+                </Typography>
+              </PressTarget>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }

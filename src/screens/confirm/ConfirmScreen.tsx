@@ -142,7 +142,7 @@ export default function ConfirmScreen({
         </View>
         <SafetyNotice title="Recognition can be wrong, so confirm every item." />
         {detectionOutcome && <PhotoSummary outcome={detectionOutcome} />}
-        <FoodRowList />
+        {(hasRows || detectionOutcome === null) && <FoodRowList />}
       </ScrollContent>
     </StackLayout>
   );

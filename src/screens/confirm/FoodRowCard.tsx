@@ -107,6 +107,7 @@ function FoodRowCard({ row }: { row: FoodRow }): ReactElement {
         <SegmentedControl
           label={`${item.label}: raw or cooked`}
           segments={STATE_SEGMENTS}
+          isCompact={isNarrowScreen}
           value={item.state}
           onChange={state => setItem(row.id, { ...item, state })}
         />

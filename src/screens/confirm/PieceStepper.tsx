@@ -27,7 +27,7 @@ export default function PieceStepper({
     <View
       className={clsx(
         'max-w-full grow flex-row items-center justify-between rounded-full bg-surfaceMuted',
-        !isNarrowScreen && 'min-w-[182px]',
+        !isNarrowScreen && 'min-w-[164px]',
       )}
     >
       <IconButton

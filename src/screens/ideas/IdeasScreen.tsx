@@ -47,6 +47,7 @@ export default function IdeasScreen({
             segments={TIME_SEGMENTS}
             value={filters.maxMinutes}
             onChange={maxMinutes => setFilters({ ...filters, maxMinutes })}
+            isCompact
             className="grow"
           />
           <Chip
