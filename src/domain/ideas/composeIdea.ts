@@ -31,6 +31,25 @@ function hashText(text: string): string {
   return (hash + 2 ** 31).toString(36);
 }
 
+/** The steps already state every item and basic, so those are not hashed again. */
+function createIdeaId(idea: Omit<Idea, 'id'>): string {
+  const omissions = idea.omittedItems.map(
+    ({ label, reason }) => label + reason,
+  );
+  const fields = [
+    idea.title,
+    idea.style,
+    idea.seasoningLabel,
+    idea.minutes,
+    idea.kcalApprox,
+    idea.vegetarian,
+    idea.items.map(({ state }) => state),
+    idea.steps,
+    omissions,
+  ];
+  return `${idea.dishKey}-${hashText(fields.join())}`;
+}
+
 function createIdeaItem({ item }: Ingredient): IdeaItem {
   const ideaItem = { ...item, piecesLabel: formatPieces(item) };
   delete ideaItem.confidence;
@@ -89,5 +108,5 @@ export function composeIdea(
     vegetarian:
       style.isVegetarian && ingredients.every(({ food }) => food.vegetarian),
   };
-  return { id: `${dish.key}-${hashText(JSON.stringify(content))}`, ...content };
+  return { id: createIdeaId(content), ...content };
 }

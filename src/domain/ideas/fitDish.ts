@@ -8,7 +8,7 @@ import {
   type Ingredient,
 } from './ingredients';
 import { ratePairing, type PairingTable } from './pairings';
-import { routeIngredient, type Routes } from './routeIngredient';
+import type { Routes } from './routes';
 import { isSelected } from './selectors';
 import type { OmissionReason } from './types';
 
@@ -22,6 +22,7 @@ const MAX_EGG_GRAMS = 600;
 export interface FitOptions {
   maxMinutes: number;
   pairingTable: PairingTable;
+  getRoutes: (dish: Dish) => Routes;
 }
 
 /** A dish with the ingredients that it would use. */
@@ -122,7 +123,7 @@ function findCostliestIngredient(ingredients: Ingredient[]): Ingredient {
 export function fitDish(
   dish: Dish,
   available: Ingredient[],
-  { maxMinutes, pairingTable }: FitOptions,
+  { maxMinutes, pairingTable, getRoutes }: FitOptions,
 ): Candidate | undefined {
   const essentials: Ingredient[] = [];
   for (const { foods } of dish.requires) {
@@ -139,11 +140,12 @@ export function fitDish(
   const isShortList = countMainFoods(available) <= MAX_MAIN_COUNT;
   const allowsUnusualPairs = dish.allowsUnusualPairs && isShortList;
   const usualProteinCount = isShortList ? 2 : 1;
+  const possibleRoutes = getRoutes(dish);
   const routes: Routes = new Map();
   const unusualIngredients: Ingredient[] = [];
   let compatible: Ingredient[] = [];
   for (const ingredient of new Set(essentials.concat(available))) {
-    const actions = routeIngredient(dish, ingredient);
+    const actions = possibleRoutes.get(ingredient);
     const pairing =
       actions &&
       ratePairing(ingredient, compatible, pairingTable, usualProteinCount);

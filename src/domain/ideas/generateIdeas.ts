@@ -11,6 +11,7 @@ import {
 import { isDinner } from './isDinner';
 import { createPairingTable } from './pairings';
 import { rankCandidates } from './rankCandidates';
+import { createRouter } from './routes';
 import { getStyleProfile, type StyleProfile } from './styles';
 import { suitsStyle } from './suitsStyle';
 import type { Idea, IdeaFilters, OmissionReason } from './types';
@@ -125,7 +126,11 @@ export function generateIdeas(
         ingredient.isMain && exclusions.get(ingredient) === 'not_vegetarian',
     );
 
-  const options = { maxMinutes, pairingTable: createPairingTable(available) };
+  const options = {
+    maxMinutes,
+    pairingTable: createPairingTable(available),
+    getRoutes: createRouter(available),
+  };
   const candidates = [...style.dishes, ...SHARED_DISHES]
     .flatMap(dish => fitDish(dish, available, options) ?? [])
     .filter(

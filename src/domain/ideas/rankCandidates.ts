@@ -1,6 +1,6 @@
 import { HOT_SIDES } from './dishes/foodSets';
 import type { Candidate } from './fitDish';
-import { isSideDish } from './routeIngredient';
+import { isSideDish } from './routes';
 import { isSelected } from './selectors';
 import type { StyleProfile } from './styles';
 

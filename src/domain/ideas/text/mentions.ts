@@ -2,6 +2,7 @@ import pluralize from 'pluralize';
 import { formatFoodName } from '../../foods/formatPieces';
 import type { FoodCategory } from '../../foods/types';
 import type { Ingredient } from '../ingredients';
+import { memoize } from '../memoize';
 
 /** Units that follow the food's name: `2 chicken breasts`. */
 const TRAILING_UNITS = [
@@ -23,6 +24,8 @@ const COOKABLE_CATEGORIES: FoodCategory[] = [
   'grain',
   'pasta',
 ];
+
+const pluralizeUnit = memoize(pluralize.plural);
 
 export interface Mentions {
   /** Returns the phrases of a list: `the 2 chicken breasts` at first mention, then `the chicken`. */
@@ -64,8 +67,8 @@ function addCount(
     return `${pieces} ${unit} ${name}`;
   }
   return TRAILING_UNITS.includes(unit)
-    ? `${pieces} ${name} ${pluralize(unit)}`
-    : `${pieces} ${pluralize(unit)} of ${name}`;
+    ? `${pieces} ${name} ${pluralizeUnit(unit)}`
+    : `${pieces} ${pluralizeUnit(unit)} of ${name}`;
 }
 
 /** `allIngredients` includes omitted ones, so that a food confirmed in both states is never ambiguous. */

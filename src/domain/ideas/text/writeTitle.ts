@@ -12,7 +12,7 @@ import {
 } from '../dishes/foodSets';
 import type { Candidate } from '../fitDish';
 import type { Ingredient } from '../ingredients';
-import { isSideDish } from '../routeIngredient';
+import { isSideDish } from '../routes';
 import {
   combineSelectors,
   filterByState,

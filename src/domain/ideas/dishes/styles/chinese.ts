@@ -229,7 +229,7 @@ export const CHINESE_DISHES: Dish[] = [
     maxGrams: 2000,
     actions: [
       {
-        foods: RICE,
+        foods: selectRaw('rice'),
         text: 'In a large saucepan, boil {foods} hard in {water} with {salt} for {minutes}.',
         heat: { method: 'simmer', phase: 'start', minMinutes: 2 },
         startsStep: true,

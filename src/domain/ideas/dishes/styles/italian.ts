@@ -256,7 +256,7 @@ export const ITALIAN_DISHES: Dish[] = [
       ADD_WATER,
       {
         ...SIMMER,
-        foods: RICE,
+        foods: selectRaw('rice'),
         otherFoods: combineSelectors(PAN_FOODS, GREENS),
         text: 'Add {foods} and simmer uncovered for {minutes}, stirring often[, until {done}].',
         heat: { method: 'simmer', phase: 'finish', minMinutes: 16 },

@@ -1,5 +1,6 @@
 import type { Action, Dish, Heat } from './dishes/types';
 import type { Ingredient } from './ingredients';
+import { memoize } from './memoize';
 import { isSelected } from './selectors';
 
 /** For each ingredient, the actions of one dish that handle it, in order. */
@@ -22,17 +23,11 @@ function isHeatSuitable(ingredient: Ingredient, heat?: Heat): boolean {
   return !mustCook || food.methods.includes(heat.method);
 }
 
-/** Returns the actions of `dish` that handle `ingredient`, or undefined if it does not belong. */
-export function routeIngredient(
-  dish: Dish,
+/** Chooses among the actions whose selectors match `ingredient`. Undefined means it does not belong. */
+function chooseRoute(
   ingredient: Ingredient,
+  matchingActions: Action[],
 ): Action[] | undefined {
-  const matchingActions = dish.actions.filter(
-    ({ foods, otherFoods, mentions }) =>
-      (foods && isSelected(ingredient, foods)) ||
-      (otherFoods && isSelected(ingredient, otherFoods)) ||
-      (mentions && isSelected(ingredient, mentions)),
-  );
   const ownActions = matchingActions.filter(({ foods }) =>
     isSelected(ingredient, foods),
   );
@@ -54,6 +49,40 @@ export function routeIngredient(
     }
   }
   return undefined;
+}
+
+/** Returns a function that routes `ingredients` through a dish. Dishes share most actions, so matches are memoized. */
+export function createRouter(
+  ingredients: Ingredient[],
+): (dish: Dish) => Routes {
+  const findMatches = memoize(({ foods, otherFoods, mentions }: Action) =>
+    ingredients.filter(
+      ingredient =>
+        (foods && isSelected(ingredient, foods)) ||
+        (otherFoods && isSelected(ingredient, otherFoods)) ||
+        (mentions && isSelected(ingredient, mentions)),
+    ),
+  );
+
+  return memoize(dish => {
+    const matchingActions: Routes = new Map();
+    for (const action of dish.actions) {
+      findMatches(action).forEach(ingredient =>
+        matchingActions.set(
+          ingredient,
+          matchingActions.get(ingredient)?.concat(action) ?? [action],
+        ),
+      );
+    }
+    const routes: Routes = new Map();
+    matchingActions.forEach((actions, ingredient) => {
+      const route = chooseRoute(ingredient, actions);
+      if (route) {
+        routes.set(ingredient, route);
+      }
+    });
+    return routes;
+  });
 }
 
 export function isSideDish(ingredient: Ingredient, routes: Routes): boolean {
