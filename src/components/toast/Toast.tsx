@@ -4,6 +4,7 @@ import { NotifierRoot } from 'react-native-notifier';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import ThemeScope from '../../theme/ThemeScope';
 import { SHADOWS } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import Button from '../Button';
 import { useAnnouncement } from '../useAnnouncement';
 import type { ToastOptions } from './ToastContext';
@@ -26,6 +27,7 @@ export default function Toast({
   action,
   onDismiss,
 }: ToastProps): ReactElement {
+  const inverseScheme = useTheme().colorScheme === 'dark' ? 'light' : 'dark';
   const notifierRef = useRef<NotifierRoot>(null);
   const duration = action || detail ? LONG_DURATION_MS : SHORT_DURATION_MS;
 
@@ -40,10 +42,10 @@ export default function Toast({
 
   return (
     <Animated.View entering={ENTER_ANIMATION}>
-      <ThemeScope colorScheme="dark">
+      <ThemeScope colorScheme={inverseScheme}>
         <View
           role="alert"
-          className="flex-row items-center rounded-card border border-border bg-surfaceMuted pr-4"
+          className="flex-row items-center rounded-card bg-background pr-4"
           style={SHADOWS.floating}
         >
           <View className="flex-1">

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
@@ -25,6 +25,9 @@ import PieceStepper from './PieceStepper';
 import { useEntryItem } from './useEntryItem';
 import { useRowActions } from './useRowActions';
 
+/** A longer label wraps, so that the buttons stay on its line. */
+const MAX_LABEL_WIDTH = 130;
+
 const STATE_SEGMENTS: Segment<FoodState>[] = [
   { value: 'raw', label: 'Raw' },
   { value: 'cooked', label: 'Cooked' },
@@ -34,6 +37,8 @@ function FoodRowCard({ row }: { row: FoodRow }): ReactElement {
   const { item, isChecked } = row;
   const { setItem, toggleRow, deleteRow } = useRowActions();
   const isNarrowScreen = useIsNarrowScreen();
+  const { fontScale } = useWindowDimensions();
+  const food = getItemFood(item);
   const openSheet = useSheet();
   const resolveItem = useEntryItem();
 
@@ -74,13 +79,19 @@ function FoodRowCard({ row }: { row: FoodRow }): ReactElement {
           </View>
           {!isNarrowScreen && (
             <View className="h-12 w-12 items-center justify-center rounded-control bg-surfaceMuted">
-              <FoodIcon food={getItemFood(item)} size={34} />
+              <FoodIcon food={food} size={34} />
             </View>
           )}
           <View className="shrink items-start gap-0.5">
-            <Typography variant="bodyLargeBold" className="max-w-[136px]">
-              {item.label}
-            </Typography>
+            <View
+              className="flex-row items-center gap-1.5"
+              style={{ maxWidth: MAX_LABEL_WIDTH * fontScale }}
+            >
+              {isNarrowScreen && <FoodIcon food={food} size={22} />}
+              <Typography variant="bodyLargeBold" className="shrink">
+                {item.label}
+              </Typography>
+            </View>
             <ConfidenceBadge confidence={item.confidence} />
           </View>
         </PressTarget>

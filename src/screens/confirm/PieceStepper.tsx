@@ -1,10 +1,8 @@
-import clsx from 'clsx';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import IconButton from '../../components/IconButton';
-import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import Typography from '../../components/Typography';
 import { formatPieces } from '../../domain/foods/formatPieces';
 import {
@@ -12,6 +10,11 @@ import {
   MAX_PIECES,
   MIN_PIECES,
 } from '../../domain/foods/types';
+import { MAX_FONT_SCALES } from '../../theme/tokens';
+
+const BUTTONS_WIDTH = 88;
+const UNIT_WIDTH = 54;
+const DRY_WEIGHT_WIDTH = 80;
 
 interface PieceStepperProps {
   item: ConfirmedItem;
@@ -22,13 +25,18 @@ export default function PieceStepper({
   item,
   onChange,
 }: PieceStepperProps): ReactElement {
-  const isNarrowScreen = useIsNarrowScreen();
+  const { fontScale } = useWindowDimensions();
+  const label = formatPieces(item).replace(' (', '\n(');
+  const minLabelWidth = label.includes('\n') ? DRY_WEIGHT_WIDTH : UNIT_WIDTH;
+
   return (
     <View
-      className={clsx(
-        'max-w-full grow flex-row items-center justify-between rounded-full bg-surfaceMuted',
-        !isNarrowScreen && 'min-w-[164px]',
-      )}
+      className="flex-1 flex-row items-center rounded-hero bg-surfaceMuted"
+      style={{
+        minWidth:
+          BUTTONS_WIDTH +
+          minLabelWidth * Math.min(fontScale, MAX_FONT_SCALES.caption),
+      }}
     >
       <IconButton
         icon={Minus}
@@ -40,9 +48,9 @@ export default function PieceStepper({
       <Typography
         aria-live="polite"
         variant="captionBold"
-        className="-mx-1 shrink text-center"
+        className="flex-1 text-center"
       >
-        {formatPieces(item).replace(' (', '\n(')}
+        {label}
       </Typography>
       <IconButton
         icon={Plus}
