@@ -47,14 +47,16 @@ export function isBasicName(name: string): boolean {
 
 /** Returns whether a plural food precedes another food: "eggs noodles" are not egg noodles. */
 function hasPluralModifier(name: string): boolean {
-  const words = splitWords(name).filter(word => !isDescriptor(word));
+  const words = splitWords(name).filter(
+    word => !tokenize(word).every(isDescriptor),
+  );
   const foods = words.map(word => findFoodByTokens(tokenize(word)));
   return words.some((word, index) => {
     const nextFood = foods[index + 1];
     const isPlural =
       word.endsWith('s') && word === foods[index]?.pluralLabel.toLowerCase();
     // "Veg curry" is one dish, but "veg chicken" may include real chicken.
-    return word === 'veg'
+    return /^veg(gies|etables)?$/.test(word)
       ? isMeatOrFish(nextFood)
       : isPlural && nextFood !== undefined;
   });
@@ -80,7 +82,8 @@ export function resolveFoodEntry(
 /** Parses `sourceText` as one food with an optional quantity and state. */
 export function parseFoodEntry(sourceText: string): FoodEntry {
   // The number in "five spice" or "half and half" is not a quantity.
-  const exactFood = findFoodByTokens(tokenize(sourceText));
+  // NFKC expands "½" to digits, which `tokenize` keeps.
+  const exactFood = findFoodByTokens(tokenize(sourceText.normalize('NFKC')));
   const { name, quantity } = exactFood
     ? { name: sourceText, quantity: undefined }
     : parseQuantity(sourceText);

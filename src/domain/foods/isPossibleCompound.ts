@@ -37,6 +37,7 @@ export function isPossibleCompound(entries: FoodEntry[]): boolean {
   }
   const [firstEntry, secondEntry] = entries;
   return (
+    !firstEntry.sourceText.endsWith(')') &&
     !secondEntry.sourceText.includes(' ') &&
     (isBasicOrOfKind(firstEntry, COMPOUND_MODIFIERS) ||
       isBasicOrOfKind(secondEntry, COMPOUND_HEADS))

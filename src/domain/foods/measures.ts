@@ -73,6 +73,7 @@ const MEASURE_SYNONYMS = new Map(
     liter: 'l',
     tablespoon: 'tbsp',
     teaspoon: 'tsp',
+    pc: 'piece',
     can: 'tin',
     packet: 'pack',
     package: 'pack',

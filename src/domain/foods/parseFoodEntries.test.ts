@@ -84,12 +84,19 @@ describe('lists', () => {
   it.each([
     ['eggs noodles', ['egg', 'noodle']],
     ['veg chicken', ['mixed_vegetable', 'chicken']],
+    ['veggies chicken', ['mixed_vegetable', 'chicken']],
   ])('does not read "%s" as one food', (text, expectedKeys) => {
     expect(parseFoodKeys(text)).toEqual(expectedKeys);
   });
 
   it('keeps a misspelt name of two words whole', () => {
     expect(parseFoodEntries('cherry tomatoe')).toHaveLength(1);
+  });
+
+  it('applies a state in brackets to the food before it', () => {
+    const entries = parseFoodEntries('pasta (cooked) chicken');
+
+    expect(entries.map(entry => entry.state)).toEqual(['cooked', undefined]);
   });
 
   it('applies states that follow their foods', () => {
@@ -128,6 +135,10 @@ describe('quantities', () => {
     ['2 tsp five spice', 2],
     ['2 broccoli', 2],
     ['6 pack eggs', 6],
+    ['2 cloves of garlic', 2],
+    ['3 day old chicken', 1],
+    ['2pcs chicken', 2],
+    ['two thirds of a cucumber', 1],
     ['pack of 2 chicken breasts', 2],
     ['2 packs of 6 sausages', 12],
     ['a tray of 4 chicken thighs', 4],
@@ -157,6 +168,7 @@ describe('quantities', () => {
   it.each([
     ['2 250g packs of mince', '500g mince'],
     ['1 head of broccoli', 'a broccoli'],
+    ['½ cabbage', 'half a cabbage'],
   ])('counts "%s" like "%s"', (text, equivalentText) => {
     expect(parsePieces(text)).toEqual(parsePieces(equivalentText));
   });
@@ -196,6 +208,7 @@ describe('states', () => {
     'leftover pasta',
     'tinned lentils',
     'bag of microwave rice',
+    'pre-cooked chicken',
     'frozen cooked prawns',
     'chickpeas',
   ])('treats "%s" as cooked', text => {

@@ -22,7 +22,10 @@ const PUNCTUATION_PATTERN = /["“”#$:<=>@[\\\]^_`{}~*–—…]|\s-+(?!\d)/g;
 const FILLER_PATTERN =
   /\b((i|we)(['’]ve| have)?( got)?(?= )|also|about|approx|maybe|just|please|left(?![ -]?over))\b/gi;
 const PARTLY_COOKED_PATTERN =
-  /\b(half|part|partly|partially|par|semi|under|un|not)[ -]?(cooked|boiled|baked)\b/gi;
+  /\b(half|part|partly|partially|par|semi|under|un|non|not)[ -]?(cooked|boiled|baked)\b/gi;
+/** Numbers that are not a count: "3 day old rice", "8 inch tortillas". */
+const AGE_OR_SIZE_PATTERN =
+  /\b(from )?(\d+|two|three|four)[ -](days?[ -](old|ago)|inch)\b/gi;
 /** Excludes the punctuation of "1,5", "1.5" and "1/2". */
 const SEPARATOR_PATTERN = /[;\n\r\t|•!?，、]|[,./](?!\d)/;
 const CONJUNCTION_PATTERN = /(?:^| )(?:and|n|with|plus|&|\+)(?= |$)/i;
@@ -36,6 +39,8 @@ function cleanText(text: string): string {
     .replace(PUNCTUATION_PATTERN, ' ')
     .replace(FILLER_PATTERN, ' ')
     .replace(PARTLY_COOKED_PATTERN, 'uncooked')
+    .replace(AGE_OR_SIZE_PATTERN, ' ')
+    .replace(/\bpre[ -]cooked\b/gi, 'cooked')
     .replace(/\band a half\b/gi, '½')
     .replace(/\b(lbs?|oz|tbsp|tsp)\./gi, '$1')
     .replace(/\bsalt[, ]+pepper\b/gi, 'salt and pepper')
@@ -88,7 +93,7 @@ function isStateWord(part: string): boolean {
 function modifiesPrecedingFood(parts: string[], index: number): boolean {
   return (
     index > 0 &&
-    (/^x\d*$/i.test(parts[index]) ||
+    (/^(x\d*$|\()/i.test(parts[index]) ||
       /^x$/i.test(parts[index - 1]) ||
       (isStateWord(parts[index]) && isStateWord(parts[parts.length - 1])))
   );

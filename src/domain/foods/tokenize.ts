@@ -21,7 +21,7 @@ const TOKEN_VARIANTS: Record<string, string[]> = {
   quiche: ['quiches'],
   roast: ['roasted'],
   tinned: ['tin', 'can', 'canned'],
-  vegetable: ['veg', 'veggie'],
+  vegetable: ['veg', 'veggie', 'veggies'],
   vegetarian: ['meatless'],
   yoghurt: ['yogurt', 'yogourt'],
 };

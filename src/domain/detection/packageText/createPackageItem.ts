@@ -1,4 +1,3 @@
-import { isMeatOrFish } from '../../foods/categoryDefaults';
 import { convertToPieces } from '../../foods/convertToPieces';
 import { isDescriptor } from '../../foods/descriptors';
 import { findFood } from '../../foods/findFood';
