@@ -9,6 +9,7 @@ import type { CustomStyle } from '../domain/ideas/types';
 import { useStores } from '../stores/StoresContext';
 import { QUERY_SCOPES } from './queryScopes';
 import { useDatabaseWrite } from './useDatabaseWrite';
+import { useDeletionGuard } from './useDeletionGuard';
 import { useUndoAction } from './useUndoAction';
 
 /** Each action resolves with whether it was saved. */
@@ -23,6 +24,7 @@ export function useCustomStyleActions(): CustomStyleActions {
   const { settings } = useStores();
   const showToast = useToast();
   const writeDatabase = useDatabaseWrite(QUERY_SCOPES.customStyles);
+  const tryStartDeletion = useDeletionGuard();
   const createUndoAction = useUndoAction(QUERY_SCOPES.customStyles);
 
   function writeStyle(style: CustomStyle): Promise<boolean> {
@@ -61,6 +63,9 @@ export function useCustomStyleActions(): CustomStyleActions {
       return isSaved;
     },
     async removeStyle(style) {
+      if (!tryStartDeletion()) {
+        return false;
+      }
       const isSaved = await writeDatabase(connection =>
         deleteCustomStyle(connection, style.id),
       );

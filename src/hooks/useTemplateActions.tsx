@@ -12,6 +12,7 @@ import type { Template, TemplateNight } from '../domain/planning/types';
 import { QUERY_SCOPES } from './queryScopes';
 import { useDatabaseRead } from './useDatabaseRead';
 import { useDatabaseWrite } from './useDatabaseWrite';
+import { useDeletionGuard } from './useDeletionGuard';
 import { useUndoAction } from './useUndoAction';
 
 interface TemplateActions {
@@ -27,6 +28,7 @@ export function useTemplateActions(): TemplateActions {
   const showToast = useToast();
   const readDatabase = useDatabaseRead();
   const writeDatabase = useDatabaseWrite(QUERY_SCOPES.templates);
+  const tryStartDeletion = useDeletionGuard();
   const createUndoAction = useUndoAction(QUERY_SCOPES.templates);
 
   function writeTemplate(template: Template): Promise<boolean> {
@@ -87,7 +89,10 @@ export function useTemplateActions(): TemplateActions {
 
   async function removeTemplate(template: Template): Promise<void> {
     if (
-      await writeDatabase(connection => deleteTemplate(connection, template.id))
+      tryStartDeletion() &&
+      (await writeDatabase(connection =>
+        deleteTemplate(connection, template.id),
+      ))
     ) {
       showToast({
         message: `Deleted “${template.name}”`,

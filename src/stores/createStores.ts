@@ -5,6 +5,7 @@ import {
   EMPTY_SCAN_SESSION,
   type ScanSession,
 } from '../domain/confirmation/types';
+import type { LocalDate } from '../domain/planning/types';
 import type { KeyValueStorage } from '../services/storage';
 import type { Services } from '../services/types';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
@@ -12,13 +13,22 @@ import { DEFAULT_SETTINGS, type Settings } from './settings';
 /** Raising it requires a `migrate` option in `loadPersistedStore`. */
 const STORAGE_VERSION = 1;
 
+/** The recipe steps that were checked on `date`. */
+interface CookingProgress {
+  date: LocalDate | null;
+  checkedStepIds: string[];
+}
+
 /** Each store holds only data. Hooks change it with `setState` and a domain function. */
 export interface Stores {
   settings: StoreApi<Settings>;
   scanSession: StoreApi<ScanSession>;
+  cookingProgress: StoreApi<CookingProgress>;
   billing: StoreApi<{ entitlement: Entitlement | null }>;
   /** The last failure to persist one of the other stores. Not persisted. */
   storageStatus: StoreApi<{ writeError: unknown }>;
+  /** Locked just after a list row is deleted. Not persisted. */
+  deletionLock: StoreApi<{ isLocked: boolean }>;
 }
 
 async function loadPersistedStore<State extends object>(
@@ -63,16 +73,18 @@ export async function createStores({
         .catch(writeError => storageStatus.setState({ writeError })),
   };
 
-  const [settings, scanSession, billing] = await Promise.all([
+  const [settings, scanSession, cookingProgress, billing] = await Promise.all([
     loadPersistedStore('settings', DEFAULT_SETTINGS, storage),
     loadPersistedStore('scanSession', EMPTY_SCAN_SESSION, storage),
+ loadPersistedStore<CookingProgress>('cookingProgress', { date: null, checkedStepIds: [] }, storage),
     loadPersistedStore<{ entitlement: Entitlement | null }>(
       'billing',
       { entitlement: null },
       storage,
     ),
   ]);
-  return { settings, scanSession, billing, storageStatus };
+  const deletionLock = createStore(() => ({ isLocked: false }));
+  return { settings, scanSession, cookingProgress, billing, storageStatus, deletionLock };
 }
 
 /** Resets the persisted stores and removes their keys. Unlike `setState`, rejects if `storage` fails. */
@@ -91,6 +103,7 @@ export async function clearStores(
   await Promise.all([
     clearStore('settings', stores.settings),
     clearStore('scanSession', stores.scanSession),
+    clearStore('cookingProgress', stores.cookingProgress),
     clearStore('billing', stores.billing),
   ]);
 }

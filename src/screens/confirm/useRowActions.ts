@@ -11,6 +11,7 @@ import {
 } from '../../domain/confirmation/rows';
 import type { FoodRow } from '../../domain/confirmation/types';
 import type { ConfirmedItem } from '../../domain/foods/types';
+import { useDeletionGuard } from '../../hooks/useDeletionGuard';
 import { useStores } from '../../stores/StoresContext';
 
 interface RowActions {
@@ -26,6 +27,7 @@ interface RowActions {
 export function useRowActions(): RowActions {
   const { scanSession } = useStores();
   const showToast = useToast();
+  const tryStartDeletion = useDeletionGuard();
 
   return useMemo(() => {
     function getRows(): FoodRow[] {
@@ -57,6 +59,9 @@ export function useRowActions(): RowActions {
     }
 
     function deleteRow(row: FoodRow): void {
+      if (!tryStartDeletion()) {
+        return;
+      }
       const index = getRows().indexOf(row);
       scanSession.setState({
         rows: getRows().filter(({ id }) => id !== row.id),
@@ -92,5 +97,5 @@ export function useRowActions(): RowActions {
           rows: replaceRow(getRows(), { ...row, isChecked: !row.isChecked }),
         }),
     };
-  }, [scanSession, showToast]);
+  }, [scanSession, showToast, tryStartDeletion]);
 }

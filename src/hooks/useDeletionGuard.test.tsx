@@ -1,0 +1,38 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildItem } from '../../test/builders/items';
+import { openConfirm } from '../../test/ideaActions';
+import { openProTool } from '../../test/proActions';
+import { renderApp } from '../../test/renderApp';
+import { advanceTime } from '../../test/userActions';
+
+const NAMES = ['First', 'Second'];
+
+function getDeleteButtons() {
+  return screen.queryAllByRole('button', { name: /^Delete / });
+}
+
+it.each([
+  ['food', openConfirm],
+  ['template', () => openProTool('Templates')],
+  ['custom style', () => openProTool('Custom styles')],
+])('deletes one %s for a double tap', async (_, openList) => {
+  await renderApp({
+    billing: 'pro',
+    items: [buildItem('egg'), buildItem('rice')],
+    templates: NAMES.map(name => ({ id: name, name, nights: [] })),
+    customStyles: NAMES.map(name => ({
+      id: name,
+      name,
+      seasonings: ['paprika'],
+      method: 'bake',
+    })),
+  });
+  await openList();
+
+  fireEvent.press(getDeleteButtons()[0]);
+  await advanceTime(160);
+  fireEvent.press(getDeleteButtons()[0]);
+  await advanceTime();
+
+  expect(getDeleteButtons()).toHaveLength(1);
+});
