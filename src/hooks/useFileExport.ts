@@ -5,10 +5,13 @@ import type { ExportDirectory, ExportFile } from '../services/files';
 import { useServices } from '../services/ServicesContext';
 import { useStores } from '../stores/StoresContext';
 
-interface PreparedExport extends ExportFile {
-  /** If set, the share sheet receives this text instead of the file. */
-  messageText?: string;
+/** Shared as a message, which needs no disk space. It becomes a file only in `exportDirectory`. */
+interface TextExport {
+  fileName: string;
+  messageText: string;
 }
+
+type PreparedExport = ExportFile | TextExport;
 
 /**
  * `subject` completes "Getting your … ready". `prepareExport` resolves with null if there is
@@ -28,13 +31,13 @@ export function useFileExport(): RunExport {
 
   async function shareExport(
     subject: string,
-    { messageText, ...file }: PreparedExport,
+    file: PreparedExport,
   ): Promise<void> {
     showToast(null);
     try {
-      const result = await (messageText === undefined
-        ? files.shareFile(file)
-        : files.shareText(messageText));
+      const result = await ('messageText' in file
+        ? files.shareText(file.messageText)
+        : files.shareFile(file));
       if (result === 'shared') {
         showToast({ message: `${capitalizeText(subject)} shared` });
       }
@@ -47,13 +50,24 @@ export function useFileExport(): RunExport {
     }
   }
 
+  async function writeTextFile({
+    fileName,
+    messageText,
+  }: TextExport): Promise<ExportFile> {
+    const uri = await files.writeTemporaryFile(fileName, messageText);
+    return { uri, fileName, mimeType: 'text/plain' };
+  }
+
   async function saveExport(
     subject: string,
     file: PreparedExport,
     directory: ExportDirectory,
   ): Promise<void> {
     try {
-      const renewedDirectory = await files.copyToDirectory(file, directory);
+      const renewedDirectory = await files.copyToDirectory(
+        'messageText' in file ? await writeTextFile(file) : file,
+        directory,
+      );
       // The setting can change while a cloud provider is still copying.
       if (settings.getState().exportDirectory === directory) {
         settings.setState({ exportDirectory: renewedDirectory });

@@ -32,6 +32,15 @@ describe('without exportDirectory', () => {
     expect(screen.getByText('Week shared')).toBeOnTheScreen();
   });
 
+  it('shares the text when the disk is full', async () => {
+    const { files } = await openPlannedWeek();
+    files.writeTemporaryFile.mockRejectedValue(new Error('ENOSPC'));
+
+    await selectExport('Export text');
+
+    expect(files.shareText).toHaveBeenCalledTimes(1);
+  });
+
   it('follows weekStart', async () => {
     const { files } = await openPlannedWeek({ settings: { weekStart: 'sun' } });
 

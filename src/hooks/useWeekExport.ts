@@ -29,12 +29,10 @@ export function useWeekExport(): WeekExport {
 
   return {
     exportText: weekStartDate =>
-      runExport('week', async () => {
-        const messageText = formatWeekText(await readWeek(weekStartDate));
-        const fileName = `dinners-${weekStartDate}.txt`;
-        const uri = await files.writeTemporaryFile(fileName, messageText);
-        return { uri, fileName, mimeType: 'text/plain', messageText };
-      }),
+      runExport('week', async () => ({
+        fileName: `dinners-${weekStartDate}.txt`,
+        messageText: formatWeekText(await readWeek(weekStartDate)),
+      })),
 
     exportCalendar: weekStartDate =>
       runExport('calendar', async () => {
