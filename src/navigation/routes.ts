@@ -21,7 +21,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Confirm: undefined;
   Ideas: undefined;
-  IdeaDetail: { idea: Idea };
+  /** `shouldShowSteps` opens the screen scrolled to the steps. */
+  IdeaDetail: { idea: Idea; shouldShowSteps?: boolean };
   NightEditor: { date: LocalDate };
   History: undefined;
   /** `weekStartDate` is the initial target week. It defaults to the current week. */

@@ -76,7 +76,11 @@ export async function createStores({
   const [settings, scanSession, cookingProgress, billing] = await Promise.all([
     loadPersistedStore('settings', DEFAULT_SETTINGS, storage),
     loadPersistedStore('scanSession', EMPTY_SCAN_SESSION, storage),
- loadPersistedStore<CookingProgress>('cookingProgress', { date: null, checkedStepIds: [] }, storage),
+    loadPersistedStore<CookingProgress>(
+      'cookingProgress',
+      { date: null, checkedStepIds: [] },
+      storage,
+    ),
     loadPersistedStore<{ entitlement: Entitlement | null }>(
       'billing',
       { entitlement: null },
@@ -84,7 +88,14 @@ export async function createStores({
     ),
   ]);
   const deletionLock = createStore(() => ({ isLocked: false }));
-  return { settings, scanSession, cookingProgress, billing, storageStatus, deletionLock };
+  return {
+    settings,
+    scanSession,
+    cookingProgress,
+    billing,
+    storageStatus,
+    deletionLock,
+  };
 }
 
 /** Resets the persisted stores and removes their keys. Unlike `setState`, rejects if `storage` fails. */

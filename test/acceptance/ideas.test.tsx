@@ -51,7 +51,7 @@ describe('Acceptance check 6: Vegetarian filter', () => {
 
     await pressControl('switch', 'Vegetarian');
 
-    expect(screen.getAllByText(/^Without the.* chicken/)).toHaveLength(
+    expect(screen.getAllByText(/^Without.* chicken/)).toHaveLength(
       getIdeaCards().length,
     );
   });

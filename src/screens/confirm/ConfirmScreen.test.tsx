@@ -188,7 +188,7 @@ describe('Get ideas', () => {
 
     await pressControl('checkbox', 'Eggs');
 
-    expect(screen.getByText(/Tick or add a main food/)).toBeOnTheScreen();
+    expect(screen.getByText('Tick the foods you have.')).toBeOnTheScreen();
   });
 
   it('turns the confirmed foods into chips', async () => {

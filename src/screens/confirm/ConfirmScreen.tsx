@@ -12,6 +12,7 @@ import SafetyNotice from '../../components/SafetyNotice';
 import TextField from '../../components/TextField';
 import { useToast } from '../../components/toast/ToastContext';
 import Typography from '../../components/Typography';
+import { getMissingFoodHint } from '../../domain/confirmation/missingFoodHint';
 import { updateRecentItems } from '../../domain/confirmation/quickItems';
 import { getConfirmedItems } from '../../domain/confirmation/rows';
 import type { FoodEntry } from '../../domain/foods/foodEntry';
@@ -34,8 +35,8 @@ export default function ConfirmScreen({
     session => session.detectionOutcome,
   );
   const hasRows = useStore(scanSession, ({ rows }) => rows.length > 0);
-  const hasMainItem = useStore(scanSession, ({ rows }) =>
-    getConfirmedItems(rows).some(item => item.isMain),
+  const missingFoodHint = useStore(scanSession, ({ rows }) =>
+    getMissingFoodHint(rows),
   );
   const { text, errorMessage, activeEntry, changeText, submitText } =
     useFoodInput();
@@ -81,21 +82,19 @@ export default function ConfirmScreen({
       }
       footer={
         <View className="w-full gap-2">
-          {!hasMainItem && (
+          {missingFoodHint !== null && (
             <Typography
               variant="caption"
               color="textSecondary"
               className="text-center"
             >
-              {hasRows
-                ? 'Tick or add a main food, not just a sauce or spice.'
-                : 'Add at least one main food first.'}
+              {missingFoodHint}
             </Typography>
           )}
           <Button
             label="Get ideas"
             trailingIcon={ArrowRight}
-            isDisabled={!hasMainItem}
+            isDisabled={missingFoodHint !== null}
             onPress={openIdeas}
           />
         </View>
@@ -141,7 +140,9 @@ export default function ConfirmScreen({
           />
         </View>
         <SafetyNotice title="Recognition can be wrong, so confirm every item." />
-        {detectionOutcome && <PhotoSummary outcome={detectionOutcome} />}
+        {detectionOutcome && (
+          <PhotoSummary outcome={detectionOutcome} hasRows={hasRows} />
+        )}
         {(hasRows || detectionOutcome === null) && <FoodRowList />}
       </ScrollContent>
     </StackLayout>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
@@ -17,7 +18,7 @@ const OUTCOME_TEXTS: Record<
 > = {
   found: {
     title: 'From your photo',
-    message: 'Set the counts, and add anything we missed.',
+    message: 'Add anything we missed.',
   },
   empty: {
     title: 'We couldn’t spot any food',
@@ -33,11 +34,16 @@ const OUTCOME_TEXTS: Record<
   },
 };
 
+interface PhotoSummaryProps {
+  outcome: DetectionOutcome;
+  /** With rows, the card is compact and omits its advice. */
+  hasRows: boolean;
+}
+
 export default function PhotoSummary({
   outcome,
-}: {
-  outcome: DetectionOutcome;
-}): ReactElement {
+  hasRows,
+}: PhotoSummaryProps): ReactElement {
   const navigation = useNavigation();
   const openSheet = useSheet();
   const photoUris = useStore(
@@ -65,20 +71,25 @@ export default function PhotoSummary({
   }
 
   return (
-    <Card className="flex-row items-center gap-3 p-3">
+    <Card className="flex-row items-center gap-3 p-2">
       {photoUris.length > 0 && (
         <PressTarget aria-label="See your photo" onPress={showPhotos}>
           <Image
             source={{ uri: photoUris.at(-1) }}
-            className="h-16 w-16 rounded-control bg-surfaceMuted"
+            className={clsx(
+              'rounded-control bg-surfaceMuted',
+              hasRows ? 'h-12 w-12' : 'h-20 w-20',
+            )}
           />
         </PressTarget>
       )}
       <View className="flex-1">
         <Typography variant="label">{title}</Typography>
-        <Typography variant="caption" color="textSecondary">
-          {message}
-        </Typography>
+        {!hasRows && (
+          <Typography variant="caption" color="textSecondary">
+            {message}
+          </Typography>
+        )}
       </View>
       <IconButton
         icon={ImagePlus}

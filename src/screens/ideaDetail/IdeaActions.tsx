@@ -24,7 +24,7 @@ export default function IdeaActions({ idea }: { idea: Idea }): ReactElement {
   const meal = { name: idea.title, idea };
 
   async function addToTonight(): Promise<void> {
-    if (!(await planMeal(today, meal))) {
+    if (!isPlannedTonight && !(await planMeal(today, meal))) {
       return;
     }
     navigation.navigate('Tabs', { screen: 'Tonight' }, { pop: true });
@@ -55,8 +55,7 @@ export default function IdeaActions({ idea }: { idea: Idea }): ReactElement {
         onPress={addToAnotherNight}
       />
       <Button
-        label={isPlannedTonight ? 'On for tonight' : 'Add to tonight'}
-        isDisabled={isPlannedTonight}
+        label={isPlannedTonight ? 'Back to Tonight' : 'Add to tonight'}
         className="grow-[3] basis-[124px]"
         onPress={addToTonight}
       />

@@ -7,6 +7,7 @@ import {
   advanceTime,
   pressButton,
   pressElement,
+  resumeApp,
 } from '../../../test/userActions';
 import { listFavourites } from '../../database/favouriteRepository';
 import { getNights } from '../../database/nightRepository';
@@ -127,12 +128,24 @@ describe('Favourite', () => {
   });
 });
 
-it('checks a pressed step', async () => {
-  await renderIdeaDetail();
+describe('a checked step', () => {
+  beforeEach(async () => {
+    await renderIdeaDetail();
+    await pressElement(screen.getAllByRole('checkbox')[0]);
+  });
 
-  await pressElement(screen.getAllByRole('checkbox')[0]);
+  it('is still checked when the idea is reopened', async () => {
+    await pressButton('Back');
+    await openIdea();
 
-  expect(screen.getAllByRole('checkbox')[0]).toBeChecked();
+    expect(screen.getAllByRole('checkbox')[0]).toBeChecked();
+  });
+
+  it('is unchecked on the next day', async () => {
+    await resumeApp(`${TOMORROW}T18:00`);
+
+    expect(screen.getAllByRole('checkbox')[0]).not.toBeChecked();
+  });
 });
 
 it('keeps the screen awake only while it is open', async () => {

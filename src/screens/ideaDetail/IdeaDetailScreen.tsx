@@ -1,6 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import {
+  type ComponentRef,
+  type ReactElement,
+  useCallback,
+  useRef,
+  useState,
+} from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import DishIllustration from '../../components/illustration/DishIllustration';
 import { getMealTint } from '../../components/illustration/mealArtwork';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
@@ -12,16 +18,29 @@ import IdeaActions from './IdeaActions';
 import IdeaHeader from './IdeaHeader';
 import Recipe from './Recipe';
 
+const HEADER_HEIGHT = 56;
+
 export default function IdeaDetailScreen({
   route,
 }: StackRouteProps<'IdeaDetail'>): ReactElement {
-  const { idea } = route.params;
+  const { idea, shouldShowSteps } = route.params;
   const { device } = useServices();
   const { colors } = useTheme();
   const { top } = useScreenInsets();
   const pictureSize = useIsNarrowScreen() ? 168 : 232;
   const [isPictureHidden, setIsPictureHidden] = useState(false);
   const tint = getMealTint({ status: 'meal', mealName: idea.title, idea });
+
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  const scrollToSteps = useCallback(
+    ({ nativeEvent }: LayoutChangeEvent) =>
+      scrollRef.current?.scrollTo({
+        y: pictureSize + nativeEvent.layout.y - HEADER_HEIGHT,
+        animated: false,
+      }),
+    [pictureSize],
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -34,6 +53,7 @@ export default function IdeaDetailScreen({
     <View className="flex-1 bg-background">
       <IdeaHeader idea={idea} isOpaque={isPictureHidden} />
       <ScrollView
+        ref={scrollRef}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsPictureHidden(nativeEvent.contentOffset.y > pictureSize * 0.75)
@@ -45,7 +65,10 @@ export default function IdeaDetailScreen({
         >
           <DishIllustration dish={idea} size={pictureSize} />
         </View>
-        <Recipe idea={idea} />
+        <Recipe
+          idea={idea}
+          onStepsLayout={shouldShowSteps ? scrollToSteps : undefined}
+        />
       </ScrollView>
       <IdeaActions idea={idea} />
     </View>

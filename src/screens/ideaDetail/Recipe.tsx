@@ -3,7 +3,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import FoodIcon from '../../components/illustration/FoodIcon';
@@ -22,7 +22,7 @@ import {
 } from '../../domain/ideas/labels';
 import type { Idea, OmissionReason } from '../../domain/ideas/types';
 import RecipeSection from './RecipeSection';
-import StepRow from './StepRow';
+import StepList from './StepList';
 
 const OMISSION_EXPLANATIONS: Record<OmissionReason, string> = {
   not_vegetarian: 'Not vegetarian',
@@ -32,7 +32,12 @@ const OMISSION_EXPLANATIONS: Record<OmissionReason, string> = {
   item_limit: 'There’s enough in this dish already',
 };
 
-function Recipe({ idea }: { idea: Idea }): ReactElement {
+interface RecipeProps {
+  idea: Idea;
+  onStepsLayout?(event: LayoutChangeEvent): void;
+}
+
+function Recipe({ idea, onStepsLayout }: RecipeProps): ReactElement {
   return (
     <View className="gap-5 px-gutter pb-6 pt-4">
       <View className="gap-1.5">
@@ -65,7 +70,9 @@ function Recipe({ idea }: { idea: Idea }): ReactElement {
                   color="textSecondary"
                   className="max-w-[45%] text-right"
                 >
-                  {`${item.piecesLabel} · ${item.state}`}
+                  {item.isMain
+                    ? `${item.piecesLabel} · ${item.state}`
+                    : item.piecesLabel}
                 </Typography>
               }
             />
@@ -88,16 +95,11 @@ function Recipe({ idea }: { idea: Idea }): ReactElement {
         </View>
       </RecipeSection>
 
-      <RecipeSection title="Steps" hint="Tap one to tick it off">
-        {idea.steps.map((step, index) => (
-          <StepRow
-            key={step}
-            stepNumber={index + 1}
-            text={step}
-            emphasizedPhrases={idea.emphasizedPhrases}
-          />
-        ))}
-      </RecipeSection>
+      <View onLayout={onStepsLayout}>
+        <RecipeSection title="Steps" hint="Tap one to tick it off">
+          <StepList idea={idea} />
+        </RecipeSection>
+      </View>
 
       {idea.omittedItems.length > 0 && (
         <RecipeSection title="Left out">

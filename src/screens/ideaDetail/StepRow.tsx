@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Icon from '../../components/Icon';
 import PressTarget from '../../components/PressTarget';
@@ -11,30 +11,33 @@ interface StepRowProps {
   stepNumber: number;
   text: string;
   emphasizedPhrases: string[];
+  isChecked: boolean;
+  onToggle(): void;
 }
 
 export default function StepRow({
   stepNumber,
   text,
   emphasizedPhrases,
+  isChecked,
+  onToggle,
 }: StepRowProps): ReactElement {
-  const [isDone, setIsDone] = useState(false);
-  const color = isDone ? 'textSecondary' : 'textPrimary';
+  const color = isChecked ? 'textSecondary' : 'textPrimary';
 
   return (
     <PressTarget
       role="checkbox"
-      aria-checked={isDone}
-      onPress={() => setIsDone(!isDone)}
+      aria-checked={isChecked}
+      onPress={onToggle}
       className="min-h-11 flex-row gap-3 py-1"
     >
       <View
         className={clsx(
           'h-8 w-8 items-center justify-center rounded-full',
-          isDone ? 'bg-successSurface' : 'bg-accentSurface',
+          isChecked ? 'bg-successSurface' : 'bg-accentSurface',
         )}
       >
-        {isDone ? (
+        {isChecked ? (
           <Icon icon={Check} size={16} color="success" />
         ) : (
           <Typography
@@ -49,7 +52,7 @@ export default function StepRow({
       <Typography
         variant="bodyLarge"
         color={color}
-        className={clsx('flex-1 pt-1', isDone && 'line-through')}
+        className={clsx('flex-1 pt-1', isChecked && 'line-through')}
       >
         {splitByPhrases(text, emphasizedPhrases).map((segment, index) =>
           segment.isMatch ? (

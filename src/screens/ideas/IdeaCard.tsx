@@ -15,7 +15,7 @@ function formatUsage({ items, omittedItems }: Idea): string {
     return `Uses ${items.length} of ${items.length + omittedItems.length}`;
   }
   if (omittedItems.length > 0) {
-    return `Without the ${omittedItems.map(item => item.label).join(' or ')}`;
+    return `Without ${omittedItems.map(item => item.label).join(' or ')}`;
   }
   return (
     { 1: 'Uses it all', 2: 'Uses both' }[items.length] ??

@@ -65,7 +65,7 @@ it('explains an empty result that no filter would change', async () => {
 it('names an omitted food on the card', async () => {
   await renderIdeas({ items: [...CHICKEN_AND_RICE, buildItem('banana')] });
 
-  expect(getIdeaCards()[0]).toHaveTextContent(/Without the banana/);
+  expect(getIdeaCards()[0]).toHaveTextContent(/Without banana/);
 });
 
 it('generates ideas in a subscriber’s custom style', async () => {

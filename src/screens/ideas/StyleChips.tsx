@@ -70,7 +70,15 @@ export default function StyleChips({
         <Chip
           label="Your styles"
           icon={isPro ? ChefHat : Lock}
-          onPress={() => requirePro(() => navigation.navigate('CustomStyles'))}
+          onPress={() =>
+            requirePro(() =>
+              navigation.navigate(
+                isPro && customStyles.length === 0
+                  ? 'CustomStyleEditor'
+                  : 'CustomStyles',
+              ),
+            )
+          }
         />
       </View>
     </ScrollView>
