@@ -10,7 +10,7 @@ const BREADS = ['sliced_bread', 'bread_roll', 'flatbread', 'tortilla'];
 /** Words that imply a food, and the groups of which the idea must then use one. */
 const IMPLICATIONS: [RegExp, string[]][] = [
   [
-    /frittata|omelette|foo yung|huevos|shakshuka|carbonara|\begg(y|-drop| has set)/g,
+    /frittata|omelette|foo yung|huevos|shakshuka|carbonara|\begg(y|-drop)/g,
     ['egg'],
   ],
   [

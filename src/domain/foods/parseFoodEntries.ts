@@ -1,4 +1,7 @@
-import { collapseWhitespace } from '../normalizeText';
+import {
+  collapseWhitespace,
+  removeInvisibleCharacters,
+} from '../normalizeText';
 import { correctSpelling } from './correctSpelling';
 import { isDescriptor } from './descriptors';
 import { parseFoodEntry, type FoodEntry } from './foodEntry';
@@ -15,8 +18,6 @@ const MAX_CONJUNCTIONS_PER_FOOD = 2;
 
 const LIST_MARKER_PATTERN = /^\s*(\d+[.)]\s|[-–*](?!\d))/gm;
 const EMOJI_PATTERN = /[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2190-\u2BFF]|\uFE0F/g;
-/** Zero-width characters and text direction marks. */
-const INVISIBLE_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
 const PUNCTUATION_PATTERN = /["“”#$:<=>@[\\\]^_`{}~*–—…]|\s-+(?!\d)/g;
 const FILLER_PATTERN =
@@ -31,8 +32,7 @@ const SEPARATOR_PATTERN = /[;\n\r\t|•!?，、]|[,./](?!\d)/;
 const CONJUNCTION_PATTERN = /(?:^| )(?:and|n|with|plus|&|\+)(?= |$)/i;
 
 function cleanText(text: string): string {
-  return text
-    .replace(INVISIBLE_PATTERN, ' ')
+  return removeInvisibleCharacters(text)
     .replace(FULL_WIDTH_PATTERN, character => character.normalize('NFKC'))
     .replace(LIST_MARKER_PATTERN, '')
     .replace(EMOJI_PATTERN, ' ')

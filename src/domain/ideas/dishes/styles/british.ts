@@ -538,9 +538,9 @@ export const BRITISH_DISHES: Dish[] = [
       },
       {
         foods: EGGS,
-        text: 'Push everything aside and fry the soaked bread for {minutes}, turning once, until golden and the egg has set.',
+        text: 'Push everything aside and fry the soaked bread for {minutes}, turning once, until golden, with {foods} fully set.',
         emptyPanText:
-          'Fry the soaked bread for {minutes}, turning once, until golden and the egg has set.',
+          'Fry the soaked bread for {minutes}, turning once, until golden, with {foods} fully set.',
         heat: { method: 'pan_fry', minMinutes: 5 },
         startsStep: true,
       },
