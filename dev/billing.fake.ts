@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { isPast } from 'date-fns/isPast';
 import type { StoreEntitlement } from '../src/domain/billing/types';
 import { BillingError, type BillingService } from '../src/services/billing';
 
@@ -39,7 +40,7 @@ function createInitialEntitlement(scenario: BillingScenario): StoreEntitlement {
 export function createFakeBillingService(
   scenario: BillingScenario = 'free',
 ): FakeBillingService {
-  let entitlement = createInitialEntitlement(scenario);
+  let entitlement: StoreEntitlement | undefined;
   const listeners = new Set<() => void>();
 
   async function connectToStore(): Promise<void> {
@@ -53,7 +54,12 @@ export function createFakeBillingService(
 
   async function getEntitlement(): Promise<StoreEntitlement> {
     await connectToStore();
-    return entitlement;
+    // Created on first use, because a test sets its clock after creating the store.
+    entitlement ??= createInitialEntitlement(scenario);
+    const { expiresAt } = entitlement;
+    return expiresAt !== null && isPast(expiresAt)
+      ? { ...entitlement, pro: false }
+      : entitlement;
   }
 
   const service: FakeBillingService = {

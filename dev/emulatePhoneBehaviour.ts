@@ -37,9 +37,10 @@ function preventClippedViewScrolling(): void {
     ({ target }) => {
       if (
         target instanceof HTMLDivElement &&
-        getComputedStyle(target).overflowY === 'hidden'
+        getComputedStyle(target).overflow === 'hidden'
       ) {
         target.scrollTop = 0;
+        target.scrollLeft = 0;
       }
     },
     { capture: true },

@@ -77,6 +77,27 @@
   background: light-dark(#fff, #241d19);
 }
 
+.preview-note {
+  position: fixed;
+  inset: 8px 8px auto auto;
+  max-width: min(340px, 100% - 76px);
+  border-radius: 10px;
+  background: #1f3a5f;
+  color: #fff;
+  font: 12px/16px PlusJakartaSans-Medium;
+}
+.preview-note form {
+  display: flex;
+  align-items: center;
+  padding: 6px 0 6px 12px;
+}
+.preview-note button {
+  flex: none;
+  width: 44px;
+  height: 44px;
+  font-size: 22px;
+}
+
 .date-picker {
   padding: 14px;
   border-radius: 14px;

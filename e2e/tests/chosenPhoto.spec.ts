@@ -40,3 +40,16 @@ test('explains a file that is not an image', async ({ page }) => {
     page.getByText('We couldn’t open that as a photo'),
   ).toBeVisible();
 });
+
+test('shows a dismissible note when there is no labeler model', async ({
+  page,
+}) => {
+  test.skip(Boolean(process.env.LABELER_MODEL_PATH));
+  const note = page.getByText(/reads only package text/);
+  await choosePhoto(page, await createPackagePhoto('BASMATI RICE'));
+  await expect(note).toBeInViewport();
+
+  await pressButton(page, 'Dismiss note');
+
+  await expect(note).toBeHidden();
+});
