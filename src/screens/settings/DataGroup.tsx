@@ -46,7 +46,7 @@ export default function DataGroup(): ReactElement {
       <LinkRow
         icon={Folder}
         title="Export folder"
-        detail={exportDirectory?.name ?? 'None, so exports are shared'}
+        detail={exportDirectory?.name ?? 'Ask each time'}
         onPress={editDirectory}
       />
       <LinkRow

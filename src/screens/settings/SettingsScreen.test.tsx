@@ -122,7 +122,7 @@ describe('exportDirectory', () => {
     await pressButton(/^Export folder/);
     await pressButton('Share them instead');
 
-    expect(screen.getByText('None, so exports are shared')).toBeOnTheScreen();
+    expect(screen.getByText('Ask each time')).toBeOnTheScreen();
     expect(files.releaseDirectory).toHaveBeenCalledWith(exportDirectory);
   });
 });

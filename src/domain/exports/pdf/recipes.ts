@@ -64,7 +64,7 @@ function renderRecipe({ idea, usages }: Recipe, theme: PrintTheme): string {
   const facts = [
     formatIdeaStyle(idea.style),
     `${idea.minutes} min`,
-    `Serves ${idea.servingCount}`,
+    `Feeds ${idea.servingCount}`,
     `${formatKcal(idea.kcalApprox)} for the whole dish`,
   ];
   return `<article class="recipe">

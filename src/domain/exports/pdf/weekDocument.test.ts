@@ -73,3 +73,9 @@ describe('recipes', () => {
     expect(text).toContain('Monday · Tuesday');
   });
 });
+
+it('says how many a recipe feeds', () => {
+  expect(renderText([{ mealName: 'Rice', idea: buildIdea() }])).toContain(
+    'Feeds 2',
+  );
+});
