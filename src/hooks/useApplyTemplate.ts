@@ -6,7 +6,7 @@ import {
 import { useToast } from '../components/toast/ToastContext';
 import { getNights } from '../database/nightRepository';
 import {
-  describeSkippedNights,
+  describeTemplateResult,
   formatNightCount,
   formatWeekdays,
 } from '../domain/planning/changeSummaries';
@@ -45,19 +45,23 @@ export function useApplyTemplate(): (options: ApplyOptions) => Promise<void> {
   const readDatabase = useDatabaseRead();
   const updateNights = useUpdateNights();
 
-  async function chooseReplaceAll({
-    changedNights,
-    keptNights,
-  }: TemplateResult): Promise<boolean | undefined> {
-    if (keptNights.length === 0) {
+  async function chooseReplaceAll(
+    fillResult: TemplateResult,
+    replaceResult: TemplateResult,
+  ): Promise<boolean | undefined> {
+    if (fillResult.keptNights.length === 0) {
       return false;
     }
-    const hasEmptyNights = changedNights.length > 0;
+    const hasEmptyNights = fillResult.changedNights.length > 0;
+    const clearingWarning =
+      replaceResult.clearedNights.length > 0
+        ? ` “Replace all” leaves ${formatWeekdays(replaceResult.clearedNights)} empty.`
+        : '';
     return askChoice({
       title: hasEmptyNights
         ? 'Keep what’s planned?'
         : 'Replace what’s planned?',
-      message: `You already have plans for ${formatWeekdays(keptNights)}.`,
+      message: `You already have plans for ${formatWeekdays(fillResult.keptNights)}.${clearingWarning}`,
       choices: hasEmptyNights
         ? [FILL_CHOICE, REPLACE_CHOICE]
         : [REPLACE_CHOICE],
@@ -78,13 +82,17 @@ export function useApplyTemplate(): (options: ApplyOptions) => Promise<void> {
         replaceAll,
         today: toLocalDate(new Date()),
       });
-    const replaceAll = await chooseReplaceAll(calculateResult(false));
+    const replaceAll = await chooseReplaceAll(
+      calculateResult(false),
+      calculateResult(true),
+    );
     if (replaceAll === undefined) {
       return;
     }
 
     const result = calculateResult(replaceAll);
-    if (result.changedNights.length === 0) {
+    const nights = [...result.changedNights, ...result.clearedNights];
+    if (nights.length === 0) {
       showToast({
         kind: 'info',
         message: 'Nothing to change',
@@ -97,9 +105,12 @@ export function useApplyTemplate(): (options: ApplyOptions) => Promise<void> {
     }
 
     const isSaved = await updateNights({
-      nights: result.changedNights,
-      message: `Planned ${formatNightCount(result.changedNights.length)} from ${sourceLabel}`,
-      detail: describeSkippedNights(result),
+      nights,
+      message:
+        result.changedNights.length > 0
+          ? `Planned ${formatNightCount(result.changedNights.length)} from ${sourceLabel}`
+          : `Matched to ${sourceLabel}`,
+      detail: describeTemplateResult(result),
     });
     if (isSaved) {
       navigation.navigate(

@@ -129,6 +129,50 @@ describe('Copy week', () => {
     expect(await readStoredPlan(connection)).toEqual(INITIAL_PLAN);
   });
 
+  describe('with a target night that the source leaves empty', () => {
+    const plan = { ...INITIAL_PLAN, '2027-01-22': 'Pizza' };
+
+    it('names that night in the question', async () => {
+      await copyToNextWeek(plan);
+
+      expect(
+        screen.getByText(/“Replace all” leaves Friday empty/),
+      ).toBeOnTheScreen();
+    });
+
+    it('clears it with "Replace all"', async () => {
+      const { connection } = await copyToNextWeek(plan);
+
+      await pressButton('Replace all');
+
+      expect(await readStoredPlan(connection)).not.toHaveProperty('2027-01-22');
+      expect(screen.getByText('Cleared Friday.')).toBeOnTheScreen();
+    });
+
+    it('restores it on Undo', async () => {
+      const { connection } = await copyToNextWeek(plan);
+      await pressButton('Replace all');
+
+      await pressButton('Undo');
+
+      expect(await readStoredPlan(connection)).toEqual(plan);
+    });
+  });
+
+  it('offers the week before to an empty week', async () => {
+    await renderApp({
+      billing: 'pro',
+      nights: [buildNight({ date: '2027-01-06', mealName: 'Soup' })],
+    });
+    await chooseWeekTool('Copy week');
+
+    await pressButton('Copy into this week');
+
+    expect(
+      screen.getByRole('button', { name: 'Wednesday 13 January, Soup' }),
+    ).toBeOnTheScreen();
+  });
+
   it('changes nothing on Cancel', async () => {
     const { connection } = await copyToNextWeek();
 

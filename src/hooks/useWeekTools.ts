@@ -1,7 +1,12 @@
+import { useChoiceSheet } from '../components/sheet/useChoiceSheet';
 import { useToast } from '../components/toast/ToastContext';
 import { getNights } from '../database/nightRepository';
 import { formatNightCount } from '../domain/planning/changeSummaries';
-import { listDates } from '../domain/planning/localDate';
+import {
+  listDates,
+  shiftDate,
+  toLocalDate,
+} from '../domain/planning/localDate';
 import { createTemplateNights } from '../domain/planning/templates';
 import type { LocalDate, TemplateNight } from '../domain/planning/types';
 import { DAYS_PER_WEEK, formatWeekSpan } from '../domain/planning/weeks';
@@ -14,12 +19,13 @@ import { useWeekPicker } from './useWeekPicker';
 /** Each tool opens its own sheets and reports its result. The caller applies `useProGate`. */
 interface WeekTools {
   smartFillWeek(weekStartDate: LocalDate): Promise<void>;
-  /** Asks for a target week and copies the week of `weekStartDate` into it. */
+  /** Asks for a target week and copies the week of `weekStartDate` into it. An empty week is offered the week before. */
   copyWeek(weekStartDate: LocalDate): Promise<void>;
   saveWeekAsTemplate(weekStartDate: LocalDate): Promise<void>;
 }
 
 export function useWeekTools(): WeekTools {
+  const askChoice = useChoiceSheet();
   const showToast = useToast();
   const readDatabase = useDatabaseRead();
   const pickWeek = useWeekPicker();
@@ -27,33 +33,55 @@ export function useWeekTools(): WeekTools {
   const applyTemplate = useApplyTemplate();
   const { createTemplate } = useTemplateActions();
 
-  /** Resolves with null after reporting an unreadable or empty week. */
-  async function readPlannedNights(
+  /** Resolves with null after reporting an unreadable week. */
+  function readPlannedNights(
     weekStartDate: LocalDate,
-    emptyMessage: string,
   ): Promise<TemplateNight[] | null> {
-    const plannedNights = await readDatabase('that week', connection =>
+    return readDatabase('that week', connection =>
       getNights(connection, listDates(weekStartDate, DAYS_PER_WEEK)).then(
         createTemplateNights,
       ),
     );
-    if (plannedNights?.length === 0) {
-      showToast({
-        kind: 'info',
-        message: emptyMessage,
-        detail: 'Plan a night first, then try again.',
-      });
-      return null;
+  }
+
+  function reportEmptyWeek(message: string): void {
+    showToast({
+      kind: 'info',
+      message,
+      detail: 'Plan a night first, then try again.',
+    });
+  }
+
+  async function offerPreviousWeek(weekStartDate: LocalDate): Promise<void> {
+    const sourceDate = shiftDate(weekStartDate, -DAYS_PER_WEEK);
+    const templateNights = await readPlannedNights(sourceDate);
+    if (templateNights === null) {
+      return;
     }
-    return plannedNights;
+    const isPastWeek =
+      shiftDate(weekStartDate, DAYS_PER_WEEK) <= toLocalDate(new Date());
+    if (templateNights.length === 0 || isPastWeek) {
+      reportEmptyWeek('Nothing to copy yet');
+      return;
+    }
+    const sourceLabel = formatWeekSpan(sourceDate);
+    const isConfirmed = await askChoice({
+      title: 'Copy the week before?',
+      message: `Nothing is planned here yet, but ${sourceLabel} has ${formatNightCount(templateNights.length)}.`,
+      choices: [{ value: true, label: 'Copy into this week' }],
+    });
+    if (isConfirmed) {
+      await applyTemplate({ templateNights, sourceLabel, weekStartDate });
+    }
   }
 
   async function copyWeek(sourceDate: LocalDate): Promise<void> {
-    const templateNights = await readPlannedNights(
-      sourceDate,
-      'Nothing to copy yet',
-    );
+    const templateNights = await readPlannedNights(sourceDate);
     if (templateNights === null) {
+      return;
+    }
+    if (templateNights.length === 0) {
+      await offerPreviousWeek(sourceDate);
       return;
     }
     const sourceLabel = formatWeekSpan(sourceDate);
@@ -68,11 +96,10 @@ export function useWeekTools(): WeekTools {
   }
 
   async function saveWeekAsTemplate(weekStartDate: LocalDate): Promise<void> {
-    const templateNights = await readPlannedNights(
-      weekStartDate,
-      'Nothing to save yet',
-    );
-    if (templateNights) {
+    const templateNights = await readPlannedNights(weekStartDate);
+    if (templateNights?.length === 0) {
+      reportEmptyWeek('Nothing to save yet');
+    } else if (templateNights) {
       await createTemplate(templateNights, formatWeekSpan(weekStartDate));
     }
   }

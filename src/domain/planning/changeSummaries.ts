@@ -14,12 +14,16 @@ export function formatWeekdays(nights: Night[]): string {
   return formatList(nights.map(night => formatLocalDate(night.date, 'EEEE')));
 }
 
-/** Explains the nights that a template or a copy skipped, or returns undefined if it skipped none. */
-export function describeSkippedNights({
+/** Explains the nights that a template or a copy cleared or skipped, or returns undefined if there are none. */
+export function describeTemplateResult({
+  clearedNights,
   keptNights,
   pastCount,
 }: TemplateResult): string | undefined {
   const sentences = [];
+  if (clearedNights.length > 0) {
+    sentences.push(`Cleared ${formatWeekdays(clearedNights)}.`);
+  }
   if (keptNights.length > 0) {
     sentences.push(
       `Kept ${formatNightCount(keptNights.length)} you’d planned.`,

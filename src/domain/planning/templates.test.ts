@@ -64,8 +64,29 @@ it('removes the meal and backup that a status replaces', () => {
   ]);
 });
 
-it('does not clear a night for which the source has no plan', () => {
-  expect(copyPlans([], [SOUP], { replaceAll: true }).changedNights).toEqual([]);
+describe('a night for which the source has no plan', () => {
+  it('is kept when replaceAll is false', () => {
+    expect(copyPlans([], [SOUP])).toMatchObject({
+      clearedNights: [],
+      keptNights: [SOUP],
+    });
+  });
+
+  it('keeps only its notes when replaceAll is true', () => {
+    const { clearedNights } = copyPlans([], [{ ...SOUP, notes: 'Home late' }], {
+      replaceAll: true,
+    });
+
+    expect(clearedNights).toEqual([
+      buildNight({ date: '2027-01-11', notes: 'Home late' }),
+    ]);
+  });
+
+  it('is ignored before today', () => {
+    expect(
+      copyPlans([], [SOUP], { replaceAll: true, today: '2027-01-12' }),
+    ).toMatchObject({ clearedNights: [], pastCount: 0 });
+  });
 });
 
 it('leaves notes on their own date', () => {
@@ -92,6 +113,7 @@ it('skips dates before today even when replaceAll is true', () => {
 it('ignores a night that already has the same plan', () => {
   expect(copyPlans([SOUP], [SOUP])).toEqual({
     changedNights: [],
+    clearedNights: [],
     keptNights: [],
     pastCount: 0,
   });

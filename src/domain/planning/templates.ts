@@ -1,5 +1,6 @@
 import type { Idea } from '../ideas/types';
 import { parseLocalDate } from './localDate';
+import { createEmptyNight } from './nights';
 import type {
   LocalDate,
   Night,
@@ -30,6 +31,8 @@ export interface TemplateWithIdeas {
 
 export interface TemplateResult {
   changedNights: Night[];
+  /** The coming nights that `replaceAll` empties because the template has no plan for them. */
+  clearedNights: Night[];
   /** The coming nights that keep a different plan because `replaceAll` is false. */
   keptNights: Night[];
   /** How many of the template's nights fall before `today`. */
@@ -68,10 +71,7 @@ export function createTemplateNights(weekNights: Night[]): TemplateNight[] {
     .map(night => ({ ...extractPlan(night), weekday: getWeekday(night) }));
 }
 
-/**
- * Applies `templateNights` to one week. Dates before `today` never change, and neither does a
- * weekday that the template leaves empty.
- */
+/** Applies `templateNights` to one week. Notes, and dates before `today`, never change. */
 export function applyTemplate(
   templateNights: TemplateNight[],
   weekNights: Night[],
@@ -79,30 +79,30 @@ export function applyTemplate(
 ): TemplateResult {
   const result: TemplateResult = {
     changedNights: [],
+    clearedNights: [],
     keptNights: [],
     pastCount: 0,
   };
   for (const night of weekNights) {
-    const plan = templateNights.find(
-      ({ weekday }) => weekday === getWeekday(night),
-    );
-    if (
-      plan === undefined ||
-      plan.status === 'empty' ||
-      hasSamePlan(plan, night)
-    ) {
+    const plan =
+      templateNights.find(({ weekday }) => weekday === getWeekday(night)) ??
+      createEmptyNight(night.date);
+    if (hasSamePlan(plan, night)) {
       continue;
     }
+    const updatedNight = {
+      date: night.date,
+      notes: night.notes,
+      ...extractPlan(plan),
+    };
     if (night.date < today) {
-      result.pastCount += 1;
-    } else if (replaceAll || night.status === 'empty') {
-      result.changedNights.push({
-        date: night.date,
-        notes: night.notes,
-        ...extractPlan(plan),
-      });
-    } else {
+      result.pastCount += plan.status === 'empty' ? 0 : 1;
+    } else if (!replaceAll && night.status !== 'empty') {
       result.keptNights.push(night);
+    } else if (plan.status === 'empty') {
+      result.clearedNights.push(updatedNight);
+    } else {
+      result.changedNights.push(updatedNight);
     }
   }
   return result;
