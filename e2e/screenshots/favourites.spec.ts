@@ -64,3 +64,12 @@ test('longest text at large size', async ({ page }) => {
   await openTab(page, 'Favourites');
   await captureScreen(page, 'favourites-large-text');
 });
+
+test('adding a duplicate', async ({ page }) => {
+  await openFavourites(page);
+  await pressButton(page, 'Add a favourite');
+  await expect(page.getByRole('textbox', { name: 'Meal name' })).toBeFocused();
+  await fillField(page, 'Meal name', 'fish pie');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'favourites-duplicate');
+});

@@ -58,3 +58,9 @@ test('large text', async ({ page }) => {
   await openThursday(page, 'data=sample&textSize=200');
   await captureScreen(page, 'night-editor-large-text');
 });
+
+test('suggestions for a renamed idea', async ({ page }) => {
+  await openThursday(page, 'data=sample&billing=pro');
+  await fillField(page, 'Meal', 'chick');
+  await captureScreen(page, 'night-editor-suggestions');
+});

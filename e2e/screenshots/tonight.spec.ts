@@ -57,3 +57,19 @@ test('large text', async ({ page }) => {
   await openPreview(page, 'data=sample&textSize=200');
   await captureScreen(page, 'tonight-large-text');
 });
+
+test('menu and tomorrow’s notes', async ({ page }) => {
+  await openPreview(page, 'data=sample');
+  await pressButton(page, /Tomorrow/);
+  await fillField(
+    page,
+    'Notes',
+    'Defrost the cod and buy lemons on the way home',
+  );
+  await pressButton(page, 'Save');
+  await waitForToastToExpire(page);
+  await page.getByText(/^Defrost the cod/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tonight-tomorrow-notes');
+  await pressButton(page, 'Options for tonight');
+  await captureScreen(page, 'tonight-menu');
+});

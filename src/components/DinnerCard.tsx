@@ -7,20 +7,20 @@ import IconButton from './IconButton';
 import type { PicturedMeal } from './illustration/mealArtwork';
 import MealThumbnail from './illustration/MealThumbnail';
 import { useIsNarrowScreen } from './layout/useIsNarrowScreen';
+import NotesLine from './NotesLine';
 import PressTarget, { type PressHandler } from './PressTarget';
 import Typography from './Typography';
 
 /** Above this font scale the title needs the thumbnail's width. */
 const MAX_THUMBNAIL_FONT_SCALE = 1.4;
-const CONTENT_CLASSES = 'flex-1 flex-row items-center gap-1 py-2 pl-2';
 
 interface DinnerCardProps {
   meal: PicturedMeal;
   detail: string | null;
+  notes?: string | null;
   /** Text that screen readers announce before the title. */
   labelPrefix?: string;
-  /** Without it the card is read-only. */
-  onPress?: PressHandler;
+  onPress: PressHandler;
   menuButton?: { label: string; onPress: PressHandler };
 }
 
@@ -28,6 +28,7 @@ interface DinnerCardProps {
 export default function DinnerCard({
   meal,
   detail,
+  notes = null,
   labelPrefix,
   onPress,
   menuButton,
@@ -36,41 +37,30 @@ export default function DinnerCard({
   const hasThumbnail =
     useWindowDimensions().fontScale <= MAX_THUMBNAIL_FONT_SCALE;
   const title = getNightTitle(meal);
-  const label = [labelPrefix, title, detail].filter(Boolean).join(', ');
-  const content = (
-    <>
-      {hasThumbnail && <MealThumbnail {...meal} size={thumbnailSize} />}
-      <View className="flex-1 pl-1.5">
-        <Typography variant="subheading">{title}</Typography>
-        {detail !== null && (
-          <Typography variant="caption" color="textSecondary" numberOfLines={2}>
-            {detail}
-          </Typography>
-        )}
-      </View>
-    </>
-  );
+  const label = [labelPrefix, title, detail, notes].filter(Boolean).join(', ');
 
   return (
     <Card className="flex-row items-center">
-      {onPress ? (
-        <PressTarget
-          aria-label={label}
-          onPress={onPress}
-          className={CONTENT_CLASSES}
-        >
-          {content}
-        </PressTarget>
-      ) : (
-        <View
-          accessible
-          role="group"
-          aria-label={label}
-          className={CONTENT_CLASSES}
-        >
-          {content}
+      <PressTarget
+        aria-label={label}
+        onPress={onPress}
+        className="flex-1 flex-row items-center gap-1 py-2 pl-2"
+      >
+        {hasThumbnail && <MealThumbnail {...meal} size={thumbnailSize} />}
+        <View className="flex-1 pl-1.5">
+          <Typography variant="subheading">{title}</Typography>
+          {detail !== null && (
+            <Typography
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+            >
+              {detail}
+            </Typography>
+          )}
+          {notes !== null && <NotesLine notes={notes} />}
         </View>
-      )}
+      </PressTarget>
       <View className="min-w-3">
         {menuButton && (
           <IconButton icon={EllipsisVertical} variant="plain" {...menuButton} />

@@ -2,7 +2,11 @@ import { insertRecords } from '../../dev/insertRecords';
 import { buildNight } from '../../test/builders/planning';
 import { createTestConnection } from '../../test/fakes/sqlConnection';
 import { listDates } from '../domain/planning/localDate';
-import { getHistoryPage, listMealUsages } from './historyRepository';
+import {
+  getHistoryPage,
+  listMealUsages,
+  listRecentMeals,
+} from './historyRepository';
 
 async function storeNights(dates) {
   const connection = await createTestConnection();
@@ -55,4 +59,16 @@ it('returns the latest date of each meal name', async () => {
   expect(await listMealUsages(connection)).toEqual([
     { mealName: 'Soup', lastPlannedDate: '2027-01-03' },
   ]);
+});
+
+it('limits ten years of distinct meals to the latest 300', async () => {
+  const connection = await createTestConnection();
+  const dates = listDates('2017-01-01', 3650);
+  await insertRecords(connection, {
+    nights: dates.map(date => buildNight({ date, mealName: date })),
+  });
+
+  const meals = await listRecentMeals(connection, dates[0]);
+
+  expect(meals.map(meal => meal.name)).toEqual(dates.slice(-300).reverse());
 });

@@ -2,6 +2,7 @@ import { listDates } from '../domain/planning/localDate';
 import type { MealUsage } from '../domain/planning/smartFill';
 import type {
   LocalDate,
+  Meal,
   NightWithIdeas,
   WeekStart,
 } from '../domain/planning/types';
@@ -11,10 +12,12 @@ import {
   splitIntoWeeks,
 } from '../domain/planning/weeks';
 import type { SqlConnection } from '../services/storage';
+import { parseIdeaContent } from './ideaRepository';
 import { getNights } from './nightRepository';
 
 /** A page holds the whole weeks of this many stored nights. */
 const PAGE_NIGHT_COUNT = 28;
+const MAX_RECENT_MEAL_COUNT = 300;
 
 export interface HistoryPage {
   /** Newest first. Each week has seven nights, at least one of which is stored. */
@@ -70,4 +73,27 @@ export function listMealUsages(
     `SELECT mealName, MAX(date) AS lastPlannedDate FROM nights WHERE status = 'meal'
      GROUP BY mealName ORDER BY lastPlannedDate`,
   );
+}
+
+/** Returns the distinct meals planned on or after `firstDate`, latest first, each with the idea of its latest night. */
+export async function listRecentMeals(
+  connection: SqlConnection,
+  firstDate: LocalDate,
+): Promise<Meal[]> {
+  // SQLite takes `ideaId` from the row that holds MAX(date).
+  const rows = await connection.executeSql<{
+    name: string;
+    idea: string | null;
+  }>(
+    `SELECT mealName AS name, ideas.content AS idea
+     FROM (
+       SELECT mealName, ideaId, MAX(date) AS lastDate FROM nights
+       WHERE status = 'meal' AND date >= ?
+       GROUP BY mealName ORDER BY lastDate DESC LIMIT ?
+     )
+     LEFT JOIN ideas ON ideas.id = ideaId
+     ORDER BY lastDate DESC`,
+    [firstDate, MAX_RECENT_MEAL_COUNT],
+  );
+  return rows.map(({ name, idea }) => ({ name, idea: parseIdeaContent(idea) }));
 }

@@ -14,8 +14,8 @@ import { useDatabaseWrite } from './useDatabaseWrite';
 import { useUndoAction } from './useUndoAction';
 
 interface FavouriteActions {
-  /** Saves `meal`. A favourite of the same name takes the idea of `meal`, with Undo. */
-  addFavourite(meal: Meal): Promise<void>;
+  /** Resolves with whether `meal` was saved. A favourite of the same name takes the idea of `meal`, with Undo. */
+  addFavourite(meal: Meal): Promise<boolean>;
   /** Deletes `favourite`, with Undo. Nights that use it are unchanged. */
   removeFavourite(favourite: Favourite): Promise<void>;
 }
@@ -35,7 +35,7 @@ export function useFavouriteActions(): FavouriteActions {
       });
     }
 
-    async function addFavourite({ name, idea }: Meal): Promise<void> {
+    async function addFavourite({ name, idea }: Meal): Promise<boolean> {
       let existingFavourite: Favourite | undefined;
       const isSaved = await writeDatabase(async connection => {
         existingFavourite = findFavourite(
@@ -58,6 +58,7 @@ export function useFavouriteActions(): FavouriteActions {
       } else if (isSaved) {
         showToast({ message: 'Saved to favourites' });
       }
+      return isSaved;
     }
 
     async function removeFavourite(favourite: Favourite): Promise<void> {

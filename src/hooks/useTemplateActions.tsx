@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
+import NameForm from '../components/NameForm';
 import { useSheet } from '../components/sheet/SheetContext';
-import TemplateNameForm from '../components/TemplateNameForm';
 import { useToast } from '../components/toast/ToastContext';
 import {
   deleteTemplate,
@@ -8,6 +8,7 @@ import {
   saveTemplate,
 } from '../database/templateRepository';
 import { formatNightCount } from '../domain/planning/changeSummaries';
+import { createTemplateFormSchema } from '../domain/planning/templateSchema';
 import type { Template, TemplateNight } from '../domain/planning/types';
 import { QUERY_SCOPES } from './queryScopes';
 import { useDatabaseRead } from './useDatabaseRead';
@@ -44,14 +45,17 @@ export function useTemplateActions(): TemplateActions {
     if (templates === null) {
       return undefined;
     }
+    const otherNames = templates
+      .filter(({ id }) => id !== template.id)
+      .map(({ name }) => name);
     return openSheet<string>({
       ...sheetText,
       renderContent: close => (
-        <TemplateNameForm
+        <NameForm
+          label="Template name"
+          placeholder="Busy week"
           initialName={template.name}
-          otherNames={templates
-            .filter(({ id }) => id !== template.id)
-            .map(({ name }) => name)}
+          schema={createTemplateFormSchema(otherNames)}
           onSubmit={async name => {
             if (await writeTemplate({ ...template, name })) {
               close(name);

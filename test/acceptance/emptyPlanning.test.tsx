@@ -12,7 +12,9 @@ describe('Acceptance check 1: Empty planning', () => {
   it('has no demo meals in the week', async () => {
     await openTab('Week');
 
-    expect(screen.getAllByText('Add dinner')).toHaveLength(7);
+    expect(screen.getAllByText(/^(Add dinner|Nothing planned)$/)).toHaveLength(
+      7,
+    );
   });
 
   it('has no demo favourites', async () => {

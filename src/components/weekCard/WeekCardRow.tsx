@@ -61,7 +61,9 @@ export default function WeekCardRow({
       {idea ? (
         <PressTarget
           className={ROW_CLASSES}
-          onPress={() => navigation.navigate('IdeaDetail', { idea })}
+          onPress={() =>
+            navigation.navigate('IdeaDetail', { idea, shouldShowSteps: true })
+          }
         >
           {content}
           <Icon icon={ChevronRight} color="textSecondary" />
@@ -78,7 +80,10 @@ export default function WeekCardRow({
             variant="text"
             className="shrink"
             onPress={() =>
-              navigation.navigate('IdeaDetail', { idea: backupIdea })
+              navigation.navigate('IdeaDetail', {
+                idea: backupIdea,
+                shouldShowSteps: true,
+              })
             }
           />
         </View>

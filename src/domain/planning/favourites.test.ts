@@ -1,5 +1,5 @@
 import { buildFavourite } from '../../../test/builders/planning';
-import { findFavourite, searchFavourites } from './favourites';
+import { findFavourite, searchMeals } from './favourites';
 
 const FAVOURITES = [
   'Crème fraîche pasta',
@@ -9,7 +9,7 @@ const FAVOURITES = [
   'شكشوكة 🍳',
 ].map(name => buildFavourite(name));
 
-describe('searchFavourites', () => {
+describe('searchMeals', () => {
   it.each([
     ['creme', 'Crème fraîche pasta'],
     ['  CRE\u0300ME ', 'Crème fraîche pasta'],
@@ -22,17 +22,17 @@ describe('searchFavourites', () => {
     ['شكش', 'شكشوكة 🍳'],
     ['🍳', 'شكشوكة 🍳'],
   ])('matches "%s" to only "%s"', (query, expectedName) => {
-    expect(searchFavourites(FAVOURITES, query)).toEqual([
+    expect(searchMeals(FAVOURITES, query)).toEqual([
       buildFavourite(expectedName),
     ]);
   });
 
   it('requires every word to match', () => {
-    expect(searchFavourites(FAVOURITES, 'tomato pie')).toEqual([]);
+    expect(searchMeals(FAVOURITES, 'tomato pie')).toEqual([]);
   });
 
   it('returns every favourite for a blank query', () => {
-    expect(searchFavourites(FAVOURITES, ' ')).toEqual(FAVOURITES);
+    expect(searchMeals(FAVOURITES, ' ')).toEqual(FAVOURITES);
   });
 });
 
@@ -46,4 +46,10 @@ describe('findFavourite', () => {
   it('does not match part of a name', () => {
     expect(findFavourite(FAVOURITES, 'Tomato')).toBeUndefined();
   });
+});
+
+it('ignores direction marks in a pasted name', () => {
+  const favourite = buildFavourite('كبسة');
+
+  expect(findFavourite([favourite], '\u202Bكبسة\u202C')).toBe(favourite);
 });

@@ -1,15 +1,17 @@
 import pluralize from 'pluralize';
 import { normalizeText } from '../normalizeText';
-import type { Favourite } from './types';
+import type { Favourite, Meal } from './types';
+
+type NamedMeal = Pick<Meal, 'name'>;
 
 /** Names are compared on every keystroke, so each is normalized once. */
-const normalizedNameCache = new WeakMap<Favourite, string>();
+const normalizedNameCache = new WeakMap<NamedMeal, string>();
 
-function getNormalizedName(favourite: Favourite): string {
-  let normalizedName = normalizedNameCache.get(favourite);
+function getNormalizedName(meal: NamedMeal): string {
+  let normalizedName = normalizedNameCache.get(meal);
   if (normalizedName === undefined) {
-    normalizedName = normalizeText(favourite.name);
-    normalizedNameCache.set(favourite, normalizedName);
+    normalizedName = normalizeText(meal.name);
+    normalizedNameCache.set(meal, normalizedName);
   }
   return normalizedName;
 }
@@ -25,16 +27,16 @@ export function findFavourite(
   );
 }
 
-/** Returns the favourites whose name contains every word of `query` or its singular, ignoring case and accents. */
-export function searchFavourites<Item extends Favourite>(
-  favourites: Item[],
+/** Returns the meals whose name contains every word of `query` or its singular, ignoring case and accents. */
+export function searchMeals<Item extends NamedMeal>(
+  meals: Item[],
   query: string,
 ): Item[] {
   const searchTerms = normalizeText(query)
     .split(/[ ,]+/)
     .map(word => ({ word, singular: pluralize.singular(word) || word }));
-  return favourites.filter(favourite => {
-    const name = getNormalizedName(favourite);
+  return meals.filter(meal => {
+    const name = getNormalizedName(meal);
     return searchTerms.every(
       ({ word, singular }) => name.includes(word) || name.includes(singular),
     );

@@ -12,6 +12,12 @@ export const STATUS_LABELS: Record<NightStatus, string> = {
   empty: 'Nothing planned',
 };
 
+export const STATUS_MESSAGES: Partial<Record<NightStatus, string>> = {
+  leftovers: 'Dinner is already in the fridge.',
+  eating_out: 'Someone else is cooking. Enjoy it.',
+  no_plan: 'See how you feel when you’re hungry.',
+};
+
 export function createEmptyNight(date: LocalDate): Night {
   return {
     date,

@@ -3,8 +3,11 @@ import { FlatList, type ListRenderItemInfo } from 'react-native';
 import Button from '../../components/Button';
 import { useContentStyle } from '../../components/layout/useContentStyle';
 import StatusPanel from '../../components/StatusPanel';
-import { searchFavourites } from '../../domain/planning/favourites';
+import { capitalizeText } from '../../domain/formatText';
+import { searchMeals } from '../../domain/planning/favourites';
+import { mealNameSchema } from '../../domain/planning/nightSchema';
 import type { FavouriteWithIdea } from '../../domain/planning/types';
+import { useFavouriteActions } from '../../hooks/useFavouriteActions';
 import FavouriteRow from './FavouriteRow';
 
 /** The rendered part of the list, in screen heights. */
@@ -30,9 +33,12 @@ function FavouriteList({
   onChangeQuery,
 }: FavouriteListProps): ReactElement {
   const contentStyle = useContentStyle();
+  const { addFavourite } = useFavouriteActions();
+  const newName = mealNameSchema.safeParse(capitalizeText(query.trim())).data;
+
   return (
     <FlatList
-      data={searchFavourites(favourites, query)}
+      data={searchMeals(favourites, query)}
       renderItem={renderRow}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={WINDOW_SIZE}
@@ -46,6 +52,12 @@ function FavouriteList({
           title="No favourites match"
           message="Try a shorter word."
         >
+          {newName !== undefined && (
+            <Button
+              label={`Add “${newName}”`}
+              onPress={() => addFavourite({ name: newName, idea: null })}
+            />
+          )}
           <Button
             label="Show all favourites"
             variant="secondary"

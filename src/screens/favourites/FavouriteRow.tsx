@@ -41,7 +41,8 @@ function FavouriteRow({
       idea && {
         title: 'See steps',
         icon: BookOpen,
-        onSelect: () => navigation.navigate('IdeaDetail', { idea }),
+        onSelect: () =>
+          navigation.navigate('IdeaDetail', { idea, shouldShowSteps: true }),
       },
       {
         title: 'Remove from favourites',

@@ -54,6 +54,14 @@ describe('search', () => {
     expect(screen.getByText('No favourites match')).toBeOnTheScreen();
   });
 
+  it('adds the name that nothing matches', async () => {
+    await fillField('Search favourites', 'lasagne');
+
+    await pressButton('Add “Lasagne”');
+
+    expect(getListedNames()).toEqual(['Lasagne']);
+  });
+
   it.each(['Clear search', 'Show all favourites'])(
     'is reset by "%s"',
     async buttonName => {

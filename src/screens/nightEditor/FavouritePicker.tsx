@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import DinnerCard from '../../components/DinnerCard';
 import FavouriteSearchField from '../../components/FavouriteSearchField';
 import Typography from '../../components/Typography';
-import { searchFavourites } from '../../domain/planning/favourites';
+import { searchMeals } from '../../domain/planning/favourites';
 import { formatIdeaSummary } from '../../domain/planning/nightDetail';
 import type { FavouriteWithIdea, Meal } from '../../domain/planning/types';
 
@@ -20,7 +20,7 @@ export default function FavouritePicker({
   onSelect,
 }: FavouritePickerProps): ReactElement {
   const [query, setQuery] = useState('');
-  const matches = searchFavourites(favourites, query);
+  const matches = searchMeals(favourites, query);
 
   return (
     <View className="gap-2">

@@ -15,7 +15,16 @@ import { useFavourites } from '../../hooks/useFavourites';
 import FavouriteCarousel from './FavouriteCarousel';
 import FavouritePicker from './FavouritePicker';
 import FavouriteToggle from './FavouriteToggle';
+import MealSuggestions from './MealSuggestions';
 import StepsLink from './StepsLink';
+
+const MIN_QUERY_LENGTH = 2;
+
+/** A stored or picked name needs no suggestions. */
+function shouldSuggestMeals(name: string, linkedMeal: Meal): boolean {
+  const query = name.trim();
+  return query.length >= MIN_QUERY_LENGTH && query !== linkedMeal.name;
+}
 
 /** The fields that exist only while the status is `meal`. */
 export default function MealFields({
@@ -80,6 +89,13 @@ export default function MealFields({
             )
           }
         />
+        {shouldSuggestMeals(mealName.field.value, linkedMeal.value) && (
+          <MealSuggestions
+            query={mealName.field.value}
+            favourites={favourites}
+            onSelect={selectMeal}
+          />
+        )}
         <StepsLink
           label="See steps"
           name={mealName.field.value}
@@ -113,6 +129,13 @@ export default function MealFields({
             )
           }
         />
+        {shouldSuggestMeals(backupName.field.value, linkedBackup.value) && (
+          <MealSuggestions
+            query={backupName.field.value}
+            favourites={favourites}
+            onSelect={selectBackup}
+          />
+        )}
         <StepsLink
           label="See backup steps"
           name={backupName.field.value}

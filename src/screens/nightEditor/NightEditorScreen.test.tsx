@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
+import { buildIdea } from '../../../test/builders/ideas';
 import { buildNight, TODAY } from '../../../test/builders/planning';
 import { renderApp } from '../../../test/renderApp';
 import {
@@ -89,6 +90,16 @@ describe('saving', () => {
     expect(screen.getByLabelText('Meal')).toHaveDisplayValue('Curry');
   });
 
+  it('dismisses the toast when another night opens', async () => {
+    await editPlannedNight();
+    await pressButton('Save');
+    const toastMessage = screen.getByText('Saved for tonight');
+
+    await pressButton(/Tomorrow/);
+
+    expect(toastMessage).not.toBeOnTheScreen();
+  });
+
   it('reopens with the restored night after Undo', async () => {
     await editPlannedNight();
     await fillField('Meal', 'Curry');
@@ -102,6 +113,14 @@ describe('saving', () => {
 });
 
 describe('changing the status', () => {
+  it('describes a status that has no meal', async () => {
+    await editEmptyNight();
+
+    await pressControl('radio', 'Eating out');
+
+    expect(screen.getByText(/Someone else is cooking/)).toBeOnTheScreen();
+  });
+
   it('needs no confirmation without names', async () => {
     await editEmptyNight();
 
@@ -200,15 +219,27 @@ it('scrolls to the focused notes when the keyboard shrinks the form', async () =
 });
 
 describe('Undo while the form is open', () => {
-  async function reopenClearedNight() {
-    const services = await editPlannedNight();
-    await pressButton('Clear night');
-    await pressButton('Add by name');
+  const idea = buildIdea();
+  const night = buildNight({
+    date: '2027-01-13',
+    mealName: 'Soup',
+    backupName: idea.title,
+    backupIdeaId: idea.id,
+  });
+
+  async function replaceMealFromIdea() {
+    const services = await renderApp({ ideas: [idea], nights: [night] });
+    await pressButton(/Tomorrow/);
+    await pressButton('See backup steps');
+    await pressButton('Add to another night');
+    await pressButton(/^Tomorrow/);
+    await pressButton('Replace');
+    await pressButton('Back');
     return services;
   }
 
   it('displays the restored night', async () => {
-    await reopenClearedNight();
+    await replaceMealFromIdea();
 
     await pressButton('Undo');
 
@@ -216,20 +247,20 @@ describe('Undo while the form is open', () => {
   });
 
   it('saves an edited field without erasing the restored ones', async () => {
-    const { connection } = await reopenClearedNight();
+    const { connection } = await replaceMealFromIdea();
     await fillField('Meal', 'Curry');
 
     await pressButton('Undo');
     await pressButton('Save');
 
-    expect(await getNight(connection, TODAY)).toMatchObject({
-      ...PLANNED_NIGHT,
+    expect(await getNight(connection, night.date)).toMatchObject({
+      ...night,
       mealName: 'Curry',
     });
   });
 
   it('still asks before discarding an edit', async () => {
-    await reopenClearedNight();
+    await replaceMealFromIdea();
     await fillField('Meal', 'Curry');
 
     await pressButton('Undo');

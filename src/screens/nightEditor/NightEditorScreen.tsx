@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import ScrollContent from '../../components/layout/ScrollContent';
 import StackLayout from '../../components/layout/StackLayout';
 import QueryBoundary from '../../components/QueryBoundary';
+import { useToast } from '../../components/toast/ToastContext';
 import { formatLongDate } from '../../domain/planning/localDate';
 import { useNights } from '../../hooks/useNights';
 import type { StackRouteProps } from '../../navigation/routes';
@@ -12,6 +13,10 @@ export default function NightEditorScreen({
 }: StackRouteProps<'NightEditor'>): ReactElement {
   const { date } = route.params;
   const nightsQuery = useNights(date, 1);
+  const showToast = useToast();
+
+  // A toast from the previous screen would appear to describe this night.
+  useEffect(() => showToast(null), [showToast]);
 
   // The form stays mounted if a later reload fails, so typed text is kept.
   if (nightsQuery.data) {

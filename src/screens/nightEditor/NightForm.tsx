@@ -27,6 +27,7 @@ import { useToday } from '../../hooks/useToday';
 import { useUpdateNights } from '../../hooks/useUpdateNights';
 import MealFields from './MealFields';
 import NotesField from './NotesField';
+import StatusCard from './StatusCard';
 import StatusPicker from './StatusPicker';
 
 export default function NightForm({
@@ -117,8 +118,10 @@ export default function NightForm({
         <FormProvider {...form}>
           <View className="gap-4">
             <StatusPicker />
-            {status === 'meal' && (
+            {status === 'meal' ? (
               <MealFields shouldAutoFocus={night.status !== 'meal'} />
+            ) : (
+              <StatusCard status={status} />
             )}
             <View
               onFocus={() => setNotesFocused(true)}

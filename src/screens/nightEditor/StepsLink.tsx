@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
+import Notice from '../../components/Notice';
 import Typography from '../../components/Typography';
 import { formatIdeaSummary } from '../../domain/planning/nightDetail';
 import { getLinkedIdea } from '../../domain/planning/nightForm';
@@ -26,20 +28,29 @@ export default function StepsLink({
   if (linkedMeal.idea === null || name === '') {
     return null;
   }
+  if (idea === null) {
+    return (
+      <View className="pt-2">
+        <Notice
+          tone="warning"
+          icon={TriangleAlert}
+          message="A new name won’t keep the cooking steps."
+        />
+      </View>
+    );
+  }
   return (
     <View className="-mb-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <Typography variant="caption" color="textSecondary" className="shrink">
-        {idea
-          ? formatIdeaSummary(idea)
-          : 'A new name won’t keep the cooking steps.'}
+        {formatIdeaSummary(idea)}
       </Typography>
-      {idea && (
-        <Button
-          label={label}
-          variant="text"
-          onPress={() => navigation.navigate('IdeaDetail', { idea })}
-        />
-      )}
+      <Button
+        label={label}
+        variant="text"
+        onPress={() =>
+          navigation.navigate('IdeaDetail', { idea, shouldShowSteps: true })
+        }
+      />
     </View>
   );
 }

@@ -37,7 +37,10 @@ export default function BackupRow({
             variant="text"
             className="max-w-full"
             onPress={() =>
-              navigation.navigate('IdeaDetail', { idea: backupIdea })
+              navigation.navigate('IdeaDetail', {
+                idea: backupIdea,
+                shouldShowSteps: true,
+              })
             }
           />
         )}

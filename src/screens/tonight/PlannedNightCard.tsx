@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Flame from 'lucide-react-native/icons/flame';
 import Pencil from 'lucide-react-native/icons/pencil';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -10,19 +11,18 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
+import NightHero from '../../components/NightHero';
 import Notice from '../../components/Notice';
 import Typography from '../../components/Typography';
-import { formatIdeaStyle, formatKcal } from '../../domain/ideas/labels';
-import { getNightTitle } from '../../domain/planning/nights';
-import type { NightInContext, NightStatus } from '../../domain/planning/types';
+import { formatIdeaStyle } from '../../domain/ideas/labels';
+import {
+  formatIdeaEnergy,
+  formatIdeaSummary,
+} from '../../domain/planning/nightDetail';
+import { getNightTitle, STATUS_MESSAGES } from '../../domain/planning/nights';
+import type { NightInContext } from '../../domain/planning/types';
+import { useNightMenu } from '../../hooks/useNightMenu';
 import BackupRow from './BackupRow';
-import NightHero from './NightHero';
-
-const STATUS_MESSAGES: Partial<Record<NightStatus, string>> = {
-  leftovers: 'Dinner is already in the fridge.',
-  eating_out: 'Someone else is cooking. Enjoy it.',
-  no_plan: 'See how you feel when you’re hungry.',
-};
 
 function formatOverline({ status, idea }: NightInContext): string {
   if (idea) {
@@ -37,19 +37,26 @@ export default function PlannedNightCard({
   night: NightInContext;
 }): ReactElement {
   const navigation = useNavigation();
-  const hasBadgeIcons = !useIsNarrowScreen();
+  const openNightMenu = useNightMenu();
+  const isNarrowScreen = useIsNarrowScreen();
   const { date, idea, notes } = night;
   const message = night.leftoversSource ?? STATUS_MESSAGES[night.status];
 
   return (
     <Card variant="hero">
       <NightHero meal={night}>
-        <View className="absolute right-3 top-3">
+        <View className="absolute right-2.5 top-2.5 gap-1">
           <IconButton
             icon={Pencil}
             label="Edit tonight"
             variant="raised"
             onPress={() => navigation.navigate('NightEditor', { date })}
+          />
+          <IconButton
+            icon={EllipsisVertical}
+            label="Options for tonight"
+            variant="raised"
+            onPress={() => openNightMenu(night)}
           />
         </View>
       </NightHero>
@@ -67,20 +74,29 @@ export default function PlannedNightCard({
         </View>
         {idea && (
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <View className="shrink flex-row flex-wrap gap-1.5 py-2.5">
-              <Badge
-                icon={hasBadgeIcons ? Clock : undefined}
-                label={`${idea.minutes} min`}
-              />
-              <Badge
-                icon={hasBadgeIcons ? Flame : undefined}
-                label={formatKcal(idea.kcalApprox)}
-              />
-            </View>
+            {isNarrowScreen ? (
+              <Typography
+                variant="caption"
+                color="textSecondary"
+                className="shrink"
+              >
+                {formatIdeaSummary(idea)}
+              </Typography>
+            ) : (
+              <View className="shrink flex-row flex-wrap gap-1.5 py-2.5">
+                <Badge icon={Clock} label={`${idea.minutes} min`} />
+                <Badge icon={Flame} label={formatIdeaEnergy(idea)} />
+              </View>
+            )}
             <Button
               label="See steps"
               variant="text"
-              onPress={() => navigation.navigate('IdeaDetail', { idea })}
+              onPress={() =>
+                navigation.navigate('IdeaDetail', {
+                  idea,
+                  shouldShowSteps: true,
+                })
+              }
             />
           </View>
         )}

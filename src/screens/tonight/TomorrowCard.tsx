@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import MealThumbnail from '../../components/illustration/MealThumbnail';
+import NotesLine from '../../components/NotesLine';
 import Typography from '../../components/Typography';
 import { getNightTitle } from '../../domain/planning/nights';
 import type { NightWithIdeas } from '../../domain/planning/types';
@@ -37,6 +38,7 @@ export default function TomorrowCard({
         <Typography variant="heading">
           {isEmpty ? 'Plan a dinner' : getNightTitle(night)}
         </Typography>
+        {night.notes !== null && <NotesLine notes={night.notes} />}
       </View>
       <Icon icon={ChevronRight} />
     </Card>

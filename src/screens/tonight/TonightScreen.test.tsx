@@ -53,6 +53,23 @@ describe('the plan', () => {
     );
   });
 
+  it('shows tomorrow’s notes', async () => {
+    await renderApp({
+      nights: [{ ...TWO_NIGHTS[1], notes: 'Defrost the cod' }],
+    });
+
+    expect(screen.getByText('Defrost the cod')).toBeOnTheScreen();
+  });
+
+  it('says how many people the kcal are for', async () => {
+    await renderApp({
+      ideas: [IDEA],
+      nights: [buildNight({ mealName: 'Rice', ideaId: IDEA.id })],
+    });
+
+    expect(screen.getByText(/880 kcal for 2/)).toBeOnTheScreen();
+  });
+
   it('loads on retry after a failed read', async () => {
     const { connection } = await renderApp({
       nights: TWO_NIGHTS,

@@ -5,9 +5,9 @@ import Card from '../../components/Card';
 import type { EmojiName } from '../../components/illustration/emoji';
 import EmojiIcon from '../../components/illustration/EmojiIcon';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
+import NightHero from '../../components/NightHero';
 import Typography from '../../components/Typography';
 import type { NightWithIdeas } from '../../domain/planning/types';
-import NightHero from './NightHero';
 import PlanningButtons from './PlanningButtons';
 
 const CORNER_ICONS: { name: EmojiName; classes: string }[] = [

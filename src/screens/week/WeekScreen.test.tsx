@@ -48,10 +48,10 @@ describe('rows', () => {
     await openWeek();
 
     expect(getRowLabels()).toEqual([
-      'Monday 11 January, Add dinner',
+      'Monday 11 January, Nothing planned',
       'Today, Tuesday 12 January, Soup, Backup: Toast',
       'Wednesday 13 January, Leftovers, From Tuesday: Soup',
-      'Thursday 14 January, Rice, 25 min · ≈ 880 kcal',
+      'Thursday 14 January, Rice, 25 min · Feeds 2',
       'Friday 15 January, Eating out, At 7',
       'Saturday 16 January, Add dinner',
       'Sunday 17 January, No plan',
@@ -165,7 +165,7 @@ describe('the night menu', () => {
     expect(getRowLabels()).toEqual(
       expect.arrayContaining([
         'Thursday 14 January, Add dinner',
-        'Saturday 16 January, Rice, 25 min · ≈ 880 kcal',
+        'Saturday 16 January, Rice, 25 min · Feeds 2',
       ]),
     );
   });
@@ -177,7 +177,7 @@ describe('the night menu', () => {
 
     expect(getRowLabels().slice(3, 5)).toEqual([
       'Thursday 14 January, Eating out, At 7',
-      'Friday 15 January, Rice, 25 min · ≈ 880 kcal',
+      'Friday 15 January, Rice, 25 min · Feeds 2',
     ]);
   });
 

@@ -7,10 +7,8 @@ import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import ScrollContent from '../../components/layout/ScrollContent';
 import TabLayout from '../../components/layout/TabLayout';
-import NightRow from '../../components/NightRow';
 import QueryBoundary from '../../components/QueryBoundary';
 import { clampToToday, shiftDate } from '../../domain/planning/localDate';
-import { formatNightDetail } from '../../domain/planning/nightDetail';
 import type { LocalDate } from '../../domain/planning/types';
 import {
   DAYS_PER_WEEK,
@@ -18,13 +16,15 @@ import {
   formatRelativeWeek,
   formatWeekSpan,
 } from '../../domain/planning/weeks';
+import { useNightMenu } from '../../hooks/useNightMenu';
 import { useNightsInContext } from '../../hooks/useNights';
 import { useProGate } from '../../hooks/useProGate';
 import { useSetting } from '../../hooks/useSetting';
 import { useToday } from '../../hooks/useToday';
 import { useWeekPicker } from '../../hooks/useWeekPicker';
 import type { TabRouteProps } from '../../navigation/routes';
-import { useNightMenu } from './useNightMenu';
+import NightRow from './NightRow';
+import { useScrollToToday } from './useScrollToToday';
 import { useWeekMenu } from './useWeekMenu';
 import WeekPager from './WeekPager';
 
@@ -44,6 +44,8 @@ export default function WeekScreen({
   const openNightMenu = useNightMenu();
   const pickWeek = useWeekPicker();
   const requirePro = useProGate();
+  const { scrollViewRef, measureViewport, measureTodayRow } =
+    useScrollToToday(today);
 
   function showWeek(date: LocalDate): void {
     navigation.setParams({ date });
@@ -83,40 +85,47 @@ export default function WeekScreen({
         </>
       }
     >
-      <ScrollContent>
-        <QueryBoundary query={nightsQuery} subject="this week">
-          {nights => (
-            <View className="gap-2">
-              <WeekPager
-                nights={nights}
-                onPrevious={showPreviousWeek}
-                onNext={() => showWeek(shiftDate(selectedDate, DAYS_PER_WEEK))}
-              />
-              {!isCurrentWeek && (
-                <Button
-                  label="Back to this week"
-                  variant="text"
-                  icon={Undo2}
-                  className="-mt-3 max-w-full self-start"
-                  onPress={() => showWeek(today)}
-                />
-              )}
-              {nights.map((night, dayIndex) => (
-                <NightRow
-                  key={dayIndex}
-                  night={night}
-                  detail={formatNightDetail(night)}
-                  isToday={night.date === today}
-                  onPress={() =>
-                    navigation.navigate('NightEditor', { date: night.date })
+      <View className="flex-1" onLayout={measureViewport}>
+        <ScrollContent ref={scrollViewRef}>
+          <QueryBoundary query={nightsQuery} subject="this week">
+            {nights => (
+              <View className="gap-2">
+                <WeekPager
+                  nights={nights}
+                  onPrevious={showPreviousWeek}
+                  onNext={() =>
+                    showWeek(shiftDate(selectedDate, DAYS_PER_WEEK))
                   }
-                  onOpenMenu={() => openNightMenu(night)}
                 />
-              ))}
-            </View>
-          )}
-        </QueryBoundary>
-      </ScrollContent>
+                {!isCurrentWeek && (
+                  <Button
+                    label="Back to this week"
+                    variant="text"
+                    icon={Undo2}
+                    className="-mt-3 max-w-full self-start"
+                    onPress={() => showWeek(today)}
+                  />
+                )}
+                {nights.map((night, dayIndex) => (
+                  <NightRow
+                    // A new key makes the row that becomes today report its layout.
+                    key={night.date === today ? today : dayIndex}
+                    night={night}
+                    today={today}
+                    onLayout={
+                      night.date === today ? measureTodayRow : undefined
+                    }
+                    onPress={() =>
+                      navigation.navigate('NightEditor', { date: night.date })
+                    }
+                    onOpenMenu={() => openNightMenu(night)}
+                  />
+                ))}
+              </View>
+            )}
+          </QueryBoundary>
+        </ScrollContent>
+      </View>
     </TabLayout>
   );
 }

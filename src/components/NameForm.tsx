@@ -2,26 +2,29 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { createTemplateFormSchema } from '../domain/planning/templateSchema';
+import type { z } from 'zod/v3';
 import Button from './Button';
 import TextField from './TextField';
 
-interface TemplateNameFormProps {
-  initialName: string;
-  /** The names of the other templates. */
-  otherNames: string[];
+interface NameFormProps {
+  label: string;
+  placeholder: string;
+  initialName?: string;
+  schema: z.ZodType<{ name: string }>;
   onSubmit(name: string): Promise<void>;
 }
 
-/** The content of the sheet that names or renames a template. */
-export default function TemplateNameForm({
-  initialName,
-  otherNames,
+/** The content of a sheet that asks for one name. */
+export default function NameForm({
+  label,
+  placeholder,
+  initialName = '',
+  schema,
   onSubmit,
-}: TemplateNameFormProps): ReactElement {
+}: NameFormProps): ReactElement {
   const { control, handleSubmit } = useForm({
     defaultValues: { name: initialName },
-    resolver: standardSchemaResolver(createTemplateFormSchema(otherNames)),
+    resolver: standardSchemaResolver(schema),
   });
   const { field, fieldState } = useController({ control, name: 'name' });
   const submitForm = handleSubmit(({ name }) => onSubmit(name));
@@ -29,9 +32,10 @@ export default function TemplateNameForm({
   return (
     <View className="gap-3">
       <TextField
-        label="Template name"
-        placeholder="Busy week"
+        label={label}
+        placeholder={placeholder}
         isInSheet
+        autoFocus
         returnKeyType="done"
         value={field.value}
         errorMessage={fieldState.error?.message}

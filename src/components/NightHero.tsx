@@ -1,12 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import {
-  getMealTint,
-  type PicturedMeal,
-} from '../../components/illustration/mealArtwork';
-import MealPicture from '../../components/illustration/MealPicture';
-import { useTheme } from '../../theme/useTheme';
+import { getMealTint, type PicturedMeal } from './illustration/mealArtwork';
+import MealPicture from './illustration/MealPicture';
+import { useTheme } from '../theme/useTheme';
 
 const MIN_PICTURE_SIZE = 96;
 const MAX_PICTURE_SIZE = 250;
@@ -17,10 +14,10 @@ const BASE_SCREEN_HEIGHT = 568;
 interface NightHeroProps {
   meal: PicturedMeal;
   /** Absolutely positioned content. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-/** The tinted picture at the top of tonight's card. */
+/** The tinted picture at the top of a night's card. */
 export default function NightHero({
   meal,
   children,
