@@ -58,3 +58,7 @@ describe('notesSchema', () => {
     ]);
   });
 });
+
+it('rejects a meal name of only invisible characters', () => {
+  expect(mealNameSchema.safeParse('\u200F \u200B').success).toBe(false);
+});

@@ -1,6 +1,9 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod/v3';
-import { collapseWhitespace } from '../normalizeText';
+import {
+  collapseWhitespace,
+  removeInvisibleCharacters,
+} from '../normalizeText';
 
 const MAX_MEAL_NAME_LENGTH = 80;
 export const MAX_NOTES_LENGTH = 200;
@@ -26,8 +29,9 @@ export const backupNameSchema = z
   .transform(collapseWhitespace)
   .pipe(createMaxLengthSchema(MAX_MEAL_NAME_LENGTH));
 
-export const mealNameSchema = backupNameSchema.pipe(
-  z.string().min(1, 'Give the meal a name.'),
+export const mealNameSchema = backupNameSchema.refine(
+  name => removeInvisibleCharacters(name).trim() !== '',
+  'Give the meal a name.',
 );
 
 /** Keeps line breaks. An empty result means that there are no notes. */
