@@ -10,7 +10,7 @@ import {
 } from '../support/preview';
 
 async function planNight(page, dayOfMonth, fields) {
-  await pressButton(page, new RegExp(`${dayOfMonth} January, Add dinner`));
+  await pressButton(page, new RegExp(`${dayOfMonth} January, `));
   for (const [name, text] of Object.entries(fields)) {
     await fillField(page, name, text);
   }
