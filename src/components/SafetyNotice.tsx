@@ -6,7 +6,7 @@ import Notice from './Notice';
 export default function SafetyNotice({
   title,
 }: {
-  title?: string;
+  title: string;
 }): ReactElement {
   return (
     <Notice

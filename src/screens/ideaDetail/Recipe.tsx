@@ -21,6 +21,7 @@ import {
   METHOD_LABELS,
 } from '../../domain/ideas/labels';
 import type { Idea, OmissionReason } from '../../domain/ideas/types';
+import { THAWING_NOTE } from '../../domain/safetyNote';
 import RecipeSection from './RecipeSection';
 import StepList from './StepList';
 
@@ -115,7 +116,7 @@ function Recipe({ idea, onStepsLayout }: RecipeProps): ReactElement {
         </RecipeSection>
       )}
 
-      <SafetyNotice />
+      <SafetyNotice title={THAWING_NOTE} />
     </View>
   );
 }

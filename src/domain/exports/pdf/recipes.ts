@@ -8,7 +8,7 @@ import {
 import type { Idea } from '../../ideas/types';
 import { formatLocalDate } from '../../planning/localDate';
 import type { NightWithIdeas } from '../../planning/types';
-import { SAFETY_NOTE } from '../../safetyNote';
+import { SAFETY_NOTE, THAWING_NOTE } from '../../safetyNote';
 import type { PrintTheme } from './types';
 
 const PICTURE_SIZE_PX = 88;
@@ -86,7 +86,7 @@ function renderRecipe({ idea, usages }: Recipe, theme: PrintTheme): string {
         <ol>${idea.steps.map(renderStep).join('')}</ol>
       </div>
     </div>
-    <footer class="secondary">${SAFETY_NOTE}</footer>
+    <footer class="secondary">${THAWING_NOTE} ${SAFETY_NOTE}</footer>
   </article>`;
 }
 
