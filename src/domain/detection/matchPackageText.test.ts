@@ -215,4 +215,20 @@ describe('findPackageItems', () => {
   ])('reads the state in %j', (text, expectedState) => {
     expect(findPackageItems(text)).toMatchObject([{ state: expectedState }]);
   });
+
+  it.each([
+    ['Red Kidney Beans 500g', 'raw'],
+    ['Chickpeas 500g\n\nResealable pouch', 'raw'],
+    ['Black Beans\n\nBoil in water for 10 minutes', 'raw'],
+    ['Chickpeas 500g\n\nTuna\n\nDrained weight 102g', 'raw'],
+    ['Red Kidney Beans in water', 'cooked'],
+    ['Kidney Beans in chilli sauce', 'cooked'],
+    ['Chickpeas\n\nin water', 'cooked'],
+    ['Chickpeas\n\n400g\n\nDrained weight 240g', 'cooked'],
+    ['Chickpeas 400g (240g drained)', 'cooked'],
+    ['Puy Lentils\nReady to eat', 'cooked'],
+    ['Baked Beans 415g', 'cooked'],
+  ])('reads the pulses in %j as %s', (text, expectedState) => {
+    expect(findPackageItems(text)[0].state).toBe(expectedState);
+  });
 });

@@ -1,4 +1,11 @@
-import { MEASURE_GRAMS, PACKAGE_GRAMS, WHOLE_MEASURES } from './measures';
+import { canDescribeFood } from './descriptors';
+import {
+  MEASURE_GRAMS,
+  PACKAGE_GRAMS,
+  PART_GRAMS,
+  SLICE_MEASURES,
+  WHOLE_MEASURES,
+} from './measures';
 import type { Quantity } from './parseQuantity';
 import { MIN_PIECES, type FoodRef, type FoodState } from './types';
 
@@ -18,7 +25,7 @@ function calculatePiecesPerMeasure(
     // "8 mushrooms" are 2 handfuls, but "2 broccoli" is 2 handfuls rather than 2 heads.
     return isShareOfWhole ? piecesPerWhole : Math.min(piecesPerWhole, 1);
   }
-  if (measure === 'slice' && food.unit === null) {
+  if (SLICE_MEASURES.includes(measure) && food.unit === null) {
     return 1 / SLICES_PER_WHOLE;
   }
   if (measure === food.unit) {
@@ -26,6 +33,10 @@ function calculatePiecesPerMeasure(
   }
   if (WHOLE_MEASURES.includes(measure)) {
     return piecesPerWhole;
+  }
+  const partGrams = PART_GRAMS.get(measure);
+  if (partGrams && canDescribeFood(measure, food)) {
+    return Math.min(partGrams / food.gramsPerPiece, piecesPerWhole, 1);
   }
   const pieceGrams =
     state === 'raw'

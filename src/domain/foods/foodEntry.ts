@@ -4,6 +4,7 @@ import { convertToPieces } from './convertToPieces';
 import { isDescriptor } from './descriptors';
 import { findFood } from './findFood';
 import { inferState } from './inferState';
+import { findPartMeasure } from './measures';
 import { parseQuantity, type Quantity } from './parseQuantity';
 import { findFoodByTokens } from './phraseIndex';
 import { splitWords, tokenize } from './tokenize';
@@ -68,10 +69,12 @@ export function resolveFoodEntry(
   food: FoodRef | undefined,
 ): FoodEntry {
   const state = inferState(entry.sourceText, food);
+  const measure =
+    entry.quantity?.measure ?? (food && findPartMeasure(entry.name, food));
   return {
     ...entry,
     pieces: entry.quantity
-      ? convertToPieces(entry.quantity, food, state)
+      ? convertToPieces({ ...entry.quantity, measure }, food, state)
       : MIN_PIECES,
     state,
     food,

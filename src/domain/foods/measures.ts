@@ -1,4 +1,7 @@
 import pluralize from 'pluralize';
+import { canDescribeFood } from './descriptors';
+import { tokenize } from './tokenize';
+import type { FoodRef } from './types';
 
 /** Grams in each weight or volume. A millilitre counts as one gram. */
 export const MEASURE_GRAMS = new Map(
@@ -29,6 +32,23 @@ export const PACKAGE_GRAMS = new Map(
   }),
 );
 
+/** Typical grams of one small part of a food. */
+export const PART_GRAMS = new Map(
+  Object.entries({
+    floret: 15,
+    spear: 20,
+    stem: 20,
+    leaf: 1,
+    sprig: 1,
+    stick: 10,
+    strip: 30,
+    chunk: 20,
+  }),
+);
+
+/** Measures that are cut from one whole food. */
+export const SLICE_MEASURES = ['slice', 'wedge'];
+
 /** Measures that mean one whole food. */
 export const WHOLE_MEASURES = ['head', 'bulb'];
 
@@ -37,10 +57,8 @@ const PIECE_MEASURES = [
   'piece',
   'portion',
   'serving',
-  'slice',
   'handful',
   'bowl',
-  'wedge',
   'little',
   'stick',
   'sprig',
@@ -86,8 +104,21 @@ export function findMeasure(word: string): string | undefined {
   const measure = MEASURE_SYNONYMS.get(singular) ?? singular;
   return MEASURE_GRAMS.has(measure) ||
     PACKAGE_GRAMS.has(measure) ||
+    SLICE_MEASURES.includes(measure) ||
     WHOLE_MEASURES.includes(measure) ||
     PIECE_MEASURES.includes(measure)
     ? measure
     : undefined;
+}
+
+/** Returns the part of `food` that `name` counts: "broccoli florets", "florets of broccoli". */
+export function findPartMeasure(
+  name: string,
+  food: FoodRef,
+): string | undefined {
+  const tokens = tokenize(name);
+  const noun = tokens[1] === 'of' ? tokens[0] : tokens.at(-1);
+  return [...PART_GRAMS.keys(), ...SLICE_MEASURES, ...WHOLE_MEASURES].find(
+    measure => measure === noun && canDescribeFood(measure, food),
+  );
 }

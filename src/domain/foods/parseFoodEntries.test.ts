@@ -173,6 +173,29 @@ describe('quantities', () => {
     expect(parsePieces(text)).toEqual(parsePieces(equivalentText));
   });
 
+  it.each([
+    ['10 broccoli florets', 2],
+    ['10 florets of broccoli', 2],
+    ['10 spinach leaves', 1],
+    ['10 basil leaves', 1],
+    ['10 carrot sticks', 1],
+    ['6 tomato slices', 1],
+    ['4 lemon wedges', 1],
+    ['5 sprigs of parsley', 1],
+  ])('converts the parts in "%s" to %d pieces', (text, expectedPieces) => {
+    expect(parsePieces(text)).toEqual([expectedPieces]);
+  });
+
+  it.each([
+    '4 bay leaves',
+    '4 celery sticks',
+    '4 crab sticks',
+    '4 bacon strips',
+    '4 handfuls of broccoli florets',
+  ])('keeps the count of "%s"', text => {
+    expect(parsePieces(text)).toEqual([4]);
+  });
+
   it('converts a weight by the state of the food', () => {
     expect(parsePieces('360g dry pasta, 360g cooked pasta')).toEqual([5, 2]);
   });
@@ -209,6 +232,7 @@ describe('states', () => {
     'tinned lentils',
     'bag of microwave rice',
     'pre-cooked chicken',
+    'some cooked chicken',
     'frozen cooked prawns',
     'chickpeas',
   ])('treats "%s" as cooked', text => {
@@ -231,6 +255,17 @@ describe('states', () => {
     'southern fried chicken',
     'bag of kidney beans',
   ])('treats "%s" as raw', text => {
+    expect(parseItemState(text)).toBe('raw');
+  });
+
+  it.each([
+    'chicken, some cooked',
+    'chicken (some of it cooked), rice',
+    'chicken, mostly cooked',
+    'chicken, half grilled',
+    'lightly cooked chicken',
+    '4 sausages, 2 cooked',
+  ])('treats the partly cooked "%s" as raw', text => {
     expect(parseItemState(text)).toBe('raw');
   });
 });

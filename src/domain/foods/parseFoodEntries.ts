@@ -1,7 +1,5 @@
-import {
-  collapseWhitespace,
-  removeInvisibleCharacters,
-} from '../normalizeText';
+import { collapseWhitespace } from '../normalizeText';
+import { cleanEntryText } from './cleanEntryText';
 import { correctSpelling } from './correctSpelling';
 import { isDescriptor } from './descriptors';
 import { parseFoodEntry, type FoodEntry } from './foodEntry';
@@ -9,46 +7,14 @@ import { inferState } from './inferState';
 import { isPossibleCompound } from './isPossibleCompound';
 import { tokenize } from './tokenize';
 
-export type { FoodEntry };
-
 export const MAX_ENTRY_LENGTH = 300;
 
 const MAX_WORDS_PER_FOOD = 7;
 const MAX_CONJUNCTIONS_PER_FOOD = 2;
 
-const LIST_MARKER_PATTERN = /^\s*(\d+[.)]\s|[-–*](?!\d))/gm;
-const EMOJI_PATTERN = /[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2190-\u2BFF]|\uFE0F/g;
-const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
-const PUNCTUATION_PATTERN = /["“”#$:<=>@[\\\]^_`{}~*–—…]|\s-+(?!\d)/g;
-const FILLER_PATTERN =
-  /\b((i|we)(['’]ve| have)?( got)?(?= )|also|about|approx|maybe|just|please|left(?![ -]?over))\b/gi;
-const PARTLY_COOKED_PATTERN =
-  /\b(half|part|partly|partially|par|semi|under|un|non|not)[ -]?(cooked|boiled|baked)\b/gi;
-/** Numbers that are not a count: "3 day old rice", "8 inch tortillas". */
-const AGE_OR_SIZE_PATTERN =
-  /\b(from )?(\d+|two|three|four)[ -](days?[ -](old|ago)|inch)\b/gi;
 /** Excludes the punctuation of "1,5", "1.5" and "1/2". */
 const SEPARATOR_PATTERN = /[;\n\r\t|•!?，、]|[,./](?!\d)/;
 const CONJUNCTION_PATTERN = /(?:^| )(?:and|n|with|plus|&|\+)(?= |$)/i;
-
-function cleanText(text: string): string {
-  return removeInvisibleCharacters(text)
-    .replace(FULL_WIDTH_PATTERN, character => character.normalize('NFKC'))
-    .replace(LIST_MARKER_PATTERN, '')
-    .replace(EMOJI_PATTERN, ' ')
-    .replace(PUNCTUATION_PATTERN, ' ')
-    .replace(FILLER_PATTERN, ' ')
-    .replace(PARTLY_COOKED_PATTERN, 'uncooked')
-    .replace(AGE_OR_SIZE_PATTERN, ' ')
-    .replace(/\bpre[ -]cooked\b/gi, 'cooked')
-    .replace(/\band a half\b/gi, '½')
-    .replace(/\b(lbs?|oz|tbsp|tsp)\./gi, '$1')
-    .replace(/\bsalt[, ]+pepper\b/gi, 'salt and pepper')
-    .replace(/([a-z]) -(?=\d)/gi, '$1 ')
-    .replace(/×/g, ' x ')
-    .replace(/[&+]/g, ' $& ')
-    .replace(/(\D),/g, '$1, ');
-}
 
 function isRecognized(entry: FoodEntry): boolean {
   return entry.food !== undefined || entry.isBasic;
@@ -182,7 +148,7 @@ export function parseFoodEntries(text: string): FoodEntry[] {
       `text must have at most ${MAX_ENTRY_LENGTH} characters, received ${text.length}`,
     );
   }
-  return splitAtSeparators(cleanText(text)).flatMap(segment =>
+  return splitAtSeparators(cleanEntryText(text)).flatMap(segment =>
     completeModifiers(parsePhrases(splitText(segment, CONJUNCTION_PATTERN))),
   );
 }

@@ -23,6 +23,7 @@ const DOZEN = 12;
 const COUNTED_CATEGORIES: FoodCategory[] = ['meat', 'fish', 'bread'];
 const TIN_LIQUID_PATTERN =
   /^in\b.*\b(juice|brine|water|oil|syrup|tomato sauce)\b/;
+const SAUCE_PATTERN = /^in\b.*\b(sauce|dressing)\b/;
 const COATING_PATTERN = /^in\b.*\b(batter|breadcrumb|crumb)\b/;
 const READY_RICE_PATTERN = /^microwav|\bready in (2 min|90 sec)/im;
 const SOAKING_PATTERN = /\bsoak(ed)?\s+(overnight|in|for|before)\b/i;
@@ -99,14 +100,22 @@ function resolveState(
   return inferState(stateWords.join(' '), food);
 }
 
-/** Typed rice is usually left over, but packaged rice is usually dry. Instructions can be in any block of `photoText`. */
-function getPackagedState(food: FoodRef, photoText: string): FoodState {
+/** Typed rice and beans are usually cooked, but packaged ones may be dry. Instructions can be in any block of `photoText`. */
+function getPackagedState(
+  { accompaniment }: ProductName,
+  label: PackageLabel,
+  food: FoodRef,
+  photoText: string,
+): FoodState {
   if (food.group === 'rice') {
     return READY_RICE_PATTERN.test(photoText) ? 'cooked' : 'raw';
   }
-  return food.needsSoaking && SOAKING_PATTERN.test(photoText)
-    ? 'raw'
-    : food.usualState;
+  if (food.category === 'pulse' && food.needsWater) {
+    const isPrecooked =
+      label.isPrecooked || SAUCE_PATTERN.test(joinTerms(accompaniment));
+    return isPrecooked && !SOAKING_PATTERN.test(photoText) ? 'cooked' : 'raw';
+  }
+  return food.usualState;
 }
 
 function resolvePieces(
@@ -150,7 +159,7 @@ export function createPackageItem(
 
   const state =
     resolveState(name, label, food, isTinned) ??
-    getPackagedState(food, photoText);
+    getPackagedState(name, label, food, photoText);
   return createItem(food, {
     state,
     pieces: resolvePieces(name, food, state),

@@ -11,6 +11,9 @@ const UNFINISHED_PATTERN = /([,(&]|\b(and|with|of|or))\s*$/i;
 const NEEDS_COOKING_PATTERN =
   /\b(((must|should|(needs? )?to)\s+be|be|until|once|when|is|not)\s+(\w+ly\s+)?cooked|cook\s+(thoroughly|before|from\s+\w+)|par(t|tly|tially)?[\s-]*(cooked|baked|boiled)|requires\s+cooking|cooking\s+instructions|ready\s+to\s+(cook|roast|bake)|oven[\s-]+ready|roast[\s-]+in[\s-]+(the[\s-]+)?bag)\b/gi;
 
+const PRECOOKED_PATTERN =
+  /\b(tin(ned)?|canned|(?<!resealable\s)pouch|drained\s+w(eigh)?t|ready\s+to\s+(eat|serve))\b|\d ?g\W+drained\b|^in\s+(\w+\s+)?(water|brine)\b/im;
+
 /** Each match is text that names no product. */
 const NOISE_PATTERNS = [
   // Storage, dates, origins and claims, to the end of the line
@@ -41,6 +44,8 @@ export interface TextBlock {
   lines: string[];
   /** Whether the block, including its small print, says that the product has to be cooked. */
   needsCooking: boolean;
+  /** Whether the block has a sign of a tin or a pouch, such as a drained weight. */
+  isPrecooked: boolean;
 }
 
 function cleanLines(text: string): string[] {
@@ -69,6 +74,7 @@ export function removeSmallPrint(text: string): TextBlock[] {
         hasSection ? blockText.slice(0, sectionIndex) : blockText,
       ),
       needsCooking: blockText.search(NEEDS_COOKING_PATTERN) !== -1,
+      isPrecooked: PRECOOKED_PATTERN.test(blockText),
     };
   });
 }

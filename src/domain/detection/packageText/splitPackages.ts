@@ -5,7 +5,11 @@ import {
   type Term,
   tokenizeLine,
 } from './parseTerms';
-import { removeSmallPrint, WEIGHT_TOKEN } from './removeSmallPrint';
+import {
+  removeSmallPrint,
+  type TextBlock,
+  WEIGHT_TOKEN,
+} from './removeSmallPrint';
 import {
   FLAVOURLESS_NAME_PATTERN,
   LINK_TOKENS,
@@ -14,9 +18,12 @@ import {
 
 const MAX_NAME_LINE_COUNT = 3;
 
-export interface PackageLabel {
+export interface PackageLabel extends Omit<TextBlock, 'lines'> {
   lines: Term[][];
-  needsCooking: boolean;
+}
+
+interface TokenizedBlock extends Omit<TextBlock, 'lines'> {
+  tokenLines: string[][];
 }
 
 /** Returns whether `tokenLines` name a product such as "stock cubes" and no flavour for it. */
@@ -47,36 +54,54 @@ function continuesName(previousLines: string[][], line: string[]): boolean {
   );
 }
 
-/**
- * Returns the label of each package in `text`. A block is one package, unless it continues the
- * name in the previous block: recognizers start a new block wherever the type size changes.
- */
-export function splitPackages(text: string): PackageLabel[] {
-  const packages: { tokenLines: string[][]; needsCooking: boolean }[] = [];
-
-  for (const { lines, needsCooking } of removeSmallPrint(text)) {
+/** Joins each block that continues a name: recognizers start a new block wherever the type size changes. */
+function mergeBlocks(blocks: TextBlock[]): PackageLabel[] {
+  const mergedBlocks: TokenizedBlock[] = [];
+  for (const { lines, needsCooking, isPrecooked } of blocks) {
     const tokenLines = lines.map(tokenizeLine).filter(line => line.length > 0);
-    const previousPackage = packages.at(-1);
+    const previousBlock = mergedBlocks.at(-1);
     if (
-      previousPackage &&
+      previousBlock &&
       tokenLines.length > 0 &&
-      continuesName(previousPackage.tokenLines, tokenLines[0])
+      continuesName(previousBlock.tokenLines, tokenLines[0])
     ) {
-      previousPackage.tokenLines.push(...tokenLines);
-      previousPackage.needsCooking ||= needsCooking;
+      previousBlock.tokenLines.push(...tokenLines);
+      previousBlock.needsCooking ||= needsCooking;
+      previousBlock.isPrecooked ||= isPrecooked;
     } else {
-      packages.push({ tokenLines, needsCooking });
+      mergedBlocks.push({ tokenLines, needsCooking, isPrecooked });
     }
   }
-  const labels = packages.map(({ tokenLines, needsCooking }) => ({
+  return mergedBlocks.map(({ tokenLines, ...flags }) => ({
+    ...flags,
     lines: parseTerms(tokenLines),
-    needsCooking,
   }));
+}
+
+function hasFoodTerm(label: PackageLabel): boolean {
+  return label.lines.flat().some(isFoodTerm);
+}
+
+/** Returns whether the first of `labels` is precooked, by its own text or by text before the next food. */
+function hasPrecookedSign([label, ...laterLabels]: PackageLabel[]): boolean {
+  const nextLabel = laterLabels.find(
+    candidate => candidate.isPrecooked || hasFoodTerm(candidate),
+  );
+  return (
+    label.isPrecooked || (nextLabel !== undefined && !hasFoodTerm(nextLabel))
+  );
+}
+
+/** Returns the label of each package in `text`. */
+export function splitPackages(text: string): PackageLabel[] {
+  const labels = mergeBlocks(removeSmallPrint(text));
   // A warning in a block of its own could belong to any of the packages.
   const hasUnattributedWarning = labels.some(
-    label => label.needsCooking && !label.lines.flat().some(isFoodTerm),
+    label => label.needsCooking && !hasFoodTerm(label),
   );
-  return hasUnattributedWarning
-    ? labels.map(label => ({ ...label, needsCooking: true }))
-    : labels;
+  return labels.map((label, index) => ({
+    lines: label.lines,
+    needsCooking: label.needsCooking || hasUnattributedWarning,
+    isPrecooked: hasPrecookedSign(labels.slice(index)),
+  }));
 }
