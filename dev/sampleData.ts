@@ -4,18 +4,16 @@ import { parseFoodEntries } from '../src/domain/foods/parseFoodEntries';
 import type { CookingMethod } from '../src/domain/foods/types';
 import { generateIdeas } from '../src/domain/ideas/generateIdeas';
 import type { BuiltInStyle } from '../src/domain/ideas/types';
-import { shiftDate, toLocalDate } from '../src/domain/planning/localDate';
+import { getToday, shiftDate } from '../src/domain/planning/localDate';
 import { createEmptyNight } from '../src/domain/planning/nights';
 import type {
   Meal,
   Night,
+  NightPlan,
   Template,
-  TemplateNight,
 } from '../src/domain/planning/types';
 import type { SqlConnection } from '../src/services/storage';
 import { insertRecords } from './insertRecords';
-
-type Plan = Omit<TemplateNight, 'weekday'>;
 
 const PAST_DAY_COUNT = 43;
 
@@ -41,7 +39,11 @@ function generateMeal(
   return { name: idea.title, idea };
 }
 
-function createPlan(status: Plan['status'], meal?: Meal, backup?: Meal): Plan {
+function createPlan(
+  status: NightPlan['status'],
+  meal?: Meal,
+  backup?: Meal,
+): NightPlan {
   return {
     status,
     mealName: meal?.name ?? null,
@@ -52,7 +54,7 @@ function createPlan(status: Plan['status'], meal?: Meal, backup?: Meal): Plan {
 }
 
 /** `plans` starts with Monday. */
-function createTemplate(name: string, plans: Plan[]): Template {
+function createTemplate(name: string, plans: NightPlan[]): Template {
   const nights = plans.map((plan, index) => ({
     ...plan,
     weekday: (index + 1) % 7,
@@ -108,8 +110,12 @@ export async function insertSampleData(
     fishPie,
   ];
 
-  const today = toLocalDate(new Date());
-  function createNight(dayOffset: number, plan: Plan, notes?: string): Night {
+  const today = getToday();
+  function createNight(
+    dayOffset: number,
+    plan: NightPlan,
+    notes?: string,
+  ): Night {
     const emptyNight = createEmptyNight(shiftDate(today, dayOffset));
     return { ...emptyNight, ...plan, notes: notes ?? null };
   }

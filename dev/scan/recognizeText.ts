@@ -1,5 +1,8 @@
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
-import { groupTextLines } from '../../src/domain/detection/groupTextLines';
+import {
+  groupTextLines,
+  joinTextBlocks,
+} from '../../src/domain/detection/groupTextLines';
 import { decodePhoto } from './decodePhoto';
 
 /** Out of 100. Tesseract reads textures as letters, with a low confidence. */
@@ -38,7 +41,5 @@ export async function recognizeText(photoUri: string): Promise<string> {
       width: bbox.x1 - bbox.x0,
       height: bbox.y1 - bbox.y0,
     }));
-  return groupTextLines(lines)
-    .map(block => block.map(line => line.text).join('\n'))
-    .join('\n\n');
+  return joinTextBlocks(groupTextLines(lines));
 }

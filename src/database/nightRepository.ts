@@ -10,6 +10,7 @@ import type {
   Night,
   NightInContext,
   NightWithIdeas,
+  StoredNight,
 } from '../domain/planning/types';
 import type { SqlConnection } from '../services/storage';
 import { parseIdeaContent } from './ideaRepository';
@@ -74,6 +75,17 @@ export async function getNightsInContext(
     ...night,
     leftoversSource: formatLeftoversSource(night, nights),
   }));
+}
+
+/** Returns every stored night on or after `firstDate`, in date order. */
+export function listNightsFrom(
+  connection: SqlConnection,
+  firstDate: LocalDate,
+): Promise<StoredNight[]> {
+  return connection.executeSql<StoredNight>(
+    'SELECT * FROM nights WHERE date >= ? ORDER BY date',
+    [firstDate],
+  );
 }
 
 /** Stores `nights` by date. An empty night without notes has no row. */

@@ -10,7 +10,7 @@ import {
   formatNightCount,
   formatWeekdays,
 } from '../domain/planning/changeSummaries';
-import { listDates, toLocalDate } from '../domain/planning/localDate';
+import { getToday, listDates } from '../domain/planning/localDate';
 import {
   applyTemplate,
   type TemplateResult,
@@ -80,7 +80,7 @@ export function useApplyTemplate(): (options: ApplyOptions) => Promise<void> {
     const calculateResult = (replaceAll: boolean): TemplateResult =>
       applyTemplate(templateNights, weekNights, {
         replaceAll,
-        today: toLocalDate(new Date()),
+        today: getToday(),
       });
     const replaceAll = await chooseReplaceAll(
       calculateResult(false),

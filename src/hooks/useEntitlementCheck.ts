@@ -1,23 +1,25 @@
 import { useCallback } from 'react';
 import { applyOfflineGrace } from '../domain/billing/entitlement';
+import { applyTimeout } from '../services/applyTimeout';
+import { STORE_TIMEOUT_MS } from '../services/billing';
 import { useServices } from '../services/ServicesContext';
 import { useStores } from '../stores/StoresContext';
-import { applyStoreTimeout } from './applyStoreTimeout';
 
 /** Returns a function that queries the store and updates the cached entitlement. It never rejects. */
 export function useEntitlementCheck(): () => Promise<void> {
   const { billing } = useServices();
-  const cache = useStores().billing;
+  const entitlementCache = useStores().billing;
 
   return useCallback(async () => {
     const requestedAt = new Date().toISOString();
-    const initialEntitlement = cache.getState().entitlement;
-    const response = await applyStoreTimeout(billing.getEntitlement()).catch(
-      () => null,
-    );
+    const initialEntitlement = entitlementCache.getState().entitlement;
+    const response = await applyTimeout(
+      billing.getEntitlement(),
+      STORE_TIMEOUT_MS,
+    ).catch(() => null);
 
     // A purchase or a later query can finish while this one is in flight.
-    const { entitlement } = cache.getState();
+    const { entitlement } = entitlementCache.getState();
     const isStale =
       entitlement !== null &&
       entitlement !== initialEntitlement &&
@@ -27,13 +29,13 @@ export function useEntitlementCheck(): () => Promise<void> {
     }
 
     if (response) {
-      cache.setState({
+      entitlementCache.setState({
         entitlement: { ...response, lastCheckedAt: requestedAt },
       });
     } else if (entitlement) {
-      cache.setState({
+      entitlementCache.setState({
         entitlement: applyOfflineGrace(entitlement, new Date()),
       });
     }
-  }, [billing, cache]);
+  }, [billing, entitlementCache]);
 }

@@ -2,7 +2,7 @@ import { getNight } from '../database/nightRepository';
 import {
   formatLongDate,
   formatRelativeNight,
-  toLocalDate,
+  getToday,
 } from '../domain/planning/localDate';
 import {
   createEmptyNight,
@@ -53,7 +53,7 @@ export function useNightActions(): NightActions {
     if (targetNight === null) {
       return false;
     }
-    const targetName = formatRelativeNight(targetDate, toLocalDate(new Date()));
+    const targetName = formatRelativeNight(targetDate, getToday());
     return updateNights({
       nights: swapNights(night, targetNight),
       message:

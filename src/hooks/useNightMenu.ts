@@ -16,10 +16,12 @@ import type { Meal, NightWithIdeas } from '../domain/planning/types';
 import { useDatabaseRead } from './useDatabaseRead';
 import { useFavouriteActions } from './useFavouriteActions';
 import { useNightActions } from './useNightActions';
+import { useOpenSteps } from './useOpenSteps';
 
 /** Returns a function that opens the menu of one planned night. */
 export function useNightMenu(): (night: NightWithIdeas) => Promise<void> {
   const navigation = useNavigation();
+  const openSteps = useOpenSteps();
   const openMenu = useMenuSheet();
   const readDatabase = useDatabaseRead();
   const { addFavourite, removeFavourite } = useFavouriteActions();
@@ -29,8 +31,7 @@ export function useNightMenu(): (night: NightWithIdeas) => Promise<void> {
     return {
       title,
       icon: BookOpen,
-      onSelect: () =>
-        navigation.navigate('IdeaDetail', { idea, shouldShowSteps: true }),
+      onSelect: () => openSteps(idea),
     };
   }
 

@@ -4,7 +4,7 @@ import {
 } from '../components/sheet/useChoiceSheet';
 import { useToast } from '../components/toast/ToastContext';
 import { getNight } from '../database/nightRepository';
-import { formatRelativeNight, toLocalDate } from '../domain/planning/localDate';
+import { formatRelativeNight, getToday } from '../domain/planning/localDate';
 import {
   assignBackup,
   assignMeal,
@@ -75,7 +75,7 @@ export function usePlanMeal(): PlanMeal {
       return false;
     }
     // Midnight may have passed while the sheet was open.
-    const nightName = formatRelativeNight(date, toLocalDate(new Date()));
+    const nightName = formatRelativeNight(date, getToday());
     return updateNights({
       nights: [
         slot === 'meal' ? assignMeal(night, meal) : assignBackup(night, meal),

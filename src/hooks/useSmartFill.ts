@@ -7,11 +7,7 @@ import {
   describeSmartFill,
   formatNightCount,
 } from '../domain/planning/changeSummaries';
-import {
-  listDates,
-  shiftDate,
-  toLocalDate,
-} from '../domain/planning/localDate';
+import { getToday, listDates, shiftDate } from '../domain/planning/localDate';
 import { fillEmptyNights } from '../domain/planning/smartFill';
 import type { LocalDate } from '../domain/planning/types';
 import { DAYS_PER_WEEK } from '../domain/planning/weeks';
@@ -71,7 +67,7 @@ export function useSmartFill(): (weekStartDate: LocalDate) => Promise<void> {
 
     const result = fillEmptyNights({
       ...input,
-      today: toLocalDate(new Date()),
+      today: getToday(),
     });
     if (result.changedNights.length > 0) {
       await updateNights({

@@ -1,15 +1,11 @@
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { toLocalDate } from '../domain/planning/localDate';
+import { getToday } from '../domain/planning/localDate';
 import type { LocalDate } from '../domain/planning/types';
 
 /** A change of clock or time zone emits no event, so the date is also polled. */
 const MAX_POLL_INTERVAL_MS = 60_000;
-
-function getToday(): LocalDate {
-  return toLocalDate(new Date());
-}
 
 function subscribeToDate(onChange: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;

@@ -2,11 +2,7 @@ import { useChoiceSheet } from '../components/sheet/useChoiceSheet';
 import { useToast } from '../components/toast/ToastContext';
 import { getNights } from '../database/nightRepository';
 import { formatNightCount } from '../domain/planning/changeSummaries';
-import {
-  listDates,
-  shiftDate,
-  toLocalDate,
-} from '../domain/planning/localDate';
+import { getToday, listDates, shiftDate } from '../domain/planning/localDate';
 import { createTemplateNights } from '../domain/planning/templates';
 import type { LocalDate, TemplateNight } from '../domain/planning/types';
 import { DAYS_PER_WEEK, formatWeekSpan } from '../domain/planning/weeks';
@@ -58,8 +54,7 @@ export function useWeekTools(): WeekTools {
     if (templateNights === null) {
       return;
     }
-    const isPastWeek =
-      shiftDate(weekStartDate, DAYS_PER_WEEK) <= toLocalDate(new Date());
+    const isPastWeek = shiftDate(weekStartDate, DAYS_PER_WEEK) <= getToday();
     if (templateNights.length === 0 || isPastWeek) {
       reportEmptyWeek('Nothing to copy yet');
       return;

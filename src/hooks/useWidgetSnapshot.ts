@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDatabase } from '../database/DatabaseContext';
-import { listNightsFrom } from '../database/upcomingNights';
+import { listNightsFrom } from '../database/nightRepository';
 import { shiftDate } from '../domain/planning/localDate';
 import { LEFTOVERS_LOOKBACK_DAYS } from '../domain/planning/nights';
 import {

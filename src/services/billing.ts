@@ -1,5 +1,8 @@
 import type { AnnualProduct, StoreEntitlement } from '../domain/billing/types';
 
+/** Applies to store requests that do not wait for the user. */
+export const STORE_TIMEOUT_MS = 20_000;
+
 /**
  * `unreachable`: no connection to the store. `refused`: cancelled or declined.
  * `unavailable`: the store cannot sell the product on this device or account.

@@ -83,6 +83,9 @@ export const MAX_FONT_SCALES: Record<keyof typeof TEXT_SIZES, number> = {
   tabLabel: 1,
 };
 
+/** Lower limits for text whose container cannot grow with it. */
+export const CONSTRAINED_FONT_SCALES = { stepNumber: 1.3, compactText: 1.4 };
+
 export const RADII = { control: 14, card: 20, hero: 28 };
 
 export const GUTTER = 20;

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getNightTitle } from '../../domain/planning/nights';
+import { formatBackupLine, getNightTitle } from '../../domain/planning/nights';
 import type { NightWithIdeas } from '../../domain/planning/types';
+import { useOpenSteps } from '../../hooks/useOpenSteps';
 import Button from '../Button';
 import Icon from '../Icon';
 import MealThumbnail from '../illustration/MealThumbnail';
@@ -26,7 +26,7 @@ export default function WeekCardRow({
 }: {
   night: WeekCardNight;
 }): ReactElement {
-  const navigation = useNavigation();
+  const openSteps = useOpenSteps();
   const { dayLabel, status, idea, backupName, backupIdea, notes } = night;
   const content = (
     <>
@@ -42,10 +42,9 @@ export default function WeekCardRow({
           {getNightTitle(night)}
         </Typography>
         {backupName !== null && (
-          <Typography
-            variant="caption"
-            color="textSecondary"
-          >{`Backup: ${backupName}`}</Typography>
+          <Typography variant="caption" color="textSecondary">
+            {formatBackupLine(backupName)}
+          </Typography>
         )}
         {notes !== null && (
           <Typography variant="caption" color="textSecondary">
@@ -59,12 +58,7 @@ export default function WeekCardRow({
   return (
     <View>
       {idea ? (
-        <PressTarget
-          className={ROW_CLASSES}
-          onPress={() =>
-            navigation.navigate('IdeaDetail', { idea, shouldShowSteps: true })
-          }
-        >
+        <PressTarget className={ROW_CLASSES} onPress={() => openSteps(idea)}>
           {content}
           <Icon icon={ChevronRight} color="textSecondary" />
         </PressTarget>
@@ -79,12 +73,7 @@ export default function WeekCardRow({
             label="See backup steps"
             variant="text"
             className="shrink"
-            onPress={() =>
-              navigation.navigate('IdeaDetail', {
-                idea: backupIdea,
-                shouldShowSteps: true,
-              })
-            }
+            onPress={() => openSteps(backupIdea)}
           />
         </View>
       )}

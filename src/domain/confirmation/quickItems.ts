@@ -1,6 +1,6 @@
-import { COMMON_FOOD_KEYS, getFood } from '../foods/catalog';
+import { COMMON_FOOD_KEYS } from '../foods/catalog';
 import { formatFoodName } from '../foods/formatPieces';
-import { createItem, getItemFood } from '../foods/items';
+import { createItems, getItemFood } from '../foods/items';
 import { type ConfirmedItem, MAX_PIECES, MIN_PIECES } from '../foods/types';
 import { capitalizeText } from '../formatText';
 import { isSameFoodAndState } from './rows';
@@ -33,9 +33,7 @@ export function updateRecentItems(
 
 /** Returns the items offered as one-tap chips: `recentItems`, then common foods. */
 export function listQuickItems(recentItems: ConfirmedItem[]): ConfirmedItem[] {
-  const commonItems = COMMON_FOOD_KEYS.flatMap(
-    foodKey => getFood(foodKey) ?? [],
-  ).map(food => createItem(food));
+  const commonItems = createItems(COMMON_FOOD_KEYS);
   return removeDuplicateItems([...recentItems, ...commonItems]).slice(
     0,
     MAX_QUICK_ITEM_COUNT,

@@ -1,6 +1,6 @@
+import { createWordSet } from '../createWordSet';
 import { findFood } from '../foods/findFood';
 import type { FoodRef } from '../foods/types';
-import { createWordSet } from './createWordSet';
 import type { Labeler } from './types';
 
 /**

@@ -34,3 +34,10 @@ export function groupTextLines(lines: TextLine[]): TextLine[][] {
   }
   return blocks;
 }
+
+/** Returns `blocks` in the format of `Detector.recognizeText`. */
+export function joinTextBlocks(blocks: { text: string }[][]): string {
+  return blocks
+    .map(lines => lines.map(line => line.text).join('\n'))
+    .join('\n\n');
+}

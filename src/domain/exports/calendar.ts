@@ -1,10 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import ICAL from 'ical.js';
 import { shiftDate } from '../planning/localDate';
 import { getNightTitle } from '../planning/nights';
 import type { NightInContext } from '../planning/types';
 import { listDetailLines } from './nightDetails';
-
-const MS_PER_MINUTE = 60_000;
 
 // RFC 5545 allows 75 octets per line, and ical.js does not count a continuation line's leading space.
 ICAL.foldLength = 74;
@@ -25,7 +24,7 @@ function createEvent(night: NightInContext, exportedAt: Date): ICAL.Component {
   return createComponent('vevent', {
     // An event replaces an imported one that has the same UID and a lower SEQUENCE.
     uid: `app.secondsupper.dinner.${night.date}`,
-    sequence: Math.floor(exportedAt.getTime() / MS_PER_MINUTE),
+    sequence: Math.floor(exportedAt.getTime() / millisecondsInMinute),
     dtstamp: ICAL.Time.fromJSDate(exportedAt, true),
     dtstart: ICAL.Time.fromDateString(night.date),
     dtend: ICAL.Time.fromDateString(shiftDate(night.date, 1)),

@@ -1,3 +1,4 @@
+import { formatBackupLine } from '../planning/nights';
 import type { NightInContext } from '../planning/types';
 
 /** Returns the backup, the source of leftovers and the notes of a night as lines of plain text. */
@@ -6,7 +7,7 @@ export function listDetailLines({
   leftoversSource,
   notes,
 }: NightInContext): string[] {
-  const backupLines = backupName ? [`Backup: ${backupName}`] : [];
+  const backupLines = backupName ? [formatBackupLine(backupName)] : [];
   const sourceLines = leftoversSource ? [leftoversSource] : [];
   const noteLines = notes ? notes.split(/\r\n?|\n/) : [];
   return [...backupLines, ...sourceLines, ...noteLines];

@@ -1,7 +1,7 @@
 import fluentEmoji from '@iconify-json/fluent-emoji-flat/icons.json';
 import { z } from 'zod/v3';
 import { COMMON_FOOD_KEYS, FOODS, getFood } from './catalog';
-import { isMainCategory } from './items';
+import { isMainCategory } from './categoryDefaults';
 import { findFoodByTokens, getFoodPhrases } from './phraseIndex';
 import {
   COOKING_METHODS,

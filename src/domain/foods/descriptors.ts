@@ -1,21 +1,17 @@
-import type { FoodCategory, FoodGroup, FoodRef } from './types';
-
-function parseTokenList(tokenList: string): string[] {
-  return tokenList.trim().split(/\s+/);
-}
+import { createWordSet } from '../createWordSet';
+import { type FoodKind, isOfKind } from './foodKind';
+import type { FoodRef } from './types';
 
 /** Tokens that state that a food has been cooked. */
-export const COOKING_TOKENS = new Set(
-  parseTokenList(`
+export const COOKING_TOKENS = createWordSet(`
   cooked precooked roast boiled hardboiled steamed grilled chargrilled griddled
   fried sauteed baked poached scrambled braised stewed mashed rotisserie
-`),
-);
+`);
 
 /** Tokens that leave any food the same food. */
 const GENERAL_DESCRIPTORS = new Set([
   ...COOKING_TOKENS,
-  ...parseTokenList(`
+  ...createWordSet(`
     a an the of some my our few bit little lot load half quarter rest last
     leftover remaining spare old stale wilted yesterday night homemade takeaway
     large big medium small mini jumbo extra thick thin long whole
@@ -32,7 +28,7 @@ const GENERAL_DESCRIPTORS = new Set([
   `),
 ]);
 
-const COLOURED_FOODS: (FoodCategory | FoodGroup)[] = [
+const COLOURED_KINDS: FoodKind[] = [
   'vegetable',
   'fruit',
   'egg',
@@ -46,29 +42,24 @@ const COLOURED_FOODS: (FoodCategory | FoodGroup)[] = [
   'cooking_paste',
   'melting_cheese',
 ];
-const CEREAL_FOODS: (FoodCategory | FoodGroup)[] = [
-  'bread',
-  'pasta',
-  'couscous',
-  'flour',
-];
+const CEREAL_KINDS: FoodKind[] = ['bread', 'pasta', 'couscous', 'flour'];
 
 /** Tokens that describe only the listed foods: dried basil is basil, but dried mango is not mango. */
 const RESTRICTED_DESCRIPTORS = new Map(
-  Object.entries<(FoodCategory | FoodGroup)[]>({
-    red: COLOURED_FOODS,
-    green: COLOURED_FOODS,
-    yellow: COLOURED_FOODS,
-    white: COLOURED_FOODS,
-    brown: COLOURED_FOODS,
-    black: COLOURED_FOODS,
-    purple: COLOURED_FOODS,
-    golden: COLOURED_FOODS,
-    wholemeal: CEREAL_FOODS,
-    wholewheat: CEREAL_FOODS,
-    wholegrain: CEREAL_FOODS,
-    wheat: CEREAL_FOODS,
-    seeded: CEREAL_FOODS,
+  Object.entries<FoodKind[]>({
+    red: COLOURED_KINDS,
+    green: COLOURED_KINDS,
+    yellow: COLOURED_KINDS,
+    white: COLOURED_KINDS,
+    brown: COLOURED_KINDS,
+    black: COLOURED_KINDS,
+    purple: COLOURED_KINDS,
+    golden: COLOURED_KINDS,
+    wholemeal: CEREAL_KINDS,
+    wholewheat: CEREAL_KINDS,
+    wholegrain: CEREAL_KINDS,
+    wheat: CEREAL_KINDS,
+    seeded: CEREAL_KINDS,
     baby: ['vegetable'],
     dark: ['sauce'],
     sweet: ['onion', 'pepper', 'sausage', 'spice'],
@@ -153,5 +144,5 @@ export function isDescriptor(token: string): boolean {
 /** Returns whether `food` is still the same food when `descriptor` qualifies it. */
 export function canDescribeFood(descriptor: string, food: FoodRef): boolean {
   const scope = RESTRICTED_DESCRIPTORS.get(descriptor);
-  return !scope || scope.includes(food.category) || scope.includes(food.group);
+  return !scope || isOfKind(food, scope);
 }

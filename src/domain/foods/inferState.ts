@@ -1,3 +1,4 @@
+import { createWordSet } from '../createWordSet';
 import { isMainCategory, isMeatOrFish } from './categoryDefaults';
 import { canDescribeFood, COOKING_TOKENS } from './descriptors';
 import { findFoodByTokens } from './phraseIndex';
@@ -5,10 +6,10 @@ import { tokenize } from './tokenize';
 import type { FoodRef, FoodState } from './types';
 
 /** Tokens after which a cooking word is an instruction, a denial or a flavour, or means partly cooked. */
-const NEGATING_TOKENS = new Set(
-  `be to for need until not never isnt arent aint wasnt hasnt havent southern
-  nearly almost barely part partly partially`.split(/\s+/),
-);
+const NEGATING_TOKENS = createWordSet(`
+  be to for need until not never isnt arent aint wasnt hasnt havent southern
+  nearly almost barely part partly partially
+`);
 
 /** Roasted peanuts, toasted sesame oil and mashed avocado need no reheating. */
 function hasCookedState(food: FoodRef): boolean {

@@ -1,7 +1,5 @@
 import type { FoodEntry } from './foodEntry';
-import type { FoodCategory, FoodGroup } from './types';
-
-type FoodKind = FoodCategory | FoodGroup;
+import { type FoodKind, isOfKind } from './foodKind';
 
 /** Foods that commonly start a compound name: "lemon chicken", "cashew cheese". */
 const COMPOUND_MODIFIERS: FoodKind[] = ['fruit', 'nut', 'sauce', 'spice'];
@@ -23,7 +21,7 @@ const COMPOUND_HEADS: FoodKind[] = [
 ];
 
 function isBasicOrOfKind({ food }: FoodEntry, kinds: FoodKind[]): boolean {
-  return !food || kinds.includes(food.category) || kinds.includes(food.group);
+  return !food || isOfKind(food, kinds);
 }
 
 /** Returns whether `entries`, typed with only spaces between them, could be the name of one food. */

@@ -3,8 +3,6 @@ import { isMainCategory } from './categoryDefaults';
 import { buildCustomFood } from './customFood';
 import { MIN_PIECES, type ConfirmedItem, type FoodRef } from './types';
 
-export { isMainCategory };
-
 type ItemOptions = Partial<
   Pick<ConfirmedItem, 'pieces' | 'state' | 'confidence'>
 >;
@@ -31,4 +29,11 @@ export function createItem(
 /** Returns the catalog food of `item`, or a food built from `item.category` if the catalog lacks it. */
 export function getItemFood(item: ConfirmedItem): FoodRef {
   return getFood(item.foodKey) ?? buildCustomFood(item);
+}
+
+/** Returns one piece of each catalog food of `foodKeys`, in its usual state. */
+export function createItems(foodKeys: string[]): ConfirmedItem[] {
+  return foodKeys
+    .flatMap(foodKey => getFood(foodKey) ?? [])
+    .map(food => createItem(food));
 }

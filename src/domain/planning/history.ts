@@ -1,7 +1,6 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatLocalDate, parseLocalDate, shiftDate } from './localDate';
+import { formatLocalDate, shiftDate } from './localDate';
 import type { LocalDate } from './types';
-import { DAYS_PER_WEEK } from './weeks';
+import { countWeeksBetween, DAYS_PER_WEEK } from './weeks';
 
 const MAX_RELATIVE_WEEK_COUNT = 8;
 
@@ -10,11 +9,7 @@ export function formatPastWeek(
   weekStartDate: LocalDate,
   currentWeekStartDate: LocalDate,
 ): string {
-  const dayCount = differenceInCalendarDays(
-    parseLocalDate(currentWeekStartDate),
-    parseLocalDate(weekStartDate),
-  );
-  const weekCount = dayCount / DAYS_PER_WEEK;
+  const weekCount = countWeeksBetween(weekStartDate, currentWeekStartDate);
   if (weekCount <= MAX_RELATIVE_WEEK_COUNT) {
     return weekCount === 1 ? 'Last week' : `${weekCount} weeks ago`;
   }

@@ -8,6 +8,10 @@ export function toLocalDate(instant: Date): LocalDate {
   return formatISO(instant, { representation: 'date' });
 }
 
+export function getToday(): LocalDate {
+  return toLocalDate(new Date());
+}
+
 /** Returns the start of `date` in the device's time zone. `new Date(date)` would use UTC. */
 export function parseLocalDate(date: LocalDate): Date {
   return parseISO(date);

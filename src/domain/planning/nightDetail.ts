@@ -1,5 +1,6 @@
 import { formatKcal } from '../ideas/labels';
 import type { Idea } from '../ideas/types';
+import { formatBackupLine } from './nights';
 import type { NightInContext } from './types';
 
 /** Returns the energy of the whole dish and how many it feeds: `≈ 1,040 kcal for 2`. */
@@ -18,7 +19,7 @@ export function formatNightDetail(
   { isCompact }: { isCompact: boolean },
 ): string | null {
   if (backupName !== null) {
-    return `Backup: ${backupName}`;
+    return formatBackupLine(backupName);
   }
   if (idea === null) {
     return leftoversSource;

@@ -37,6 +37,10 @@ export function getNightTitle(
   return night.mealName ?? STATUS_LABELS[night.status];
 }
 
+export function formatBackupLine(backupName: string): string {
+  return `Backup: ${backupName}`;
+}
+
 /** Returns `night` with `meal` as its meal. Its notes stay, and so does a different backup. */
 export function assignMeal(night: Night, meal: Meal): Night {
   const updatedNight: Night = {

@@ -4,6 +4,7 @@ import { createEmptyNight } from './nights';
 import type {
   LocalDate,
   Night,
+  NightPlan,
   Template,
   TemplateNight,
   WeekStart,
@@ -19,9 +20,6 @@ export const WEEKDAY_NAMES = [
   'Friday',
   'Saturday',
 ];
-
-/** The part of a night that is reused. Notes belong to their date. */
-type Plan = Omit<TemplateNight, 'weekday'>;
 
 export interface TemplateWithIdeas {
   template: Template;
@@ -45,11 +43,11 @@ function extractPlan({
   ideaId,
   backupName,
   backupIdeaId,
-}: Plan): Plan {
+}: NightPlan): NightPlan {
   return { status, mealName, ideaId, backupName, backupIdeaId };
 }
 
-function hasSamePlan(first: Plan, second: Plan): boolean {
+function hasSamePlan(first: NightPlan, second: NightPlan): boolean {
   return (
     JSON.stringify(extractPlan(first)) === JSON.stringify(extractPlan(second))
   );

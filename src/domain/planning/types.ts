@@ -57,7 +57,10 @@ export interface Favourite {
 
 export type FavouriteWithIdea = Favourite & Meal;
 
-export interface TemplateNight extends Omit<Night, 'date' | 'notes'> {
+/** The reusable part of a night. Notes belong to their date. */
+export type NightPlan = Omit<Night, 'date' | 'notes'>;
+
+export interface TemplateNight extends NightPlan {
   /** 0 is Sunday, whatever the first day of the week. */
   weekday: number;
 }

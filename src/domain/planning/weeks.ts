@@ -30,16 +30,23 @@ export function formatWeekSpan(weekStartDate: LocalDate): string {
   return `${formatLocalDate(weekStartDate, firstPattern)} – ${formatLocalDate(lastDate, lastPattern)}`;
 }
 
+export function countWeeksBetween(
+  earlierDate: LocalDate,
+  laterDate: LocalDate,
+): number {
+  const dayCount = differenceInCalendarDays(
+    parseLocalDate(laterDate),
+    parseLocalDate(earlierDate),
+  );
+  return dayCount / DAYS_PER_WEEK;
+}
+
 /** Returns `This week`, `Next week` or `In 3 weeks`. `weekStartDate` must not precede `currentWeekStartDate`. */
 export function formatRelativeWeek(
   weekStartDate: LocalDate,
   currentWeekStartDate: LocalDate,
 ): string {
-  const weekCount =
-    differenceInCalendarDays(
-      parseLocalDate(weekStartDate),
-      parseLocalDate(currentWeekStartDate),
-    ) / DAYS_PER_WEEK;
+  const weekCount = countWeeksBetween(currentWeekStartDate, weekStartDate);
   return ['This week', 'Next week'][weekCount] ?? `In ${weekCount} weeks`;
 }
 

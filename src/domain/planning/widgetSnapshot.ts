@@ -1,6 +1,11 @@
 import { collapseWhitespace } from '../normalizeText';
 import { shiftDate } from './localDate';
-import { formatLeftoversSource, getNightTitle, STATUS_LABELS } from './nights';
+import {
+  formatBackupLine,
+  formatLeftoversSource,
+  getNightTitle,
+  STATUS_LABELS,
+} from './nights';
 import type { LocalDate, Night } from './types';
 
 export interface WidgetEntry {
@@ -41,7 +46,7 @@ function buildEntry(night: Night, nights: Night[]): WidgetEntry {
   if (night.backupName !== null) {
     return {
       title,
-      detail: `Backup: ${night.backupName}`,
+      detail: formatBackupLine(night.backupName),
       spokenText: `${title} tonight, with ${night.backupName} as the backup`,
     };
   }

@@ -1,12 +1,9 @@
-import { getFood } from '../../domain/foods/catalog';
-import { createItem } from '../../domain/foods/items';
+import { createItems } from '../../domain/foods/items';
 import { generateIdeas } from '../../domain/ideas/generateIdeas';
 import type { CustomStyle, Idea } from '../../domain/ideas/types';
 
 /** Vegetarian foods that give a dinner with every cooking method. */
-const EXAMPLE_ITEMS = ['rice', 'bell_pepper', 'carrot', 'spinach']
-  .flatMap(foodKey => getFood(foodKey) ?? [])
-  .map(food => createItem(food));
+const EXAMPLE_ITEMS = createItems(['rice', 'bell_pepper', 'carrot', 'spinach']);
 
 /** Returns the best idea that a style gives for EXAMPLE_ITEMS with its own method. */
 export function generateExampleIdea({

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,6 +8,7 @@ import { formatIdeaSummary } from '../../domain/planning/nightDetail';
 import type { FavouriteWithIdea } from '../../domain/planning/types';
 import { useFavouriteActions } from '../../hooks/useFavouriteActions';
 import { useNightPicker } from '../../hooks/useNightPicker';
+import { useOpenSteps } from '../../hooks/useOpenSteps';
 import { usePlanMeal } from '../../hooks/usePlanMeal';
 import SwipeToDelete from './SwipeToDelete';
 
@@ -17,7 +17,7 @@ function FavouriteRow({
 }: {
   favourite: FavouriteWithIdea;
 }): ReactElement {
-  const navigation = useNavigation();
+  const openSteps = useOpenSteps();
   const openMenu = useMenuSheet();
   const pickNight = useNightPicker();
   const planMeal = usePlanMeal();
@@ -41,8 +41,7 @@ function FavouriteRow({
       idea && {
         title: 'See steps',
         icon: BookOpen,
-        onSelect: () =>
-          navigation.navigate('IdeaDetail', { idea, shouldShowSteps: true }),
+        onSelect: () => openSteps(idea),
       },
       {
         title: 'Remove from favourites',

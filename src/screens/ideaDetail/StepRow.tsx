@@ -6,6 +6,7 @@ import Icon from '../../components/Icon';
 import PressTarget from '../../components/PressTarget';
 import Typography from '../../components/Typography';
 import { splitByPhrases } from '../../domain/splitByPhrases';
+import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
 
 interface StepRowProps {
   stepNumber: number;
@@ -43,7 +44,7 @@ export default function StepRow({
           <Typography
             variant="label"
             color="accent"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.stepNumber}
           >
             {stepNumber}
           </Typography>

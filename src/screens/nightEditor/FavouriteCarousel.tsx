@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -7,9 +7,12 @@ import MealPicture from '../../components/illustration/MealPicture';
 import type { PressHandler } from '../../components/PressTarget';
 import Typography from '../../components/Typography';
 import type { FavouriteWithIdea, Meal } from '../../domain/planning/types';
+import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 const MAX_CARD_COUNT = 8;
+/** Fills the widest phone. The other cards follow in a background render. */
+const INITIAL_CARD_COUNT = 3;
 
 interface FavouriteCarouselProps {
   favourites: FavouriteWithIdea[];
@@ -24,6 +27,7 @@ export default function FavouriteCarousel({
   onSeeAll,
 }: FavouriteCarouselProps): ReactElement {
   const { colors } = useTheme();
+  const cardCount = useDeferredValue(MAX_CARD_COUNT, INITIAL_CARD_COUNT);
   return (
     <View className="-my-2">
       <View className="flex-row items-center justify-between gap-3">
@@ -39,7 +43,7 @@ export default function FavouriteCarousel({
         className="-mx-gutter"
       >
         <View className="flex-row gap-2.5 px-gutter pb-3">
-          {favourites.slice(0, MAX_CARD_COUNT).map(({ id, name, idea }) => {
+          {favourites.slice(0, cardCount).map(({ id, name, idea }) => {
             const meal = { status: 'meal', mealName: name, idea } as const;
             return (
               <Card
@@ -56,7 +60,7 @@ export default function FavouriteCarousel({
                 <Typography
                   variant="captionBold"
                   numberOfLines={3}
-                  maxFontSizeMultiplier={1.4}
+                  maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.compactText}
                   className="mx-2.5 my-2"
                 >
                   {name}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import Typography from '../../components/Typography';
 import { formatIdeaSummary } from '../../domain/planning/nightDetail';
 import { getLinkedIdea } from '../../domain/planning/nightForm';
 import type { Meal } from '../../domain/planning/types';
+import { useOpenSteps } from '../../hooks/useOpenSteps';
 
 interface StepsLinkProps {
   label: string;
@@ -22,7 +22,7 @@ export default function StepsLink({
   name,
   linkedMeal,
 }: StepsLinkProps): ReactElement | null {
-  const navigation = useNavigation();
+  const openSteps = useOpenSteps();
   const idea = getLinkedIdea(name, linkedMeal);
 
   if (linkedMeal.idea === null || name === '') {
@@ -44,13 +44,7 @@ export default function StepsLink({
       <Typography variant="caption" color="textSecondary" className="shrink">
         {formatIdeaSummary(idea)}
       </Typography>
-      <Button
-        label={label}
-        variant="text"
-        onPress={() =>
-          navigation.navigate('IdeaDetail', { idea, shouldShowSteps: true })
-        }
-      />
+      <Button label={label} variant="text" onPress={() => openSteps(idea)} />
     </View>
   );
 }

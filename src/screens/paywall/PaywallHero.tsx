@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import DishIllustration from '../../components/illustration/DishIllustration';
 import type { Dish } from '../../components/illustration/drawDish';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
-import { getFood } from '../../domain/foods/catalog';
-import { createItem } from '../../domain/foods/items';
+import { createItems } from '../../domain/foods/items';
 import type { BuiltInStyle, DishPresentation } from '../../domain/ideas/types';
 
 function createDish(
@@ -12,8 +11,7 @@ function createDish(
   style: BuiltInStyle,
   foodKeys: string[],
 ): Dish {
-  const foods = foodKeys.flatMap(foodKey => getFood(foodKey) ?? []);
-  return { presentation, style, items: foods.map(food => createItem(food)) };
+  return { presentation, style, items: createItems(foodKeys) };
 }
 
 const SALAD = createDish('salad', 'mediterranean', [

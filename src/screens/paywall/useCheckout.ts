@@ -1,10 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { StoreEntitlement } from '../../domain/billing/types';
-import { applyStoreTimeout } from '../../hooks/applyStoreTimeout';
 import { QUERY_SCOPES } from '../../hooks/queryScopes';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useEntitlementCheck } from '../../hooks/useEntitlementCheck';
-import { BillingError, type BillingErrorCode } from '../../services/billing';
+import { applyTimeout } from '../../services/applyTimeout';
+import {
+  BillingError,
+  type BillingErrorCode,
+  STORE_TIMEOUT_MS,
+} from '../../services/billing';
 import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../../stores/StoresContext';
 
@@ -43,14 +47,14 @@ function findIssue(
 
 export function useCheckout(): Checkout {
   const { billing } = useServices();
-  const cache = useStores().billing;
+  const entitlementCache = useStores().billing;
   const checkEntitlement = useEntitlementCheck();
   const cachedIssue = useEntitlement()?.isPending ? 'pending' : null;
 
   // The price follows the store account, so each visit loads it again.
   const productQuery = useQuery({
     queryKey: [QUERY_SCOPES.annualProduct],
-    queryFn: () => applyStoreTimeout(billing.getAnnualProduct()),
+    queryFn: () => applyTimeout(billing.getAnnualProduct(), STORE_TIMEOUT_MS),
     gcTime: 0,
   });
   const priceIssue = productQuery.isError
@@ -61,7 +65,9 @@ export function useCheckout(): Checkout {
     mutationFn: (operation: Operation) =>
       billing[operation]().then(response => {
         const lastCheckedAt = new Date().toISOString();
-        cache.setState({ entitlement: { ...response, lastCheckedAt } });
+        entitlementCache.setState({
+          entitlement: { ...response, lastCheckedAt },
+        });
         return findIssue(response, operation);
       }, getErrorCode),
   });

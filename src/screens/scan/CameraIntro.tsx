@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { EmojiName } from '../../components/illustration/emoji';
 import EmojiIcon from '../../components/illustration/EmojiIcon';
 import Typography from '../../components/Typography';
+import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
 
 /** The position and size of each food, in fractions of the picture's width. */
 const FOODS: {
@@ -57,7 +58,7 @@ export default function CameraIntro(): ReactElement {
       <Typography
         variant="caption"
         color="textSecondary"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.compactText}
         className="mt-1 text-center"
       >
         {'Leftovers, vegetables or packets.\nTap the shutter to start.'}

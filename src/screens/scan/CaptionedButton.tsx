@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Icon from '../../components/Icon';
 import PressTarget, { type PressHandler } from '../../components/PressTarget';
 import Typography from '../../components/Typography';
+import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
 
 interface CaptionedButtonProps {
   label: string;
@@ -27,7 +28,7 @@ export default function CaptionedButton({
       </View>
       <Typography
         variant="captionBold"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.compactText}
         className="text-center"
       >
         {label}

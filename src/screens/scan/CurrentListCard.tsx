@@ -7,6 +7,7 @@ import Icon from '../../components/Icon';
 import EmojiIcon from '../../components/illustration/EmojiIcon';
 import Typography from '../../components/Typography';
 import { useStores } from '../../stores/StoresContext';
+import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
 
 interface CurrentListCardProps {
   isAppending: boolean;
@@ -32,13 +33,16 @@ export default function CurrentListCard({
     >
       <EmojiIcon name="basket" size={32} />
       <View className="flex-1">
-        <Typography variant="label" maxFontSizeMultiplier={1.4}>
+        <Typography
+          variant="label"
+          maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.compactText}
+        >
           {isAppending ? 'Adding to your list' : 'Continue your list'}
         </Typography>
         <Typography
           variant="caption"
           color="textSecondary"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.compactText}
           numberOfLines={1}
         >
           {foodNames}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Icon from '../../components/Icon';
 import Typography from '../../components/Typography';
+import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
 
 interface FrameNoteProps {
   icon: LucideIcon;
@@ -19,7 +20,7 @@ export default function FrameNote({
       <Typography
         variant="caption"
         color="textSecondary"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.compactText}
         className="shrink"
       >
         {text}

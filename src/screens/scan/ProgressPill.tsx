@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Spinner from '../../components/Spinner';
 import Typography from '../../components/Typography';
+import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
 
 /** A spinner and `text` on an opaque pill, which is legible over any photo. */
 export default function ProgressPill({ text }: { text: string }): ReactElement {
@@ -14,7 +15,7 @@ export default function ProgressPill({ text }: { text: string }): ReactElement {
       <Spinner />
       <Typography
         variant="captionBold"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.compactText}
         className="shrink text-center"
       >
         {text}

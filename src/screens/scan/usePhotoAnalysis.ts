@@ -4,6 +4,7 @@ import { useToast } from '../../components/toast/ToastContext';
 import type { DetectionResult } from '../../domain/detection/applyDetection';
 import { detectFoods } from '../../domain/detection/detectFoods';
 import type { Detector } from '../../domain/detection/types';
+import { applyTimeout } from '../../services/applyTimeout';
 import { useServices } from '../../services/ServicesContext';
 
 const DETECTION_TIMEOUT_MS = 10_000;
@@ -33,15 +34,13 @@ function detectWithTimeout(
   photoUri: string,
   signal: AbortSignal,
 ): Promise<DetectionResult | null> {
-  let timer: ReturnType<typeof setTimeout>;
-  return new Promise<DetectionResult | null>(resolve => {
-    timer = setTimeout(
-      () => resolve({ outcome: 'timeout', items: [] }),
-      DETECTION_TIMEOUT_MS,
-    );
-    signal.addEventListener('abort', () => resolve(null));
-    detectFoods(detector, photoUri).then(resolve);
-  }).finally(() => clearTimeout(timer));
+  const cancellation = new Promise<null>(resolve =>
+    signal.addEventListener('abort', () => resolve(null)),
+  );
+  return applyTimeout(
+    Promise.race([detectFoods(detector, photoUri), cancellation]),
+    DETECTION_TIMEOUT_MS,
+  ).catch(() => ({ outcome: 'timeout', items: [] }));
 }
 
 /** Caches and analyses one photo at a time. Leaving the screen cancels, so `onResult` is never called late. */

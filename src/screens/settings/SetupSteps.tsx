@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Typography from '../../components/Typography';
+import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
 
 export default function SetupSteps({
   steps,
@@ -15,7 +16,7 @@ export default function SetupSteps({
             <Typography
               variant="captionBold"
               color="accent"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.stepNumber}
             >
               {index + 1}
             </Typography>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,13 +5,14 @@ import Button from '../../components/Button';
 import Typography from '../../components/Typography';
 import type { NightWithIdeas } from '../../domain/planning/types';
 import { useNightActions } from '../../hooks/useNightActions';
+import { useOpenSteps } from '../../hooks/useOpenSteps';
 
 export default function BackupRow({
   night,
 }: {
   night: NightWithIdeas;
 }): ReactElement {
-  const navigation = useNavigation();
+  const openSteps = useOpenSteps();
   const { promoteBackup } = useNightActions();
   const { backupName, backupIdea } = night;
 
@@ -36,12 +36,7 @@ export default function BackupRow({
             label="See backup steps"
             variant="text"
             className="max-w-full"
-            onPress={() =>
-              navigation.navigate('IdeaDetail', {
-                idea: backupIdea,
-                shouldShowSteps: true,
-              })
-            }
+            onPress={() => openSteps(backupIdea)}
           />
         )}
       </View>

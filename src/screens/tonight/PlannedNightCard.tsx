@@ -22,6 +22,7 @@ import {
 import { getNightTitle, STATUS_MESSAGES } from '../../domain/planning/nights';
 import type { NightInContext } from '../../domain/planning/types';
 import { useNightMenu } from '../../hooks/useNightMenu';
+import { useOpenSteps } from '../../hooks/useOpenSteps';
 import BackupRow from './BackupRow';
 
 function formatOverline({ status, idea }: NightInContext): string {
@@ -37,6 +38,7 @@ export default function PlannedNightCard({
   night: NightInContext;
 }): ReactElement {
   const navigation = useNavigation();
+  const openSteps = useOpenSteps();
   const openNightMenu = useNightMenu();
   const isNarrowScreen = useIsNarrowScreen();
   const { date, idea, notes } = night;
@@ -91,12 +93,7 @@ export default function PlannedNightCard({
             <Button
               label="See steps"
               variant="text"
-              onPress={() =>
-                navigation.navigate('IdeaDetail', {
-                  idea,
-                  shouldShowSteps: true,
-                })
-              }
+              onPress={() => openSteps(idea)}
             />
           </View>
         )}

@@ -1,6 +1,9 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { Platform } from 'react-native';
-import { groupTextLines } from '../../domain/detection/groupTextLines';
+import {
+  groupTextLines,
+  joinTextBlocks,
+} from '../../domain/detection/groupTextLines';
 import type { Detector } from '../../domain/detection/types';
 import NativeDetector from './specs/NativeDetector';
 import NativeTextRecognizerIOS from './specs/NativeTextRecognizerIOS';
@@ -22,10 +25,5 @@ export const detector: Detector = {
   labeler: Platform.OS === 'ios' ? 'apple_vision' : 'object_labeler',
   labelRegions: (photoUri, regions) =>
     NativeDetector.labelRegions(photoUri, regions),
-  async recognizeText(photoUri) {
-    const blocks = await recognizeBlocks(photoUri);
-    return blocks
-      .map(lines => lines.map(line => line.text).join('\n'))
-      .join('\n\n');
-  },
+  recognizeText: photoUri => recognizeBlocks(photoUri).then(joinTextBlocks),
 };

@@ -7,6 +7,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { Mutex } from 'async-mutex';
 import { generatePDF, type PDFResult } from 'react-native-html-to-pdf';
+import { applyTimeout } from '../applyTimeout';
 import { deletePath, listFiles } from './fileSystem';
 import { toFileUri } from './fileUri';
 
@@ -28,23 +29,16 @@ async function prepareTemporaryPath(fileName: string): Promise<string> {
 
 /** On iOS `generatePDF` never settles if its web view fails to load, hence the timeout. */
 function printPdf(html: string): Promise<PDFResult> {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(
-      () => reject(new Error(`generatePDF exceeded ${PDF_TIMEOUT_MS} ms`)),
-      PDF_TIMEOUT_MS,
-    );
-    generatePDF({
-      html,
-      ...A4_SIZE_POINTS,
-      // Resolves the markup's font URLs on Android. iOS resolves them against the app bundle.
-      baseURL: 'file:///android_asset/fonts/',
-      padding: 0,
-      bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
-    })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timeoutId));
+  const conversion = generatePDF({
+    html,
+    ...A4_SIZE_POINTS,
+    // Resolves the markup's font URLs on Android. iOS resolves them against the app bundle.
+    baseURL: 'file:///android_asset/fonts/',
+    padding: 0,
+    bgColor: '#FFFFFF',
+    shouldPrintBackgrounds: true,
   });
+  return applyTimeout(conversion, PDF_TIMEOUT_MS);
 }
 
 /** Moves the file at `sourcePath` to where `deleteTemporaryFiles` finds it. Returns its path. */

@@ -1,3 +1,4 @@
+import { isMainCategory } from '../../../domain/foods/categoryDefaults';
 import type { CutShape, FoodGroup, FoodRef } from '../../../domain/foods/types';
 import { drawBase } from './bases';
 import { darkenColor, mixColors } from './colors';
@@ -79,7 +80,7 @@ const PIECE_RADIUS = 12;
 const SEASONING_FLECK = parseShape('M-.7,0 L.7,0 M4,4 L4.2,4');
 
 function isCondiment({ category }: FoodRef): boolean {
-  return category === 'sauce' || category === 'spice';
+  return !isMainCategory(category);
 }
 
 export function getMainFoods({ foods }: Scene): FoodRef[] {

@@ -1,3 +1,4 @@
+import { isMeatOrFish } from '../../../domain/foods/categoryDefaults';
 import type { FoodAppearance, FoodRef } from '../../../domain/foods/types';
 import { darkenColor, getBrightness, lightenColor, mixColors } from './colors';
 import {
@@ -51,12 +52,11 @@ export function drawPiece({ category, appearance }: FoodRef): Layer[] {
 
 /** Draws a whole fillet, chop, sausage or baked portion at the origin. Other foods have no layers. */
 export function drawWholePiece(food: FoodRef): Layer[] {
-  const { category, group, appearance } = food;
+  const { group, appearance } = food;
   if (group === 'baked_dish' && appearance.shape !== 'tube') {
     return drawPiece(food);
   }
-  const isServedWhole =
-    (category === 'meat' || category === 'fish') && group !== 'cured_meat';
+  const isServedWhole = isMeatOrFish(food) && group !== 'cured_meat';
   return isServedWhole
     ? paintParts(WHOLE_PARTS[appearance.shape] ?? [], appearance)
     : [];

@@ -1,7 +1,6 @@
-import { isMainCategory } from '../../foods/items';
-import type { FoodCategory, FoodGroup, FoodRef } from '../../foods/types';
-
-type FoodKind = FoodCategory | FoodGroup;
+import { isMainCategory, isMeatOrFish } from '../../foods/categoryDefaults';
+import { type FoodKind, isOfKind } from '../../foods/foodKind';
+import type { FoodRef } from '../../foods/types';
 
 /** Foods that are sold in flavours: mushroom tortellini is tortellini, and has no mushrooms to cook. */
 const FLAVOURED_KINDS: FoodKind[] = [
@@ -29,10 +28,6 @@ const SWEET_KINDS: FoodKind[] = ['fruit', 'sweetener', 'baking'];
 
 const ANIMAL_PATTERN = /chicken|beef|pork|lamb/i;
 
-function isOfKind(food: FoodRef, kinds: FoodKind[]): boolean {
-  return kinds.includes(food.category) || kinds.includes(food.group);
-}
-
 export function isSoldInFlavours(food: FoodRef): boolean {
   return isOfKind(food, FLAVOURED_KINDS) && !isOfKind(food, PLAIN_KINDS);
 }
@@ -41,7 +36,7 @@ export function isSoldInFlavours(food: FoodRef): boolean {
 export function canFlavourFood(flavour: FoodRef, food: FoodRef): boolean {
   // Alone, "thighs" and "mince" mean chicken and beef, but turkey thighs are not chicken.
   const animal = food.label.match(ANIMAL_PATTERN)?.[0].toLowerCase();
-  if (animal && isOfKind(flavour, ['meat', 'fish'])) {
+  if (animal && isMeatOrFish(flavour)) {
     return flavour.foodKey.includes(animal);
   }
   if (flavour.group === food.group) {

@@ -1,4 +1,4 @@
-import { createWordSet } from '../createWordSet';
+import { createWordSet } from '../../createWordSet';
 
 // Every entry is a token as `tokenize` returns it: singular, lower case and in canonical spelling.
 

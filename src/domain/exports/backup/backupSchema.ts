@@ -5,7 +5,7 @@ import { mealNameSchema, notesSchema } from '../../planning/nightSchema';
 import { templateNameSchema } from '../../planning/templateSchema';
 import {
   NIGHT_STATUSES,
-  type TemplateNight,
+  type NightPlan,
   WEEK_STARTS,
 } from '../../planning/types';
 import { DAYS_PER_WEEK } from '../../planning/weeks';
@@ -25,7 +25,7 @@ import {
 } from './types';
 
 const MAX_RECORD_COUNT = 100_000;
-const MAX_RECENT_ITEM_COUNT = 100;
+const MAX_IMPORTED_ITEM_COUNT = 100;
 const EARLIEST_DATE = '1900-01-01';
 
 function hasUniqueValues<Row>(rows: Row[], key: keyof Row): boolean {
@@ -33,7 +33,7 @@ function hasUniqueValues<Row>(rows: Row[], key: keyof Row): boolean {
 }
 
 /** Only a meal has names, and only a name has an idea. */
-function isConsistentPlan(plan: Omit<TemplateNight, 'weekday'>): boolean {
+function isConsistentPlan(plan: NightPlan): boolean {
   const { status, mealName, ideaId, backupName, backupIdeaId } = plan;
   if (status !== 'meal') {
     return [mealName, ideaId, backupName, backupIdeaId].every(
@@ -108,7 +108,7 @@ const settingsSchema = z.object({
       ),
     vegetarian: z.boolean(),
   }),
-  recentItems: createListSchema(confirmedItemSchema, MAX_RECENT_ITEM_COUNT),
+  recentItems: createListSchema(confirmedItemSchema, MAX_IMPORTED_ITEM_COUNT),
 });
 
 export const backupSchema: z.ZodType<Backup, z.ZodTypeDef, unknown> = z
