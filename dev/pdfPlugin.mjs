@@ -11,15 +11,15 @@ const PRINT_OPTIONS = {
 };
 
 async function respondWithPdf(request, response) {
-  const printing = promisify(execFile)(
+  const printProcess = promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', SCRIPT_PATH],
     PRINT_OPTIONS,
   );
   try {
     const [{ stdout }] = await Promise.all([
-      printing,
-      pipeline(request, printing.child.stdin),
+      printProcess,
+      pipeline(request, printProcess.child.stdin),
     ]);
     response.writeHead(200, { 'Content-Type': 'application/pdf' }).end(stdout);
   } catch (error) {

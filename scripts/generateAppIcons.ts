@@ -147,10 +147,10 @@ async function writeAndroidIcons(): Promise<void> {
   }
 }
 
-async function main(): Promise<void> {
+async function writeAppIcons(): Promise<void> {
   writeTextFile(LOGO_PATH, `${renderLogoSvg('light')}\n`);
   await writeIosIcons();
   await writeAndroidIcons();
 }
 
-main();
+writeAppIcons();

@@ -1,6 +1,6 @@
 /**
  * Writes the licence notices of the packages in a release bundle.
- * Usage, after `npm run check:native`: npx tsx scripts/generateLicences.ts build/*.js.map
+ * Usage, after `npm run check:native`: npm run generate:licences
  */
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dependencies } from '../package.json';

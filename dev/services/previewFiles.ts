@@ -23,7 +23,7 @@ function createTemporaryUrl(content: string | Blob): string {
   return url;
 }
 
-/** Prints `html` on the preview's server (dev/pdfPlugin.ts). */
+/** Prints `html` on the preview's server (dev/pdfPlugin.mjs). */
 async function fetchPdf(html: string): Promise<Blob> {
   const response = await fetch('/print-pdf', { method: 'POST', body: html });
   if (!response.ok) {

@@ -2,13 +2,15 @@ import { expect, type FileChooser, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { openTab, pressButton } from './preview';
 
+/** Longer than the shutter's double tap guard. */
+const SHUTTER_DELAY_MS = 400;
+
 /** Opens Scan and grants the camera permission. */
 export async function startCamera(page: Page) {
   await openTab(page, 'Scan');
   await pressButton(page, 'Take photo');
   await expect(page.getByRole('button', { name: 'Next scene' })).toBeVisible();
-  // Outlasts the shutter's double tap guard.
-  await page.waitForTimeout(400);
+  await page.waitForTimeout(SHUTTER_DELAY_MS);
 }
 
 export async function choosePhoto(

@@ -11,7 +11,7 @@ import {
 } from '../../test/userActions';
 
 const FAILURE_MESSAGE = 'Your widget may be out of date';
-const EXPLANATION_TIMEOUT_MS = 7000;
+const WARNING_TIMEOUT_MS = 7000;
 
 async function planTonight(mealName) {
   await pressButton('Add by name');
@@ -92,12 +92,12 @@ describe('when the widget write fails', () => {
   });
 
   it('explains the failure once', async () => {
-    await advanceTime(EXPLANATION_TIMEOUT_MS);
+    await advanceTime(WARNING_TIMEOUT_MS);
     expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
-    await advanceTime(EXPLANATION_TIMEOUT_MS);
+    await advanceTime(WARNING_TIMEOUT_MS);
 
     await resumeApp();
-    await advanceTime(EXPLANATION_TIMEOUT_MS);
+    await advanceTime(WARNING_TIMEOUT_MS);
 
     expect(screen.queryByText(FAILURE_MESSAGE)).not.toBeOnTheScreen();
   });

@@ -4,8 +4,8 @@ import { useServices } from '../services/ServicesContext';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useWidgetSnapshot } from './useWidgetSnapshot';
 
-/** Longer than the toast of a plan change, whose Undo the explanation would replace. */
-const EXPLANATION_DELAY_MS = 6500;
+/** Longer than the toast of a plan change, whose Undo the warning would replace. */
+const WARNING_DELAY_MS = 6500;
 
 /**
  * Writes the widget snapshot at launch, on returning to the foreground and whenever the nights
@@ -16,7 +16,7 @@ export function useWidgetSync(): void {
   const showToast = useToast();
   const { data: snapshot, error: readError, refetch } = useWidgetSnapshot();
   const [writeError, setWriteError] = useState<unknown>(null);
-  const hasExplained = useRef(false);
+  const hasWarned = useRef(false);
   const error = readError ?? writeError;
 
   useForegroundEffect(refetch);
@@ -31,18 +31,18 @@ export function useWidgetSync(): void {
   }, [snapshot, writeWidgetSnapshot]);
 
   useEffect(() => {
-    if (error === null || hasExplained.current) {
+    if (error === null || hasWarned.current) {
       return undefined;
     }
     const timer = setTimeout(() => {
-      hasExplained.current = true;
+      hasWarned.current = true;
       showToast({
         kind: 'info',
         message: 'Your widget may be out of date',
         detail:
           'Your plan is safe. We’ll try again when you next open the app.',
       });
-    }, EXPLANATION_DELAY_MS);
+    }, WARNING_DELAY_MS);
     return () => clearTimeout(timer);
   }, [error, showToast]);
 }

@@ -1,16 +1,16 @@
 import { useEffect, useImperativeHandle } from 'react';
 
-/** Tests set `permission`, `promptAnswer` and `isPresent`, and read `isRunning`. */
+/** Tests set `permission`, `promptResult` and `isPresent`, and read `isRunning`. */
 export function createFakeCamera() {
   const camera = {
     permission: 'undetermined',
-    promptAnswer: 'granted',
+    promptResult: 'granted',
     isPresent: true,
     isRunning: false,
     hasPermission: () => camera.permission === 'granted',
     requestPermission: jest.fn(async () => {
       if (camera.permission === 'undetermined') {
-        camera.permission = camera.promptAnswer;
+        camera.permission = camera.promptResult;
       }
       return camera.hasPermission();
     }),

@@ -4,7 +4,7 @@ import { createCustomItem } from '../../src/domain/foods/customFood';
 import { createItem } from '../../src/domain/foods/items';
 import {
   COOKING_METHODS,
-  FOOD_CATEGORIES,
+  FOOD_CATEGORY_KEYS,
   FOOD_GROUPS,
   FOOD_STATES,
   MAX_ITEM_COUNT,
@@ -45,7 +45,7 @@ const catalogItem = fc
 
 const customItem = fc
   .record({
-    category: fc.constantFrom(...FOOD_CATEGORIES),
+    category: fc.constantFrom(...FOOD_CATEGORY_KEYS),
     pieces,
     state: fc.constantFrom(...FOOD_STATES),
     vegetarian: fc.boolean(),
@@ -53,7 +53,7 @@ const customItem = fc
   .map(values =>
     createCustomItem({
       ...values,
-      name: `Zed${FOOD_CATEGORIES.indexOf(values.category)}x`,
+      name: `Zed${FOOD_CATEGORY_KEYS.indexOf(values.category)}x`,
     }),
   );
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTheme } from '../../theme/useTheme';
-import { type Dish, drawDish } from './drawDish';
+import { type PicturedDish, drawDish } from './drawDish';
 import PathPicture from './PathPicture';
 
 interface DishIllustrationProps {
-  dish: Dish;
+  dish: PicturedDish;
   size: number;
 }
 

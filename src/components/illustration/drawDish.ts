@@ -35,11 +35,11 @@ import {
 import { type DishDrawer, getStyleColors } from './drawing/scene';
 import { drawQuesadilla, drawTacos, drawWraps } from './drawing/tortillaDishes';
 
-export type Dish = Pick<Idea, 'presentation' | 'style'> & {
+export type PicturedDish = Pick<Idea, 'presentation' | 'style'> & {
   items: ConfirmedItem[];
 };
 
-export const EMPTY_PLATE: Dish = {
+export const EMPTY_PLATE: PicturedDish = {
   presentation: 'plate',
   style: '',
   items: [],
@@ -80,7 +80,7 @@ function getPieceScale(size: number): number {
 
 /** Returns the paths of `dish`, bottom first. A smaller `size` in points gets fewer, larger pieces. */
 export function drawDish(
-  { presentation, style, items }: Dish,
+  { presentation, style, items }: PicturedDish,
   size: number,
   colorScheme: ColorScheme,
 ): PathAttributes[] {
@@ -94,6 +94,6 @@ export function drawDish(
 }
 
 /** Returns `dish` as an SVG document in the light colour scheme. */
-export function renderDishSvg(dish: Dish, size: number): string {
+export function renderDishSvg(dish: PicturedDish, size: number): string {
   return renderPathsSvg(drawDish(dish, size, 'light'), size);
 }

@@ -2,7 +2,7 @@ import type { CookingMethod } from '../../domain/foods/types';
 import type { Idea } from '../../domain/ideas/types';
 import type { NightStatus } from '../../domain/planning/types';
 import type { ColorToken } from '../../theme/tokens';
-import { type Dish, EMPTY_PLATE, renderDishSvg } from './drawDish';
+import { type PicturedDish, EMPTY_PLATE, renderDishSvg } from './drawDish';
 import { renderPathsSvg } from './drawing/layers';
 import { drawTableSetting } from './drawTableSetting';
 import { type EmojiName, renderEmojiSvg } from './emoji';
@@ -16,7 +16,7 @@ export interface PicturedMeal {
 
 /** The parts of a meal's picture. An icon is centred on the table setting, if there is one. */
 interface MealArtwork {
-  dish?: Dish;
+  dish?: PicturedDish;
   hasTableSetting?: boolean;
   icon?: { name: EmojiName; size: number };
 }

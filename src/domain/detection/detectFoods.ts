@@ -5,7 +5,7 @@ import { mergeLabels } from './mergeLabels';
 import { PHOTO_REGIONS } from './regions';
 import type { Detector } from './types';
 
-function keepFirstOfEachFood(items: ConfirmedItem[]): ConfirmedItem[] {
+function removeDuplicateFoods(items: ConfirmedItem[]): ConfirmedItem[] {
   return items.filter(
     item => item === items.find(({ foodKey }) => foodKey === item.foodKey),
   );
@@ -23,7 +23,7 @@ export async function detectFoods(
       .labelRegions(photoUri, PHOTO_REGIONS)
       .then(labelsByRegion => mergeLabels(detector.labeler, labelsByRegion)),
   ]);
-  const items = keepFirstOfEachFood(
+  const items = removeDuplicateFoods(
     results.flatMap(result =>
       result.status === 'fulfilled' ? result.value : [],
     ),

@@ -50,7 +50,7 @@ function collectRegionScores(
 }
 
 /** Regions overlap, so a real food scores in at least two and a chance match in only one. */
-function averageBestTwo(scores: number[]): number {
+function averageTopTwoScores(scores: number[]): number {
   const [best, secondBest] = [...scores].sort(
     (first, second) => second - first,
   );
@@ -77,7 +77,7 @@ export function mergeLabels(
     const { minScore, weight } = isSubject(scores)
       ? EVIDENCE_RULES.subject
       : tileRule;
-    const score = averageBestTwo(scores);
+    const score = averageTopTwoScores(scores);
     return score >= minScore
       ? createItem(food, { confidence: score * weight })
       : [];

@@ -6,7 +6,7 @@ import { findFoodByTokens, getFoodPhrases } from './phraseIndex';
 import {
   COOKING_METHODS,
   CUT_SHAPES,
-  FOOD_CATEGORIES,
+  FOOD_CATEGORY_KEYS,
   FOOD_GROUPS,
   FOOD_STATES,
 } from './types';
@@ -27,7 +27,7 @@ const foodSchema = z
     pluralLabel: labelSchema,
     isProperNoun: z.boolean(),
     aliases: z.array(z.string().regex(/^[a-z0-9]+( [a-z0-9]+)*$/)),
-    category: z.enum(FOOD_CATEGORIES),
+    category: z.enum(FOOD_CATEGORY_KEYS),
     group: z.enum(FOOD_GROUPS),
     unit: z
       .string()
@@ -85,13 +85,18 @@ describe('catalog records', () => {
     expect(errors).toEqual([]);
   });
 
-  it.each(FOOD_CATEGORIES)('in %s.json belong to that category', category => {
-    const fileKeys = require(`./catalog/${category}.json`).map(
-      record => record.foodKey,
-    );
+  it.each(FOOD_CATEGORY_KEYS)(
+    'in %s.json belong to that category',
+    category => {
+      const fileKeys = require(`./catalog/${category}.json`).map(
+        record => record.foodKey,
+      );
 
-    expect(fileKeys).toEqual(findFoodKeys(food => food.category === category));
-  });
+      expect(fileKeys).toEqual(
+        findFoodKeys(food => food.category === category),
+      );
+    },
+  );
 
   it('have unique keys', () => {
     expect(findFoodKeys(food => getFood(food.foodKey) !== food)).toEqual([]);

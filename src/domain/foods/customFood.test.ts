@@ -5,7 +5,7 @@ import {
   MAX_CUSTOM_NAME_LENGTH,
 } from './customFood';
 import { getItemFood } from './items';
-import { FOOD_CATEGORIES } from './types';
+import { FOOD_CATEGORY_KEYS } from './types';
 
 function buildFood(category, vegetarian?) {
   return getItemFood(
@@ -35,9 +35,9 @@ it.each([' ', 'a'.repeat(MAX_CUSTOM_NAME_LENGTH + 1)])(
 );
 
 it('builds a food in each category', () => {
-  expect(FOOD_CATEGORIES.map(category => buildFood(category).category)).toEqual(
-    FOOD_CATEGORIES,
-  );
+  expect(
+    FOOD_CATEGORY_KEYS.map(category => buildFood(category).category),
+  ).toEqual(FOOD_CATEGORY_KEYS);
 });
 
 it('cooks custom meat as long as the slowest pan-fried meat', () => {
@@ -59,7 +59,9 @@ it('treats a custom pulse as needing soaking', () => {
 
 it('lists the categories that do not decide vegetarian', () => {
   expect(
-    FOOD_CATEGORIES.filter(category => isVegetarianAmbiguous(category, 'Oca')),
+    FOOD_CATEGORY_KEYS.filter(category =>
+      isVegetarianAmbiguous(category, 'Oca'),
+    ),
   ).toEqual(['cheese', 'pasta', 'prepared', 'sauce']);
 });
 

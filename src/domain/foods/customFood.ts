@@ -86,12 +86,12 @@ export function isVegetarianAmbiguous(
   category: FoodCategory,
   name: string,
 ): boolean {
-  const mentionsMeat = tokenize(name).some(token =>
+  const hasMeatToken = tokenize(name).some(token =>
     isMeatOrFish(findFoodByTokens([token])),
   );
   return (
     VEGETARIAN_AMBIGUOUS_CATEGORIES.includes(category) ||
-    (CATEGORY_DEFAULTS[category].vegetarian && mentionsMeat)
+    (CATEGORY_DEFAULTS[category].vegetarian && hasMeatToken)
   );
 }
 

@@ -35,7 +35,7 @@ function countDescriptors(phrase: FoodPhrase): number {
  * Returns whether `tokens` has every descriptor of `phrase`. Word order is free ("tomatoes tinned")
  * unless a descriptor is the noun that ends the phrase: "white eggs" are not "egg whites".
  */
-function containsPhrase(tokens: string[], phrase: FoodPhrase): boolean {
+function hasPhrase(tokens: string[], phrase: FoodPhrase): boolean {
   if (isDescriptor(phrase.tokens[phrase.tokens.length - 1])) {
     return tokens.join('').includes(phrase.tokens.join(''));
   }
@@ -48,7 +48,7 @@ function containsPhrase(tokens: string[], phrase: FoodPhrase): boolean {
 function findLongestPhrases(tokens: string[]): FoodPhrase[] {
   phrasesByBaseName ??= groupPhrasesByBaseName();
   const candidates = (phrasesByBaseName.get(getBaseName(tokens)) ?? []).filter(
-    phrase => containsPhrase(tokens, phrase),
+    phrase => hasPhrase(tokens, phrase),
   );
   const maxDescriptorCount = Math.max(...candidates.map(countDescriptors));
   return candidates.filter(

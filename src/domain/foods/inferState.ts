@@ -47,9 +47,9 @@ function inferFromCookingWord(
   }
   // If chicken is chosen for the unfinished "cooked rice chi", only the rice is cooked.
   const nextFood = findFoodByTokens(tokens.slice(index + 1, index + 2));
-  const describesOtherFood =
+  const isOtherFoodCooked =
     isMeatOrFish(food) && nextFood !== undefined && !isMeatOrFish(nextFood);
-  return describesOtherFood ? undefined : 'cooked';
+  return isOtherFoodCooked ? undefined : 'cooked';
 }
 
 function inferFromStorage(

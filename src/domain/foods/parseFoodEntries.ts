@@ -56,7 +56,7 @@ function isStateWord(part: string): boolean {
 }
 
 /** Returns whether the part at `index` ends an earlier entry: "eggs x3 rice", "ham raw rice cooked". */
-function modifiesPrecedingFood(parts: string[], index: number): boolean {
+function isTrailingModifier(parts: string[], index: number): boolean {
   return (
     index > 0 &&
     (/^(x\d*$|\()/i.test(parts[index]) ||
@@ -77,7 +77,7 @@ function parseLastEntry(
     index += 1
   ) {
     const entry = parseFoodEntry(parts.slice(index).join(separator));
-    if (isRecognized(entry) && !modifiesPrecedingFood(parts, index)) {
+    if (isRecognized(entry) && !isTrailingModifier(parts, index)) {
       return { entry, precedingParts: parts.slice(0, index) };
     }
   }

@@ -1,5 +1,5 @@
 /** Every category except `sauce` and `spice` is a main food. */
-export const FOOD_CATEGORIES = [
+export const FOOD_CATEGORY_KEYS = [
   'vegetable',
   'meat',
   'fish',
@@ -16,7 +16,7 @@ export const FOOD_CATEGORIES = [
   'sauce',
   'spice',
 ] as const;
-export type FoodCategory = (typeof FOOD_CATEGORIES)[number];
+export type FoodCategory = (typeof FOOD_CATEGORY_KEYS)[number];
 
 /** Foods of one group are interchangeable in a dish. Dish templates match on groups. */
 export const FOOD_GROUPS = [

@@ -31,7 +31,7 @@ export interface SmartFillResult {
   unfilledCount: number;
 }
 
-function hasLeftovers({ idea }: Pick<Meal, 'idea'>): boolean {
+function hasSurplusPieces({ idea }: Pick<Meal, 'idea'>): boolean {
   const mainPieceCount = (idea?.items ?? [])
     .filter(item => item.isMain)
     .reduce((total, item) => total + item.pieces, 0);
@@ -69,19 +69,19 @@ function listCandidates({
 export function fillEmptyNights(input: SmartFillInput): SmartFillResult {
   const candidates = listCandidates(input);
   const result: SmartFillResult = { changedNights: [], unfilledCount: 0 };
-  let areLeftoversAvailable = hasLeftovers(input.precedingNight);
+  let hasUnusedLeftovers = hasSurplusPieces(input.precedingNight);
 
   for (const night of input.weekNights) {
     if (night.status !== 'empty' || night.date < input.today) {
-      areLeftoversAvailable = hasLeftovers(night);
-    } else if (areLeftoversAvailable) {
+      hasUnusedLeftovers = hasSurplusPieces(night);
+    } else if (hasUnusedLeftovers) {
       result.changedNights.push({ ...night, status: 'leftovers' });
-      areLeftoversAvailable = false;
+      hasUnusedLeftovers = false;
     } else {
       const favourite = candidates.shift();
       if (favourite) {
         result.changedNights.push(assignMeal(night, favourite));
-        areLeftoversAvailable = hasLeftovers(favourite);
+        hasUnusedLeftovers = hasSurplusPieces(favourite);
       } else {
         result.unfilledCount += 1;
       }

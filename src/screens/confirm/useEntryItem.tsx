@@ -11,7 +11,7 @@ import {
 import type { FoodEntry } from '../../domain/foods/foodEntry';
 import {
   type ConfirmedItem,
-  FOOD_CATEGORIES,
+  FOOD_CATEGORY_KEYS,
   type FoodCategory,
 } from '../../domain/foods/types';
 
@@ -28,7 +28,7 @@ export function useEntryItem(): ResolveItem {
       message: `We’ll cook “${name}” like others of its kind, and allow it plenty of time.`,
       renderContent: close => (
         <View className="flex-row flex-wrap gap-2">
-          {FOOD_CATEGORIES.map(category => (
+          {FOOD_CATEGORY_KEYS.map(category => (
             <Chip
               key={category}
               label={FOOD_CATEGORY_LABELS[category]}

@@ -12,9 +12,9 @@ import type { NightFormValues } from '../../domain/planning/nightForm';
 import { STATUS_LABELS } from '../../domain/planning/nights';
 import { SHADOWS } from '../../theme/tokens';
 
-type Status = NightFormValues['status'];
+type SelectableStatus = NightFormValues['status'];
 
-const STATUS_OPTIONS: { status: Status; emojiName: EmojiName }[] = [
+const STATUS_OPTIONS: { status: SelectableStatus; emojiName: EmojiName }[] = [
   { status: 'meal', emojiName: 'shallow-pan-of-food' },
   { status: 'leftovers', emojiName: 'takeout-box' },
   { status: 'eating_out', emojiName: 'clinking-glasses' },
@@ -28,7 +28,7 @@ export default function StatusPicker(): ReactElement {
   const askChoice = useChoiceSheet();
   const isNarrowScreen = useIsNarrowScreen();
 
-  async function selectStatus(status: Status): Promise<void> {
+  async function selectStatus(status: SelectableStatus): Promise<void> {
     const { mealName, backupName } = getValues();
     if (status !== 'meal' && (mealName || backupName)) {
       const isConfirmed = await askChoice({

@@ -8,7 +8,7 @@ import Notice from '../../components/Notice';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../services/ServicesContext';
 import ThemeScope from '../../theme/ThemeScope';
-import Offer from './Offer';
+import SubscriptionOffer from './SubscriptionOffer';
 import type { Checkout } from './useCheckout';
 
 interface CheckoutCardProps {
@@ -42,7 +42,7 @@ export default function CheckoutCard({
             />
           </View>
         ) : (
-          <Offer checkout={checkout} />
+          <SubscriptionOffer checkout={checkout} />
         )}
         <View className="flex-row flex-wrap justify-center gap-x-7">
           {!isSubscribed && (

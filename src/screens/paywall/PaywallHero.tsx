@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import DishIllustration from '../../components/illustration/DishIllustration';
-import type { Dish } from '../../components/illustration/drawDish';
+import type { PicturedDish } from '../../components/illustration/drawDish';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import { createItems } from '../../domain/foods/items';
 import type { BuiltInStyle, DishPresentation } from '../../domain/ideas/types';
@@ -10,7 +10,7 @@ function createDish(
   presentation: DishPresentation,
   style: BuiltInStyle,
   foodKeys: string[],
-): Dish {
+): PicturedDish {
   return { presentation, style, items: createItems(foodKeys) };
 }
 

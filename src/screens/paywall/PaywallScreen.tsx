@@ -27,13 +27,13 @@ export default function PaywallScreen({
   const checkout = useCheckout();
   const isFocused = useIsFocused();
   const isPro = useIsPro();
-  const wasLocked = useRef(false);
+  const hasBeenLocked = useRef(false);
   const [initialCardHeight, setInitialCardHeight] = useState(0);
 
   useEffect(() => {
     if (!isPro) {
-      wasLocked.current = true;
-    } else if (wasLocked.current && isFocused) {
+      hasBeenLocked.current = true;
+    } else if (hasBeenLocked.current && isFocused) {
       showToast({ message: 'Welcome to Pro' });
       navigation.goBack();
     }

@@ -12,7 +12,7 @@ import {
 import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../../stores/StoresContext';
 
-type Operation = 'purchase' | 'restore';
+type StoreOperation = 'purchase' | 'restore';
 
 /** Why the user does not have Pro yet. */
 export type CheckoutIssue = BillingErrorCode | 'pending' | 'nothingToRestore';
@@ -21,10 +21,10 @@ export interface Checkout {
   /** Undefined while loading and after a failure to load. */
   price: string | undefined;
   isLoadingPrice: boolean;
-  runningOperation: Operation | null;
+  runningOperation: StoreOperation | null;
   issue: CheckoutIssue | null;
   /** Never rejects: a failure becomes `issue`. */
-  runOperation(operation: Operation): Promise<unknown>;
+  runOperation(operation: StoreOperation): Promise<unknown>;
   retryStore(): void;
 }
 
@@ -34,7 +34,7 @@ function getErrorCode(error: unknown): BillingErrorCode {
 
 function findIssue(
   { pro, isPending }: StoreEntitlement,
-  operation: Operation,
+  operation: StoreOperation,
 ): CheckoutIssue | null {
   if (pro) {
     return null;
@@ -62,7 +62,7 @@ export function useCheckout(): Checkout {
     : null;
 
   const mutation = useMutation({
-    mutationFn: (operation: Operation) =>
+    mutationFn: (operation: StoreOperation) =>
       billing[operation]().then(response => {
         const lastCheckedAt = new Date().toISOString();
         entitlementCache.setState({

@@ -6,7 +6,7 @@ import Typography from '../../components/Typography';
 import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
 
 /** The position and size of each food, in fractions of the picture's width. */
-const FOODS: {
+const FOOD_PLACEMENTS: {
   name: EmojiName;
   x: number;
   y: number;
@@ -37,7 +37,7 @@ export default function CameraIntro(): ReactElement {
           className="absolute"
           style={{ width, aspectRatio: PICTURE_ASPECT_RATIO }}
         >
-          {FOODS.map(({ name, x, y, size, rotate }) => (
+          {FOOD_PLACEMENTS.map(({ name, x, y, size, rotate }) => (
             <View
               key={name}
               className="absolute"

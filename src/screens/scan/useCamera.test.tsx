@@ -5,7 +5,7 @@ import { openTab, pressButton, resumeApp } from '../../../test/userActions';
 
 async function refusePermission() {
   const services = await renderApp();
-  services.camera.promptAnswer = 'denied';
+  services.camera.promptResult = 'denied';
   await openTab('Scan');
   await pressButton('Take photo');
   return services;

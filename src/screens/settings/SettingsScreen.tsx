@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import ScrollContent from '../../components/layout/ScrollContent';
 import TabLayout from '../../components/layout/TabLayout';
 import ListGroup from '../../components/ListGroup';
-import SubscriptionCard from '../../components/SubscriptionCard';
 import Typography from '../../components/Typography';
 import type { TabRouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import AppIcon from './AppIcon';
 import DataGroup from './DataGroup';
+import EntitlementCard from './EntitlementCard';
 import LinkRow from './LinkRow';
 import PreferencesGroup from './PreferencesGroup';
 import ProToolsGroup from './ProToolsGroup';
@@ -24,7 +24,7 @@ export default function SettingsScreen({
     <TabLayout subtitle="Make it yours" title="Settings">
       <ScrollContent>
         <View className="gap-5">
-          <SubscriptionCard />
+          <EntitlementCard />
           <PreferencesGroup />
           <ProToolsGroup />
           <DataGroup />

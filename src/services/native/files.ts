@@ -40,7 +40,7 @@ async function pickFile(): Promise<PickedFile | null> {
     return null;
   }
   const [{ uri, name, size }] = selection;
-  // iOS hands over a copy, which the app must delete. Android's content URI is read in place.
+  // iOS returns a copy, which the app must delete. Android's content URI is read in place.
   const source =
     Platform.OS === 'ios'
       ? await moveToTemporaryDirectory(toFilePath(uri), 'picked-file')

@@ -82,7 +82,10 @@ function resolveState(
   isTinned: boolean,
 ): FoodState | undefined {
   const labelTokens = joinTerms(label.lines.flat()).split(' ');
-  if (!food.vegetarian && (label.needsCooking || labelTokens.includes('raw'))) {
+  if (
+    !food.vegetarian &&
+    (label.isCookingRequired || labelTokens.includes('raw'))
+  ) {
     return 'raw';
   }
   // In "roasted garlic chicken" only the garlic is cooked.

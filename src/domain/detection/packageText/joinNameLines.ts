@@ -9,7 +9,7 @@ import {
 import { WEIGHT_TOKEN } from './removeSmallPrint';
 
 /** Returns whether `line`, which precedes `nextLine`, belongs to `name`. */
-function belongsToName(
+function isPartOfName(
   name: Term[],
   line: Term[],
   nextLine: Term[] = [],
@@ -51,7 +51,7 @@ export function joinNameLines(lines: Term[][]): Term[][] {
   const names: Term[][] = [];
   lines.forEach((line, index) => {
     const name = names.at(-1);
-    if (name && belongsToName(name, line, lines[index + 1])) {
+    if (name && isPartOfName(name, line, lines[index + 1])) {
       name.push(...line);
     } else {
       names.push([...line]);

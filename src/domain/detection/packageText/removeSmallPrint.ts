@@ -43,7 +43,7 @@ export const WEIGHT_TOKEN = 'netweight';
 export interface TextBlock {
   lines: string[];
   /** Whether the block, including its small print, says that the product has to be cooked. */
-  needsCooking: boolean;
+  isCookingRequired: boolean;
   /** Whether the block has a sign of a tin or a pouch, such as a drained weight. */
   isPrecooked: boolean;
 }
@@ -73,7 +73,7 @@ export function removeSmallPrint(text: string): TextBlock[] {
       lines: cleanLines(
         hasSection ? blockText.slice(0, sectionIndex) : blockText,
       ),
-      needsCooking: blockText.search(NEEDS_COOKING_PATTERN) !== -1,
+      isCookingRequired: blockText.search(NEEDS_COOKING_PATTERN) !== -1,
       isPrecooked: PRECOOKED_PATTERN.test(blockText),
     };
   });

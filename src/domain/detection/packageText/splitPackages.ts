@@ -27,7 +27,7 @@ interface TokenizedBlock extends Omit<TextBlock, 'lines'> {
 }
 
 /** Returns whether `tokenLines` name a product such as "stock cubes" and no flavour for it. */
-function lacksFlavour(tokenLines: string[][]): boolean {
+function isFlavourMissing(tokenLines: string[][]): boolean {
   const lines = parseTerms(tokenLines);
   const foodTerms = lines.flat().filter(isFoodTerm);
   return (
@@ -37,7 +37,10 @@ function lacksFlavour(tokenLines: string[][]): boolean {
 }
 
 /** Returns whether `line` belongs to the name that ends `previousLines`. */
-function continuesName(previousLines: string[][], line: string[]): boolean {
+function isNameContinuation(
+  previousLines: string[][],
+  line: string[],
+): boolean {
   const lastToken = previousLines.at(-1)?.at(-1);
   if (lastToken === undefined || lastToken === WEIGHT_TOKEN) {
     return false;
@@ -50,26 +53,27 @@ function continuesName(previousLines: string[][], line: string[]): boolean {
     LINK_TOKENS.has(lastToken) ||
     MEAT_FREE_TOKENS.has(lastToken) ||
     startsWithProductNoun(parseTerms([line])[0]) ||
-    (previousLines.length <= MAX_NAME_LINE_COUNT && lacksFlavour(previousLines))
+    (previousLines.length <= MAX_NAME_LINE_COUNT &&
+      isFlavourMissing(previousLines))
   );
 }
 
 /** Joins each block that continues a name: recognizers start a new block wherever the type size changes. */
 function mergeBlocks(blocks: TextBlock[]): PackageLabel[] {
   const mergedBlocks: TokenizedBlock[] = [];
-  for (const { lines, needsCooking, isPrecooked } of blocks) {
+  for (const { lines, isCookingRequired, isPrecooked } of blocks) {
     const tokenLines = lines.map(tokenizeLine).filter(line => line.length > 0);
     const previousBlock = mergedBlocks.at(-1);
     if (
       previousBlock &&
       tokenLines.length > 0 &&
-      continuesName(previousBlock.tokenLines, tokenLines[0])
+      isNameContinuation(previousBlock.tokenLines, tokenLines[0])
     ) {
       previousBlock.tokenLines.push(...tokenLines);
-      previousBlock.needsCooking ||= needsCooking;
+      previousBlock.isCookingRequired ||= isCookingRequired;
       previousBlock.isPrecooked ||= isPrecooked;
     } else {
-      mergedBlocks.push({ tokenLines, needsCooking, isPrecooked });
+      mergedBlocks.push({ tokenLines, isCookingRequired, isPrecooked });
     }
   }
   return mergedBlocks.map(({ tokenLines, ...flags }) => ({
@@ -97,11 +101,11 @@ export function splitPackages(text: string): PackageLabel[] {
   const labels = mergeBlocks(removeSmallPrint(text));
   // A warning in a block of its own could belong to any of the packages.
   const hasUnattributedWarning = labels.some(
-    label => label.needsCooking && !hasFoodTerm(label),
+    label => label.isCookingRequired && !hasFoodTerm(label),
   );
   return labels.map((label, index) => ({
     lines: label.lines,
-    needsCooking: label.needsCooking || hasUnattributedWarning,
+    isCookingRequired: label.isCookingRequired || hasUnattributedWarning,
     isPrecooked: hasPrecookedSign(labels.slice(index)),
   }));
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import {
   COOKING_METHODS,
-  FOOD_CATEGORIES,
+  FOOD_CATEGORY_KEYS,
   FOOD_STATES,
   MAX_ITEM_COUNT,
   MAX_PIECES,
@@ -29,7 +29,7 @@ export const confirmedItemSchema = z.object({
   state: z.enum(FOOD_STATES),
   confidence: z.number().min(0).max(1).optional(),
   isMain: z.boolean(),
-  category: z.enum(FOOD_CATEGORIES).optional(),
+  category: z.enum(FOOD_CATEGORY_KEYS).optional(),
   vegetarian: z.boolean().optional(),
 });
 

@@ -5,7 +5,11 @@ import { DEFAULT_SETTINGS } from '../../../stores/settings';
 import { FOODS } from '../../foods/catalog';
 import { createCustomItem } from '../../foods/customFood';
 import { createItem } from '../../foods/items';
-import { FOOD_CATEGORIES, MAX_ITEM_COUNT, MAX_PIECES } from '../../foods/types';
+import {
+  FOOD_CATEGORY_KEYS,
+  MAX_ITEM_COUNT,
+  MAX_PIECES,
+} from '../../foods/types';
 import { generateIdeas } from '../../ideas/generateIdeas';
 import { BUILT_IN_STYLES } from '../../ideas/types';
 import { parseBackup } from './parseBackup';
@@ -68,7 +72,7 @@ it('round-trips generated ideas', () => {
     ...FOODS.map((food, index) =>
       createItem(food, { pieces: (index % MAX_PIECES) + 1, confidence: 0.5 }),
     ),
-    ...FOOD_CATEGORIES.map(category =>
+    ...FOOD_CATEGORY_KEYS.map(category =>
       createCustomItem({ name: 'Nan’s special', category }),
     ),
   );

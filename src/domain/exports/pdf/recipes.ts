@@ -13,15 +13,15 @@ import type { PrintTheme } from './types';
 
 const PICTURE_SIZE_PX = 88;
 
-interface Recipe {
+interface PlannedRecipe {
   idea: Idea;
   /** Where the week uses the idea: `Monday`, `Friday’s backup`. */
   usages: string[];
 }
 
 /** Returns each idea of `nights` once, in order of first use. */
-function listRecipes(nights: NightWithIdeas[]): Recipe[] {
-  const recipesById = new Map<string, Recipe>();
+function listRecipes(nights: NightWithIdeas[]): PlannedRecipe[] {
+  const recipesById = new Map<string, PlannedRecipe>();
 
   function addUsage(idea: Idea | null, usage: string): void {
     if (idea) {
@@ -59,7 +59,10 @@ function renderStep(step: string, index: number): string {
   return `<li><b class="step-number">${index + 1}</b> <span class="fill">${escape(step)}</span></li>`;
 }
 
-function renderRecipe({ idea, usages }: Recipe, theme: PrintTheme): string {
+function renderRecipe(
+  { idea, usages }: PlannedRecipe,
+  theme: PrintTheme,
+): string {
   const { svg, backgroundColor } = theme.drawIdea(idea, PICTURE_SIZE_PX);
   const facts = [
     formatIdeaStyle(idea.style),

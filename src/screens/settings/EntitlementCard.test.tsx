@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { reportSubscription } from '../../test/proActions';
-import { renderApp } from '../../test/renderApp';
-import { openTab, pressButton } from '../../test/userActions';
+import { reportSubscription } from '../../../test/proActions';
+import { renderApp } from '../../../test/renderApp';
+import { openTab, pressButton } from '../../../test/userActions';
 
 it.each([
   ['ios', 'Active until 12 January 2028'],

@@ -7,7 +7,7 @@ import CheckoutNotice from './CheckoutNotice';
 import type { Checkout } from './useCheckout';
 
 /** The price, the renewal terms and the main action. */
-export default function Offer({
+export default function SubscriptionOffer({
   checkout,
 }: {
   checkout: Checkout;

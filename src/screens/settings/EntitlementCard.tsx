@@ -7,16 +7,16 @@ import { View } from 'react-native';
 import {
   getSubscriptionStatus,
   type SubscriptionStatus,
-} from '../domain/billing/entitlement';
-import { useEntitlement } from '../hooks/useEntitlement';
-import { useOpenUrl } from '../hooks/useOpenUrl';
-import { useServices } from '../services/ServicesContext';
-import ThemeScope from '../theme/ThemeScope';
-import Button from './Button';
-import Card from './Card';
-import type { EmojiName } from './illustration/emoji';
-import EmojiIcon from './illustration/EmojiIcon';
-import Typography from './Typography';
+} from '../../domain/billing/entitlement';
+import { useEntitlement } from '../../hooks/useEntitlement';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useServices } from '../../services/ServicesContext';
+import ThemeScope from '../../theme/ThemeScope';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import type { EmojiName } from '../../components/illustration/emoji';
+import EmojiIcon from '../../components/illustration/EmojiIcon';
+import Typography from '../../components/Typography';
 
 const STATUS_CONTENT: Record<
   SubscriptionStatus,
@@ -44,7 +44,7 @@ const STATUS_CONTENT: Record<
   },
 };
 
-export default function SubscriptionCard(): ReactElement {
+export default function EntitlementCard(): ReactElement {
   const navigation = useNavigation();
   const { billing, device } = useServices();
   const openUrl = useOpenUrl();
