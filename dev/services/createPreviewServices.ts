@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../../src/services/types';
-import { createScanServices } from '../scan/createScanServices';
+import { previewCamera } from '../scan/previewCamera';
+import { previewDetector } from '../scan/previewDetector';
+import { previewPhotos } from '../scan/previewPhotos';
 import { createPreviewBilling } from './previewBilling';
 import { openPreviewConnection } from './previewDatabase';
 import { previewDevice } from './previewDevice';
@@ -15,6 +17,8 @@ export function createPreviewServices(): Services {
     billing: createPreviewBilling(),
     device: previewDevice,
     files: previewFiles,
-    ...createScanServices(),
+    camera: previewCamera,
+    detector: previewDetector,
+    photos: previewPhotos,
   };
 }

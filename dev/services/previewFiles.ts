@@ -52,7 +52,6 @@ export const previewFiles: FileService = {
     const file = await pickBrowserFile('');
     return (
       file && {
-        fileName: file.name,
         sizeBytes: file.size,
         readText: () => file.text(),
       }

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Icon from './Icon';
 import { type Tone, TONES } from './tones';
@@ -12,8 +12,6 @@ interface NoticeProps {
   /** A bold first sentence. */
   title?: string;
   message: string;
-  /** Actions displayed below the text. */
-  children?: ReactNode;
 }
 
 export default function Notice({
@@ -21,27 +19,26 @@ export default function Notice({
   icon,
   title,
   message,
-  children,
 }: NoticeProps): ReactElement {
   const { backgroundClass, color } = TONES[tone];
   return (
     <View
       aria-live="polite"
-      className={clsx('gap-2.5 rounded-control px-3.5 py-3', backgroundClass)}
+      className={clsx(
+        'flex-row gap-2.5 rounded-control px-3.5 py-3',
+        backgroundClass,
+      )}
     >
-      <View className="flex-row gap-2.5">
-        <Icon icon={icon} size={18} color={color} />
-        <Typography variant="caption" color={color} className="flex-1">
-          {title !== undefined && (
-            <Typography
-              variant="captionBold"
-              color={color}
-            >{`${title} `}</Typography>
-          )}
-          {message}
-        </Typography>
-      </View>
-      {children}
+      <Icon icon={icon} size={18} color={color} />
+      <Typography variant="caption" color={color} className="flex-1">
+        {title !== undefined && (
+          <Typography
+            variant="captionBold"
+            color={color}
+          >{`${title} `}</Typography>
+        )}
+        {message}
+      </Typography>
     </View>
   );
 }

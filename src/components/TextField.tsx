@@ -23,7 +23,7 @@ type InputProps = Pick<
   | 'submitBehavior'
 >;
 
-export interface TextFieldProps extends InputProps {
+interface TextFieldProps extends InputProps {
   /** The visible label and the accessible name. */
   label: string;
   isLabelHidden?: boolean;

@@ -3,7 +3,6 @@ import type { TextColor } from './Typography';
 /** Background class and foreground colour of a badge or a notice. */
 export const TONES = {
   neutral: { backgroundClass: 'bg-surfaceMuted', color: 'textPrimary' },
-  info: { backgroundClass: 'bg-infoSurface', color: 'textPrimary' },
   success: { backgroundClass: 'bg-successSurface', color: 'success' },
   warning: { backgroundClass: 'bg-warningSurface', color: 'warning' },
   danger: { backgroundClass: 'bg-dangerSurface', color: 'danger' },

@@ -13,7 +13,6 @@ export interface ExportFile {
 }
 
 export interface PickedFile {
-  fileName: string;
   sizeBytes: number;
   readText(): Promise<string>;
 }

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { type ColorScheme, type Palette, PALETTES } from './tokens';
 
-export interface Theme {
+interface Theme {
   colorScheme: ColorScheme;
   colors: Palette;
 }

@@ -25,7 +25,6 @@ export function createFakeFiles() {
 /** Returns a result for `pickFile`. */
 export function buildPickedFile(text: string, sizeBytes = text.length) {
   return {
-    fileName: 'backup.json',
     sizeBytes,
     readText: jest.fn(async () => text),
   };

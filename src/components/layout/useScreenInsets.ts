@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export const TAB_BAR_HEIGHT = 64;
 const MIN_EDGE_INSET = 12;
 
-export interface ScreenInsets {
+interface ScreenInsets {
   /** Distance from the top of the screen to a header. */
   top: number;
   /** Distance from the bottom of the screen to a footer, a sheet's content or the tab bar. */

@@ -3,7 +3,7 @@ import { createItem } from '../foods/items';
 import { MAX_ENTRY_LENGTH, parseFoodEntries } from '../foods/parseFoodEntries';
 import type { ConfirmedItem } from '../foods/types';
 
-export interface TypedText {
+interface TypedText {
   entries: FoodEntry[];
   /** The entry that suggestions are for: the first unmatched one, otherwise the last. */
   activeEntry: FoodEntry | undefined;

@@ -1,10 +1,9 @@
 import BookHeart from 'lucide-react-native/icons/book-heart';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import IconButton from '../../components/IconButton';
 import { useSheet } from '../../components/sheet/SheetContext';
-import TextField from '../../components/TextField';
 import {
   getLinkedIdea,
   type NightFormValues,
@@ -15,16 +14,7 @@ import { useFavourites } from '../../hooks/useFavourites';
 import FavouriteCarousel from './FavouriteCarousel';
 import FavouritePicker from './FavouritePicker';
 import FavouriteToggle from './FavouriteToggle';
-import MealSuggestions from './MealSuggestions';
-import StepsLink from './StepsLink';
-
-const MIN_QUERY_LENGTH = 2;
-
-/** A stored or picked name needs no suggestions. */
-function shouldSuggestMeals(name: string, linkedMeal: Meal): boolean {
-  const query = name.trim();
-  return query.length >= MIN_QUERY_LENGTH && query !== linkedMeal.name;
-}
+import MealNameField from './MealNameField';
 
 /** The fields that exist only while the status is `meal`. */
 export default function MealFields({
@@ -69,39 +59,26 @@ export default function MealFields({
 
   return (
     <>
-      <View>
-        <TextField
-          label="Meal"
-          placeholder="What’s for dinner?"
-          autoFocus={shouldAutoFocus}
-          returnKeyType="done"
-          value={mealName.field.value}
-          onChangeText={mealName.field.onChange}
-          errorMessage={mealName.fieldState.error?.message}
-          trailing={
-            validName !== undefined && (
-              <FavouriteToggle
-                meal={{
-                  name: validName,
-                  idea: getLinkedIdea(validName, linkedMeal.value),
-                }}
-              />
-            )
-          }
-        />
-        {shouldSuggestMeals(mealName.field.value, linkedMeal.value) && (
-          <MealSuggestions
-            query={mealName.field.value}
-            favourites={favourites}
-            onSelect={selectMeal}
-          />
-        )}
-        <StepsLink
-          label="See steps"
-          name={mealName.field.value}
-          linkedMeal={linkedMeal.value}
-        />
-      </View>
+      <MealNameField
+        label="Meal"
+        placeholder="What’s for dinner?"
+        autoFocus={shouldAutoFocus}
+        stepsLabel="See steps"
+        controller={mealName}
+        linkedMeal={linkedMeal.value}
+        favourites={favourites}
+        onSelect={selectMeal}
+        trailing={
+          validName !== undefined && (
+            <FavouriteToggle
+              meal={{
+                name: validName,
+                idea: getLinkedIdea(validName, linkedMeal.value),
+              }}
+            />
+          )
+        }
+      />
       {favourites.length > 0 && (
         <FavouriteCarousel
           favourites={favourites}
@@ -109,39 +86,26 @@ export default function MealFields({
           onSeeAll={() => pickFavourite('Pick a meal', selectMeal)}
         />
       )}
-      <View>
-        <TextField
-          label="Backup"
-          hint="Optional"
-          placeholder="In case plans change"
-          returnKeyType="done"
-          value={backupName.field.value}
-          onChangeText={backupName.field.onChange}
-          errorMessage={backupName.fieldState.error?.message}
-          trailing={
-            favourites.length > 0 && (
-              <IconButton
-                icon={BookHeart}
-                label="Pick a backup from favourites"
-                variant="plain"
-                onPress={() => pickFavourite('Pick a backup', selectBackup)}
-              />
-            )
-          }
-        />
-        {shouldSuggestMeals(backupName.field.value, linkedBackup.value) && (
-          <MealSuggestions
-            query={backupName.field.value}
-            favourites={favourites}
-            onSelect={selectBackup}
-          />
-        )}
-        <StepsLink
-          label="See backup steps"
-          name={backupName.field.value}
-          linkedMeal={linkedBackup.value}
-        />
-      </View>
+      <MealNameField
+        label="Backup"
+        hint="Optional"
+        placeholder="In case plans change"
+        stepsLabel="See backup steps"
+        controller={backupName}
+        linkedMeal={linkedBackup.value}
+        favourites={favourites}
+        onSelect={selectBackup}
+        trailing={
+          favourites.length > 0 && (
+            <IconButton
+              icon={BookHeart}
+              label="Pick a backup from favourites"
+              variant="plain"
+              onPress={() => pickFavourite('Pick a backup', selectBackup)}
+            />
+          )
+        }
+      />
     </>
   );
 }

@@ -39,14 +39,13 @@ async function pickFile(): Promise<PickedFile | null> {
   if (selection === null) {
     return null;
   }
-  const [{ uri, name, size }] = selection;
+  const [{ uri, size }] = selection;
   // iOS returns a copy, which the app must delete. Android's content URI is read in place.
   const source =
     Platform.OS === 'ios'
       ? await moveToTemporaryDirectory(toFilePath(uri), 'picked-file')
       : uri;
   return {
-    fileName: name ?? '',
     sizeBytes: size ?? 0,
     readText: () => readFile(source, 'utf8'),
   };

@@ -13,7 +13,7 @@ export type BackupErrorCode =
   | 'invalid_json'
   | 'invalid_record';
 
-export type BackupResult = { backup: Backup } | { errorCode: BackupErrorCode };
+type BackupResult = { backup: Backup } | { errorCode: BackupErrorCode };
 
 const headerSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
