@@ -2,6 +2,13 @@ import { buildPickedFile } from './fakes/files';
 import { renderApp } from './renderApp';
 import { openTab, pressButton } from './userActions';
 
+/** Launches the app and opens Settings. */
+export async function renderSettings(options = {}) {
+  const services = await renderApp(options);
+  await openTab('Settings');
+  return services;
+}
+
 /** Starts a restore from a file that contains `text`. */
 export async function pickBackupFile({ files }, text: string) {
   files.pickFile.mockResolvedValueOnce(buildPickedFile(text));
@@ -25,10 +32,9 @@ export async function openSettingsPage(
   rowName: string | RegExp,
   { platform = 'ios', ...appOptions } = {},
 ) {
-  await renderApp({
+  await renderSettings({
     ...appOptions,
     configureServices: ({ device }) => Object.assign(device, { platform }),
   });
-  await openTab('Settings');
   await pressButton(rowName);
 }

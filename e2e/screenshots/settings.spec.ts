@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { test } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
-import { chooseFile } from '../support/files';
+import { chooseBackupFile } from '../support/files';
 import { LONGEST_MEAL_NAME } from '../support/longText';
 import {
   fillField,
@@ -46,9 +46,9 @@ for (const textSize of ['100', '200']) {
     });
 
     test('restore', async ({ page }) => {
-      await chooseFile(page, 'Restore from a backup', 'Shopping list');
+      await chooseBackupFile(page, 'Restore from a backup', 'Shopping list');
       await captureScreen(page, `settings-restore-foreign-${textSize}`);
-      await chooseFile(page, 'Choose another file', BACKUP_JSON);
+      await chooseBackupFile(page, 'Choose another file', BACKUP_JSON);
       await captureScreen(page, `settings-restore-summary-${textSize}`);
       await setPreviewQuery(page, `database=full&textSize=${textSize}`);
       await pressButton(page, 'Replace and restore');

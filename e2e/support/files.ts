@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 import { pressButton } from './preview';
 
 /** Printing a PDF starts another browser. */
@@ -18,13 +18,19 @@ export async function downloadFile(page: Page, name: string | RegExp) {
   };
 }
 
-/** Presses the button `name` and answers its file chooser with a file that contains `text`. */
-export async function chooseFile(page: Page, name: string, text: string) {
+export type ChosenFile = Parameters<FileChooser['setFiles']>[0];
+
+/** Presses the button `name` and selects `file` in its file chooser. */
+export async function chooseFile(page: Page, name: string, file: ChosenFile) {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     pressButton(page, name),
   ]);
-  await fileChooser.setFiles({
+  await fileChooser.setFiles(file);
+}
+
+export function chooseBackupFile(page: Page, name: string, text: string) {
+  return chooseFile(page, name, {
     name: 'backup.json',
     mimeType: 'application/json',
     buffer: Buffer.from(text),

@@ -1,5 +1,6 @@
-import { expect, type FileChooser, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
+import { chooseFile, type ChosenFile } from './files';
 import { openTab, pressButton } from './preview';
 
 /** Longer than the shutter's double tap guard. */
@@ -13,15 +14,8 @@ export async function startCamera(page: Page) {
   await page.waitForTimeout(SHUTTER_DELAY_MS);
 }
 
-export async function choosePhoto(
-  page: Page,
-  file: Parameters<FileChooser['setFiles']>[0],
-) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose photo'),
-  ]);
-  await fileChooser.setFiles(file);
+export function choosePhoto(page: Page, file: ChosenFile) {
+  return chooseFile(page, 'Choose photo', file);
 }
 
 /** Returns a PNG file of a label that reads `text`. */

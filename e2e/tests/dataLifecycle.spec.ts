@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { extractText } from 'unpdf';
-import { chooseFile, downloadFile } from '../support/files';
+import { chooseBackupFile, downloadFile } from '../support/files';
 import { LONGEST_MEAL_NAME, LONGEST_NOTES } from '../support/longText';
 import {
   fillField,
@@ -44,7 +44,11 @@ test('a week is planned, exported, backed up, deleted and restored', async ({
   await expect(page.getByText('Nothing planned tonight')).toBeVisible();
 
   await openTab(page, 'Settings');
-  await chooseFile(page, 'Restore from a backup', backup.content.toString());
+  await chooseBackupFile(
+    page,
+    'Restore from a backup',
+    backup.content.toString(),
+  );
   await pressButton(page, 'Replace and restore');
   await expect(page.getByText('Backup restored')).toBeVisible();
   await page.reload();

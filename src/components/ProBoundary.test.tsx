@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildCustomStyle } from '../../test/builders/ideas';
 import { buildNight } from '../../test/builders/planning';
 import { openProTool, reportSubscription } from '../../test/proActions';
 import { renderApp } from '../../test/renderApp';
@@ -14,9 +15,7 @@ describe.each([
       billing: 'pro',
       nights: [buildNight({ date: '2027-01-04', mealName: 'Fish pie' })],
       templates: [{ id: 'busy', name: 'Busy week', nights: [] }],
-      customStyles: [
-        { id: 'smoky', name: 'Smoky', seasonings: ['cumin'], method: 'bake' },
-      ],
+      customStyles: [buildCustomStyle('Smoky')],
     });
     await openProTool(toolTitle);
     await reportSubscription(billing, -1);

@@ -1,16 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildNight } from '../../test/builders/planning';
+import { chooseWeekTool } from '../../test/proActions';
 import { renderApp } from '../../test/renderApp';
-import { openTab, pressButton } from '../../test/userActions';
+import { fillField, pressButton } from '../../test/userActions';
 
 beforeEach(async () => {
   await renderApp({
     billing: 'pro',
     nights: [buildNight({ mealName: 'Soup' })],
   });
-  await openTab('Week');
-  await pressButton('Week menu');
-  await pressButton('Copy week');
+  await chooseWeekTool('Copy week');
 });
 
 it('omits the excluded week', () => {
@@ -22,7 +21,7 @@ it('omits the excluded week', () => {
 it('rejects a date in the excluded week', async () => {
   await pressButton('Pick a date');
 
-  fireEvent.changeText(screen.getByLabelText('Date'), '2027-01-15');
+  await fillField('Date', '2027-01-15');
   await pressButton('Use this date');
 
   expect(screen.getByText(/That’s the same week/)).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { buildCustomStyle } from '../../test/builders/ideas';
 import { buildItem } from '../../test/builders/items';
 import { openConfirm } from '../../test/ideaActions';
 import { openProTool } from '../../test/proActions';
@@ -20,12 +21,7 @@ it.each([
     billing: 'pro',
     items: [buildItem('egg'), buildItem('rice')],
     templates: NAMES.map(name => ({ id: name, name, nights: [] })),
-    customStyles: NAMES.map(name => ({
-      id: name,
-      name,
-      seasonings: ['paprika'],
-      method: 'bake',
-    })),
+    customStyles: NAMES.map(buildCustomStyle),
   });
   await openList();
 

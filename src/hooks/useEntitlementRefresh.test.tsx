@@ -2,16 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { createSubscription, NO_ENTITLEMENT } from '../../dev/billing.fake';
 import { reportSubscription } from '../../test/proActions';
 import { renderApp, restartApp } from '../../test/renderApp';
+import { renderSettings } from '../../test/settingsActions';
 import { openTab, pressButton, resumeApp } from '../../test/userActions';
 
 const ACTIVE_TITLE = 'Second Supper Pro';
 const EXPIRED_TITLE = 'Pro has ended';
-
-async function openSettings(billing) {
-  const services = await renderApp({ billing });
-  await openTab('Settings');
-  return services;
-}
 
 it('launches with the cached entitlement before the store responds', async () => {
   const services = await renderApp({ billing: 'pro' });
@@ -29,7 +24,7 @@ it.each([
 ])(
   'at %s with the store unreachable displays "%s"',
   async (now, expectedTitle) => {
-    const { billing } = await openSettings('free');
+    const { billing } = await renderSettings({ billing: 'free' });
     await reportSubscription(billing, 365);
     billing.scenario = 'unreachable';
 
@@ -40,7 +35,7 @@ it.each([
 );
 
 it('restores Pro when the store is reachable again', async () => {
-  const { billing } = await openSettings('free');
+  const { billing } = await renderSettings({ billing: 'free' });
   await reportSubscription(billing, 1);
   billing.scenario = 'unreachable';
   await resumeApp('2027-02-01T12:00');
@@ -52,7 +47,7 @@ it('restores Pro when the store is reachable again', async () => {
 });
 
 it('ends Pro at once when the store reports the expiry', async () => {
-  const { billing } = await openSettings('pro');
+  const { billing } = await renderSettings({ billing: 'pro' });
 
   await reportSubscription(billing, -1);
 
@@ -60,7 +55,7 @@ it('ends Pro at once when the store reports the expiry', async () => {
 });
 
 it('keeps Pro during the store’s own billing grace period', async () => {
-  const { billing } = await openSettings('free');
+  const { billing } = await renderSettings({ billing: 'free' });
   jest
     .spyOn(billing, 'getEntitlement')
     .mockResolvedValue({ ...createSubscription(-10), pro: true });
@@ -71,7 +66,7 @@ it('keeps Pro during the store’s own billing grace period', async () => {
 });
 
 it('ignores a response that was requested before a purchase', async () => {
-  const { billing } = await openSettings('free');
+  const { billing } = await renderSettings({ billing: 'free' });
   let resolveQuery;
   jest
     .spyOn(billing, 'getEntitlement')

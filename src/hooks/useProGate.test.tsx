@@ -29,7 +29,7 @@ it('opens one Paywall for a double tap', async () => {
   expect(screen.queryByText(PAYWALL_TITLE)).not.toBeOnTheScreen();
 });
 
-it('forgets the action when a widget link closes the Paywall', async () => {
+it('discards the action when a widget link closes the Paywall', async () => {
   const { billing, files } = await renderApp();
   await chooseWeekTool('Export PDF');
   const [, openLink] = jest.mocked(Linking.addEventListener).mock.lastCall;

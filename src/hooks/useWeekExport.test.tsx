@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildNight } from '../../test/builders/planning';
+import { EXPORT_DIRECTORY } from '../../test/fakes/files';
+import { chooseWeekTool } from '../../test/proActions';
 import { renderApp } from '../../test/renderApp';
 import { openTab, pressButton } from '../../test/userActions';
-
-const exportDirectory = { name: 'Meal plans', accessToken: 'bookmark' };
 
 async function openPlannedWeek(options = {}) {
   const services = await renderApp({
@@ -15,16 +15,11 @@ async function openPlannedWeek(options = {}) {
   return services;
 }
 
-async function selectExport(name) {
-  await pressButton('Week menu');
-  await pressButton(name);
-}
-
 describe('without exportDirectory', () => {
   it('shares the text of a free user’s week as a message', async () => {
     const { files } = await openPlannedWeek({ billing: 'free' });
 
-    await selectExport('Export text');
+    await chooseWeekTool('Export text');
 
     expect(files.shareText).toHaveBeenCalledWith(
       expect.stringContaining('Tuesday 12 January: Fish pie'),
@@ -36,7 +31,7 @@ describe('without exportDirectory', () => {
     const { files } = await openPlannedWeek();
     files.writeTemporaryFile.mockRejectedValue(new Error('ENOSPC'));
 
-    await selectExport('Export text');
+    await chooseWeekTool('Export text');
 
     expect(files.shareText).toHaveBeenCalledTimes(1);
   });
@@ -44,7 +39,7 @@ describe('without exportDirectory', () => {
   it('follows weekStart', async () => {
     const { files } = await openPlannedWeek({ settings: { weekStart: 'sun' } });
 
-    await selectExport('Export text');
+    await chooseWeekTool('Export text');
 
     expect(files.shareText).toHaveBeenCalledWith(
       expect.stringContaining('10 – 16 January\n\nSunday 10 January'),
@@ -57,7 +52,7 @@ describe('without exportDirectory', () => {
   ])('%s shares %s as %s', async (name, fileName, mimeType) => {
     const { files } = await openPlannedWeek();
 
-    await selectExport(name);
+    await chooseWeekTool(name);
 
     const [sharedFile] = files.shareFile.mock.lastCall;
     expect(sharedFile).toMatchObject({ fileName, mimeType });
@@ -68,7 +63,7 @@ describe('without exportDirectory', () => {
     const { files } = await openPlannedWeek();
     files.shareText.mockResolvedValue('cancelled');
 
-    await selectExport('Export text');
+    await chooseWeekTool('Export text');
 
     expect(screen.queryByText(/shared|couldn’t|ready/)).not.toBeOnTheScreen();
   });
@@ -78,26 +73,28 @@ describe('with exportDirectory', () => {
   let files;
 
   beforeEach(async () => {
-    ({ files } = await openPlannedWeek({ settings: { exportDirectory } }));
+    ({ files } = await openPlannedWeek({
+      settings: { exportDirectory: EXPORT_DIRECTORY },
+    }));
   });
 
   it('saves the file there instead of sharing it', async () => {
-    await selectExport('Export text');
+    await chooseWeekTool('Export text');
 
     expect(files.copyToDirectory).toHaveBeenCalledWith(
       expect.objectContaining({ fileName: 'dinners-2027-01-11.txt' }),
-      exportDirectory,
+      EXPORT_DIRECTORY,
     );
     expect(files.shareText).not.toHaveBeenCalled();
     expect(screen.getByText('Saved to Meal plans')).toBeOnTheScreen();
   });
 
   it('uses a renewed accessToken for the next export', async () => {
-    const renewedDirectory = { ...exportDirectory, accessToken: 'renewed' };
+    const renewedDirectory = { ...EXPORT_DIRECTORY, accessToken: 'renewed' };
     files.copyToDirectory.mockResolvedValue(renewedDirectory);
-    await selectExport('Export text');
+    await chooseWeekTool('Export text');
 
-    await selectExport('Export text');
+    await chooseWeekTool('Export text');
 
     expect(files.copyToDirectory).toHaveBeenLastCalledWith(
       expect.anything(),
@@ -107,7 +104,7 @@ describe('with exportDirectory', () => {
 
   it('offers sharing if access is lost', async () => {
     files.copyToDirectory.mockRejectedValue(new Error('EACCES'));
-    await selectExport('Export PDF');
+    await chooseWeekTool('Export PDF');
     expect(
       screen.getByText('We can’t save to your export folder'),
     ).toBeOnTheScreen();
@@ -122,7 +119,7 @@ it('shows progress while the PDF is printed', async () => {
   const { files } = await openPlannedWeek();
   files.writeTemporaryPdf.mockReturnValue(new Promise(() => {}));
 
-  await selectExport('Export PDF');
+  await chooseWeekTool('Export PDF');
 
   expect(screen.getByText('Getting your PDF ready…')).toBeOnTheScreen();
 });
@@ -130,7 +127,7 @@ it('shows progress while the PDF is printed', async () => {
 it('does not export a calendar without events', async () => {
   const { files } = await openPlannedWeek({ nights: [] });
 
-  await selectExport('Export calendar');
+  await chooseWeekTool('Export calendar');
 
   expect(screen.getByText('Nothing to export yet')).toBeOnTheScreen();
   expect(files.shareFile).not.toHaveBeenCalled();
@@ -149,7 +146,7 @@ it.each([
   const { files } = await openPlannedWeek();
   files[methodName].mockRejectedValue(new Error('ENOSPC'));
 
-  await selectExport(name);
+  await chooseWeekTool(name);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -158,7 +155,7 @@ it('explains a failure to read the week', async () => {
   const { connection } = await openPlannedWeek();
   connection.failingSql = /FROM nights/;
 
-  await selectExport('Export text');
+  await chooseWeekTool('Export text');
 
   expect(screen.getByText('We couldn’t get your week ready')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import type { Idea } from '../../src/domain/ideas/types';
+import type { CustomStyle, Idea } from '../../src/domain/ideas/types';
 
 /** Returns a valid idea that depends on neither the catalog nor the generator. */
 export function buildIdea(overrides: Partial<Idea> = {}): Idea {
@@ -62,4 +62,8 @@ export function buildIdea(overrides: Partial<Idea> = {}): Idea {
     vegetarian: false,
     ...overrides,
   };
+}
+
+export function buildCustomStyle(name: string): CustomStyle {
+  return { id: `style-${name}`, name, seasonings: ['paprika'], method: 'bake' };
 }

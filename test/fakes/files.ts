@@ -1,3 +1,5 @@
+export const EXPORT_DIRECTORY = { name: 'Meal plans', accessToken: 'bookmark' };
+
 /** `temporaryFiles` maps each URI to the text or markup written there. */
 export function createFakeFiles() {
   const temporaryFiles = new Map<string, string>();

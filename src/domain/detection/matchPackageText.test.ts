@@ -141,7 +141,7 @@ describe('matchPackageText', () => {
     'Buttery',
     'Dipping',
     'Places',
-  ])('does not take the word %j for a food', word => {
+  ])('does not correct the word %j to a food', word => {
     expect(matchFoodKeys(word)).toEqual([]);
   });
 

@@ -42,7 +42,7 @@ it.each([
   ['ground beef', 'beef_mince'],
   ['aloo', 'potato'],
   ['bhindi', 'okra'],
-])('knows the regional name "%s"', (name, expectedKey) => {
+])('resolves the regional name "%s"', (name, expectedKey) => {
   expect(findFoodKey(name)).toBe(expectedKey);
 });
 

@@ -309,7 +309,7 @@ describe('unusual input', () => {
     expect(parseFoodKeys('rice دجاج')).toEqual([undefined]);
   });
 
-  it('does not take a ham joint for sliced ham', () => {
+  it('does not parse a ham joint as sliced ham', () => {
     expect(parseFoodKeys('ham joint')).not.toContain('ham');
   });
 

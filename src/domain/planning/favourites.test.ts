@@ -43,13 +43,13 @@ describe('findFavourite', () => {
     );
   });
 
+  it('ignores direction marks in a pasted name', () => {
+    const favourite = buildFavourite('كبسة');
+
+    expect(findFavourite([favourite], '\u202Bكبسة\u202C')).toBe(favourite);
+  });
+
   it('does not match part of a name', () => {
     expect(findFavourite(FAVOURITES, 'Tomato')).toBeUndefined();
   });
-});
-
-it('ignores direction marks in a pasted name', () => {
-  const favourite = buildFavourite('كبسة');
-
-  expect(findFavourite([favourite], '\u202Bكبسة\u202C')).toBe(favourite);
 });

@@ -26,6 +26,10 @@ describe('mealNameSchema', () => {
     ]);
   });
 
+  it('rejects a meal name of only invisible characters', () => {
+    expect(mealNameSchema.safeParse('\u200F \u200B').success).toBe(false);
+  });
+
   it('accepts 80 emoji', () => {
     expect(mealNameSchema.parse('🍕'.repeat(80))).toBe('🍕'.repeat(80));
   });
@@ -57,8 +61,4 @@ describe('notesSchema', () => {
       'Keep it to 200 characters. That’s 9800 too many.',
     ]);
   });
-});
-
-it('rejects a meal name of only invisible characters', () => {
-  expect(mealNameSchema.safeParse('\u200F \u200B').success).toBe(false);
 });

@@ -1,7 +1,7 @@
 import { buildIdea } from '../../../test/builders/ideas';
 import { buildItem } from '../../../test/builders/items';
 import { buildFavourite, buildNight } from '../../../test/builders/planning';
-import { listDates } from './localDate';
+import { buildWeek } from '../../../test/builders/weeks';
 import { getNightTitle } from './nights';
 import { fillEmptyNights } from './smartFill';
 
@@ -17,9 +17,7 @@ function buildFavourites(...names) {
 /** `plans` starts on MONDAY. */
 function fillWeek({ plans = [], precedingPlan = {}, ...input }) {
   return fillEmptyNights({
-    weekNights: listDates(MONDAY, 7).map((date, index) =>
-      buildNight({ date, idea: null, ...plans[index] }),
-    ),
+    weekNights: buildWeek(plans, MONDAY),
     precedingNight: buildNight({
       date: '2027-01-10',
       idea: null,

@@ -1,19 +1,12 @@
 import { buildNight } from '../../../test/builders/planning';
+import { buildWeek } from '../../../test/builders/weeks';
 import { setTimeZone } from '../../../test/timeZone';
-import { listDates } from './localDate';
 import { applyTemplate, createTemplateNights } from './templates';
-
-/** `plans` starts on `firstDate`. A missing element gives an empty night. */
-function buildWeek(firstDate, plans = []) {
-  return listDates(firstDate, 7).map((date, index) =>
-    buildNight({ date, ...plans[index] }),
-  );
-}
 
 function copyPlans(sourcePlans, targetPlans, options = {}) {
   return applyTemplate(
-    createTemplateNights(buildWeek('2027-01-04', sourcePlans)),
-    buildWeek('2027-01-11', targetPlans),
+    createTemplateNights(buildWeek(sourcePlans, '2027-01-04')),
+    buildWeek(targetPlans, '2027-01-11'),
     { replaceAll: false, today: '2027-01-11', ...options },
   );
 }
@@ -126,8 +119,8 @@ it('keeps each weekday in a week with a clock change', () => {
   );
 
   const { changedNights } = applyTemplate(
-    createTemplateNights(buildWeek('2023-10-29', plans)),
-    buildWeek('2023-11-05'),
+    createTemplateNights(buildWeek(plans, '2023-10-29')),
+    buildWeek([], '2023-11-05'),
     { replaceAll: false, today: '2023-11-01' },
   );
 

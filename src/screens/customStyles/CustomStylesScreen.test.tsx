@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildCustomStyle } from '../../../test/builders/ideas';
 import { buildItem } from '../../../test/builders/items';
 import { openIdea, openIdeas } from '../../../test/ideaActions';
 import { openProTool, reportSubscription } from '../../../test/proActions';
@@ -10,12 +11,7 @@ import {
 } from '../../../test/userActions';
 import { listCustomStyles } from '../../database/customStyleRepository';
 
-const SMOKY_STYLE = {
-  id: 'smoky',
-  name: 'Smoky',
-  seasonings: ['paprika'],
-  method: 'bake',
-};
+const SMOKY_STYLE = buildCustomStyle('Smoky');
 
 async function openCustomStyles() {
   const services = await renderApp({

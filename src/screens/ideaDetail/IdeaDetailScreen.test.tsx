@@ -10,7 +10,7 @@ import {
   resumeApp,
 } from '../../../test/userActions';
 import { listFavourites } from '../../database/favouriteRepository';
-import { getNights } from '../../database/nightRepository';
+import { getNight } from '../../database/nightRepository';
 
 const TOMORROW = '2027-01-13';
 
@@ -21,14 +21,13 @@ async function renderIdeaDetail(options) {
   });
   await openIdeas();
   const title = await openIdea();
-  const getNight = async date =>
-    (await getNights(services.connection, [date]))[0];
-  return { ...services, title, getNight };
+
+  return { ...services, title };
 }
 
 describe('Add to tonight', () => {
   it('adds once on a double tap', async () => {
-    const { getNight, title } = await renderIdeaDetail();
+    const { connection, title } = await renderIdeaDetail();
     const button = screen.getByRole('button', { name: 'Add to tonight' });
 
     fireEvent.press(button);
@@ -36,14 +35,14 @@ describe('Add to tonight', () => {
     await advanceTime();
 
     expect(screen.getByText('Added to tonight')).toBeOnTheScreen();
-    expect(await getNight(TODAY)).toMatchObject({
+    expect(await getNight(connection, TODAY)).toMatchObject({
       mealName: title,
       backupName: null,
     });
   });
 
   it('restores a replaced meal on undo', async () => {
-    const { getNight } = await renderIdeaDetail({
+    const { connection } = await renderIdeaDetail({
       nights: [buildNight({ mealName: 'Fish pie' })],
     });
     await pressButton('Add to tonight');
@@ -51,7 +50,7 @@ describe('Add to tonight', () => {
 
     await pressButton('Undo');
 
-    expect((await getNight(TODAY)).mealName).toBe('Fish pie');
+    expect((await getNight(connection, TODAY)).mealName).toBe('Fish pie');
   });
 
   it('offers no backup on a night marked as eating out', async () => {
@@ -73,7 +72,7 @@ describe('Add to tonight', () => {
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
   });
 
-  it('leaves the finished list one tap away', async () => {
+  it('offers the finished list again on Confirm', async () => {
     await renderIdeaDetail();
     await pressButton('Add to tonight');
     await openConfirm();
@@ -98,12 +97,12 @@ describe('Add to another night', () => {
   });
 
   it('plans the idea on the chosen night', async () => {
-    const { getNight, title } = await renderIdeaDetail();
+    const { connection, title } = await renderIdeaDetail();
 
     await pressButton('Add to another night');
     await pressButton(/Tomorrow/);
 
-    expect((await getNight(TOMORROW)).mealName).toBe(title);
+    expect((await getNight(connection, TOMORROW)).mealName).toBe(title);
   });
 });
 

@@ -27,7 +27,7 @@ async function renderIdeas(options) {
   return services;
 }
 
-it('remembers the filters after a restart', async () => {
+it('persists the filters across a restart', async () => {
   const services = await renderIdeas();
   await pressControl('radio', 'Mexican');
   await pressControl('radio', '45 min');

@@ -226,7 +226,7 @@ it('keeps the action across a visit to Privacy', async () => {
   expect(screen.getByText(UNLOCKED_TEXT)).toBeOnTheScreen();
 });
 
-it('forgets the action on Close', async () => {
+it('discards the action on Close', async () => {
   await openPaywall();
   await pressButton('Close');
 

@@ -1,21 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp, restartApp } from '../../../test/renderApp';
+import { EXPORT_DIRECTORY } from '../../../test/fakes/files';
+import { restartApp } from '../../../test/renderApp';
+import { renderSettings } from '../../../test/settingsActions';
 import { openTab, pressButton, pressControl } from '../../../test/userActions';
 import {
   applyVegetarianDefault,
   DEFAULT_SETTINGS,
 } from '../../stores/settings';
 
-const exportDirectory = { name: 'Meal plans', accessToken: 'bookmark' };
-
-async function openSettings(options?) {
-  const services = await renderApp(options);
-  await openTab('Settings');
-  return services;
-}
-
 it('shows the version', async () => {
-  await openSettings();
+  await renderSettings();
 
   expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
 });
@@ -23,7 +17,7 @@ it('shows the version', async () => {
 it.each([true, false])(
   'sets the vegetarian filter to %s together with the default',
   async expectedValue => {
-    const { keyValueStorage } = await openSettings({
+    const { keyValueStorage } = await renderSettings({
       settings: applyVegetarianDefault(DEFAULT_SETTINGS, !expectedValue),
     });
 
@@ -39,7 +33,7 @@ it.each([true, false])(
 );
 
 it('keeps the first day of the week after a restart', async () => {
-  const services = await openSettings();
+  const services = await renderSettings();
 
   await pressControl('radio', 'Sunday');
   await restartApp(services);
@@ -49,7 +43,7 @@ it('keeps the first day of the week after a restart', async () => {
 });
 
 it('explains a setting that cannot be stored', async () => {
-  const { keyValueStorage } = await openSettings();
+  const { keyValueStorage } = await renderSettings();
   keyValueStorage.setItem.mockRejectedValue(new Error('ENOSPC'));
 
   await pressControl('radio', 'Sunday');
@@ -65,7 +59,7 @@ describe.each([
   [/^Week history/, 'History'],
 ])('the row %s', (rowName, expectedHeading) => {
   it('opens the Paywall for a free user', async () => {
-    await openSettings();
+    await renderSettings();
 
     await pressButton(rowName);
 
@@ -73,7 +67,7 @@ describe.each([
   });
 
   it('opens its screen for a subscriber', async () => {
-    await openSettings({ billing: 'pro' });
+    await renderSettings({ billing: 'pro' });
 
     await pressButton(rowName);
 
@@ -85,8 +79,8 @@ describe.each([
 
 describe('exportDirectory', () => {
   it('shows the picked directory', async () => {
-    const { files } = await openSettings();
-    files.pickDirectory.mockResolvedValue(exportDirectory);
+    const { files } = await renderSettings();
+    files.pickDirectory.mockResolvedValue(EXPORT_DIRECTORY);
 
     await pressButton(/^Export folder/);
 
@@ -94,7 +88,7 @@ describe('exportDirectory', () => {
   });
 
   it('explains a directory that grants no access', async () => {
-    const { files } = await openSettings();
+    const { files } = await renderSettings();
     files.pickDirectory.mockRejectedValue(new Error('EACCES'));
 
     await pressButton(/^Export folder/);
@@ -104,9 +98,11 @@ describe('exportDirectory', () => {
 
   it.each([
     ['cancelled', null],
-    ['given the same directory', { ...exportDirectory }],
+    ['given the same directory', { ...EXPORT_DIRECTORY }],
   ])('keeps its access if the picker is %s', async (_name, pickedDirectory) => {
-    const { files } = await openSettings({ settings: { exportDirectory } });
+    const { files } = await renderSettings({
+      settings: { exportDirectory: EXPORT_DIRECTORY },
+    });
     files.pickDirectory.mockResolvedValue(pickedDirectory);
 
     await pressButton(/^Export folder/);
@@ -117,12 +113,14 @@ describe('exportDirectory', () => {
   });
 
   it('releases its access when removed', async () => {
-    const { files } = await openSettings({ settings: { exportDirectory } });
+    const { files } = await renderSettings({
+      settings: { exportDirectory: EXPORT_DIRECTORY },
+    });
 
     await pressButton(/^Export folder/);
     await pressButton('Share them instead');
 
     expect(screen.getByText('Ask each time')).toBeOnTheScreen();
-    expect(files.releaseDirectory).toHaveBeenCalledWith(exportDirectory);
+    expect(files.releaseDirectory).toHaveBeenCalledWith(EXPORT_DIRECTORY);
   });
 });

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildNight } from '../../../test/builders/planning';
-import { renderApp } from '../../../test/renderApp';
-import { openTab, pressButton } from '../../../test/userActions';
+import { renderSettings } from '../../../test/settingsActions';
+import { pressButton } from '../../../test/userActions';
 import { parseBackup } from '../../domain/exports/backup/parseBackup';
 
 it('shares a valid backup that includes a free user’s hidden past weeks', async () => {
   const pastNight = buildNight({ date: '2020-05-05', mealName: 'Fish pie' });
-  const { files } = await renderApp({ nights: [pastNight] });
-  await openTab('Settings');
+  const { files } = await renderSettings({ nights: [pastNight] });
 
   await pressButton(/^Back up/);
 
@@ -19,8 +18,7 @@ it('shares a valid backup that includes a free user’s hidden past weeks', asyn
 });
 
 it('shares nothing if a table cannot be read', async () => {
-  const { connection, files } = await renderApp();
-  await openTab('Settings');
+  const { connection, files } = await renderSettings();
   connection.failingSql = /FROM templates/;
 
   await pressButton(/^Back up/);

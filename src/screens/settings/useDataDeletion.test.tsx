@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
-import { buildIdea } from '../../../test/builders/ideas';
+import { buildCustomStyle, buildIdea } from '../../../test/builders/ideas';
 import { buildItem } from '../../../test/builders/items';
 import { buildFavourite, buildNight } from '../../../test/builders/planning';
 import { renderApp } from '../../../test/renderApp';
@@ -27,9 +27,7 @@ beforeEach(async () => {
     nights: [buildNight({ mealName: MARKER, ideaId: idea.id })],
     favourites: [buildFavourite(MARKER)],
     templates: [{ id: 'template', name: MARKER, nights: [] }],
-    customStyles: [
-      { id: 'style', name: MARKER, seasonings: ['cumin'], method: 'bake' },
-    ],
+    customStyles: [buildCustomStyle(MARKER)],
     items: [item],
     settings: { exportDirectory, recentItems: [item] },
   });

@@ -31,7 +31,7 @@ async function openWeek(options = {}) {
   return services;
 }
 
-function getRowLabels() {
+function getNightLabels() {
   return screen
     .getAllByLabelText(/day \d+ \w+, /)
     .map(row => row.props.accessibilityLabel);
@@ -47,7 +47,7 @@ describe('rows', () => {
   it('describe the seven nights and mark today', async () => {
     await openWeek();
 
-    expect(getRowLabels()).toEqual([
+    expect(getNightLabels()).toEqual([
       'Monday 11 January, Nothing planned',
       'Today, Tuesday 12 January, Soup, Backup: Toast',
       'Wednesday 13 January, Leftovers, From Tuesday: Soup',
@@ -66,7 +66,7 @@ describe('rows', () => {
       nights: [buildNight({ date: '2025-10-25', mealName: 'Chilli' })],
     });
 
-    expect(getRowLabels()[5]).toBe('Saturday 25 October, Chilli');
+    expect(getNightLabels()[5]).toBe('Saturday 25 October, Chilli');
   });
 
   it('list each date once in a Sunday week with a clock change', async () => {
@@ -74,7 +74,9 @@ describe('rows', () => {
 
     await openWeek({ now: '2023-11-07T18:00', settings: { weekStart: 'sun' } });
 
-    const dayNumbers = getRowLabels().map(label => Number(label.match(/\d+/)));
+    const dayNumbers = getNightLabels().map(label =>
+      Number(label.match(/\d+/)),
+    );
     expect(dayNumbers).toEqual([5, 6, 7, 8, 9, 10, 11]);
   });
 });
@@ -85,7 +87,7 @@ describe('changing week', () => {
 
     await pressButton('Next week');
 
-    expect(getRowLabels()[2]).toBe('Wednesday 20 January, Tacos');
+    expect(getNightLabels()[2]).toBe('Wednesday 20 January, Tacos');
   });
 
   it('shows no spinner while the next week loads', async () => {
@@ -130,7 +132,7 @@ describe('changing week', () => {
     expect(screen.getByText('14 – 20 June')).toBeOnTheScreen();
   });
 
-  it('moves on when the displayed week has passed', async () => {
+  it('shows the current week when the displayed week has passed', async () => {
     await openWeek();
     await pressButton('Next week');
 
@@ -162,7 +164,7 @@ describe('the night menu', () => {
 
     await moveThursday(/Saturday 16/);
 
-    expect(getRowLabels()).toEqual(
+    expect(getNightLabels()).toEqual(
       expect.arrayContaining([
         'Thursday 14 January, Add dinner',
         'Saturday 16 January, Rice, 25 min · Feeds 2',
@@ -175,7 +177,7 @@ describe('the night menu', () => {
 
     await moveThursday(/Friday 15/);
 
-    expect(getRowLabels().slice(3, 5)).toEqual([
+    expect(getNightLabels().slice(3, 5)).toEqual([
       'Thursday 14 January, Eating out, At 7',
       'Friday 15 January, Rice, 25 min · Feeds 2',
     ]);
@@ -183,24 +185,24 @@ describe('the night menu', () => {
 
   it('undoes a swap', async () => {
     await openWeek();
-    const originalLabels = getRowLabels();
+    const originalLabels = getNightLabels();
     await moveThursday(/Friday 15/);
 
     await pressButton('Undo');
 
-    expect(getRowLabels()).toEqual(originalLabels);
+    expect(getNightLabels()).toEqual(originalLabels);
   });
 
   it('keeps the source night when a move fails part-way', async () => {
     const services = await openWeek();
-    const originalLabels = getRowLabels();
+    const originalLabels = getNightLabels();
     services.connection.failingSql = /^INSERT INTO nights/;
 
     await moveThursday(/Saturday 16/);
     await restartApp(services);
     await openTab('Week');
 
-    expect(getRowLabels()).toEqual(originalLabels);
+    expect(getNightLabels()).toEqual(originalLabels);
   });
 
   it('offers the nights of a future week as targets', async () => {
@@ -211,7 +213,7 @@ describe('the night menu', () => {
 
     await pressButton(/Sunday 24/);
 
-    expect(getRowLabels()[6]).toBe('Sunday 24 January, Tacos');
+    expect(getNightLabels()[6]).toBe('Sunday 24 January, Tacos');
   });
 
   it.each([
@@ -223,7 +225,7 @@ describe('the night menu', () => {
 
     await pressButton(itemName);
 
-    expect(getRowLabels()[1]).toBe(expectedLabel);
+    expect(getNightLabels()[1]).toBe(expectedLabel);
   });
 
   it('opens the steps of a planned idea', async () => {

@@ -58,6 +58,12 @@ describe('recipes', () => {
     expect(renderText([plan])).toContain(expectedText);
   });
 
+  it('include the serving count', () => {
+    expect(renderText([{ mealName: 'Rice', idea: buildIdea() }])).toContain(
+      'Feeds 2',
+    );
+  });
+
   it('include an idea that is only a backup', () => {
     const text = renderText([
       { mealName: 'Soup', backupName: idea.title, backupIdea: idea },
@@ -72,10 +78,4 @@ describe('recipes', () => {
     expect(text.match(/Steps/g)).toHaveLength(1);
     expect(text).toContain('Monday · Tuesday');
   });
-});
-
-it('says how many a recipe feeds', () => {
-  expect(renderText([{ mealName: 'Rice', idea: buildIdea() }])).toContain(
-    'Feeds 2',
-  );
 });
