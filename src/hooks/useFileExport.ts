@@ -1,17 +1,5 @@
-import { useChoiceSheet } from '../components/sheet/useChoiceSheet';
 import { useToast } from '../components/toast/ToastContext';
-import { capitalizeText } from '../domain/formatText';
-import type { ExportDirectory, ExportFile } from '../services/files';
-import { useServices } from '../services/ServicesContext';
-import { useStores } from '../stores/StoresContext';
-
-/** Shared as a message, which needs no disk space. It becomes a file only in `exportDirectory`. */
-interface TextExport {
-  fileName: string;
-  messageText: string;
-}
-
-type PreparedExport = ExportFile | TextExport;
+import { type PreparedExport, useExportDelivery } from './useExportDelivery';
 
 /**
  * `subject` completes "Getting your … ready". `prepareExport` resolves with null if there is
@@ -22,71 +10,10 @@ type RunExport = (
   prepareExport: () => Promise<PreparedExport | null>,
 ) => Promise<void>;
 
-/** Returns a function that sends a file to `exportDirectory` if it is set, otherwise to the share sheet. */
+/** Returns a function that prepares and delivers an export, with a progress toast. */
 export function useFileExport(): RunExport {
-  const { files } = useServices();
-  const { settings } = useStores();
-  const askChoice = useChoiceSheet();
   const showToast = useToast();
-
-  async function shareExport(
-    subject: string,
-    file: PreparedExport,
-  ): Promise<void> {
-    showToast(null);
-    try {
-      const result = await ('messageText' in file
-        ? files.shareText(file.messageText)
-        : files.shareFile(file));
-      if (result === 'shared') {
-        showToast({ message: `${capitalizeText(subject)} shared` });
-      }
-    } catch {
-      showToast({
-        kind: 'error',
-        message: `We couldn’t share your ${subject}`,
-        detail: 'Nothing has been lost. Please try again.',
-      });
-    }
-  }
-
-  async function writeTextFile({
-    fileName,
-    messageText,
-  }: TextExport): Promise<ExportFile> {
-    const uri = await files.writeTemporaryFile(fileName, messageText);
-    return { uri, fileName, mimeType: 'text/plain' };
-  }
-
-  async function saveExport(
-    subject: string,
-    file: PreparedExport,
-    directory: ExportDirectory,
-  ): Promise<void> {
-    try {
-      const renewedDirectory = await files.copyToDirectory(
-        'messageText' in file ? await writeTextFile(file) : file,
-        directory,
-      );
-      // The setting can change while a cloud provider is still copying.
-      if (settings.getState().exportDirectory === directory) {
-        settings.setState({ exportDirectory: renewedDirectory });
-      }
-      showToast({
-        message: `Saved to ${directory.name}`,
-        detail: file.fileName,
-      });
-    } catch {
-      const shouldShare = await askChoice({
-        title: 'We can’t save to your export folder',
-        message: `“${directory.name}” may be full, moved or no longer open to this app. You can choose it again in Settings.`,
-        choices: [{ value: true, label: 'Share instead' }],
-      });
-      if (shouldShare) {
-        await shareExport(subject, file);
-      }
-    }
-  }
+  const deliverExport = useExportDelivery();
 
   return async (subject, prepareExport) => {
     showToast({ kind: 'info', message: `Getting your ${subject} ready…` });
@@ -103,17 +30,14 @@ export function useFileExport(): RunExport {
       return;
     }
 
-    const { exportDirectory } = settings.getState();
     if (file === null) {
       showToast({
         kind: 'info',
         message: 'Nothing to export yet',
         detail: 'Plan a night first, then try again.',
       });
-    } else if (exportDirectory) {
-      await saveExport(subject, file, exportDirectory);
     } else {
-      await shareExport(subject, file);
+      await deliverExport(subject, file);
     }
   };
 }
