@@ -1,3 +1,4 @@
+import { findFavourite } from '../domain/planning/favourites';
 import type { Favourite, FavouriteWithIdea } from '../domain/planning/types';
 import type { SqlConnection } from '../services/storage';
 import { parseIdeaContent } from './ideaRepository';
@@ -12,6 +13,17 @@ export async function listFavourites(
      ORDER BY favourites.createdAt DESC, name`,
   );
   return rows.map(row => ({ ...row, idea: parseIdeaContent(row.idea) }));
+}
+
+/** Compares names as `findFavourite` does. Reads no ideas. */
+export async function findFavouriteByName(
+  connection: SqlConnection,
+  name: string,
+): Promise<Favourite | undefined> {
+  const favourites = await connection.executeSql<Favourite>(
+    'SELECT * FROM favourites',
+  );
+  return findFavourite(favourites, name);
 }
 
 export async function saveFavourite(

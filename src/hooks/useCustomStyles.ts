@@ -4,10 +4,13 @@ import { useDatabase } from '../database/DatabaseContext';
 import type { CustomStyle } from '../domain/ideas/types';
 import { QUERY_SCOPES } from './queryScopes';
 
-export function useCustomStyles(): UseQueryResult<CustomStyle[]> {
+export function useCustomStyles({ isEnabled = true } = {}): UseQueryResult<
+  CustomStyle[]
+> {
   const database = useDatabase();
   return useQuery({
     queryKey: [QUERY_SCOPES.customStyles],
     queryFn: () => database.runExclusive(listCustomStyles),
+    enabled: isEnabled,
   });
 }

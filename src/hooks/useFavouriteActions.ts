@@ -3,11 +3,10 @@ import { v4 as createUuid } from 'uuid';
 import { useToast } from '../components/toast/ToastContext';
 import {
   deleteFavourite,
-  listFavourites,
+  findFavouriteByName,
   saveFavourite,
 } from '../database/favouriteRepository';
 import { saveIdea } from '../database/ideaRepository';
-import { findFavourite } from '../domain/planning/favourites';
 import type { Favourite, Meal } from '../domain/planning/types';
 import { QUERY_SCOPES } from './queryScopes';
 import { useDatabaseWrite } from './useDatabaseWrite';
@@ -38,10 +37,7 @@ export function useFavouriteActions(): FavouriteActions {
     async function addFavourite({ name, idea }: Meal): Promise<boolean> {
       let existingFavourite: Favourite | undefined;
       const isSaved = await writeDatabase(async connection => {
-        existingFavourite = findFavourite(
-          await listFavourites(connection),
-          name,
-        );
+        existingFavourite = await findFavouriteByName(connection, name);
         if (idea) {
           await saveIdea(connection, idea);
         }

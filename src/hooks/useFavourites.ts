@@ -4,10 +4,13 @@ import { listFavourites } from '../database/favouriteRepository';
 import type { FavouriteWithIdea } from '../domain/planning/types';
 import { QUERY_SCOPES } from './queryScopes';
 
-export function useFavourites(): UseQueryResult<FavouriteWithIdea[]> {
+export function useFavourites({ isEnabled = true } = {}): UseQueryResult<
+  FavouriteWithIdea[]
+> {
   const database = useDatabase();
   return useQuery({
     queryKey: [QUERY_SCOPES.favourites],
     queryFn: () => database.runExclusive(listFavourites),
+    enabled: isEnabled,
   });
 }

@@ -7,9 +7,8 @@ import HeartOff from 'lucide-react-native/icons/heart-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type MenuItem, useMenuSheet } from '../components/sheet/useMenuSheet';
-import { listFavourites } from '../database/favouriteRepository';
+import { findFavouriteByName } from '../database/favouriteRepository';
 import type { Idea } from '../domain/ideas/types';
-import { findFavourite } from '../domain/planning/favourites';
 import { formatLongDate } from '../domain/planning/localDate';
 import { getNightTitle } from '../domain/planning/nights';
 import type { Meal, NightWithIdeas } from '../domain/planning/types';
@@ -37,11 +36,12 @@ export function useNightMenu(): (night: NightWithIdeas) => Promise<void> {
 
   /** Resolves with null if the favourites cannot be read. */
   async function createFavouriteItem(meal: Meal): Promise<MenuItem | null> {
-    const favourites = await readDatabase('your favourites', listFavourites);
-    if (favourites === null) {
+    const favourite = await readDatabase('your favourites', connection =>
+      findFavouriteByName(connection, meal.name),
+    );
+    if (favourite === null) {
       return null;
     }
-    const favourite = findFavourite(favourites, meal.name);
     return favourite
       ? {
           title: 'Remove from favourites',

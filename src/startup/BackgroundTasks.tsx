@@ -1,5 +1,6 @@
 import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh';
 import { usePhotoExpiry } from '../hooks/usePhotoExpiry';
+import { usePreloadedLists } from '../hooks/usePreloadedLists';
 import { useStorageErrorToast } from '../hooks/useStorageErrorToast';
 import { useWidgetSync } from '../hooks/useWidgetSync';
 
@@ -7,6 +8,7 @@ import { useWidgetSync } from '../hooks/useWidgetSync';
 export default function BackgroundTasks(): null {
   useEntitlementRefresh();
   usePhotoExpiry();
+  usePreloadedLists();
   useStorageErrorToast();
   useWidgetSync();
   return null;
