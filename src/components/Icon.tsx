@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -11,7 +11,7 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export default function Icon({
+function Icon({
   icon: Glyph,
   size = 20,
   color = 'textPrimary',
@@ -28,3 +28,5 @@ export default function Icon({
     </View>
   );
 }
+
+export default memo(Icon);

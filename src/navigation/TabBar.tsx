@@ -1,35 +1,19 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { LucideIcon } from 'lucide-react-native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Heart from 'lucide-react-native/icons/heart';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import Settings from 'lucide-react-native/icons/settings';
-import Utensils from 'lucide-react-native/icons/utensils';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withSpring,
 } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import Icon from '../components/Icon';
 import {
   TAB_BAR_HEIGHT,
   useScreenInsets,
 } from '../components/layout/useScreenInsets';
-import PressTarget from '../components/PressTarget';
 import { useToast } from '../components/toast/ToastContext';
-import Typography from '../components/Typography';
 import { SHADOWS } from '../theme/tokens';
 import TabBarScrim from './TabBarScrim';
-
-const ROUTE_ICONS: Record<string, LucideIcon> = {
-  Tonight: Utensils,
-  Scan: ScanLine,
-  Week: CalendarDays,
-  Favourites: Heart,
-  Settings,
-};
+import TabButton from './TabButton';
 
 const MAX_TAB_WIDTH = 70;
 /** The bar's margins, borders and padding on the narrowest phone. */
@@ -52,10 +36,13 @@ export default function TabBar({
     transform: [{ translateX: withSpring(indicatorOffset, INDICATOR_SPRING) }],
   }));
 
-  function openTab(routeName: string): void {
-    showToast(null);
-    navigation.navigate(routeName);
-  }
+  const openTab = useCallback(
+    (routeName: string) => {
+      showToast(null);
+      navigation.navigate(routeName);
+    },
+    [navigation, showToast],
+  );
 
   return (
     <>
@@ -71,32 +58,15 @@ export default function TabBar({
           />
         </Animated.View>
         <View role="tablist" className="flex-1 flex-row">
-          {state.routes.map((route, index) => {
-            const isSelected = index === state.index;
-            const color = isSelected ? 'onAccent' : 'textSecondary';
-            return (
-              <PressTarget
-                key={route.key}
-                role="tab"
-                aria-label={route.name}
-                aria-selected={isSelected}
-                accessibilityShowsLargeContentViewer
-                accessibilityLargeContentTitle={route.name}
-                onPress={() => openTab(route.name)}
-                className="items-center justify-center gap-0.5"
-                style={{ width: tabWidth }}
-              >
-                <Icon icon={ROUTE_ICONS[route.name]} color={color} />
-                <Typography
-                  variant="tabLabel"
-                  color={color}
-                  maxFontSizeMultiplier={1}
-                >
-                  {route.name}
-                </Typography>
-              </PressTarget>
-            );
-          })}
+          {state.routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              routeName={route.name}
+              isSelected={index === state.index}
+              width={tabWidth}
+              onSelect={openTab}
+            />
+          ))}
         </View>
       </View>
     </>

@@ -1,14 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../theme/useTheme';
 
 /** Fades content out as it scrolls behind the tab bar. */
-export default function TabBarScrim({
-  height,
-}: {
-  height: number;
-}): ReactElement {
+function TabBarScrim({ height }: { height: number }): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -28,3 +24,5 @@ export default function TabBarScrim({
     </View>
   );
 }
+
+export default memo(TabBarScrim);

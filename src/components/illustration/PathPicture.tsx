@@ -14,14 +14,15 @@ export default function PathPicture({
 }: PathPictureProps): ReactElement {
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox={VIEW_BOX}>
+      <Svg
+        width={size}
+        height={size}
+        viewBox={VIEW_BOX}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
         {paths.map((path, index) => (
-          <Path
-            key={index}
-            {...path}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
+          <Path key={index} {...path} />
         ))}
       </Svg>
     </View>

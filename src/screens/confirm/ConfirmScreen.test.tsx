@@ -147,6 +147,20 @@ describe('rows', () => {
     expect(screen.getByRole('button', { name: 'More Eggs' })).toBeDisabled();
   });
 
+  it('re-render one at a time on a stepper tap', async () => {
+    await renderConfirm({ items: [buildItem('egg', 2), buildItem('rice')] });
+    const previousProps = screen.getAllByRole('checkbox').map(row => row.props);
+
+    await pressButton('More Eggs');
+
+    // A render gives an element a new props object.
+    const renderedLabels = screen
+      .getAllByRole('checkbox')
+      .filter(row => !previousProps.includes(row.props))
+      .map(row => row.props.accessibilityLabel);
+    expect(renderedLabels).toEqual(['Eggs']);
+  });
+
   it('are limited to 15, with a message', async () => {
     const vegetables = FOODS.filter(
       food => food.category === 'vegetable',

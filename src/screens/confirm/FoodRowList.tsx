@@ -8,10 +8,11 @@ import Animated, {
   LinearTransition,
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import Button from '../../components/Button';
 import StatusPanel from '../../components/StatusPanel';
 import { useStores } from '../../stores/StoresContext';
-import FoodRowCard from './FoodRowCard';
+import StoredFoodRow from './StoredFoodRow';
 import { useRowActions } from './useRowActions';
 
 const ROW_ANIMATIONS = {
@@ -22,11 +23,14 @@ const ROW_ANIMATIONS = {
 
 function FoodRowList(): ReactElement {
   const { scanSession } = useStores();
-  const rows = useStore(scanSession, session => session.rows);
+  const rowIds = useStore(
+    scanSession,
+    useShallow(({ rows }) => rows.map(row => row.id)),
+  );
   const previousItems = useStore(scanSession, session => session.previousItems);
   const { addItem } = useRowActions();
 
-  if (rows.length === 0) {
+  if (rowIds.length === 0) {
     return (
       <StatusPanel
         emojiName="basket"
@@ -47,9 +51,9 @@ function FoodRowList(): ReactElement {
   return (
     <LayoutAnimationConfig skipEntering skipExiting>
       <View className="gap-3">
-        {rows.map(row => (
-          <Animated.View key={row.id} {...ROW_ANIMATIONS}>
-            <FoodRowCard row={row} />
+        {rowIds.map(rowId => (
+          <Animated.View key={rowId} {...ROW_ANIMATIONS}>
+            <StoredFoodRow rowId={rowId} />
           </Animated.View>
         ))}
       </View>

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import Chip from '../../components/Chip';
 import Icon from '../../components/Icon';
@@ -14,11 +14,7 @@ import { useRowActions } from './useRowActions';
 const ICON_SIZE = 22;
 
 /** An added food's chip keeps its position and is disabled, so a double tap adds it once. */
-export default function QuickItemChip({
-  item,
-}: {
-  item: ConfirmedItem;
-}): ReactElement {
+function QuickItemChip({ item }: { item: ConfirmedItem }): ReactElement {
   const { addItem } = useRowActions();
   const isAdded = useStore(useStores().scanSession, ({ rows }) =>
     rows.some(row => row.isChecked && isSameFoodAndState(row.item, item)),
@@ -40,3 +36,5 @@ export default function QuickItemChip({
     />
   );
 }
+
+export default memo(QuickItemChip);

@@ -12,6 +12,10 @@ import FavouriteRow from './FavouriteRow';
 
 /** The rendered part of the list, in screen heights. */
 const WINDOW_SIZE = 3;
+/** A keystroke can replace every rendered row. */
+const SEARCH_WINDOW_SIZE = 1.5;
+/** Fills a phone's screen. */
+const INITIAL_ROW_COUNT = 8;
 /** Small batches keep each uninterruptible render short while the user types. */
 const ROWS_PER_BATCH = 4;
 
@@ -40,8 +44,9 @@ function FavouriteList({
     <FlatList
       data={searchMeals(favourites, query)}
       renderItem={renderRow}
+      initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={ROWS_PER_BATCH}
-      windowSize={WINDOW_SIZE}
+      windowSize={query === '' ? WINDOW_SIZE : SEARCH_WINDOW_SIZE}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

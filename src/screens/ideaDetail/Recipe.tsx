@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flame from 'lucide-react-native/icons/flame';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Users from 'lucide-react-native/icons/users';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
@@ -39,6 +39,9 @@ interface RecipeProps {
 }
 
 function Recipe({ idea, onStepsLayout }: RecipeProps): ReactElement {
+  // Unless the screen opens at the steps, they start below the fold and follow in a background render.
+  const hasSteps = useDeferredValue(true, onStepsLayout !== undefined);
+
   return (
     <View className="gap-5 px-gutter pb-6 pt-4">
       <View className="gap-1.5">
@@ -96,27 +99,31 @@ function Recipe({ idea, onStepsLayout }: RecipeProps): ReactElement {
         </View>
       </RecipeSection>
 
-      <View onLayout={onStepsLayout}>
-        <RecipeSection title="Steps" hint="Tap one to tick it off">
-          <StepList idea={idea} />
-        </RecipeSection>
-      </View>
+      {hasSteps && (
+        <>
+          <View onLayout={onStepsLayout}>
+            <RecipeSection title="Steps" hint="Tap one to tick it off">
+              <StepList idea={idea} />
+            </RecipeSection>
+          </View>
 
-      {idea.omittedItems.length > 0 && (
-        <RecipeSection title="Left out">
-          <ListGroup>
-            {idea.omittedItems.map(({ label, reason }, index) => (
-              <ListItem
-                key={index}
-                title={capitalizeText(label)}
-                detail={OMISSION_EXPLANATIONS[reason]}
-              />
-            ))}
-          </ListGroup>
-        </RecipeSection>
+          {idea.omittedItems.length > 0 && (
+            <RecipeSection title="Left out">
+              <ListGroup>
+                {idea.omittedItems.map(({ label, reason }, index) => (
+                  <ListItem
+                    key={index}
+                    title={capitalizeText(label)}
+                    detail={OMISSION_EXPLANATIONS[reason]}
+                  />
+                ))}
+              </ListGroup>
+            </RecipeSection>
+          )}
+
+          <SafetyNotice title={THAWING_NOTE} />
+        </>
       )}
-
-      <SafetyNotice title={THAWING_NOTE} />
     </View>
   );
 }

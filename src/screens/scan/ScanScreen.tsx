@@ -46,10 +46,12 @@ export default function ScanScreen({
 
   useEffect(
     () =>
-      navigation.addListener('blur', () =>
-        navigation.setParams({ shouldAppend: false }),
-      ),
-    [navigation],
+      navigation.addListener('blur', () => {
+        if (shouldAppend) {
+          navigation.setParams({ shouldAppend: false });
+        }
+      }),
+    [navigation, shouldAppend],
   );
 
   function openConfirm(): void {

@@ -16,14 +16,13 @@ import {
   formatRelativeWeek,
   formatWeekSpan,
 } from '../../domain/planning/weeks';
-import { useNightMenu } from '../../hooks/useNightMenu';
 import { useNightsInContext } from '../../hooks/useNights';
 import { useProGate } from '../../hooks/useProGate';
 import { useSetting } from '../../hooks/useSetting';
 import { useToday } from '../../hooks/useToday';
 import { useWeekPicker } from '../../hooks/useWeekPicker';
 import type { TabRouteProps } from '../../navigation/routes';
-import NightRow from './NightRow';
+import NightList from './NightList';
 import { useScrollToToday } from './useScrollToToday';
 import { useWeekMenu } from './useWeekMenu';
 import WeekPager from './WeekPager';
@@ -41,7 +40,6 @@ export default function WeekScreen({
 
   const nightsQuery = useNightsInContext(weekStartDate, DAYS_PER_WEEK);
   const openWeekMenu = useWeekMenu(weekStartDate);
-  const openNightMenu = useNightMenu();
   const pickWeek = useWeekPicker();
   const requirePro = useProGate();
   const { scrollViewRef, measureViewport, measureTodayRow } =
@@ -106,21 +104,11 @@ export default function WeekScreen({
                     onPress={() => showWeek(today)}
                   />
                 )}
-                {nights.map((night, dayIndex) => (
-                  <NightRow
-                    // A new key makes the row that becomes today report its layout.
-                    key={night.date === today ? today : dayIndex}
-                    night={night}
-                    today={today}
-                    onLayout={
-                      night.date === today ? measureTodayRow : undefined
-                    }
-                    onPress={() =>
-                      navigation.navigate('NightEditor', { date: night.date })
-                    }
-                    onOpenMenu={() => openNightMenu(night)}
-                  />
-                ))}
+                <NightList
+                  nights={nights}
+                  today={today}
+                  onTodayLayout={measureTodayRow}
+                />
               </View>
             )}
           </QueryBoundary>

@@ -1,4 +1,4 @@
-import { type ComponentRef, type RefObject, useRef } from 'react';
+import { type ComponentRef, type RefObject, useMemo, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import {
   TAB_BAR_HEIGHT,
@@ -23,34 +23,36 @@ export function useScrollToToday(today: LocalDate): ScrollToToday {
   const todayRow = useRef<{ date: LocalDate; bottom: number }>(null);
   const scrolledDate = useRef<LocalDate>(null);
 
-  // The two layout events arrive in either order.
-  function scrollToRow(): void {
-    if (
-      viewportHeight.current === 0 ||
-      todayRow.current?.date !== today ||
-      scrolledDate.current === today
-    ) {
-      return;
+  return useMemo(() => {
+    // The two layout events arrive in either order.
+    function scrollToRow(): void {
+      if (
+        viewportHeight.current === 0 ||
+        todayRow.current?.date !== today ||
+        scrolledDate.current === today
+      ) {
+        return;
+      }
+      scrolledDate.current = today;
+      scrollViewRef.current?.scrollTo({
+        y: Math.max(
+          todayRow.current.bottom + bottomOffset - viewportHeight.current,
+          0,
+        ),
+        animated: false,
+      });
     }
-    scrolledDate.current = today;
-    scrollViewRef.current?.scrollTo({
-      y: Math.max(
-        todayRow.current.bottom + bottomOffset - viewportHeight.current,
-        0,
-      ),
-      animated: false,
-    });
-  }
 
-  return {
-    scrollViewRef,
-    measureViewport({ nativeEvent: { layout } }) {
-      viewportHeight.current = layout.height;
-      scrollToRow();
-    },
-    measureTodayRow({ nativeEvent: { layout } }) {
-      todayRow.current = { date: today, bottom: layout.y + layout.height };
-      scrollToRow();
-    },
-  };
+    return {
+      scrollViewRef,
+      measureViewport({ nativeEvent: { layout } }) {
+        viewportHeight.current = layout.height;
+        scrollToRow();
+      },
+      measureTodayRow({ nativeEvent: { layout } }) {
+        todayRow.current = { date: today, bottom: layout.y + layout.height };
+        scrollToRow();
+      },
+    };
+  }, [bottomOffset, today]);
 }
