@@ -32,7 +32,7 @@ export const GROUP_DEFAULTS: Record<
   red_meat: {
     category: 'meat',
     cookMinutesRaw: 10,
-    rawPreparation: { verb: 'slice', suffix: 'into thin strips' },
+    rawPreparation: { verb: 'slice', suffix: 'into strips' },
   },
   bone_in_meat: {
     category: 'meat',
@@ -45,7 +45,7 @@ export const GROUP_DEFAULTS: Record<
   stewing_meat: {
     category: 'meat',
     gramsPerPiece: 150,
-    cookMinutesRaw: 50,
+    cookMinutesRaw: 36,
     doneness: 'tender and cooked through',
     methods: ['simmer'],
     needsWater: true,
@@ -98,7 +98,8 @@ export const GROUP_DEFAULTS: Record<
     usualState: 'cooked',
     gramsPerPiece: 110,
     cookMinutesRaw: 6,
-    ...prepareBothStates('drain and flake'),
+    rawPreparation: { verb: 'cut', suffix: 'into chunks' },
+    cookedPreparation: { verb: 'drain and flake' },
   },
   shellfish: {
     category: 'fish',

@@ -1,7 +1,7 @@
 import type { Ingredient } from './ingredients';
 import type { Basic } from './types';
 
-const PREPARATION_MINUTES = 5;
+export const PREPARATION_MINUTES = 5;
 const MINUTES_PER_COOKED_ITEM = 3;
 /** Raw foods cook in parallel, so their sum is capped at this multiple of the slowest. */
 const PARALLEL_COOKING_FACTOR = 1.5;

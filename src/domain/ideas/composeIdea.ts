@@ -60,12 +60,17 @@ function createIdeaItem({ item }: Ingredient): IdeaItem {
 export function composeIdea(
   candidate: Candidate,
   { style, allIngredients, exclusions }: IdeaContext,
+  earlierTitles: string[],
 ): Idea | undefined {
   const { dish, ingredients, kcal, method, omissions } = candidate;
   const minutes = calculateMinutes(ingredients);
   const tasks = scheduleTasks(candidate, minutes);
-  const title = tasks && writeTitle(candidate, style.adjective);
-  if (!tasks || !title) {
+  if (!tasks) {
+    return undefined;
+  }
+  const seasoning = style.getSeasoning(ingredients);
+  const title = writeTitle(candidate, seasoning.adjective, earlierTitles);
+  if (!title) {
     return undefined;
   }
 
@@ -74,10 +79,16 @@ export function composeIdea(
   const basicPhrases = Object.fromEntries(
     basics.map(basic => [
       basic.name,
-      `${formatBasicAmount(basic)} ${basic.name === 'seasoning' ? style.seasoningPhrase : basic.name}`,
+      `${formatBasicAmount(basic)} ${basic.name === 'seasoning' ? seasoning.phrase : basic.name}`,
     ]),
   );
-  const text = writeSteps({ candidate, tasks, basicPhrases, allIngredients });
+  const text = writeSteps({
+    candidate,
+    tasks,
+    basicPhrases,
+    allIngredients,
+    isGroundSpice: seasoning.isGroundSpice,
+  });
   if (!text) {
     return undefined;
   }
@@ -90,7 +101,7 @@ export function composeIdea(
     presentation: dish.presentation,
     ...text,
     basics,
-    seasoningLabel: style.seasoningLabel,
+    seasoningLabel: seasoning.label,
     items: ingredients.map(createIdeaItem),
     omittedItems: allIngredients
       .filter(ingredient => !ingredients.includes(ingredient))

@@ -44,8 +44,8 @@ it.each([
   ['needs_soaking', [buildItem('chickpeas', 1, 'raw')], ['chickpeas']],
   [
     'exceeds_time_limit',
-    [buildItem('whole chicken'), buildItem('potato', 3)],
-    ['whole chicken'],
+    [buildItem('brisket'), buildItem('potato', 3)],
+    ['brisket'],
   ],
   ['too_much_food', [buildItem('chickpeas', 20)], ['chickpeas']],
   ['not_a_dinner', [buildItem('banana', 2), buildItem('honey')], ['bananas']],

@@ -16,6 +16,8 @@ const MAX_MAIN_COUNT = 8;
 const MAX_FLAVOURING_COUNT = 5;
 /** More raw meat or fish than this crowds a pan, and no longer cooks in its usual time. */
 const MAX_FRIED_PROTEIN_GRAMS = 900;
+/** More raw food than this steams in a wok. */
+const MAX_STIR_FRIED_GRAMS = 1000;
 /** A dozen eggs. More would not set in the minutes that the formula allows. */
 const MAX_EGG_GRAMS = 600;
 
@@ -37,6 +39,8 @@ export interface Candidate {
   mainCount: number;
   kcal: number;
   hasUnusualPair: boolean;
+  /** Whether the steps may take the minutes that heating the oven or grill needs. */
+  isRushed: boolean;
 }
 
 function isRequirementMet(
@@ -75,6 +79,14 @@ function fitsCookware(
   return (
     sumMainGrams(ingredients) <= maxGrams &&
     sumMainGrams(rawEggs) <= MAX_EGG_GRAMS &&
+    !(
+      method === 'stir_fry' &&
+      sumMainGrams(
+        ingredients.filter(
+          ({ mustCook, food }) => mustCook && !food.needsWater,
+        ),
+      ) > MAX_STIR_FRIED_GRAMS
+    ) &&
     !(isFried && sumMainGrams(rawProteins) > MAX_FRIED_PROTEIN_GRAMS)
   );
 }
@@ -123,8 +135,10 @@ function findCostliestIngredient(ingredients: Ingredient[]): Ingredient {
 export function fitDish(
   dish: Dish,
   available: Ingredient[],
-  { maxMinutes, pairingTable, getRoutes }: FitOptions,
+  options: FitOptions,
+  allowsUnusualPairs = dish.allowsUnusualPairs,
 ): Candidate | undefined {
+  const { maxMinutes, pairingTable, getRoutes } = options;
   const essentials: Ingredient[] = [];
   for (const { foods } of dish.requires) {
     const essential = available.find(ingredient =>
@@ -137,8 +151,8 @@ export function fitDish(
   }
 
   // An unusual pair or a second protein is worthwhile only if one dish could use everything.
-  const isShortList = countMainFoods(available) <= MAX_MAIN_COUNT;
-  const allowsUnusualPairs = dish.allowsUnusualPairs && isShortList;
+  const availableMainCount = countMainFoods(available);
+  const isShortList = availableMainCount <= MAX_MAIN_COUNT;
   const usualProteinCount = isShortList ? 2 : 1;
   const possibleRoutes = getRoutes(dish);
   const routes: Routes = new Map();
@@ -151,7 +165,8 @@ export function fitDish(
       ratePairing(ingredient, compatible, pairingTable, usualProteinCount);
     if (
       actions &&
-      (pairing === 'good' || (pairing === 'unusual' && allowsUnusualPairs))
+      (pairing === 'good' ||
+        (pairing === 'unusual' && allowsUnusualPairs && isShortList))
     ) {
       routes.set(ingredient, actions);
       compatible.push(ingredient);
@@ -175,6 +190,13 @@ export function fitDish(
     }
   }
 
+  const mainCount = countMainFoods(ingredients);
+  const hasUnusualPair = unusualIngredients.some(ingredient =>
+    ingredients.includes(ingredient),
+  );
+  if (hasUnusualPair && mainCount < availableMainCount) {
+    return fitDish(dish, available, options, false);
+  }
   if (
     !fitsCookware(dish, ingredients) ||
     !dish.requires.every(requirement =>
@@ -192,10 +214,9 @@ export function fitDish(
     ingredients: ingredients.sort(compareIngredients),
     routes,
     omissions,
-    mainCount: countMainFoods(ingredients),
+    mainCount,
     kcal: calculateKcal(ingredients),
-    hasUnusualPair: unusualIngredients.some(ingredient =>
-      ingredients.includes(ingredient),
-    ),
+    hasUnusualPair,
+    isRushed: false,
   };
 }

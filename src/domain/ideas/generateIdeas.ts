@@ -1,14 +1,14 @@
 import type { ConfirmedItem } from '../foods/types';
 import { calculateMinutes } from './amounts';
 import { composeIdea, type IdeaContext } from './composeIdea';
-import { SHARED_DISHES } from './dishes';
+import { CLASSIC_DISHES, SHARED_DISHES } from './dishes';
 import { fitDish, type Candidate, type FitOptions } from './fitDish';
 import {
   createIngredients,
   needsSoaking,
   type Ingredient,
 } from './ingredients';
-import { isDinner } from './isDinner';
+import { isDinner, isSubstantial } from './isDinner';
 import { createPairingTable } from './pairings';
 import { rankCandidates } from './rankCandidates';
 import { createRouter } from './routes';
@@ -36,33 +36,31 @@ function findExclusions(
   return exclusions;
 }
 
-/** Refits `candidate` so that, where it must omit foods, it keeps those that `chosen` do not use. */
+/** Refits `candidate` so that, where it must omit foods, it keeps `unusedFoods`. */
 function preferUnusedFoods(
   candidate: Candidate,
-  chosen: Candidate[],
+  unusedFoods: Ingredient[],
   available: Ingredient[],
   options: FitOptions,
 ): Candidate | undefined {
-  const unused = available.filter(
+  const omitsUsableFood = unusedFoods.some(
     ingredient =>
-      ingredient.isMain &&
-      !chosen.some(({ ingredients }) => ingredients.includes(ingredient)),
+      options.getRoutes(candidate.dish).has(ingredient) &&
+      !candidate.ingredients.includes(ingredient),
   );
-  if (
-    chosen.length === 0 ||
-    unused.every(ingredient => candidate.ingredients.includes(ingredient))
-  ) {
+  if (!omitsUsableFood) {
     return undefined;
   }
   const variant = fitDish(
     candidate.dish,
-    [...new Set([...unused, ...available])],
+    [...new Set([...unusedFoods, ...available])],
     options,
   );
   const isEquivalent =
     variant?.mainCount === candidate.mainCount &&
-    variant.hasUnusualPair === candidate.hasUnusualPair &&
-    isDinner(variant.ingredients);
+    !variant.hasUnusualPair &&
+    isDinner(variant.ingredients) &&
+    isSubstantial(variant.ingredients);
   return isEquivalent ? variant : undefined;
 }
 
@@ -76,25 +74,57 @@ function composeBestIdeas(
   const untried = new Set(candidates);
   const chosen: Candidate[] = [];
   const ideas: Idea[] = [];
-  let queue = rankCandidates(candidates, chosen, context.style);
-  while (queue.length > 0 && ideas.length < MAX_IDEA_COUNT) {
-    const [candidate, ...runnersUp] = queue;
-    untried.delete(candidate);
-    queue = runnersUp;
-    for (const variant of [
-      preferUnusedFoods(candidate, chosen, available, options),
-      candidate,
-    ]) {
-      const idea = variant && composeIdea(variant, context);
-      if (idea && !ideas.some(({ title }) => title === idea.title)) {
-        chosen.push(variant);
-        ideas.push(idea);
-        queue = rankCandidates([...untried], chosen, context.style);
-        break;
+
+  function composeNextIdea(): [Candidate, Idea] | undefined {
+    const titles = ideas.map(({ title }) => title);
+    const unusedFoods = available.filter(
+      ingredient =>
+        ingredient.isMain &&
+        !chosen.some(({ ingredients }) => ingredients.includes(ingredient)),
+    );
+    for (const candidate of rankCandidates(
+      [...untried],
+      chosen,
+      unusedFoods,
+      context.style,
+    )) {
+      untried.delete(candidate);
+      const refitted =
+        chosen.length > 0 &&
+        preferUnusedFoods(candidate, unusedFoods, available, options);
+      for (const variant of refitted ? [refitted, candidate] : [candidate]) {
+        const idea = composeIdea(variant, context, titles);
+        if (idea) {
+          return [variant, idea];
+        }
       }
     }
+    return undefined;
+  }
+
+  while (ideas.length < MAX_IDEA_COUNT) {
+    const next = composeNextIdea();
+    if (!next) {
+      break;
+    }
+    chosen.push(next[0]);
+    ideas.push(next[1]);
   }
   return ideas;
+}
+
+/** Adds a rushed copy of each fullest candidate, so that a lack of preheating time never omits a food. */
+function addRushedCandidates(candidates: Candidate[]): Candidate[] {
+  const maxMainCount = Math.max(
+    ...candidates.map(({ mainCount }) => mainCount),
+  );
+  return candidates.concat(
+    candidates
+      .filter(
+        ({ mainCount, dish }) => mainCount === maxMainCount && dish.preheatText,
+      )
+      .map(candidate => ({ ...candidate, isRushed: true })),
+  );
 }
 
 function countMainItems({ items }: Idea): number {
@@ -131,14 +161,16 @@ export function generateIdeas(
     pairingTable: createPairingTable(available),
     getRoutes: createRouter(available),
   };
-  const candidates = [...style.dishes, ...SHARED_DISHES]
+  const candidates = [
+    ...new Set([...style.dishes, ...CLASSIC_DISHES, ...SHARED_DISHES]),
+  ]
     .flatMap(dish => fitDish(dish, available, options) ?? [])
     .filter(
       ({ ingredients, mainCount }) =>
         isDinner(ingredients) && (mainCount > 1 || !isFiltered),
     );
 
-  return composeBestIdeas(candidates, available, options, {
+  return composeBestIdeas(addRushedCandidates(candidates), available, options, {
     style,
     allIngredients,
     exclusions,

@@ -1,11 +1,18 @@
-import { sumMainGrams } from './amounts';
 import {
+  BOILED_EGGS,
+  BREAD,
+  CHEESES,
+  CHIPS,
   EGGS,
+  FLATBREADS,
   MEAT_ALTERNATIVES,
   NOODLES,
   PASTA,
   POTATOES,
+  PROTEINS,
   PULSES,
+  READY_MEALS,
+  STARCHES,
 } from './dishes/foodSets';
 import type { Ingredient } from './ingredients';
 import { combineSelectors, isSelected, selectGroups } from './selectors';
@@ -26,11 +33,11 @@ const STANDALONE_FOODS = combineSelectors(
   PULSES,
   PASTA,
   NOODLES,
+  READY_MEALS,
   selectGroups(
     'poultry',
     'red_meat',
     'bone_in_meat',
-    'stewing_meat',
     'mince',
     'patty',
     'sausage',
@@ -39,35 +46,37 @@ const STANDALONE_FOODS = combineSelectors(
     'oily_fish',
     'shellfish',
     'lentil',
-    'root',
     'squash',
-    'floret',
-    'soft_vegetable',
-    'mushroom',
     'tinned_tomato',
     'mash',
-    'saucy_dish',
-    'soup',
-    'grain_dish',
-    'baked_dish',
     'finger_food',
   ),
 );
 
-/** The least weight at which one vegetable is more than a side dish. */
-const MIN_LONE_VEGETABLE_GRAMS = 150;
+const SUBSTANTIAL_FOODS = combineSelectors(
+  STANDALONE_FOODS,
+  PROTEINS,
+  BOILED_EGGS,
+  CHEESES,
+  STARCHES,
+  CHIPS,
+  BREAD,
+  FLATBREADS,
+);
 
 /** Whether `ingredients` amount to a dinner: two main foods, or one that can stand alone. */
 export function isDinner(ingredients: Ingredient[]): boolean {
   const mains = ingredients.filter(
     ingredient => ingredient.isMain && !isSelected(ingredient, ACCOMPANIMENTS),
   );
-  if (mains.length !== 1) {
-    return mains.some(({ food }) => food.category !== 'fruit');
-  }
-  return (
-    isSelected(mains[0], STANDALONE_FOODS) &&
-    (mains[0].food.category !== 'vegetable' ||
-      sumMainGrams(mains) >= MIN_LONE_VEGETABLE_GRAMS)
+  return mains.length === 1
+    ? isSelected(mains[0], STANDALONE_FOODS)
+    : mains.some(({ food }) => food.category !== 'fruit');
+}
+
+/** Whether `ingredients` include a protein or a starch. */
+export function isSubstantial(ingredients: Ingredient[]): boolean {
+  return ingredients.some(ingredient =>
+    isSelected(ingredient, SUBSTANTIAL_FOODS),
   );
 }

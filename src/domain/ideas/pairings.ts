@@ -1,13 +1,19 @@
 import {
+  BREAD,
   CHEESES,
   CURED_MEATS,
+  DRY_LENTILS,
   FISH,
+  FLATBREADS,
+  GRAINS,
+  INDIAN_MEALS,
   MASH,
   MEAT,
   NOODLES,
   PASTA,
   POTATOES,
   PROTEINS,
+  READY_MEALS,
   SALAD,
   SALAD_FRUIT,
   SEAFOOD,
@@ -29,12 +35,6 @@ type Pairing = 'good' | 'unusual' | 'incompatible';
 /** For each ingredient, the others with which it does not pair well. */
 export type PairingTable = Map<Ingredient, Map<Ingredient, Pairing>>;
 
-const READY_MEALS = selectGroups(
-  'saucy_dish',
-  'soup',
-  'grain_dish',
-  'baked_dish',
-);
 const DOMINANT_SAUCES = selectGroups('cooking_sauce', 'stir_in_sauce');
 const CONDIMENTS = selectGroups('table_sauce', 'cold_sauce');
 
@@ -53,6 +53,8 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
     'incompatible',
     FISH,
     selectGroups(
+      'poultry',
+      'bone_in_meat',
       'mince',
       'patty',
       'offal',
@@ -72,23 +74,38 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
     selectGroups('sauced_bean'),
     combineSelectors(SEAFOOD, NOODLES, PASTA),
   ],
+  ['incompatible', selectGroups('tinned_fish'), selectGroups('sausage')],
   ['incompatible', MASH, STARCHES],
-  // Couscous is steeped and the others are boiled, and the water can be used only once.
   [
     'incompatible',
-    selectRaw('couscous'),
-    selectRaw(
-      'couscous',
-      'lentil',
-      'rice',
-      'whole_grain',
-      'short_pasta',
-      'long_pasta',
-      'filled_pasta',
-      'gnocchi',
-      'noodle',
+    combineSelectors(
+      selectGroups('baked_dish'),
+      selectFoods('pizza', 'pepperoni_pizza', 'margherita_pizza'),
+    ),
+    combineSelectors(FLATBREADS, BREAD, STARCHES),
+  ],
+  [
+    'incompatible',
+    selectGroups('cooked_potato'),
+    combineSelectors(STARCHES, selectGroups('lentil')),
+  ],
+  ['incompatible', selectGroups('couscous'), STARCHES],
+  [
+    'incompatible',
+    selectGroups('flatbread'),
+    combineSelectors(FLATBREADS, BREAD, PASTA, NOODLES),
+  ],
+  [
+    'incompatible',
+    INDIAN_MEALS,
+    combineSelectors(
+      CHEESES,
+      CURED_MEATS,
+      selectGroups('sausage', 'red_meat', 'mince'),
     ),
   ],
+  // Couscous is steeped and lentils are boiled, and the water can be used only once.
+  ['incompatible', selectRaw('couscous'), DRY_LENTILS],
   ['unusual', STARCHES],
   [
     'unusual',
@@ -118,11 +135,19 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
     selectGroups('melting_cheese'),
   ],
   ['unusual', POTATOES, combineSelectors(PASTA, NOODLES, MASH)],
+  ['unusual', FISH, selectGroups('red_meat', 'sausage', 'frying_cheese')],
   [
     'unusual',
-    FISH,
-    selectGroups('poultry', 'red_meat', 'bone_in_meat', 'sausage'),
+    selectGroups('tinned_fish'),
+    combineSelectors(CURED_MEATS, SEAFOOD),
   ],
+  [
+    'unusual',
+    selectGroups('red_meat', 'mince', 'stewing_meat'),
+    selectGroups('poultry', 'bone_in_meat', 'red_meat'),
+  ],
+  ['unusual', GRAINS, combineSelectors(BREAD, POTATOES)],
+  ['unusual', PASTA, BREAD],
   ['unusual', selectGroups('sauced_bean'), SALAD],
   [
     'unusual',

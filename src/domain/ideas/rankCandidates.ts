@@ -1,30 +1,34 @@
-import { HOT_SIDES } from './dishes/foodSets';
+import { FILLINGS, HOT_SIDES, READY_MEALS } from './dishes/foodSets';
 import type { Candidate } from './fitDish';
+import type { Ingredient } from './ingredients';
+import { isSubstantial } from './isDinner';
 import { isSideDish } from './routes';
 import { isSelected } from './selectors';
 import type { StyleProfile } from './styles';
 
 /** An idea uses at least this fraction of the best idea's main food count. */
 const MIN_MAIN_FRACTION = 2 / 3;
-/** Beyond this many ideas, a shared dish must use as much as the best or use something new. */
+/** Beyond this many ideas, another must be as good as the first or use a food that none does. */
 const SUFFICIENT_IDEA_COUNT = 3;
-/** An idea that omits food and falls below this is only a side dish. */
-const MIN_PARTIAL_IDEA_KCAL = 250;
+/** Below this, an idea that omits food or has only vegetables is a side dish. */
+const MIN_DINNER_KCAL = 250;
+
+/** Scores a candidate. Higher is better. */
+type Criterion = (candidate: Candidate) => number;
 
 function getFamily({ dish }: Candidate): string {
   return dish.family ?? dish.key;
 }
 
-/** Counts the main foods that `candidate` could use and that no chosen candidate does. */
-function countUncoveredFoods(
-  candidate: Candidate,
-  chosen: Candidate[],
+/** Counts the foods of `unusedFoods` that `candidate` could use. */
+function countUsableFoods(
+  { routes, omissions }: Candidate,
+  unusedFoods: Ingredient[],
 ): number {
-  return [...candidate.routes.keys()].filter(
+  return unusedFoods.filter(
     ingredient =>
-      ingredient.isMain &&
-      candidate.omissions.get(ingredient) !== 'exceeds_time_limit' &&
-      !chosen.some(({ ingredients }) => ingredients.includes(ingredient)),
+      routes.has(ingredient) &&
+      omissions.get(ingredient) !== 'exceeds_time_limit',
   ).length;
 }
 
@@ -36,77 +40,133 @@ function countSides({ ingredients, routes }: Candidate): number {
   ).length;
 }
 
+function isFallback(
+  { dish }: Candidate,
+  { builtInStyle }: StyleProfile,
+): boolean {
+  const isForeign =
+    builtInStyle && dish.homeStyles && !dish.homeStyles.includes(builtInStyle);
+  return Boolean(dish.fallbackFor || isForeign);
+}
+
+function isRepeat(candidate: Candidate, chosen: Candidate[]): boolean {
+  const family = getFamily(candidate);
+  return chosen.some(
+    other =>
+      getFamily(other) === family ||
+      (candidate.dish.fallbackFor?.includes(getFamily(other)) &&
+        other.mainCount >= candidate.mainCount),
+  );
+}
+
+/** Whether `candidate`, which uses less than `best`, is merely what would be served beside it. */
+function isSideDishOf(
+  best: Candidate,
+  { ingredients, kcal }: Candidate,
+): boolean {
+  const [leadFood] = best.ingredients;
+  const omitsReadyMeal =
+    isSelected(leadFood, READY_MEALS) && !ingredients.includes(leadFood);
+  return (
+    kcal < MIN_DINNER_KCAL ||
+    !isSubstantial(ingredients) ||
+    (omitsReadyMeal &&
+      !ingredients.some(
+        ingredient =>
+          isSelected(ingredient, FILLINGS) ||
+          isSelected(ingredient, READY_MEALS),
+      ))
+  );
+}
+
 function isWorthOffering(
   candidate: Candidate,
   chosen: Candidate[],
+  unusedFoods: Ingredient[],
   style: StyleProfile,
 ): boolean {
   if (chosen.length === 0) {
     return true;
   }
-  const bestMainCount = chosen[0].mainCount;
-  const isRepeat = chosen.some(
-    other =>
-      getFamily(other) === getFamily(candidate) ||
-      (candidate.dish.fallbackFor?.includes(getFamily(other)) &&
-        other.mainCount >= candidate.mainCount) ||
-      (other.hasUnusualPair && candidate.hasUnusualPair),
-  );
-  const isMeagre =
-    candidate.mainCount < bestMainCount &&
-    candidate.kcal < MIN_PARTIAL_IDEA_KCAL;
-  const isPadding =
-    chosen.length >= SUFFICIENT_IDEA_COUNT &&
-    (candidate.dish.fallbackFor || candidate.mainCount < bestMainCount) &&
-    !style.dishes.includes(candidate.dish) &&
-    countUncoveredFoods(candidate, chosen) === 0;
+  const [best] = chosen;
+  const isPartial = candidate.mainCount < best.mainCount;
+  if (
+    (candidate.isRushed &&
+      countUsableFoods(candidate, unusedFoods) < candidate.mainCount) ||
+    (candidate.kcal < MIN_DINNER_KCAL &&
+      !isSubstantial(candidate.ingredients)) ||
+    candidate.hasUnusualPair ||
+    candidate.mainCount < best.mainCount * MIN_MAIN_FRACTION ||
+    isRepeat(candidate, chosen) ||
+    (isPartial && isSideDishOf(best, candidate))
+  ) {
+    return false;
+  }
   return (
-    !isRepeat &&
-    !isPadding &&
-    !isMeagre &&
-    candidate.mainCount >= bestMainCount * MIN_MAIN_FRACTION
+    chosen.length < SUFFICIENT_IDEA_COUNT ||
+    countUsableFoods(candidate, unusedFoods) > 0 ||
+    (!isPartial &&
+      !isFallback(candidate, style) &&
+      isSubstantial(candidate.ingredients))
   );
 }
 
-/** Returns the ranking criteria of `candidate`, most significant first. Higher is better. */
-function scoreCandidate(
-  candidate: Candidate,
+/** Returns the ranking criteria, most significant first. */
+function listCriteria(
   chosen: Candidate[],
+  unusedFoods: Ingredient[],
   style: StyleProfile,
-): number[] {
+): Criterion[] {
   return [
     // Once there are enough ideas, food that none of them uses comes first.
-    chosen.length >= SUFFICIENT_IDEA_COUNT
-      ? countUncoveredFoods(candidate, chosen)
-      : 0,
-    candidate.mainCount,
-    Number(candidate.method === style.preferredMethod),
-    Number(!candidate.hasUnusualPair),
-    Number(!candidate.dish.fallbackFor),
-    candidate.ingredients.length,
-    Number(style.dishes.includes(candidate.dish)),
-    -chosen.filter(({ method }) => method === candidate.method).length,
-    -countSides(candidate),
+    candidate =>
+      chosen.length >= SUFFICIENT_IDEA_COUNT
+        ? countUsableFoods(candidate, unusedFoods)
+        : 0,
+    ({ mainCount }) => mainCount,
+    ({ method }) => Number(method === style.preferredMethod),
+    ({ ingredients }) => Number(isSelected(ingredients[0], READY_MEALS)),
+    ({ hasUnusualPair }) => Number(!hasUnusualPair),
+    ({ isRushed }) => Number(!isRushed),
+    candidate => Number(!isFallback(candidate, style)),
+    ({ ingredients }) => ingredients.length,
+    ({ dish }) => Number(style.dishes.includes(dish)),
+    candidate =>
+      -chosen.filter(({ method }) => method === candidate.method).length,
+    ({ dish }) => Number(dish.isClassic ?? false),
+    candidate => -countSides(candidate),
   ];
 }
 
-function compareScores(a: number[], b: number[]): number {
-  const index = a.findIndex((value, position) => value !== b[position]);
-  return index === -1 ? 0 : b[index] - a[index];
+/** Yields `candidates` best first. A criterion is evaluated only for the ties that are reached. */
+function* orderByCriteria(
+  candidates: Candidate[],
+  criteria: Criterion[],
+): Generator<Candidate> {
+  if (candidates.length <= 1 || criteria.length === 0) {
+    yield* candidates;
+    return;
+  }
+  const scores = candidates.map(criteria[0]);
+  for (const score of [...new Set(scores)].sort((a, b) => b - a)) {
+    yield* orderByCriteria(
+      candidates.filter((_, index) => scores[index] === score),
+      criteria.slice(1),
+    );
+  }
 }
 
-/** Returns the candidates that are worth offering after `chosen`, best first. */
+/** Returns the candidates that are worth offering after `chosen`, which leave `unusedFoods`, best first. */
 export function rankCandidates(
   candidates: Candidate[],
   chosen: Candidate[],
+  unusedFoods: Ingredient[],
   style: StyleProfile,
-): Candidate[] {
-  return candidates
-    .filter(candidate => isWorthOffering(candidate, chosen, style))
-    .map(candidate => ({
-      candidate,
-      score: scoreCandidate(candidate, chosen, style),
-    }))
-    .sort((a, b) => compareScores(a.score, b.score))
-    .map(({ candidate }) => candidate);
+): Iterable<Candidate> {
+  return orderByCriteria(
+    candidates.filter(candidate =>
+      isWorthOffering(candidate, chosen, unusedFoods, style),
+    ),
+    listCriteria(chosen, unusedFoods, style),
+  );
 }

@@ -40,3 +40,10 @@ export function isSelected(
 export function filterByState(selector: Selector, state: FoodState): Selector {
   return new Set([...selector].filter(tag => tag.startsWith(`${state} `)));
 }
+
+export function subtractSelector(
+  selector: Selector,
+  excluded: Selector,
+): Selector {
+  return new Set([...selector].filter(entry => !excluded.has(entry)));
+}

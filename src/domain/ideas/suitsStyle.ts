@@ -16,9 +16,9 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
   ],
   [
     selectFoods('yoghurt', 'greek_yoghurt', 'soured_cream'),
-    ['indian', 'mexican', 'mediterranean'],
+    ['italian', 'indian', 'mexican', 'british', 'mediterranean'],
   ],
-  [selectFoods('mayonnaise'), ['mexican', 'british', 'mediterranean']],
+
   [
     combineSelectors(
       selectGroups('stir_fry_sauce'),
@@ -61,7 +61,6 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
     selectFoods(
       'curry_paste',
       'raita',
-      'mango_chutney',
       'green_chutney',
       'lime_pickle',
       'garam_masala',
@@ -79,20 +78,17 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
     ['indian'],
   ],
   [
-    selectFoods(
-      'pesto',
-      'red_pesto',
-      'veggie_pesto',
-      'tapenade',
-      'anchovy_paste',
-      'aioli',
-      'caper',
-      'marsala',
-    ),
+    selectFoods('tapenade', 'anchovy_paste', 'aioli', 'caper', 'marsala'),
     ['italian', 'mediterranean'],
   ],
   [
     selectFoods(
+      'pesto',
+      'red_pesto',
+      'veggie_pesto',
+      'gravy',
+      'veggie_gravy',
+      'gravy_granule',
       'pasta_sauce',
       'pizza_sauce',
       'cheese_sauce',
@@ -120,9 +116,6 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
   ],
   [
     selectFoods(
-      'gravy',
-      'veggie_gravy',
-      'gravy_granule',
       'yeast_extract',
       'brown_sauce',
       'ketchup',

@@ -54,6 +54,7 @@ export const WHOLE_CHOPS: Cut = [
 ];
 
 export const OVEN_CUTS: Cut[] = [
+  [selectFoods('carrot'), { verb: 'thinly slice' }],
   [
     combineSelectors(RAW_POTATOES, ROOTS),
     { verb: 'cut', suffix: 'into small cubes' },
@@ -66,7 +67,7 @@ export const OVEN_CUTS: Cut[] = [
     ),
     { verb: 'cut', suffix: 'into chunks' },
   ],
-  [selectRaw('onion', 'cabbage'), { verb: 'thickly slice' }],
+  [selectRaw('onion', 'cabbage'), { verb: 'slice' }],
   [selectRaw('mushroom', 'tomato'), { verb: 'halve' }],
   [combineSelectors(RAW_FISH, selectRaw('sausage')), null],
 ];

@@ -98,7 +98,18 @@ const TOUGH_GREENS = selectFoods(
 );
 export const ROOTS = selectRaw('root', 'squash');
 export const RAW_POTATOES = selectRaw('potato');
-export const COOKED_POTATOES = selectCooked('potato', 'cooked_potato');
+/** Chips go soggy in a mixed dish, so they are not among the potatoes. */
+export const CHIPS = selectFoods('chip', 'oven_chip', 'sweet_potato_fries');
+export const COOKED_POTATOES = combineSelectors(
+  selectCooked('potato'),
+  selectFoods(
+    'roast_potato',
+    'potato_wedge',
+    'jacket_potato',
+    'hash_brown',
+    'bombay_potato',
+  ),
+);
 export const POTATOES = combineSelectors(RAW_POTATOES, COOKED_POTATOES);
 export const CRUSHABLE_POTATOES = combineSelectors(
   selectGroups('potato'),
@@ -153,7 +164,44 @@ export const CRUNCHY_TOPPINGS = selectFoods(
   'bombay_mix',
 );
 
+// Dishes that are already made
+export const INDIAN_MEALS = selectFoods(
+  'curry',
+  'chicken_curry',
+  'lamb_curry',
+  'beef_curry',
+  'fish_curry',
+  'prawn_curry',
+  'vegetable_curry',
+  'paneer_curry',
+  'chickpea_curry',
+  'saag_paneer',
+  'saag_aloo',
+  'sabzi',
+  'dal',
+  'keema',
+  'biryani',
+  'vegetable_biryani',
+  'pilau_rice',
+  'khichdi',
+  'sambar',
+  'rasam',
+);
+export const READY_MEALS = selectGroups(
+  'saucy_dish',
+  'soup',
+  'grain_dish',
+  'baked_dish',
+);
+
 // Sauces and spices
+export const GRAVIES = selectFoods('gravy', 'veggie_gravy');
+export const COOKING_CREAMS = selectFoods(
+  'cream',
+  'single_cream',
+  'creme_fraiche',
+  'coconut_cream',
+);
 export const FATS = selectGroups('fat');
 export const FLAVOURINGS = selectGroups(
   'aromatic',
@@ -226,7 +274,7 @@ export const TIME_SENSITIVE_FOODS = combineSelectors(
   STARCHES,
   GREENS,
   RAW_MEAT,
-  selectRaw('floret', 'pod', 'pea', 'shoot'),
+  selectRaw('floret', 'pod', 'pea', 'shoot', 'finger_food'),
 );
 
 export const WOK_VEGETABLES = selectRaw(
@@ -247,7 +295,7 @@ export const WOK_VEGETABLES = selectRaw(
 /** Foods that give a soup its body. */
 export const SOUP_BASES = combineSelectors(
   selectFoods('leek'),
-  selectRaw('bone_in_meat', 'stewing_meat'),
+  selectRaw('bone_in_meat'),
   selectGroups(
     'root',
     'squash',
@@ -293,12 +341,10 @@ export const SOUP_FLAVOURS = combineSelectors(
     'tomato',
     'mince',
     'bone_in_meat',
-    'stewing_meat',
-  ),
-  selectGroups(
     'poultry',
     'sausage',
-    'spring_onion',
+  ),
+  selectGroups(
     'tinned_tomato',
     'stock',
     'bacon',

@@ -36,3 +36,7 @@ export const SHARED_DISHES: Dish[] = [
   ...SALAD_DISHES,
   ...SOUP_DISHES,
 ];
+
+export const CLASSIC_DISHES: Dish[] = Object.values(STYLE_DISHES)
+  .flat()
+  .filter(({ isClassic }) => isClassic);

@@ -1,6 +1,6 @@
 import type { CookingMethod, Preparation } from '../../foods/types';
 import type { Selector } from '../selectors';
-import type { DishPresentation } from '../types';
+import type { BuiltInStyle, DishPresentation } from '../types';
 
 export interface Heat {
   /** A raw food joins the action only if this method suits it. `reheat` suits none that must be cooked. */
@@ -9,6 +9,8 @@ export interface Heat {
   minMinutes?: number;
   /** Added to each food's hob time, because an oven or a larger cut is slower. */
   addedMinutes?: number;
+  /** The least time for raw roots and onions, which soften slowly in dry heat. */
+  minFirmVegetableMinutes?: number;
   /** Added for foods that improve with longer cooking, if the idea's minutes allow it. */
   optionalMinutes?: number;
   /** A `start` action lasts `minMinutes`; the next `finish` action completes its foods. */
@@ -33,6 +35,10 @@ export interface Action {
   text: string;
   /** Replaces `text` while the main pan holds no main food. */
   emptyPanText?: string;
+  /** Replaces a `text` that would leave ground spice uncooked. */
+  groundSpiceText?: string;
+  /** Replaces `text` if nothing is cooked after this action. */
+  finalText?: string;
   /** Makes the action add its foods in batches, slowest first. Used from the second batch on. */
   laterText?: string;
   /** Lets the action run beside the others to fit the minutes. A later action must mention its food. */
@@ -43,6 +49,8 @@ export interface Action {
   otherFoods?: Selector;
   /** Foods that the action also handles if another action accepts them. */
   mentions?: Selector;
+  /** The action is skipped if its foods are less than this fraction of the dish's main weight. */
+  minShare?: number;
   /** Whether the action is written even if its selectors match nothing. */
   isRequired?: boolean;
   /** Whether its foods accompany the dish, so that the title must not name the dish after them. */
@@ -77,7 +85,11 @@ export interface Dish {
   requires: Requirement[];
   /** The most main food, in grams, that the dish's pan, pot or trays hold. */
   maxGrams: number;
-  /** Whether the dish can carry an unusual pairing, such as chicken with salmon. */
+  /** Whether a style's dish is the obvious use of its foods, and so is offered in every style. */
+  isClassic?: boolean;
+  /** The built-in styles that a shared dish suits. In the others it is a fallback. */
+  homeStyles?: BuiltInStyle[];
+  /** Whether the dish can carry an unusual pairing, such as chicken with beef. */
   allowsUnusualPairs?: boolean;
   /** Families that this plain dish resembles. It ranks last, and is offered only if it uses more food than theirs. */
   fallbackFor?: string[];

@@ -1,3 +1,4 @@
+import { sumMainGrams } from '../amounts';
 import type { Action } from '../dishes/types';
 import type { Candidate } from '../fitDish';
 import type { Ingredient } from '../ingredients';
@@ -81,6 +82,13 @@ export function createTasks(
     if (ingredients.length === 0 && isSkippedWithoutFoods(action, tasks)) {
       continue;
     }
+    if (
+      action.minShare &&
+      sumMainGrams(ingredients) <
+        action.minShare * sumMainGrams(candidate.ingredients)
+    ) {
+      continue;
+    }
     const { heat } = action;
     const task: Task = {
       action,
@@ -91,7 +99,12 @@ export function createTasks(
       startsStep: action.startsStep ?? false,
     };
     if (!heat) {
-      tasks.push(task);
+      const previous: Task | undefined = tasks[tasks.length - 1];
+      if (previous?.pattern === task.pattern) {
+        previous.ingredients.push(...ingredients);
+      } else {
+        tasks.push(task);
+      }
       continue;
     }
 
@@ -125,6 +138,15 @@ export function createTasks(
     if (!heat.isSeparate && ingredients.some(({ isMain }) => isMain)) {
       isPanEmpty = false;
     }
+  }
+  const finalTask = tasks
+    .filter(({ action }) => action.heat && !action.isSide)
+    .pop();
+  if (
+    finalTask?.action.finalText &&
+    finalTask.pattern === finalTask.action.text
+  ) {
+    finalTask.pattern = finalTask.action.finalText;
   }
   return tasks;
 }

@@ -1,4 +1,4 @@
-import { COOKED_POTATOES, HARDY_FOODS } from '../dishes/foodSets';
+import { CHIPS, COOKED_POTATOES, HARDY_FOODS } from '../dishes/foodSets';
 import type { Heat } from '../dishes/types';
 import type { Ingredient } from '../ingredients';
 import { isSelected } from '../selectors';
@@ -15,7 +15,10 @@ function getOptionalMinutes(
   ingredient: Ingredient,
   { method, optionalMinutes = 0 }: Heat,
 ): number {
-  if (isSelected(ingredient, COOKED_POTATOES)) {
+  if (
+    isSelected(ingredient, COOKED_POTATOES) ||
+    isSelected(ingredient, CHIPS)
+  ) {
     return method === 'pan_fry' || method === 'bake' ? CRISPING_MINUTES : 0;
   }
   return isSelected(ingredient, HARDY_FOODS) ? optionalMinutes : 0;
@@ -23,12 +26,16 @@ function getOptionalMinutes(
 
 function getRequiredMinutes(
   { food, grams, isRaw }: Ingredient,
-  { addedMinutes = 0 }: Heat,
+  { addedMinutes = 0, minFirmVegetableMinutes = 0 }: Heat,
 ): number {
   if (isRaw) {
     const bulkMinutes =
       food.group === 'egg' ? Math.floor(grams / GRAMS_PER_EXTRA_EGG_MINUTE) : 0;
-    return food.cookMinutesRaw + bulkMinutes + addedMinutes;
+    const isFirm = food.group === 'root' || food.group === 'onion';
+    return Math.max(
+      food.cookMinutesRaw + bulkMinutes + addedMinutes,
+      isFirm ? minFirmVegetableMinutes : 0,
+    );
   }
   const bulkMinutes = Math.min(
     Math.floor(grams / GRAMS_PER_EXTRA_REHEAT_MINUTE),

@@ -12,11 +12,24 @@ export interface Batch {
 const TOLERANCE_MINUTES = 2;
 /** A food that is not time-sensitive joins a batch if it needs this fraction of the batch's time. */
 const MIN_BATCH_FRACTION = 0.6;
+const MAX_EXCESS_MINUTES = 10;
 
-function canJoinBatch({ ingredients, minutes }: Batch, batch: Batch): boolean {
+function canJoinBatch(
+  { ingredients, minutes }: Batch,
+  batch: Batch,
+  { heat }: Action,
+): boolean {
+  // Raw meat needs the pan to itself at first, in order to brown.
+  const isBrowningMeat =
+    (heat?.method === 'pan_fry' || heat?.method === 'stir_fry') &&
+    batch.ingredients.some(
+      ({ mustCook, food }) => mustCook && food.category === 'meat',
+    );
   return (
     batch.minutes - minutes <= TOLERANCE_MINUTES ||
-    (minutes >= batch.minutes * MIN_BATCH_FRACTION &&
+    (!isBrowningMeat &&
+      batch.minutes - minutes <= MAX_EXCESS_MINUTES &&
+      minutes >= batch.minutes * MIN_BATCH_FRACTION &&
       ingredients.every(
         ingredient =>
           ingredient.isRaw && !isSelected(ingredient, TIME_SENSITIVE_FOODS),
@@ -41,7 +54,7 @@ export function mergeBatches(
   const mergedBatches = [firstBatch];
   for (const batch of sortedBatches) {
     const current = mergedBatches[mergedBatches.length - 1];
-    if (!action.laterText || canJoinBatch(batch, current)) {
+    if (!action.laterText || canJoinBatch(batch, current, action)) {
       current.ingredients.push(...batch.ingredients);
     } else {
       mergedBatches.push({ ...batch, minutes: Math.max(1, batch.minutes) });

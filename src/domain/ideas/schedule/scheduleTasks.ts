@@ -1,5 +1,9 @@
+import { PREPARATION_MINUTES } from '../amounts';
+import { HEAT_GRILL } from '../dishes/actions/oven';
 import type { Candidate } from '../fitDish';
 import { createTasks, type Task } from './createTasks';
+
+const GRILL_PREHEAT_MINUTES = 3;
 
 function sumMinutes(tasks: Task[]): number {
   return tasks.reduce((total, { minutes }) => total + minutes, 0);
@@ -45,19 +49,67 @@ function overlapUnattendedTask(tasks: Task[]): Task[] {
   ];
 }
 
-/** Returns the best schedule of `candidate` whose minutes add up to at most `maxMinutes`, if any. */
+/** Opens the task after an unattended one with "Meanwhile" if it starts on other foods. */
+function markConcurrentTask(tasks: Task[]): Task[] {
+  return tasks.map((task, index) => {
+    const previous: Task | undefined = tasks[index - 1];
+    const isConcurrent =
+      previous?.action.overlap &&
+      previous.startsStep &&
+      task.pattern.includes('{oil');
+    return isConcurrent
+      ? {
+          ...task,
+          pattern: `Meanwhile, ${task.pattern[0].toLowerCase()}${task.pattern.slice(1)}`,
+        }
+      : task;
+  });
+}
+
+/** Returns the wait for the oven or grill. There is none if it heats while the hob is in use. */
+function getPreheatMinutes(
+  { dish, isRushed }: Candidate,
+  tasks: Task[],
+): number {
+  const firstHeat = tasks.find(
+    ({ action }) => action.heat && !action.heat.isSeparate,
+  )?.action.heat;
+  if (isRushed || firstHeat?.method !== 'bake') {
+    return 0;
+  }
+  return dish.preheatText === HEAT_GRILL
+    ? GRILL_PREHEAT_MINUTES
+    : PREPARATION_MINUTES;
+}
+
+/** Returns the best schedule of `candidate` that fits `maxMinutes`, preheating included, if any. */
 export function scheduleTasks(
   candidate: Candidate,
   maxMinutes: number,
 ): Task[] | undefined {
-  const generousTasks = createTasks(candidate, true);
-  if (sumMinutes(generousTasks) <= maxMinutes) {
-    return generousTasks;
+  let overlappedSchedule: Task[] | undefined;
+  for (const includesOptionalMinutes of [true, false]) {
+    const tasks = createTasks(candidate, includesOptionalMinutes);
+    const overlappedTasks = overlapUnattendedTask(tasks);
+    // A side is heated while the dish cooks.
+    const elapsedMinutes =
+      sumMinutes(
+        overlappedTasks.filter(
+          ({ action }) => action.heat?.method !== 'reheat' || !action.isSide,
+        ),
+      ) +
+      (includesOptionalMinutes
+        ? PREPARATION_MINUTES
+        : getPreheatMinutes(candidate, tasks));
+    if (elapsedMinutes > maxMinutes) {
+      continue;
+    }
+    if (sumMinutes(tasks) <= maxMinutes) {
+      return markConcurrentTask(tasks);
+    }
+    if (sumMinutes(overlappedTasks) <= maxMinutes) {
+      overlappedSchedule ??= overlappedTasks;
+    }
   }
-  const minimalTasks = createTasks(candidate, false);
-  return [
-    minimalTasks,
-    overlapUnattendedTask(generousTasks),
-    overlapUnattendedTask(minimalTasks),
-  ].find(tasks => sumMinutes(tasks) <= maxMinutes);
+  return overlappedSchedule;
 }

@@ -86,7 +86,10 @@ export function createMentions(allIngredients: Ingredient[]): Mentions {
       hasBothStates || (!isIntroduced && needsCookedAdjective(ingredient));
     const name = `${needsState ? `${item.state} ` : ''}${formatFoodName(food, item.pieces)}`;
     if (isIntroduced) {
-      return name;
+      // The minutes would not cook a bird that is left whole.
+      return ingredient.isRaw && food.rawPreparation?.verb === 'joint'
+        ? `jointed ${name}`
+        : name;
     }
     const introduction = addCount(name, ingredient);
     introductions.set(ingredient, introduction);

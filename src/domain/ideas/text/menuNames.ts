@@ -3,7 +3,7 @@ import type { FoodGroup } from '../../foods/types';
 import type { Ingredient } from '../ingredients';
 
 /** A menu says `tomato soup` and `beef keema`, whatever the packet says. */
-const PACKAGING_PREFIX = /^(tinned|stir-fry|bone-in|whole|deli) /;
+const PACKAGING_PREFIX = /^(tinned|stir-fry|bone-in|whole|stewing|deli) /;
 const CUT_SUFFIX =
   /^((?!veggie|meat-free).+) (mince|piece|drumstick|leg|wing|thigh|chop|steak|fillet|rib|tikka)$/;
 
@@ -21,7 +21,8 @@ export function formatAttributiveName({ food }: Ingredient): string {
   return formatFoodName({ ...food, unit: null }, 1)
     .replace(PACKAGING_PREFIX, '')
     .replace(CUT_SUFFIX, '$1')
-    .replace(/^mash$/, 'potato');
+    .replace(/^mash$/, 'potato')
+    .replace(/^roast /, '');
 }
 
 /** Returns the name that stands alone in a title: `peas` in `rice with peas`. */
@@ -32,5 +33,7 @@ export function formatMenuName(ingredient: Ingredient): string {
     return formatAttributiveName(ingredient);
   }
   const pieces = PLURAL_GROUPS.includes(food.group) ? 2 : item.pieces;
-  return formatFoodName(food, pieces).replace(PACKAGING_PREFIX, '');
+  return formatFoodName(food, pieces)
+    .replace(PACKAGING_PREFIX, '')
+    .replace(/^tortilla(s?)$/, 'wrap$1');
 }

@@ -1,4 +1,4 @@
-interface Sentence {
+export interface Sentence {
   text: string;
   /** Whether a cook would naturally begin a new step here. */
   startsStep: boolean;

@@ -63,18 +63,26 @@ export function writeDoneness(task: Task, mentions: Mentions): string {
     return '';
   }
   const { heat } = task.action;
-  const named = finished.filter(needsOwnCheck);
+  const checked = finished.filter(needsOwnCheck);
+  // Tofu and halloumi are done by the time that meat or fish beside them is.
+  const meatAndFish = checked.filter(({ food }) => food.doneness !== 'golden');
+  const named = meatAndFish.length > 0 ? meatAndFish : checked;
   // Tomatoes that have cooked down into the liquid can no longer be checked.
   const others = finished.filter(
     ingredient =>
-      !named.includes(ingredient) &&
+      !checked.includes(ingredient) &&
       !(heat?.phase === 'finish' && isSelected(ingredient, TOMATO_BASES)),
   );
   if (named.length + others.length === 0) {
     return heat?.appearance ?? 'piping hot';
   }
   const namedDoneness =
-    named.length > 0 && getSharedDoneness(named, 'cooked through', heat);
+    named.length > 0 &&
+    getSharedDoneness(
+      named,
+      meatAndFish.length > 0 ? 'cooked through' : 'piping hot',
+      heat,
+    );
   const othersDoneness = others.length > 0 && describeOthers(others, heat);
 
   const isSubjectObvious =

@@ -5,17 +5,20 @@ import type { Ingredient } from '../ingredients';
 import type { Task } from '../schedule/createTasks';
 import type { Idea } from '../types';
 import { fillPattern } from './fillPattern';
+import { joinShortSentences } from './joinShortSentences';
 import { createMentions, isPluralSubject } from './mentions';
 import { packSteps } from './packSteps';
 import { writeDoneness } from './writeDoneness';
 import { writePreparation } from './writePreparation';
 
+/** Saves waiting for the water. It is left out if the steps have no room for it. */
+const KETTLE_TEXT = 'Put the kettle on.';
 const SHORT_LIST_ITEM_COUNT = 4;
 const SHORT_LIST_STEP_LENGTH = 160;
 const LONG_LIST_STEP_LENGTH = 240;
 const SMALL_PAN_GRAMS = 600;
 const LARGE_PAN_GRAMS = 1200;
-const GRAMS_PER_TRAY = 1500;
+const GRAMS_PER_TRAY = 1200;
 const CLAUSES_AROUND_COOKING_VERB =
   /^(.+?)(?:,| and) ((?:half cover|cover|baste|cook|fry|stir-fry|toss|roast|bake|grill|simmer|boil),? (?:and|for|on|well) .+)$/;
 
@@ -25,6 +28,7 @@ interface StepsInput {
   /** Each basic with its amount, by name: `{ oil: '30 ml oil' }`. */
   basicPhrases: Record<string, string>;
   allIngredients: Ingredient[];
+  isGroundSpice: boolean;
 }
 
 function formatPan(mainGrams: number): string {
@@ -52,6 +56,7 @@ export function writeSteps({
   tasks,
   basicPhrases,
   allIngredients,
+  isGroundSpice,
 }: StepsInput): Pick<Idea, 'steps' | 'emphasizedPhrases'> | undefined {
   const mentions = createMentions(allIngredients);
   const mainGrams = sumMainGrams(candidate.ingredients);
@@ -84,13 +89,16 @@ export function writeSteps({
   const { preheatText } = candidate.dish;
   const sentences = [
     ...(preheatText ? [preheatText] : []),
+    ...(candidate.method === 'simmer' ? [KETTLE_TEXT] : []),
     ...writePreparation(candidate, mentions),
   ].map(text => ({
     text,
     startsStep: false,
   }));
   for (const task of tasks) {
-    const text = fillPattern(task.pattern, placeholder =>
+    const pattern =
+      (isGroundSpice && task.action.groundSpiceText) || task.pattern;
+    const text = fillPattern(pattern, placeholder =>
       formatList(
         placeholder
           .slice(1, -1)
@@ -106,7 +114,12 @@ export function writeSteps({
     );
   }
 
-  const steps = packSteps(sentences, maxLength);
+  const steps =
+    packSteps(joinShortSentences(sentences), maxLength) ??
+    packSteps(
+      sentences.filter(({ text }) => text !== KETTLE_TEXT),
+      maxLength,
+    );
   return (
     steps && {
       steps,

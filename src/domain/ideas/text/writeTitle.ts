@@ -2,6 +2,7 @@ import { capitalizeText, formatList } from '../../formatText';
 import {
   BREAD,
   CHEESES,
+  CHIPS,
   CURED_MEATS,
   EGGS,
   MASH,
@@ -12,6 +13,7 @@ import {
 } from '../dishes/foodSets';
 import type { Candidate } from '../fitDish';
 import type { Ingredient } from '../ingredients';
+import { memoize } from '../memoize';
 import { isSideDish } from '../routes';
 import {
   combineSelectors,
@@ -24,13 +26,15 @@ import { fillPattern } from './fillPattern';
 import { formatAttributiveName, formatMenuName } from './menuNames';
 
 const MAX_TITLE_LENGTH = 80;
+/** Two lines of an idea card. */
+const PREFERRED_TITLE_LENGTH = 44;
 const MAX_NAMED_FOOD_COUNT = 3;
 const MAX_LIST_LENGTH = 2;
 
 /** What a diner most wants to know about a dish beyond its name, in that order. */
 const EXTRA_PRIORITIES = [
   PROTEINS,
-  combineSelectors(STARCHES, MASH, POTATOES),
+  combineSelectors(STARCHES, MASH, POTATOES, CHIPS),
   selectGroups('egg'),
 ];
 
@@ -119,10 +123,17 @@ function isAlreadyNamed(name: string, usedNames: string[]): boolean {
   );
 }
 
+/** Titles that differ only in word order name the same dish. */
+function sortWords(title: string): string {
+  return title.toLowerCase().split(' ').sort().join(' ');
+}
+
 function fillTitle(
   pattern: string,
   candidate: Candidate,
   styleAdjective: string,
+  maxFoodCount: number,
+  getRoleIngredients: (role: string) => Ingredient[],
 ): string | undefined {
   const impliedCount = candidate.dish.requires.filter(
     ({ isImplied }, index) =>
@@ -137,12 +148,15 @@ function fillTitle(
     const isList = placeholder[placeholder.length - 2] === 's';
     const role = placeholder.slice(1, isList ? -2 : -1);
     const names: string[] = [];
-    for (const ingredient of listRoleIngredients(role, candidate)) {
-      const attributiveName = formatAttributiveName(ingredient);
+    for (const ingredient of getRoleIngredients(role)) {
       const hasRoom =
         names.length < (isList ? MAX_LIST_LENGTH : 1) &&
-        usedNames.length + impliedCount < MAX_NAMED_FOOD_COUNT;
-      if (hasRoom && !isAlreadyNamed(attributiveName, usedNames)) {
+        usedNames.length + impliedCount < maxFoodCount;
+      if (!hasRoom) {
+        break;
+      }
+      const attributiveName = formatAttributiveName(ingredient);
+      if (!isAlreadyNamed(attributiveName, usedNames)) {
         usedNames.push(attributiveName);
         names.push(
           placeholder.startsWith('<')
@@ -156,7 +170,8 @@ function fillTitle(
 }
 
 /**
- * Returns the first of the dish's title patterns that its ingredients can fill.
+ * Returns the first of the dish's title patterns that its ingredients can fill. A long title loses
+ * its adjective and then its third food. Only one title of a list has the adjective.
  *
  * `{role}` gives a noun (`peas`) and `<role>` its attributive form (`pea soup`). A role ending in
  * `s` takes up to two foods. The roles are `base` (the first requirement), `food` (anything in the
@@ -166,11 +181,44 @@ function fillTitle(
 export function writeTitle(
   candidate: Candidate,
   styleAdjective: string,
+  earlierTitles: string[],
 ): string | undefined {
+  const getRoleIngredients = memoize((role: string) =>
+    listRoleIngredients(role, candidate),
+  );
+  const isAdjectiveUsed = earlierTitles.some(title =>
+    title.toLowerCase().includes(styleAdjective),
+  );
+  const leadName = formatAttributiveName(candidate.ingredients[0]);
+
   for (const pattern of candidate.dish.titles) {
-    const title = fillTitle(pattern, candidate, styleAdjective);
-    if (title && title.length <= MAX_TITLE_LENGTH) {
-      return capitalizeText(title);
+    let title = fillTitle(
+      pattern,
+      candidate,
+      isAdjectiveUsed ? '' : styleAdjective,
+      MAX_NAMED_FOOD_COUNT,
+      getRoleIngredients,
+    );
+    if (!title) {
+      continue;
+    }
+    for (const foodCount of [MAX_NAMED_FOOD_COUNT, MAX_NAMED_FOOD_COUNT - 1]) {
+      const shorterTitle: string | false | undefined =
+        title.length > PREFERRED_TITLE_LENGTH &&
+        fillTitle(pattern, candidate, '', foodCount, getRoleIngredients);
+      if (
+        shorterTitle &&
+        shorterTitle.includes(leadName) === title.includes(leadName)
+      ) {
+        title = shorterTitle;
+      }
+    }
+    title = capitalizeText(title);
+    if (
+      title.length <= MAX_TITLE_LENGTH &&
+      !earlierTitles.map(sortWords).includes(sortWords(title))
+    ) {
+      return title;
     }
   }
   return undefined;

@@ -25,11 +25,18 @@ export function boilFirst(foods: Selector): Action {
   };
 }
 
-const BOIL_STARCHES = boilFirst(combineSelectors(DRY_STARCHES, DRY_LENTILS));
+const BOIL_STARCHES: Action = {
+  ...boilFirst(combineSelectors(DRY_STARCHES, DRY_LENTILS)),
+  overlap: {
+    ...OVERLAPPED_BOILING,
+    startText:
+      'While you cook the rest, boil {foods} in {water}[ for the time on the packet, until {done}, then drain].',
+  },
+};
 
 const STEEP_COUSCOUS: Action = {
   mentions: selectRaw('couscous'),
-  text: 'Boil {water} and steep {foods} in it, covered, for {minutes}, until tender. Drain in a fine sieve.',
+  text: 'Boil {water}, pour just enough over {foods} to cover and leave under a plate for {minutes}, until tender.',
   heat: { method: 'simmer', isSeparate: true },
   startsStep: true,
 };
@@ -44,7 +51,7 @@ export const BOIL_DRY_SIDE: Action[] = [
     overlap: {
       ...OVERLAPPED_BOILING,
       startText:
-        'While that cooks, boil {foods} in {water}[ until {done}, then drain].',
+        'While that cooks, boil {foods} in {water}[ for the time on the packet, until {done}, then drain].',
     },
   },
   STEEP_COUSCOUS,

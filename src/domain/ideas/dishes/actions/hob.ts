@@ -1,6 +1,5 @@
 import {
   combineSelectors,
-  selectFoods,
   selectGroups,
   selectRaw,
   type Selector,
@@ -8,6 +7,7 @@ import {
 import { FINE_CUTS, PAN_CUTS, WOK_CUTS } from '../cuts';
 import {
   COOKED_FISH,
+  COOKING_CREAMS,
   EGGS,
   FATS,
   FLAVOURINGS,
@@ -37,7 +37,7 @@ export const TEMPER_SPICES: Action[] = [
   { ...HEAT_PAN, text: 'Warm {oil+foods} in a wide pan on medium.' },
   {
     otherFoods: FLAVOURINGS,
-    text: 'Sizzle {foods+seasoning+salt} for {minutes}.',
+    text: 'Stir {foods+seasoning+salt} into the oil for {minutes}.',
     heat: { method: 'pan_fry' },
     isRequired: true,
   },
@@ -46,7 +46,7 @@ export const TEMPER_SPICES: Action[] = [
 export const FRY: Action = {
   otherFoods: FRIED_FOODS,
   text: 'Add {foods} and fry for {minutes}[, until {done}].',
-  emptyPanText: 'Fry {foods} for {minutes}, turning often[, until {done}].',
+  emptyPanText: 'Fry {foods} for {minutes}, turning[, until {done}].',
   laterText: 'Add {foods} and cook for {minutes}[, until {done}].',
   heat: { method: 'pan_fry', appearance: 'browned' },
   cuts: PAN_CUTS,
@@ -71,7 +71,9 @@ export const STIR_FRY: Action = {
 export const SEASON: Action = {
   otherFoods: FLAVOURINGS,
   text: 'Stir in {foods+seasoning+salt} and fry for {minutes}, until fragrant.',
-  emptyPanText: 'Sizzle {foods+seasoning+salt} for {minutes}.',
+  finalText:
+    'Add {foods+seasoning+salt} and toss over the heat for {minutes} more.',
+  emptyPanText: 'Stir {foods+seasoning+salt} into the oil for {minutes}.',
   heat: { method: 'pan_fry' },
   isRequired: true,
   startsStep: true,
@@ -92,7 +94,7 @@ export const GLAZE: Action = {
 export const ENRICH: Action = {
   otherFoods: combineSelectors(
     selectGroups('stir_in_sauce', 'soft_cheese'),
-    selectFoods('cream', 'single_cream', 'creme_fraiche', 'coconut_cream'),
+    COOKING_CREAMS,
   ),
   text: 'Off the heat, stir in {foods}.',
 };
@@ -127,13 +129,14 @@ export function rubWithSeasoning(foods: Selector): Action {
   return { mentions: foods, text: 'Rub {foods} with {seasoning+salt}.' };
 }
 
-/** Gives the seasoning to raw meat, fish or tofu if there is any. `SEASON` covers the other case. */
+/** Gives the seasoning to raw meat, fish or tofu if there is enough to carry it. `SEASON` covers the other case. */
 export const SEASON_RAW_PROTEIN: Action = {
   mentions: combineSelectors(
     RAW_MEAT,
     RAW_FISH,
     selectRaw('shellfish', 'tofu'),
   ),
+  minShare: 0.45,
   text: 'Toss {foods} with {seasoning+salt}.',
 };
 
@@ -143,3 +146,18 @@ export const ADD_FLAVOURINGS: Action = {
   emptyPanText: 'Sizzle {foods} in the same pan for {minutes}.',
   heat: { method: 'pan_fry' },
 };
+
+/** Returns `SEASON` with `text` in place of all of its wordings. */
+export function rewordSeasoning(text: string): Action {
+  return {
+    ...SEASON,
+    text,
+    emptyPanText: text,
+    finalText: text,
+    startsStep: false,
+  };
+}
+
+export const SEASON_WITHOUT_SALT = rewordSeasoning(
+  'Stir in {foods+seasoning} and fry for {minutes}.',
+);

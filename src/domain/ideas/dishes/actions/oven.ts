@@ -16,11 +16,11 @@ import {
   GREENS,
   MEAT_ALTERNATIVES,
   MELTING_CHEESES,
+  ONIONS,
   POTATOES,
   QUICK_VEGETABLES,
   RAW_PORK_PRODUCTS,
   ROOTS,
-  SEAFOOD,
 } from '../foodSets';
 import type { Action } from '../types';
 import { TOP_WITH_CHEESE } from './serving';
@@ -30,7 +30,7 @@ const OVEN_FOODS = combineSelectors(
   selectFoods('pork', 'pork_chop', 'pork_belly', 'lamb', 'lamb_chop'),
   RAW_PORK_PRODUCTS,
   COOKED_MEAT,
-  SEAFOOD,
+  selectGroups('white_fish', 'oily_fish', 'smoked_fish', 'shellfish'),
   MEAT_ALTERNATIVES,
   POTATOES,
   ROOTS,
@@ -56,8 +56,15 @@ export const MIX_SEASONED_OIL: Action = {
 export const ROAST: Action = {
   otherFoods: OVEN_FOODS,
   text: 'Coat {foods} in the oil and roast on {trays} for {minutes}[, until {done}].',
-  laterText: 'Add {foods}, baste and roast for {minutes}[, until {done}].',
-  heat: { method: 'bake', minMinutes: 12, addedMinutes: 5, optionalMinutes: 6 },
+  laterText:
+    'Add {foods}, turn in the oil and roast for {minutes} more[, until {done}].',
+  heat: {
+    method: 'bake',
+    minMinutes: 12,
+    addedMinutes: 5,
+    minFirmVegetableMinutes: 15,
+    optionalMinutes: 6,
+  },
   cuts: [WHOLE_CHOPS, ...OVEN_CUTS],
   startsStep: true,
 };
@@ -76,9 +83,9 @@ export const FINISH_IN_OVEN: Action[] = [
   },
   {
     otherFoods: MELTING_CHEESES,
-    text: 'Top with {foods} and leave in the switched-off oven to melt.',
+    text: 'Scatter on {foods} and leave in the switched-off oven to melt.',
   },
-  TOP_WITH_CHEESE,
+  { ...TOP_WITH_CHEESE, foods: selectCooked('tinned_fish') },
 ];
 
 export const GRILL_WITH_CHEESE: Action = {
@@ -98,10 +105,7 @@ export function grillOnSkewers(foods: Selector): Action[] {
       foods,
       text: 'Grill for {minutes}, turning, until lightly charred and cooked through.',
       heat: { method: 'bake', minMinutes: 10 },
-      cuts: [
-        [selectRaw('onion', 'sausage'), { verb: 'cut', suffix: 'into chunks' }],
-        ...OVEN_CUTS,
-      ],
+      cuts: [[ONIONS, { verb: 'cut', suffix: 'into chunks' }], ...OVEN_CUTS],
       startsStep: true,
     },
   ];

@@ -1,4 +1,9 @@
-import { combineSelectors, selectGroups, selectRaw } from '../../selectors';
+import {
+  combineSelectors,
+  selectFoods,
+  selectGroups,
+  selectRaw,
+} from '../../selectors';
 import { POT_CUTS } from '../cuts';
 import {
   BROTH_FOODS,
@@ -49,7 +54,6 @@ export const FRY_BASE: Action = {
     ROOTS,
     selectRaw(
       'bone_in_meat',
-      'stewing_meat',
       'patty',
       'onion',
       'stalk',
@@ -64,6 +68,7 @@ export const FRY_BASE: Action = {
 };
 
 export const ADD_WATER: Action = {
+  foods: selectFoods('dried_mushroom'),
   otherFoods: combineSelectors(
     TOMATOES,
     COOKING_SAUCES,

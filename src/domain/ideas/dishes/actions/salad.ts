@@ -92,6 +92,8 @@ export const WHISK_DRESSING: Action = {
     ),
   ),
   text: 'Whisk {oil} with {foods+seasoning+salt} in a large bowl.',
+  groundSpiceText:
+    'Warm {oil} with {seasoning} until fragrant, then cool in a large bowl and stir in {foods+salt}.',
   isRequired: true,
   startsStep: true,
 };

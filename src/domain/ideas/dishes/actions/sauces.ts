@@ -58,7 +58,7 @@ const LATE_FOODS = combineSelectors(
 
 export const BROWN_FOR_STEWING: Action = {
   otherFoods: STURDY_FOODS,
-  text: 'Fry {foods} for {minutes}, turning often.',
+  text: 'Fry {foods} for {minutes}, turning.',
   heat: {
     method: 'pan_fry',
     phase: 'start',
@@ -69,7 +69,11 @@ export const BROWN_FOR_STEWING: Action = {
 };
 
 export const ADD_SAUCE_BASE: Action = {
-  foods: combineSelectors(TOMATO_BASES, COOKING_SAUCES, selectGroups('wine')),
+  foods: combineSelectors(
+    TOMATO_BASES,
+    COOKING_SAUCES,
+    selectGroups('wine', 'stock', 'stir_fry_sauce'),
+  ),
   text: 'Tip in {foods} and bring to a bubble.',
   heat: { method: 'simmer', phase: 'start', minMinutes: 0, optionalMinutes: 5 },
   cuts: [[TOMATOES, { verb: 'chop' }]],

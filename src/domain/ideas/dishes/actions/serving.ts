@@ -22,7 +22,7 @@ export function serveHotSide(foods: Selector): Action[] {
   return [
     {
       otherFoods: filterByState(foods, 'cooked'),
-      text: 'Microwave {foods}, covered, for {minutes}, until piping hot, and serve alongside.',
+      text: 'Microwave {foods}, covered, for {minutes}, until piping hot, to go alongside.',
       heat: { method: 'reheat', isSeparate: true },
       cuts: [[foods, null]],
       isSide: true,
@@ -38,13 +38,13 @@ const TOP: Action = {
     selectGroups('spring_onion', 'soft_herb', 'nut', 'preserved_vegetable'),
     CRUNCHY_TOPPINGS,
   ),
-  text: 'Finish with {foods}.',
+  text: 'Scatter with {foods}.',
   isSide: true,
 };
 
 export const TOP_WITH_CHEESE: Action = {
   otherFoods: CHEESES,
-  text: 'Scatter over {foods}.',
+  text: 'Scatter with {foods}.',
 };
 
 export const SQUEEZE_CITRUS: Action = {
@@ -68,7 +68,7 @@ export const SERVE_COLD_SIDES: Action = {
       'sweet_chilli_sauce',
     ),
   ),
-  text: 'Serve {foods} on the side.',
+  text: 'Serve with {foods}.',
   cuts: SALAD_CUTS,
   isSide: true,
 };
@@ -82,13 +82,18 @@ export const SERVE_BREAD: Action[] = [
   },
   {
     otherFoods: FLATBREADS,
-    text: 'Warm {foods} in a dry pan, for scooping.',
+    text: 'Warm {foods} in a dry pan to go with it.',
     cuts: [[FLATBREADS, null]],
     isSide: true,
   },
 ];
 
-export const GARNISH: Action[] = [TOP, SQUEEZE_CITRUS];
+export const DISCARD_CLOSED_SHELLS: Action = {
+  mentions: selectFoods('mussel', 'clam'),
+  text: 'Discard any of {foods} that stay shut.',
+};
+
+export const GARNISH: Action[] = [DISCARD_CLOSED_SHELLS, TOP, SQUEEZE_CITRUS];
 
 /** The ending of a dish that already has its bread or starch. */
 export const SERVE: Action[] = [...GARNISH, SERVE_COLD_SIDES];
@@ -102,7 +107,7 @@ export const SERVE_WITH_BREAD: Action[] = [
 export const MELT_CHEESE: Action[] = [
   {
     otherFoods: MELTING_CHEESES,
-    text: 'Top with {foods} and leave covered, off the heat, to melt.',
+    text: 'Scatter on {foods}, cover and leave to melt.',
   },
   TOP_WITH_CHEESE,
 ];

@@ -109,7 +109,9 @@ export const BREAD_DISHES: Dish[] = [
         ),
         cuts: [[selectRaw('sausage', 'bacon', 'meat_substitute'), null]],
       },
-      { text: 'Sprinkle with {seasoning+salt}.' },
+      {
+        text: 'Sprinkle with {seasoning+salt} and turn once more in the hot oil.',
+      },
       COOK_EGGS_IN_HOLLOWS,
       ...MELT_CHEESE,
       {
@@ -130,6 +132,64 @@ export const BREAD_DISHES: Dish[] = [
         ),
         text: 'Tuck in {foods}.',
         cuts: [[TOMATOES, { verb: 'slice' }]],
+      },
+    ],
+  },
+  {
+    key: 'hot_sandwich',
+    family: 'toast',
+    method: 'pan_fry',
+    presentation: 'sandwich',
+    titles: ['Hot <foods> sandwich'],
+    requires: [
+      {
+        foods: selectGroups(
+          'bacon',
+          'sausage',
+          'poultry',
+          'red_meat',
+          'frying_cheese',
+        ),
+      },
+      { foods: selectGroups('sliced_bread'), minShare: 0.22, isImplied: true },
+    ],
+    maxGrams: 1200,
+    actions: [
+      HEAT_PAN,
+      {
+        ...FRY,
+        otherFoods: selectGroups(
+          'bacon',
+          'sausage',
+          'poultry',
+          'red_meat',
+          'frying_cheese',
+          'onion',
+          'mushroom',
+          'pepper',
+        ),
+        cuts: [
+          [selectRaw('bacon', 'sausage'), null],
+          [selectGroups('frying_cheese'), { verb: 'slice' }],
+        ],
+      },
+      SEASON,
+      COOK_EGGS_IN_HOLLOWS,
+      {
+        foods: selectGroups('sliced_bread'),
+        text: 'Toast {foods} and pile the filling on to half.',
+        cuts: BREAD_CUTS,
+        startsStep: true,
+      },
+      {
+        otherFoods: combineSelectors(
+          WRAP_TOPPINGS,
+          TOMATOES,
+          selectGroups('table_sauce'),
+        ),
+        text: '[Add {foods}, then ]close with the other half.',
+        cuts: [[TOMATOES, { verb: 'slice' }]],
+        isRequired: true,
       },
     ],
   },
@@ -214,7 +274,7 @@ export const BREAD_DISHES: Dish[] = [
     family: 'croutons',
     method: 'pan_fry',
     presentation: 'salad',
-    titles: ['<foods> salad with crisp fried {base}'],
+    titles: ['<foods> salad with fried {base}'],
     requires: [
       { foods: combineSelectors(BREAD, FLATBREADS), isImplied: true },
       { foods: SALAD_BASES, minShare: 0.25 },
@@ -236,7 +296,7 @@ export const BREAD_DISHES: Dish[] = [
       {
         ...TOSS_SALAD,
         foods: selectGroups('vinegar'),
-        text: 'Toss {foods} with {salt}, then tip the pan over, oil and all.',
+        text: 'Toss {foods} with {salt}, then tip in the fried pieces and their oil.',
       },
       TOP_SALAD,
       SQUEEZE_CITRUS,
@@ -286,8 +346,13 @@ export const BREAD_DISHES: Dish[] = [
       },
     ],
     maxGrams: 1500,
+    homeStyles: ['british', 'italian', 'mediterranean'],
     actions: [
-      { text: 'Mix {oil} with {seasoning+salt}.', startsStep: true },
+      {
+        text: 'Mix {oil} with {seasoning+salt}.',
+        groundSpiceText: 'Warm {oil} with {seasoning+salt} until fragrant.',
+        startsStep: true,
+      },
       {
         foods: BREAD,
         text: 'Toast {foods} and brush with half of the oil.',
@@ -312,12 +377,13 @@ export const BREAD_DISHES: Dish[] = [
     family: 'wrap',
     method: 'pan_fry',
     presentation: 'wrap',
-    titles: ['[{style} ]<foods> wraps'],
+    titles: ['[{style} ]<foods> {base}'],
     requires: [
       { foods: FLATBREADS, minShare: 0.1, isImplied: true },
-      { foods: combineSelectors(FILLINGS, POTATOES, RICE) },
+      { foods: combineSelectors(FILLINGS, POTATOES), minShare: 0.25 },
     ],
     maxGrams: 1800,
+    allowsUnusualPairs: true,
     actions: [
       SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
@@ -346,10 +412,11 @@ export const BREAD_DISHES: Dish[] = [
     key: 'cold_wraps',
     method: 'assemble',
     presentation: 'wrap',
-    titles: ['<foods> wraps'],
+    titles: ['<foods> salad {base}'],
     requires: [
       { foods: FLATBREADS, minShare: 0.12, isImplied: true },
       { foods: combineSelectors(COLD_PROTEINS, SALAD, TOMATOES, PULSES) },
+      { foods: SALAD_BASES },
     ],
     maxGrams: 1800,
     actions: [

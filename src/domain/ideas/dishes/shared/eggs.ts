@@ -107,7 +107,7 @@ export const EGG_DISHES: Dish[] = [
     key: 'boiled_egg_salad',
     method: 'simmer',
     presentation: 'salad',
-    titles: ['<foods> salad with boiled {base}'],
+    titles: ['Boiled <base> salad with {foods}'],
     requires: [{ foods: EGGS, isImplied: true }, { foods: SALAD_BASES }],
     maxGrams: 2000,
     actions: [
@@ -137,7 +137,7 @@ export const EGG_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'fried_eggs',
     titles: [
-      'Fried {base} with [{style} ]{hotFoods}',
+      'Fried {base} with [{style} ]{hotFood}[ and {extra}]',
       'Fried {base}[ with {extras}]',
     ],
     requires: [{ foods: selectFoods('egg', 'duck_egg') }, { foods: EGGS }],

@@ -5,7 +5,7 @@ import {
   selectGroups,
   selectRaw,
 } from '../../selectors';
-import { BOIL_DRY_FOODS } from '../actions/boiling';
+import { BOIL, BOIL_DRY_FOODS } from '../actions/boiling';
 import {
   COOK_EGGS_IN_HOLLOWS,
   ENRICH,
@@ -38,12 +38,14 @@ import {
 import { BREAD_CUTS, SALAD_CUTS } from '../cuts';
 import {
   CHEESES,
+  CHIPS,
   COOKED_MEAT,
   COOKED_VEGETABLES,
   COOKING_SAUCES,
   EGGS,
   FLATBREADS,
   GRAINS,
+  GRAVIES,
   GREENS,
   MASH,
   MELTING_CHEESES,
@@ -65,10 +67,7 @@ const SAUCY_DISHES = selectGroups('saucy_dish');
 const SOUPS = selectGroups('soup');
 const GRAIN_DISHES = selectGroups('grain_dish');
 const BAKED_DISHES = selectCooked('baked_dish');
-const CRISP_FOODS = combineSelectors(
-  selectGroups('finger_food'),
-  selectFoods('pizza'),
-);
+const CRISP_FOODS = selectCooked('finger_food');
 const OVEN_READY_FOODS = selectRaw(
   'baked_dish',
   'finger_food',
@@ -77,6 +76,7 @@ const OVEN_READY_FOODS = selectRaw(
   'mash',
 );
 const SIDE_VEGETABLES = combineSelectors(
+  CHIPS,
   ROOTS,
   QUICK_VEGETABLES,
   COOKED_VEGETABLES,
@@ -102,7 +102,7 @@ const ROAST_MEATS = selectCooked(
   'stewing_meat',
   'sausage',
 );
-const GRAVIES = selectFoods('gravy', 'veggie_gravy');
+
 const JACKET_POTATOES = selectFoods('jacket_potato');
 const SOFT_SIDES = selectGroups('mash', 'sauced_bean');
 
@@ -133,12 +133,35 @@ const MICROWAVE_BAKED_DISH: Action = {
 const DRESS_SIDE_SALAD: Action = {
   otherFoods: COLD_VEGETABLES,
   text: 'Toss {foods} with {oil+seasoning+salt}.',
+  groundSpiceText:
+    'Warm {oil} with {seasoning} until fragrant, then cool and toss with {foods+salt}.',
   cuts: SALAD_CUTS,
   startsStep: true,
 };
 
 /** Dishes for food that is already a meal, which is reheated whole and never chopped into another. */
 export const LEFTOVER_DISHES: Dish[] = [
+  {
+    key: 'saucy_dish_pasta',
+    family: 'reheated_saucy_dish',
+    method: 'pan_fry',
+    presentation: 'bowl',
+    titles: ['{starch} tossed in {base}[ with {food}]'],
+    requires: [
+      { foods: selectFoods('bolognese', 'veggie_bolognese', 'ratatouille') },
+      { foods: PASTA },
+    ],
+    maxGrams: 2400,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      HEAT_DEEP_PAN,
+      ...REHEAT_SAUCY_DISH,
+      tossThrough(PASTA),
+      ENRICH,
+      TOP_WITH_CHEESE,
+      ...SERVE,
+    ],
+  },
   {
     key: 'reheated_saucy_dish',
     method: 'pan_fry',
@@ -358,7 +381,7 @@ export const LEFTOVER_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'plate',
     titles: ['Pan-crisped {base}[ with {extras}]'],
-    requires: [{ foods: CRISP_FOODS }],
+    requires: [{ foods: CRISP_FOODS, minShare: 0.25 }],
     maxGrams: 1400,
     actions: [
       {
@@ -464,6 +487,11 @@ export const LEFTOVER_DISHES: Dish[] = [
         text: 'Brush {foods} with the oil and bake on {trays} for {minutes}[, until {done}].',
         laterText:
           'Add {foods}, brushed with the rest, and bake for {minutes}[, until {done}].',
+      },
+      {
+        ...BOIL,
+        foods: selectRaw('pea', 'sweetcorn', 'pod'),
+        text: 'Meanwhile, boil {foods} in {water} for {minutes}[, until {done}, then drain].',
       },
       ...serveHotSide(SOFT_SIDES),
       ...SERVE_WITH_BREAD,

@@ -85,7 +85,7 @@ const PARCEL_FOODS = combineSelectors(
 );
 const SKEWERED_PROTEINS = combineSelectors(
   RAW_MEAT,
-  selectRaw('sausage', 'frying_cheese', 'tofu'),
+  selectRaw('frying_cheese', 'tofu'),
 );
 
 /** Dishes from the oven or grill. */
@@ -246,10 +246,7 @@ export const OVEN_DISHES: Dish[] = [
     key: 'gratin',
     method: 'bake',
     presentation: 'gratin',
-    titles: [
-      '[<protein> and ]<vegetable> gratin with {base}',
-      '{foods} under bubbling {base}',
-    ],
+    titles: ['Cheesy <food> and <starch> bake', 'Cheesy <foods> bake'],
     requires: [
       { foods: MELTING_CHEESES, minShare: 0.05, isImplied: true },
       {

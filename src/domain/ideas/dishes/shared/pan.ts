@@ -22,6 +22,7 @@ import {
   STIR_FRY,
   tossThrough,
 } from '../actions/hob';
+import { HEAT_POT } from '../actions/pot';
 import {
   ADD_READY_SAUCE,
   BROWN_FOR_STEWING,
@@ -38,9 +39,11 @@ import {
 } from '../actions/serving';
 import { PAN_CUTS, WHOLE_CHOPS } from '../cuts';
 import {
+  COOKED_FISH,
   COOKED_MEAT,
   COOKED_POTATOES,
   COOKED_VEGETABLES,
+  COOKING_CREAMS,
   CURED_MEATS,
   DRY_LENTILS,
   EGGS,
@@ -60,7 +63,6 @@ import {
   RAW_MEAT,
   RAW_MINCE,
   ROOTS,
-  SEAFOOD,
   SHELLFISH,
   STARCHES,
   TOMATO_BASES,
@@ -74,6 +76,11 @@ const SEARED_FOODS = combineSelectors(
   RAW_MEAT,
   RAW_FISH,
   selectRaw('patty', 'offal', 'tofu'),
+);
+const PLATED_PROTEINS = combineSelectors(
+  SEARED_FOODS,
+  selectRaw('shellfish', 'sausage', 'frying_cheese', 'meat_substitute'),
+  selectFoods('gammon'),
 );
 const BOILED_VEGETABLES = selectRaw(
   'potato',
@@ -155,11 +162,41 @@ const SAUTE: Action[] = [
 /** Dishes from a frying pan or wok. */
 export const PAN_DISHES: Dish[] = [
   {
+    key: 'steamed_shellfish',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'stew',
+    titles: ['Pot-steamed {base}[ with {extras}]'],
+    requires: [{ foods: selectFoods('mussel', 'clam'), minShare: 0.45 }],
+    maxGrams: 2000,
+    actions: [
+      HEAT_POT,
+      {
+        ...FRY,
+        otherFoods: combineSelectors(
+          CURED_MEATS,
+          selectGroups('onion', 'stalk', 'tomato'),
+        ),
+      },
+      SEASON,
+      {
+        foods: combineSelectors(
+          selectFoods('mussel', 'clam'),
+          selectGroups('wine'),
+        ),
+        text: 'Add {foods}, cover tightly and steam on high for {minutes}, until {done}.',
+        heat: { method: 'simmer' },
+      },
+      ENRICH,
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
     key: 'seared',
     method: 'pan_fry',
     presentation: 'plate',
     titles: ['[{style} ]pan-fried {base}[ with {extras}]'],
-    requires: [{ foods: SEARED_FOODS, maxCount: 1 }],
+    requires: [{ foods: SEARED_FOODS, minShare: 0.3, maxCount: 1 }],
     maxGrams: 1500,
     actions: [
       rubWithSeasoning(SEARED_FOODS),
@@ -209,7 +246,7 @@ export const PAN_DISHES: Dish[] = [
     family: 'one_pan',
     method: 'pan_fry',
     presentation: 'stew',
-    titles: ['{foods} simmered in [{style} ]{base}'],
+    titles: ['{food} in [{style} ]tomato sauce[ with {extra}]'],
     requires: [
       { foods: TOMATO_BASES, minShare: 0.3, isImplied: true },
       {
@@ -254,6 +291,41 @@ export const PAN_DISHES: Dish[] = [
       TOP_WITH_CHEESE,
       ...GARNISH,
       ...serveHotSide(combineSelectors(STARCHES, MASH)),
+      ...SERVE_BREAD,
+      SERVE_COLD_SIDES,
+    ],
+  },
+  {
+    key: 'creamy_pan',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'stew',
+    titles: ['Creamy {hotFoods}[ with {extra}]'],
+    requires: [
+      { foods: COOKING_CREAMS },
+      {
+        foods: combineSelectors(
+          RAW_FISH,
+          SHELLFISH,
+          selectGroups('poultry', 'red_meat', 'sausage', 'mushroom', 'bean'),
+        ),
+      },
+    ],
+    maxGrams: 1600,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      HEAT_PAN,
+      FRY,
+      SEASON,
+      FOLD_IN_DELICATES,
+      {
+        foods: COOKING_CREAMS,
+        text: 'Lower the heat, stir in {foods} and bubble gently for {minutes}.',
+        heat: { method: 'pan_fry', minMinutes: 2 },
+      },
+      TOP_WITH_CHEESE,
+      ...GARNISH,
+      ...serveHotSide(combineSelectors(GRAINS, MASH)),
       ...SERVE_BREAD,
       SERVE_COLD_SIDES,
     ],
@@ -309,26 +381,22 @@ export const PAN_DISHES: Dish[] = [
   },
   {
     key: 'meat_and_vegetables',
+    family: 'seared',
     method: 'pan_fry',
     presentation: 'plate',
     titles: ['Golden {base} with [{style} ]{hotFoods}'],
     requires: [
       {
-        foods: combineSelectors(
-          SEARED_FOODS,
-          selectRaw(
-            'shellfish',
-            'sausage',
-            'bacon',
-            'frying_cheese',
-            'meat_substitute',
-          ),
-        ),
+        foods: PLATED_PROTEINS,
       },
       { foods: BOILED_VEGETABLES, minShare: 0.2 },
     ],
     maxGrams: 2400,
     actions: [
+      {
+        mentions: PLATED_PROTEINS,
+        text: 'Mix {seasoning} with {salt} and rub half over {foods}.',
+      },
       {
         ...BOIL,
         foods: BOILED_VEGETABLES,
@@ -357,10 +425,11 @@ export const PAN_DISHES: Dish[] = [
           WHOLE_CHOPS,
         ],
       },
-      SEASON,
+      ADD_FLAVOURINGS,
       {
         mentions: BOILED_VEGETABLES,
-        text: 'Lift everything from the pan on to plates. Toss {foods} in the juices and add alongside.',
+        text: 'Lift on to plates. Toss {foods} in the hot pan with the rest of the rub, and add alongside.',
+        startsStep: true,
       },
       TOP_WITH_CHEESE,
       ...GARNISH,
@@ -378,6 +447,7 @@ export const PAN_DISHES: Dish[] = [
     ],
     requires: [{ foods: WOK_VEGETABLES, minShare: 0.12 }],
     maxGrams: 1600,
+    homeStyles: ['chinese'],
     actions: [
       SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
@@ -398,9 +468,10 @@ export const PAN_DISHES: Dish[] = [
     family: 'one_pan',
     method: 'pan_fry',
     presentation: 'stew',
-    titles: ['Smothered {bases}[ with {extras}]'],
+    titles: ['Slow-fried {bases}[ with {extras}]'],
     requires: [{ foods: SMOTHERED_VEGETABLES, minShare: 0.25 }],
     maxGrams: 1800,
+    homeStyles: ['italian', 'british', 'mediterranean'],
     actions: [
       ...BOIL_DRY_FOODS,
       {
@@ -418,7 +489,7 @@ export const PAN_DISHES: Dish[] = [
           VEGETABLES,
           PULSES,
           COOKED_MEAT,
-          SEAFOOD,
+          COOKED_FISH,
           selectGroups('potato', 'bacon', 'cured_meat'),
         ),
         emptyPanText:
@@ -438,7 +509,7 @@ export const PAN_DISHES: Dish[] = [
     key: 'crispy_topping',
     method: 'pan_fry',
     presentation: 'bowl',
-    titles: ['Crispy {base} over [{style} ]{hotFoods}'],
+    titles: ['Crispy {base} with [{style} ]{hotFood}[ and {extra}]'],
     requires: [
       { foods: CRISPED_TOPPINGS, maxCount: 1 },
       {
@@ -516,7 +587,8 @@ export const PAN_DISHES: Dish[] = [
         ],
       },
       {
-        text: 'Spread over plates and pile the rest on top.',
+        mentions: combineSelectors(WOK_FOODS, GREENS),
+        text: 'Spread over plates and pile {foods} on top.',
         startsStep: true,
       },
       TOP_WITH_CHEESE,
@@ -541,10 +613,12 @@ export const PAN_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'frying_pan',
     titles: ['[{style} ]sautéed {base}[ with {extras}]'],
-    requires: [{ foods: combineSelectors(SAUTEED_FOODS, GREENS) }],
+    requires: [
+      { foods: combineSelectors(SAUTEED_FOODS, GREENS), minShare: 0.25 },
+    ],
     maxGrams: 2200,
     allowsUnusualPairs: true,
-    fallbackFor: ['pasta', 'stir_fry', 'warm_salad', 'seared', 'toast'],
+    fallbackFor: ['pasta', 'stir_fry', 'warm_salad', 'seared', 'toast', 'wrap'],
     actions: SAUTE,
   },
 ];

@@ -7,7 +7,6 @@ import {
 } from '../../selectors';
 import { BOIL, BOIL_DRY_FOODS } from '../actions/boiling';
 import {
-  COOK_EGGS_IN_HOLLOWS,
   FOLD_IN_DELICATES,
   FRY,
   FRY_WITH_POTATOES,
@@ -29,25 +28,24 @@ import {
   WHISK_DRESSING,
 } from '../actions/salad';
 import {
+  DISCARD_CLOSED_SHELLS,
   GARNISH,
   SERVE_BREAD,
   SERVE_COLD_SIDES,
-  SERVE_WITH_BREAD,
   serveHotSide,
   SQUEEZE_CITRUS,
 } from '../actions/serving';
 import { SALAD_CUTS } from '../cuts';
 import {
-  CHEESES,
   COLD_CUTS,
   COOKED_FISH,
   COOKED_MEAT,
   COOKED_VEGETABLES,
   DRY_LENTILS,
-  FILLINGS,
   GRAINS,
   MEAT,
   MEAT_ALTERNATIVES,
+  PAN_FOODS,
   POTATOES,
   PROTEINS,
   PULSES,
@@ -56,8 +54,8 @@ import {
   SALAD,
   SALAD_FRUIT,
   SHELLFISH,
-  STARCHES,
   TOMATOES,
+  VEGETABLES,
 } from '../foodSets';
 import type { Dish } from '../types';
 
@@ -107,9 +105,9 @@ export const SALAD_DISHES: Dish[] = [
     titles: ['Warm <hotFood> and <base> salad[ with {extra}]'],
     requires: [
       { foods: COLD_SALAD_FOODS },
-      { foods: combineSelectors(FILLINGS, POTATOES, STARCHES) },
+      { foods: combineSelectors(PAN_FOODS, POTATOES) },
     ],
-    maxGrams: 2200,
+    maxGrams: 1600,
     allowsUnusualPairs: true,
     actions: [
       SEASON_RAW_PROTEIN,
@@ -118,12 +116,17 @@ export const SALAD_DISHES: Dish[] = [
       FRY_WITH_POTATOES,
       SEASON,
       FOLD_IN_DELICATES,
-      tossThrough(combineSelectors(STARCHES, DRY_LENTILS)),
+      tossThrough(
+        combineSelectors(
+          selectGroups('short_pasta', 'whole_grain', 'couscous'),
+          DRY_LENTILS,
+        ),
+      ),
       GLAZE,
-      COOK_EGGS_IN_HOLLOWS,
+
       {
         foods: combineSelectors(COLD_SALAD_FOODS, TOMATOES),
-        text: 'Arrange {foods} on a platter and spoon everything over, with the warm oil as a dressing.',
+        text: 'Cool a little, then toss in a bowl with {foods}, using the warm oil as a dressing.',
         cuts: SALAD_CUTS,
         isSide: true,
         startsStep: true,
@@ -136,13 +139,14 @@ export const SALAD_DISHES: Dish[] = [
   },
   {
     key: 'sizzled_with_salad',
+    family: 'warm_salad',
     method: 'pan_fry',
     presentation: 'plate',
-    titles: ['Sizzled {bases} with <foods> salad'],
+    titles: ['Pan-fried {bases} with <foods> salad'],
     requires: [
       {
         foods: combineSelectors(MEAT, MEAT_ALTERNATIVES, RAW_FISH, SHELLFISH),
-        minShare: 0.15,
+        minShare: 0.25,
         isImplied: true,
       },
       { foods: CRUNCHY_VEGETABLES, minShare: 0.15 },
@@ -157,14 +161,14 @@ export const SALAD_DISHES: Dish[] = [
           selectGroups('crumbly_cheese', 'vinegar'),
           selectFoods('red_onion'),
         ),
-        text: 'Toss {foods} with {salt} and half of the {oil}, and set aside.',
+        text: 'Toss {foods} with half of the {oil} and a pinch of the {salt}.',
         cuts: SALAD_CUTS,
         startsStep: true,
       },
       ...BOIL_DRY_FOODS,
       {
         mentions: PROTEINS,
-        text: 'Dust {foods} with {seasoning}.',
+        text: 'Rub {foods} with {seasoning} and the remaining salt.',
         startsStep: true,
       },
       {
@@ -190,10 +194,13 @@ export const SALAD_DISHES: Dish[] = [
   },
   {
     key: 'boiled_salad',
-    family: 'salad',
+    family: 'warm_salad',
     method: 'simmer',
     presentation: 'salad',
-    titles: ['Warm <base> salad with {foods}'],
+    titles: [
+      'Warm <starch> salad with {foods}',
+      'Warm <base> salad with {foods}',
+    ],
     requires: [
       {
         foods: selectRaw(
@@ -209,10 +216,20 @@ export const SALAD_DISHES: Dish[] = [
         ),
         minShare: 0.2,
       },
+      {
+        foods: combineSelectors(
+          VEGETABLES,
+          COLD_VEGETABLES,
+          COOKED_FISH,
+          COLD_CUTS,
+          selectGroups('spring_onion'),
+        ),
+      },
     ],
     maxGrams: 3500,
     actions: [
       { ...BOIL, foods: BLANCHED_FOODS },
+      DISCARD_CLOSED_SHELLS,
       WHISK_DRESSING,
       {
         mentions: BLANCHED_FOODS,
@@ -225,6 +242,7 @@ export const SALAD_DISHES: Dish[] = [
       },
       TOP_SALAD,
       SQUEEZE_CITRUS,
+      ...SERVE_BREAD,
       SERVE_COLD_SIDES,
     ],
   },
@@ -260,48 +278,6 @@ export const SALAD_DISHES: Dish[] = [
       SQUEEZE_CITRUS,
       ...SERVE_BREAD,
       SERVE_COLD_SIDES,
-    ],
-  },
-  {
-    key: 'platter',
-    method: 'assemble',
-    presentation: 'plate',
-    titles: [
-      '<food>, <food> and <food> platter',
-      '<protein> and <cheese> platter',
-    ],
-    requires: [
-      {
-        foods: combineSelectors(
-          COLD_CUTS,
-          COOKED_FISH,
-          CHEESES,
-          selectCooked('shellfish'),
-        ),
-        minShare: 0.15,
-      },
-    ],
-    maxGrams: 2000,
-    actions: [
-      {
-        text: 'Warm {oil} with {seasoning+salt} for {minutes}, then leave to cool.',
-        heat: { method: 'pan_fry' },
-        startsStep: true,
-      },
-      {
-        foods: combineSelectors(
-          COLD_PROTEINS,
-          COLD_SALAD_FOODS,
-          selectRaw('tomato', 'pepper', 'stalk'),
-        ),
-        text: 'Lay out {foods} in separate heaps on a platter.',
-        cuts: [
-          [selectGroups('melting_cheese', 'hard_cheese', 'cured_meat'), null],
-        ],
-        startsStep: true,
-      },
-      { text: 'Spoon the oil over everything.', startsStep: true },
-      ...SERVE_WITH_BREAD,
     ],
   },
   {
@@ -342,7 +318,7 @@ export const SALAD_DISHES: Dish[] = [
     titles: ['Warm <base> bowl with {foods}'],
     requires: [
       { foods: selectCooked('rice', 'whole_grain', 'couscous'), minShare: 0.2 },
-      { foods: COLD_VEGETABLES },
+      { foods: SALAD_BASES },
     ],
     maxGrams: 2000,
     actions: [
@@ -353,7 +329,15 @@ export const SALAD_DISHES: Dish[] = [
         startsStep: true,
       },
       WHISK_DRESSING,
-      { mentions: GRAINS, text: 'Tip in everything hot and toss well.' },
+      {
+        mentions: combineSelectors(
+          GRAINS,
+          COOKED_MEAT,
+          COOKED_VEGETABLES,
+          PULSES,
+        ),
+        text: 'Tip in {foods} and toss well.',
+      },
       {
         ...TOP_SALAD,
         otherFoods: combineSelectors(SALAD_BASES, COLD_TOPPINGS),

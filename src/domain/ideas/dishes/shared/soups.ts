@@ -1,4 +1,9 @@
-import { combineSelectors, selectGroups, selectRaw } from '../../selectors';
+import {
+  combineSelectors,
+  selectFoods,
+  selectGroups,
+  selectRaw,
+} from '../../selectors';
 import { ENRICH, SEASON } from '../actions/hob';
 import {
   ADD_WATER,
@@ -20,6 +25,7 @@ import {
   DRY_LENTILS,
   EGGS,
   MASH,
+  NOODLES,
   PULSES,
   SALAD,
   SOUP_BASES,
@@ -40,13 +46,66 @@ const SOUP_STARCHES = selectGroups(
 /** Dishes that keep all of their water. */
 export const SOUP_DISHES: Dish[] = [
   {
+    key: 'meat_stew',
+    family: 'soup',
+    method: 'simmer',
+    presentation: 'stew',
+    titles: ['[{style} ]<base> and <vegetable> stew[ with {extra}]'],
+    requires: [{ foods: selectRaw('stewing_meat') }],
+    maxGrams: 2600,
+    actions: [
+      HEAT_POT,
+      {
+        ...FRY_BASE,
+        foods: selectRaw('stewing_meat'),
+        otherFoods: selectRaw('bacon', 'onion', 'stalk', 'mushroom'),
+        text: 'Brown {foods} well for {minutes}.',
+        // Tough cuts are cooked through well before they are tender.
+        heat: {
+          method: 'simmer',
+          phase: 'start',
+          minMinutes: 6,
+          addedMinutes: 12,
+          optionalMinutes: 4,
+        },
+      },
+      SEASON,
+      ADD_WATER,
+      {
+        ...SIMMER,
+        text: '[Add {foods} and ]simmer uncovered for {minutes}[, until {done}].',
+      },
+      {
+        mentions: selectGroups('potato', 'root', 'squash'),
+        text: 'Crush some of {foods} to thicken it.',
+      },
+      ...GARNISH,
+      ...serveHotSide(MASH),
+      ...SERVE_BREAD,
+    ],
+  },
+  {
+    key: 'dumpling_soup',
+    family: 'soup',
+    method: 'simmer',
+    presentation: 'soup',
+    titles: ['{base} in [{style} ]broth[ with {extra}]'],
+    requires: [{ foods: selectFoods('dumpling') }],
+    maxGrams: 1800,
+    actions: [
+      HEAT_POT,
+      FRY_BASE,
+      SEASON,
+      ADD_WATER,
+      { ...SIMMER, foods: combineSelectors(selectFoods('dumpling'), NOODLES) },
+      ...GARNISH,
+    ],
+  },
+  {
     key: 'soup',
     method: 'simmer',
     presentation: 'soup',
-    titles: [
-      '{style} <foods> soup[ with {extra}]',
-      'Chunky <foods> soup[ with {extra}]',
-    ],
+    titles: ['[{style} ]<foods> soup[ with {extra}]'],
     requires: [{ foods: SOUP_BASES, minShare: 0.18 }, ...SOUP_REQUIREMENTS],
     maxGrams: 2600,
     actions: [
@@ -54,7 +113,10 @@ export const SOUP_DISHES: Dish[] = [
       FRY_BASE,
       SEASON,
       ADD_WATER,
-      { ...SIMMER, otherFoods: combineSelectors(POT_FOODS, STARCHES) },
+      {
+        ...SIMMER,
+        otherFoods: combineSelectors(POT_FOODS, STARCHES),
+      },
       {
         foods: EGGS,
         text: 'Crack in {foods} and poach gently for {minutes}, until set.',
@@ -68,30 +130,6 @@ export const SOUP_DISHES: Dish[] = [
       ...GARNISH,
       ...SERVE_BREAD,
       { ...SERVE_COLD_SIDES, otherFoods: SALAD },
-    ],
-  },
-  {
-    key: 'slow_simmered_meat',
-    family: 'soup',
-    method: 'simmer',
-    presentation: 'stew',
-    titles: ['Slow-simmered {base} in [{style} ]broth'],
-    requires: [
-      { foods: selectRaw('stewing_meat', 'bone_in_meat'), minShare: 0.6 },
-    ],
-    maxGrams: 2600,
-    actions: [
-      HEAT_POT,
-      { ...FRY_BASE, text: 'Brown {foods} well for {minutes}.' },
-      SEASON,
-      ADD_WATER,
-      {
-        ...SIMMER,
-        text: '[Add {foods} and ]simmer uncovered for {minutes}[, until {done}].',
-      },
-      ...GARNISH,
-      ...serveHotSide(MASH),
-      ...SERVE_BREAD,
     ],
   },
   {

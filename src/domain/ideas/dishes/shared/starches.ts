@@ -1,10 +1,13 @@
 import {
   combineSelectors,
+  filterByState,
   selectCooked,
+  selectFoods,
   selectGroups,
   selectRaw,
+  subtractSelector,
 } from '../../selectors';
-import { BOIL_DRY_FOODS, boilFirst } from '../actions/boiling';
+import { BOIL_DRY_FOODS, BOIL_DRY_SIDE, boilFirst } from '../actions/boiling';
 import {
   COOK_EGGS_IN_HOLLOWS,
   ENRICH,
@@ -16,6 +19,7 @@ import {
   SCRAMBLE_ASIDE,
   SEASON,
   SEASON_RAW_PROTEIN,
+  SEASON_WITHOUT_SALT,
   tossThrough,
 } from '../actions/hob';
 import { HEAT_OVEN, MIX_SEASONED_OIL, ROAST } from '../actions/oven';
@@ -36,29 +40,50 @@ import {
   SERVE,
   SERVE_COLD_SIDES,
   SERVE_WITH_BREAD,
+  serveHotSide,
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
-import { FINE_CUTS, SALAD_CUTS } from '../cuts';
+import { FINE_CUTS, PAN_CUTS, SALAD_CUTS, WHOLE_CHOPS } from '../cuts';
 import {
   CHEESES,
+  CHIPS,
   COLD_CUTS,
   COOKED_FISH,
   COOKED_VEGETABLES,
+  EGGS,
   FILLINGS,
   FRIED_FOODS,
   GRAINS,
   GREENS,
   MASH,
+  MELTING_CHEESES,
   NOODLES,
   PASTA,
   POTATOES,
+  PROTEINS,
+  PULSES,
+  RAW_FISH,
   RAW_POTATOES,
   TOMATO_BASES,
   WOK_FOODS,
 } from '../foodSets';
 import type { Dish } from '../types';
 
+const ROAST_TOSSED_FOODS = combineSelectors(
+  PASTA,
+  NOODLES,
+  selectGroups('lentil'),
+);
+const CRUSHED_VEGETABLES = selectRaw('potato', 'squash', 'pea');
+const MASH_TOPPINGS = selectGroups(
+  'poultry',
+  'red_meat',
+  'mince',
+  'bacon',
+  'frying_cheese',
+  'mushroom',
+);
 const PATTY_FILLINGS = combineSelectors(
   COLD_CUTS,
   COOKED_FISH,
@@ -93,6 +118,34 @@ export const STARCH_DISHES: Dish[] = [
     ],
   },
   {
+    key: 'cheesy_pasta',
+    family: 'pasta',
+    method: 'pan_fry',
+    presentation: 'bowl',
+    titles: ['Creamy <cheese> {base}[ with {food}]'],
+    requires: [
+      { foods: PASTA, minShare: 0.3 },
+      { foods: MELTING_CHEESES },
+      { foods: selectGroups('cream') },
+    ],
+    maxGrams: 1800,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      HEAT_PAN,
+      FRY,
+      SEASON,
+      FOLD_IN_DELICATES,
+      tossThrough(PASTA),
+      {
+        foods: combineSelectors(CHEESES, selectGroups('cream')),
+        text: 'On the lowest heat, stir in {foods} for {minutes}, until melted to a sauce.',
+        heat: { method: 'pan_fry', minMinutes: 2 },
+        startsStep: true,
+      },
+      ...SERVE,
+    ],
+  },
+  {
     key: 'tossed_pasta',
     family: 'pasta',
     method: 'pan_fry',
@@ -106,6 +159,7 @@ export const STARCH_DISHES: Dish[] = [
     ],
     requires: [{ foods: combineSelectors(PASTA, NOODLES), minShare: 0.12 }],
     maxGrams: 2200,
+    allowsUnusualPairs: true,
     actions: [
       SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
@@ -117,7 +171,7 @@ export const STARCH_DISHES: Dish[] = [
       SCRAMBLE_ASIDE,
       tossThrough(combineSelectors(PASTA, NOODLES)),
       GLAZE,
-      ENRICH,
+      { ...ENRICH, foods: selectFoods('mayonnaise') },
       TOP_WITH_CHEESE,
       ...SERVE_WITH_BREAD,
     ],
@@ -128,15 +182,16 @@ export const STARCH_DISHES: Dish[] = [
     presentation: 'frying_pan',
     titles: ['Crispy <base> cake topped with {foods}'],
     requires: [
-      { foods: selectGroups('noodle', 'long_pasta'), minShare: 0.25 },
+      { foods: NOODLES, minShare: 0.25 },
       { foods: combineSelectors(WOK_FOODS, GREENS) },
     ],
     maxGrams: 1200,
+    homeStyles: ['chinese'],
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       {
-        foods: selectGroups('noodle', 'long_pasta'),
+        foods: NOODLES,
         text: 'Press in {foods} and fry for {minutes}, flipping once, until crisp and piping hot. Slide on to a plate.',
         heat: { method: 'pan_fry', minMinutes: 6, isSeparate: true },
       },
@@ -193,12 +248,13 @@ export const STARCH_DISHES: Dish[] = [
         foods: combineSelectors(
           FILLINGS,
           POTATOES,
-          CHEESES,
+
           selectGroups('spring_onion', 'nut'),
         ),
       },
     ],
     maxGrams: 1800,
+    allowsUnusualPairs: true,
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
@@ -219,7 +275,7 @@ export const STARCH_DISHES: Dish[] = [
     presentation: 'bowl',
     titles: ['{base} with roasted {vegetable}[ and {food}]'],
     requires: [
-      { foods: combineSelectors(PASTA, NOODLES, selectGroups('lentil')) },
+      { foods: ROAST_TOSSED_FOODS },
       {
         foods: selectRaw(
           'root',
@@ -237,22 +293,25 @@ export const STARCH_DISHES: Dish[] = [
     maxGrams: 4500,
     preheatText: HEAT_OVEN,
     actions: [
-      ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
       ROAST,
+      ...BOIL_DRY_SIDE,
 
       {
         foods: combineSelectors(
-          PASTA,
-          NOODLES,
+          filterByState(ROAST_TOSSED_FOODS, 'cooked'),
           GREENS,
           COOKED_FISH,
-          selectGroups('lentil'),
         ),
         text: 'Stir {foods} into the roasting juices, cover with foil and bake for {minutes}, until tender and piping hot.',
         heat: { method: 'bake', minMinutes: 2, addedMinutes: 3 },
         isSide: true,
         startsStep: true,
+      },
+      {
+        foods: filterByState(ROAST_TOSSED_FOODS, 'raw'),
+        text: 'Tip {foods} on to the tray and toss in the roasting juices.',
+        isSide: true,
       },
       { ...ENRICH, text: 'Stir in {foods}.' },
       TOP_WITH_CHEESE,
@@ -260,14 +319,56 @@ export const STARCH_DISHES: Dish[] = [
     ],
   },
   {
+    key: 'loaded_chips',
+    method: 'pan_fry',
+    presentation: 'plate',
+    titles: [
+      '{rawProtein} and {base}[ with {extra}]',
+      'Fried {egg} and {base}[ with {extra}]',
+      'Loaded {base} with {extras}',
+    ],
+    requires: [
+      { foods: CHIPS },
+      { foods: selectCooked('cooked_potato') },
+      {
+        foods: combineSelectors(
+          PROTEINS,
+          EGGS,
+          CHEESES,
+          PULSES,
+          selectGroups('onion', 'pepper', 'sauced_bean'),
+        ),
+      },
+    ],
+    maxGrams: 1500,
+    actions: [
+      SEASON_RAW_PROTEIN,
+      HEAT_PAN,
+      {
+        foods: CHIPS,
+        text: 'Fry {foods} for {minutes}, until crisp and {done}. Keep warm on plates.',
+        heat: { method: 'pan_fry', minMinutes: 4, isSeparate: true },
+      },
+      {
+        ...FRY,
+        cuts: [WHOLE_CHOPS, [RAW_FISH, null], ...PAN_CUTS],
+        startsStep: true,
+      },
+      SEASON,
+      FOLD_IN_DELICATES,
+      COOK_EGGS_IN_HOLLOWS,
+      { mentions: CHIPS, text: 'Slide everything from the pan on to {foods}.' },
+      TOP_WITH_CHEESE,
+      ...serveHotSide(selectGroups('sauced_bean')),
+      ...SERVE,
+    ],
+  },
+  {
     key: 'crushed_potatoes',
     family: 'patties',
     method: 'pan_fry',
     presentation: 'plate',
-    titles: [
-      'Crispy smashed {base} topped with {extras}',
-      'Crispy smashed {base}',
-    ],
+    titles: ['Smashed {base} with {extras}', 'Crispy smashed {base}'],
     requires: [{ foods: selectGroups('potato'), minShare: 0.35 }],
     maxGrams: 1400,
     actions: [
@@ -275,7 +376,10 @@ export const STARCH_DISHES: Dish[] = [
       HEAT_PAN,
       {
         ...FRY,
-        otherFoods: combineSelectors(FRIED_FOODS, GREENS),
+        otherFoods: combineSelectors(
+          subtractSelector(FRIED_FOODS, RAW_FISH),
+          GREENS,
+        ),
         heat: { method: 'pan_fry', isSeparate: true },
       },
       {
@@ -289,12 +393,46 @@ export const STARCH_DISHES: Dish[] = [
         cuts: [[selectCooked('potato'), { verb: 'halve' }]],
         startsStep: true,
       },
-      { text: 'Sprinkle with {seasoning+salt}.' },
+      {
+        text: 'Sprinkle with {seasoning+salt} and turn once more in the hot oil.',
+      },
       {
         mentions: combineSelectors(FRIED_FOODS, GREENS),
-        text: 'Pile the rest back on top.',
+        text: 'Pile {foods} back on top.',
       },
       { ...TOP_WITH_CHEESE, foods: COOKED_FISH },
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'vegetable_mash',
+    family: 'patties',
+    method: 'simmer',
+    presentation: 'plate',
+    titles: ['[{style} ]{hotFoods} on crushed {base}'],
+    requires: [
+      { foods: CRUSHED_VEGETABLES, minShare: 0.3, isImplied: true },
+      { foods: MASH_TOPPINGS },
+    ],
+    maxGrams: 1800,
+    actions: [
+      boilFirst(CRUSHED_VEGETABLES),
+      {
+        text: 'Heat half of the {oil} in {pan} on medium-high.',
+        startsStep: true,
+      },
+      FRY,
+      SEASON_WITHOUT_SALT,
+      FOLD_IN_DELICATES,
+      {
+        foods: combineSelectors(
+          CRUSHED_VEGETABLES,
+          selectGroups('fat', 'cream'),
+        ),
+        text: 'Roughly mash {foods} with {salt} and the rest of the oil. Spoon everything from the pan over it.',
+        startsStep: true,
+      },
+      TOP_WITH_CHEESE,
       ...SERVE,
     ],
   },
@@ -357,7 +495,10 @@ export const STARCH_DISHES: Dish[] = [
     family: 'patties',
     method: 'pan_fry',
     presentation: 'patties',
-    titles: ['<foods> potato cakes', 'Crisp potato cakes[ with {extras}]'],
+    titles: [
+      '<foods> potato cakes[ with {extra}]',
+      'Crisp potato cakes[ with {extras}]',
+    ],
     requires: [{ foods: MASH, minShare: 0.5, isImplied: true }],
     maxGrams: 1200,
     actions: [
@@ -373,7 +514,7 @@ export const STARCH_DISHES: Dish[] = [
         text: 'Fry the cakes for {minutes}, turning once, until crisp and piping hot.',
         heat: { method: 'reheat', minMinutes: 7 },
       },
-      COOK_EGGS_IN_HOLLOWS,
+      { ...COOK_EGGS_IN_HOLLOWS, isSide: true },
       ...SERVE,
     ],
   },

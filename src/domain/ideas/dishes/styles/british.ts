@@ -4,6 +4,7 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
+  subtractSelector,
 } from '../../selectors';
 import { BOIL_DRY_FOODS, boilFirst } from '../actions/boiling';
 import { BEAT_EGGS } from '../actions/eggs';
@@ -18,6 +19,7 @@ import {
   HEAT_PAN,
   rubWithSeasoning,
   SEASON,
+  SEASON_WITHOUT_SALT,
   tossThrough,
 } from '../actions/hob';
 import {
@@ -52,10 +54,11 @@ import {
   serveHotSide,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
-import { BREAD_CUTS, FINE_CUTS, PAN_CUTS } from '../cuts';
+import { BREAD_CUTS, PAN_CUTS } from '../cuts';
 import {
   BREAD,
   CHEESES,
+  CHIPS,
   COOKED_FISH,
   COOKED_VEGETABLES,
   CRUSHABLE_POTATOES,
@@ -64,11 +67,14 @@ import {
   FILLINGS,
   FISH,
   FLAVOURINGS,
+  FRIED_FOODS,
+  GRAVIES,
   GREENS,
   MASH,
   MASHABLES,
   MELTING_CHEESES,
   POTATOES,
+  RAW_FISH,
   RAW_POTATOES,
   RICE,
   ROOTS,
@@ -100,6 +106,7 @@ const PORK = combineSelectors(
 );
 const ORCHARD_FRUIT = selectFoods('apple', 'pear');
 const FRY_UP_FOODS = combineSelectors(
+  CHIPS,
   POTATOES,
   selectGroups('sausage', 'bacon', 'cured_meat', 'mushroom', 'tomato', 'onion'),
 );
@@ -108,6 +115,9 @@ const SAUSAGE_CUTS: Cut[] = [
   [selectRaw('sausage', 'bacon'), null],
   [selectCooked('sausage'), { verb: 'halve', suffix: 'lengthways' }],
 ];
+
+/** Raw fish would disintegrate in a dish that is pressed flat. */
+const PRESSED_FOODS = subtractSelector(FRIED_FOODS, RAW_FISH);
 
 const MAKE_MASH: Action[] = [
   {
@@ -120,12 +130,6 @@ const MAKE_MASH: Action[] = [
   { foods: MASH, text: 'Beat {foods}[ with {salt}] until fluffy.' },
   { foods: selectGroups('fat', 'cream'), text: 'Stir in {foods}.' },
 ];
-
-const SEASON_WITHOUT_SALT: Action = {
-  ...SEASON,
-  text: 'Stir in {foods+seasoning} for {minutes}.',
-  startsStep: false,
-};
 
 const GRILL_POTATO_TOPPING: Action = {
   foods: CHEESES,
@@ -146,6 +150,7 @@ export const BRITISH_DISHES: Dish[] = [
       { foods: MASHABLES, minShare: 0.2, isImplied: true },
     ],
     maxGrams: 2200,
+    isClassic: true,
     actions: [
       boilFirst(RAW_POTATOES),
       { text: 'Heat {oil} in a large frying pan on medium.', startsStep: true },
@@ -162,7 +167,12 @@ export const BRITISH_DISHES: Dish[] = [
       SEASON_WITHOUT_SALT,
       ...MAKE_MASH,
       { foods: CHEESES, text: 'Fold in {foods}.' },
-      { text: 'Pile everything from the pan on top, with its herby oil.' },
+      { text: 'Pile everything from the pan on top.' },
+      {
+        foods: GRAVIES,
+        text: 'Bubble {foods} in the pan for {minutes}, until piping hot, and pour over.',
+        heat: { method: 'reheat', minMinutes: 2 },
+      },
       ...serveHotSide(BAKED_BEANS),
       ...SERVE,
     ],
@@ -179,6 +189,7 @@ export const BRITISH_DISHES: Dish[] = [
     ],
     maxGrams: 2200,
     preheatText: HEAT_GRILL,
+    isClassic: true,
     actions: [
       boilFirst(RAW_POTATOES),
       HEAT_PAN,
@@ -203,6 +214,7 @@ export const BRITISH_DISHES: Dish[] = [
       { foods: MASHABLES, minShare: 0.35, isImplied: true },
     ],
     maxGrams: 1300,
+    isClassic: true,
     actions: [
       boilFirst(RAW_POTATOES),
       {
@@ -236,15 +248,16 @@ export const BRITISH_DISHES: Dish[] = [
       { foods: SQUEAK_GREENS, isImplied: true },
     ],
     maxGrams: 1500,
+    isClassic: true,
     actions: [
       boilFirst(RAW_POTATOES),
       HEAT_PAN,
-      FRY_FINELY_CUT,
+      { ...FRY_FINELY_CUT, otherFoods: PRESSED_FOODS },
       SEASON,
       FOLD_IN_DELICATES,
       {
         foods: CRUSHED_POTATOES,
-        text: 'Crush in {foods}, press flat and fry for {minutes}, turning once, until crusty and piping hot.',
+        text: 'Add {foods}, squash into a cake and fry for {minutes}, turning once, until crusty and piping hot.',
         heat: { method: 'pan_fry', minMinutes: 6 },
         startsStep: true,
       },
@@ -292,7 +305,10 @@ export const BRITISH_DISHES: Dish[] = [
     maxGrams: 1700,
     actions: [
       HEAT_PAN,
-      { ...FRY_WITH_POTATOES, cuts: FINE_CUTS },
+      {
+        ...FRY_FINELY_CUT,
+        otherFoods: combineSelectors(PRESSED_FOODS, POTATOES),
+      },
       SEASON,
       FOLD_IN_DELICATES,
       {
@@ -338,6 +354,7 @@ export const BRITISH_DISHES: Dish[] = [
     titles: ['{protein} with caramelised {base}[ and {extra}]'],
     requires: [{ foods: ORCHARD_FRUIT }, { foods: PORK }],
     maxGrams: 1600,
+    isClassic: true,
     actions: [
       HEAT_PAN,
       {
@@ -388,7 +405,7 @@ export const BRITISH_DISHES: Dish[] = [
         text: 'Pour {oil} on to {trays} and put in the oven to heat.',
         startsStep: true,
       },
-      rubWithSeasoning(ROAST_MEATS),
+      rubWithSeasoning(combineSelectors(ROAST_MEATS, RAW_POTATOES, ROOTS)),
       {
         ...ROAST,
         foods: ORCHARD_FRUIT,
@@ -454,6 +471,7 @@ export const BRITISH_DISHES: Dish[] = [
       { foods: MELTING_CHEESES },
     ],
     maxGrams: 900,
+    isClassic: true,
     actions: [
       { ...HEAT_PAN, text: 'Heat {oil+foods} in a frying pan on medium.' },
       FRY_FINELY_CUT,
@@ -479,9 +497,10 @@ export const BRITISH_DISHES: Dish[] = [
     family: 'toast',
     method: 'pan_fry',
     presentation: 'toast',
-    titles: ['Herby {base} on toast[ with {food}]'],
+    titles: ['[{style} ]{base} on toast[ with {food}]'],
     requires: [{ foods: BAKED_BEANS }, { foods: BREAD, isImplied: true }],
     maxGrams: 1600,
+    isClassic: true,
     actions: [
       HEAT_POT,
       FRY_FINELY_CUT,

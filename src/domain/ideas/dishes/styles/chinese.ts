@@ -4,6 +4,7 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
+  subtractSelector,
 } from '../../selectors';
 import { BOIL_DRY_FOODS } from '../actions/boiling';
 import { BEAT_EGGS } from '../actions/eggs';
@@ -14,9 +15,11 @@ import {
   GLAZE,
   HEAT_PAN,
   HEAT_WOK,
+  rewordSeasoning,
   rubWithSeasoning,
   SCRAMBLE_ASIDE,
   SEASON,
+  SEASON_RAW_PROTEIN,
   STIR_FRY,
   tossThrough,
 } from '../actions/hob';
@@ -47,10 +50,12 @@ import {
   POTATOES,
   PROTEINS,
   QUICK_VEGETABLES,
+  RAW_FISH,
   RAW_MEAT,
   RAW_POTATOES,
   RICE,
   SHELLFISH,
+  SOUP_FLAVOURS,
   TOMATOES,
   VEGETABLES,
   WOK_FOODS,
@@ -196,8 +201,13 @@ export const CHINESE_DISHES: Dish[] = [
     method: 'simmer',
     presentation: 'soup',
     titles: ['<foods> noodle soup'],
-    requires: [{ foods: NOODLES, isImplied: true }, { foods: BROTH_FOODS }],
+    requires: [
+      { foods: NOODLES, isImplied: true },
+      { foods: BROTH_FOODS },
+      { foods: SOUP_FLAVOURS },
+    ],
     maxGrams: 2000,
+    isClassic: true,
     actions: [
       HEAT_POT,
       FRY_BASE,
@@ -244,11 +254,9 @@ export const CHINESE_DISHES: Dish[] = [
         text: 'Whisk hard to break the grains and thicken it.',
         startsStep: true,
       },
-      {
-        ...SEASON,
-        text: 'Sizzle {foods+seasoning} in {oil} for {minutes} and spoon on top.',
-        startsStep: false,
-      },
+      rewordSeasoning(
+        'Sizzle {foods+seasoning} in {oil} for {minutes} and spoon on top.',
+      ),
       { ...GLAZE, text: 'Drizzle with {foods}.' },
       ...GARNISH,
     ],
@@ -334,11 +342,34 @@ export const CHINESE_DISHES: Dish[] = [
     ],
   },
   {
+    key: 'five_spice_stir_fry',
+    family: 'stir_fry',
+    method: 'stir_fry',
+    presentation: 'wok',
+    titles: ['[{style} ]<base> and <vegetable> stir-fry[ with {extra}]'],
+    requires: [
+      { foods: combineSelectors(RAW_MEAT, selectRaw('shellfish', 'tofu')) },
+      { foods: WOK_VEGETABLES },
+    ],
+    maxGrams: 1600,
+    actions: [
+      SEASON_RAW_PROTEIN,
+      ...BOIL_DRY_FOODS,
+      HEAT_WOK,
+      STIR_FRY,
+      SEASON,
+      FOLD_IN_DELICATES,
+      SCRAMBLE_ASIDE,
+      GLAZE,
+      ...SERVE_WITH_RICE,
+    ],
+  },
+  {
     key: 'five_spice_bites',
     family: 'seared',
     method: 'pan_fry',
     presentation: 'plate',
-    titles: ['Five-spice <base> bites[ with {extras}]'],
+    titles: ['[{style} ]<base> bites[ with {extras}]'],
     requires: [{ foods: CRISPED_PROTEINS, minShare: 0.35, maxCount: 1 }],
     maxGrams: 1200,
     actions: [
@@ -405,7 +436,7 @@ export const CHINESE_DISHES: Dish[] = [
     family: 'one_pan',
     method: 'stir_fry',
     presentation: 'wok',
-    titles: ['Five-spice wok-fried {base}[ with {foods}]'],
+    titles: ['Wok-fried {base}[ with {foods}]'],
     requires: [{ foods: POTATOES, minShare: 0.3 }],
     maxGrams: 1200,
     actions: [
@@ -416,17 +447,19 @@ export const CHINESE_DISHES: Dish[] = [
       { ...HEAT_WOK, text: 'Heat {oil} in a wok on medium-high.' },
       {
         ...FRY,
-        otherFoods: combineSelectors(WOK_FOODS, POTATOES),
+        otherFoods: combineSelectors(
+          subtractSelector(WOK_FOODS, RAW_FISH),
+          POTATOES,
+        ),
         heat: { method: 'pan_fry', appearance: 'crisp' },
         cuts: [
           [RAW_POTATOES, { verb: 'cut', suffix: 'into 1 cm batons' }],
           ...PAN_CUTS,
         ],
       },
-      {
-        ...SEASON,
-        text: 'Turn the heat to high and toss with {foods+seasoning+salt} for {minutes}.',
-      },
+      rewordSeasoning(
+        'Turn the heat to high and toss with {foods+seasoning+salt} for {minutes}.',
+      ),
       FOLD_IN_DELICATES,
       SCRAMBLE_ASIDE,
       GLAZE,
@@ -450,7 +483,9 @@ export const CHINESE_DISHES: Dish[] = [
       },
       {
         ...WHISK_DRESSING,
-        text: 'Whisk {oil} with {foods+seasoning} in a large bowl.',
+
+        groundSpiceText:
+          'Warm {oil} with {seasoning} until fragrant, then cool in a large bowl[ and stir in {foods}].',
       },
       {
         ...TOSS_SALAD,
@@ -501,32 +536,6 @@ export const CHINESE_DISHES: Dish[] = [
       },
       { ...GLAZE, text: 'Stir in {foods}.' },
       ...SERVE,
-    ],
-  },
-  {
-    key: 'five_spice_stir_fry',
-    family: 'stir_fry',
-    method: 'stir_fry',
-    presentation: 'wok',
-    titles: ['Five-spice <base> and <vegetable> stir-fry[ with {extra}]'],
-    requires: [
-      { foods: combineSelectors(RAW_MEAT, selectRaw('shellfish', 'tofu')) },
-      { foods: WOK_VEGETABLES },
-    ],
-    maxGrams: 1600,
-    actions: [
-      {
-        mentions: combineSelectors(RAW_MEAT, selectRaw('shellfish', 'tofu')),
-        text: 'Toss {foods} with {seasoning+salt} and leave while the wok heats.',
-      },
-      ...BOIL_DRY_FOODS,
-      HEAT_WOK,
-      STIR_FRY,
-      ADD_FLAVOURINGS,
-      FOLD_IN_DELICATES,
-      SCRAMBLE_ASIDE,
-      GLAZE,
-      ...SERVE_WITH_RICE,
     ],
   },
 ];

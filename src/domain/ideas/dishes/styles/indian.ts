@@ -345,6 +345,7 @@ export const INDIAN_DISHES: Dish[] = [
       { foods: combineSelectors(FILLINGS, POTATOES) },
     ],
     maxGrams: 1800,
+    allowsUnusualPairs: true,
     actions: [
       ...BOIL_DRY_FOODS,
       ...TEMPER_SPICES,
@@ -383,6 +384,7 @@ export const INDIAN_DISHES: Dish[] = [
           method: 'bake',
           minMinutes: 12,
           addedMinutes: 3,
+          minFirmVegetableMinutes: 15,
           optionalMinutes: 5,
           appearance: 'charred',
         },

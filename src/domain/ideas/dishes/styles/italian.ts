@@ -1,6 +1,7 @@
 import {
   combineSelectors,
   selectCooked,
+  selectFoods,
   selectGroups,
   selectRaw,
 } from '../../selectors';
@@ -15,7 +16,6 @@ import {
   FRY_FINELY_CUT,
   FRY_WITH_POTATOES,
   HEAT_PAN,
-  rubWithSeasoning,
   SEASON,
   SEASON_RAW_PROTEIN,
   tossThrough,
@@ -133,6 +133,7 @@ export const ITALIAN_DISHES: Dish[] = [
       { foods: PASTA },
     ],
     maxGrams: 2200,
+    isClassic: true,
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
@@ -196,7 +197,7 @@ export const ITALIAN_DISHES: Dish[] = [
     family: 'pasta',
     method: 'pan_fry',
     presentation: 'bowl',
-    titles: ['{base} with {food} and {sauce}', 'Herby {base} with {foods}'],
+    titles: ['{base} with {food} and {sauce}', '{base} with {foods}'],
     requires: [
       { foods: PASTA, minShare: 0.15 },
       { foods: combineSelectors(PAN_FOODS, GREENS, CHEESES) },
@@ -214,7 +215,9 @@ export const ITALIAN_DISHES: Dish[] = [
         ...tossThrough(PASTA),
         text: 'Add {foods} and toss hard for {minutes}, until glossy and piping hot.',
       },
-      ...FINISH_PASTA,
+      { ...ENRICH, foods: selectFoods('mayonnaise') },
+      TOP_WITH_CHEESE,
+      ...SERVE,
     ],
   },
   {
@@ -378,7 +381,7 @@ export const ITALIAN_DISHES: Dish[] = [
     family: 'soup',
     method: 'simmer',
     presentation: 'soup',
-    titles: ['Minestrone with {food}, {food} and {extra}'],
+    titles: ['<foods> minestrone'],
     requires: [
       {
         foods: combineSelectors(VEGETABLES, TOMATO_BASES),
@@ -386,12 +389,7 @@ export const ITALIAN_DISHES: Dish[] = [
         minShare: 0.3,
       },
       {
-        foods: combineSelectors(
-          TOSSED_PASTA,
-          RICE,
-          PULSES,
-          selectGroups('potato'),
-        ),
+        foods: combineSelectors(TOSSED_PASTA, PULSES),
       },
       ...SOUP_REQUIREMENTS,
     ],
@@ -425,14 +423,13 @@ export const ITALIAN_DISHES: Dish[] = [
     ],
     maxGrams: 2000,
     actions: [
-      rubWithSeasoning(POULTRY),
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       {
         ...BROWN_FOR_STEWING,
         cuts: [[POULTRY, { verb: 'cut', suffix: 'into chunks' }], ...PAN_CUTS],
       },
-      ADD_FLAVOURINGS,
+      SEASON,
       ...STEW_IN_SAUCE,
       TOP_WITH_CHEESE,
       ...GARNISH,

@@ -126,6 +126,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
       { foods: TOMATO_BASES, minShare: 0.25, isImplied: true },
     ],
     maxGrams: 1800,
+    isClassic: true,
     actions: [
       HEAT_PAN,
       BROWN_FOR_STEWING,
@@ -377,7 +378,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     titles: ['Patatas bravas[ with {food}]'],
     requires: [
       { foods: POTATOES, minShare: 0.3, isImplied: true },
-      { foods: TOMATO_BASES, minShare: 0.12, isImplied: true },
+      { foods: TOMATO_BASES, minShare: 0.25, isImplied: true },
     ],
     maxGrams: 1500,
     actions: [
@@ -443,6 +444,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
         heat: {
           method: 'bake',
           minMinutes: 16,
+          minFirmVegetableMinutes: 15,
           addedMinutes: 5,
           optionalMinutes: 8,
           appearance: 'caramelised',

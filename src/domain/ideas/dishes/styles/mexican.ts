@@ -67,6 +67,7 @@ import {
   TOMATO_BASES,
   TOMATOES,
   TORTILLAS,
+  VEGETABLES,
   WRAP_TOPPINGS,
 } from '../foodSets';
 import type { Action, Dish } from '../types';
@@ -152,7 +153,7 @@ export const MEXICAN_DISHES: Dish[] = [
       SCRAMBLE_ASIDE,
       {
         foods: TACO_SHELLS,
-        text: 'Toast {foods} briefly in a dry pan, then cup and fill.',
+        text: 'Toast {foods} briefly in a dry pan, then spoon in the filling.',
         cuts: BREAD_CUTS,
         startsStep: true,
       },
@@ -202,6 +203,7 @@ export const MEXICAN_DISHES: Dish[] = [
       { foods: MELTING_CHEESES },
     ],
     maxGrams: 1200,
+    isClassic: true,
     actions: [
       ...FRY_FILLING,
       {
@@ -451,7 +453,7 @@ export const MEXICAN_DISHES: Dish[] = [
     family: 'one_pan',
     method: 'pan_fry',
     presentation: 'bowl',
-    titles: ['<base> bowl with smoky {hotFood}[ and {extra}]'],
+    titles: ['<base> bowl with [{style} ]{hotFood}[ and {extra}]'],
     requires: [
       { foods: GRAINS, minShare: 0.12, isImplied: true },
       { foods: FILLINGS },
@@ -473,7 +475,7 @@ export const MEXICAN_DISHES: Dish[] = [
       },
       {
         foods: GRAINS,
-        text: 'Spoon {foods} into bowls and pile the rest on top.',
+        text: 'Spoon {foods} into bowls and top with everything from the pan.',
       },
       { otherFoods: TACO_TOPPINGS, text: 'Finish with {foods}.' },
       ...SERVE,
@@ -575,10 +577,21 @@ export const MEXICAN_DISHES: Dish[] = [
         mentions: selectRaw('long_pasta', 'short_pasta'),
         text: 'Stir {foods} in the oil until golden, then lift out.',
       },
-      FRY_BASE,
+      {
+        ...FRY_BASE,
+        otherFoods: selectRaw('poultry', 'onion', 'root', 'pepper'),
+      },
       SEASON,
       ADD_WATER,
-      { ...SIMMER, foods: selectRaw('long_pasta', 'short_pasta') },
+      {
+        ...SIMMER,
+        otherFoods: combineSelectors(
+          VEGETABLES,
+          PULSES,
+          selectCooked('poultry'),
+        ),
+        foods: selectRaw('long_pasta', 'short_pasta'),
+      },
       {
         otherFoods: combineSelectors(CHEESES, selectGroups('avocado')),
         text: 'Ladle into bowls and top with {foods}.',
@@ -591,7 +604,7 @@ export const MEXICAN_DISHES: Dish[] = [
     family: 'soup',
     method: 'simmer',
     presentation: 'soup',
-    titles: ['Smoky <foods> sopa[ with {extra}]'],
+    titles: ['Mexican <foods> soup[ with {extra}]'],
     requires: [
       {
         foods: selectGroups(

@@ -1,0 +1,123 @@
+import { parseBasket } from '../../../test/ideas/parseBasket';
+import { generateIdeas } from './generateIdeas';
+import { BUILT_IN_STYLES } from './types';
+
+function generateFromBasket(basket, style = 'british') {
+  return generateIdeas(parseBasket(basket), {
+    style,
+    maxMinutes: 60,
+    vegetarian: false,
+  });
+}
+
+function listDishKeys(basket, style) {
+  return generateFromBasket(basket, style).map(({ dishKey }) => dishKey);
+}
+
+describe('ranking', () => {
+  it.each([
+    ['toastie', '4 bread, 2 cheddar, 2 ham'],
+    ['bubble_and_squeak', '2 mash, 2 cooked cabbage, 2 eggs'],
+    ['bangers_and_mash', '4 sausages, 2 mash, 2 peas, 1 gravy'],
+    ['ragu', '4 beef mince, 1 tinned tomatoes, 1 onion, 3 raw spaghetti'],
+    ['meat_stew', '3 stewing beef, 3 carrots, 1 onion'],
+  ])('ranks %s first in every style for %s', (dishKey, basket) => {
+    const firstKeys = BUILT_IN_STYLES.map(
+      style => listDishKeys(basket, style)[0],
+    );
+
+    expect(new Set(firstKeys)).toEqual(new Set([dishKey]));
+  });
+
+  it('offers no stir-fry in British style when three other dishes fit', () => {
+    expect(listDishKeys('2 chicken, 2 broccoli, 2 carrots')).not.toContain(
+      'stir_fry',
+    );
+  });
+
+  it('makes no dinner of the accompaniments of a curry', () => {
+    expect(listDishKeys('2 chicken curry, 2 rice, 1 naan')).toEqual([
+      'reheated_saucy_dish',
+    ]);
+  });
+
+  it('makes no dinner of one light vegetable', () => {
+    expect(listDishKeys('2 courgettes')).toEqual([]);
+  });
+
+  it('cooks chicken and salmon in separate ideas', () => {
+    const omissions = generateFromBasket('2 chicken, 2 salmon, 2 broccoli').map(
+      ({ omittedItems }) => omittedItems.map(({ foodKey }) => foodKey).join(),
+    );
+
+    expect(new Set(omissions)).toEqual(new Set(['chicken', 'salmon']));
+  });
+});
+
+describe('seasoning', () => {
+  it.each([
+    ['2 chicken, 2 broccoli', 'Five-spice seasoning'],
+    ['4 bread, 2 cheddar', 'Mild chilli seasoning'],
+    ['2 chicken curry, 1 rice', 'Garam masala seasoning'],
+  ])('gives %s %s in Chinese style', (basket, seasoningLabel) => {
+    expect(generateFromBasket(basket, 'chinese')[0]).toMatchObject({
+      seasoningLabel,
+    });
+  });
+
+  it('heats ground spice before it goes into a dressing', () => {
+    const [idea] = generateFromBasket('1 cucumber, 1 lettuce', 'indian');
+
+    expect(idea.steps.join(' ')).toMatch(
+      /Warm .* garam masala seasoning until fragrant/,
+    );
+  });
+});
+
+describe('technique', () => {
+  it('offers no traybake that leaves no minutes to heat the oven', () => {
+    expect(
+      listDishKeys('2 cooked salmon, 2 cooked potatoes, 2 cooked peas'),
+    ).not.toContain('traybake');
+  });
+
+  it('joints a whole chicken to roast it with potatoes', () => {
+    const [idea] = generateFromBasket('1 whole chicken, 4 potatoes');
+
+    expect(idea.steps.join(' ')).toMatch(
+      /Joint the whole chicken .* jointed whole chicken/,
+    );
+  });
+
+  it('only bakes raw breaded chicken', () => {
+    expect(listDishKeys('2 raw breaded chicken')).toEqual(['oven_ready']);
+  });
+
+  it('says to discard closed mussels', () => {
+    const [idea] = generateFromBasket('3 mussels, 1 tinned tomatoes');
+
+    expect(idea.steps.join(' ')).toContain(
+      'Discard any of the mussels that stay shut.',
+    );
+  });
+});
+
+describe('titles', () => {
+  it('uses the adjective of the seasoning once in a list', () => {
+    const titles = generateFromBasket('3 eggs').map(({ title }) => title);
+
+    expect(titles).toEqual([
+      'Herby folded omelette',
+      'Scrambled eggs',
+      'Fried eggs',
+    ]);
+  });
+
+  it('drops the third food from a long title', () => {
+    const [idea] = generateFromBasket(
+      '2 salmon, 2 new potatoes, 2 green beans',
+    );
+
+    expect(idea.title).toBe('Salmon and new potato traybake');
+  });
+});
