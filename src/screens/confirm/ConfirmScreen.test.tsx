@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildItem } from '../../../test/builders/items';
 import { addFoods, openConfirm } from '../../../test/ideaActions';
 import { renderApp, restartApp } from '../../../test/renderApp';
+import { getRowLabels } from '../../../test/scanActions';
 import {
   fillField,
   pressButton,
@@ -16,12 +17,6 @@ async function renderConfirm(options) {
   return services;
 }
 
-function listRowLabels() {
-  return screen
-    .queryAllByRole('checkbox')
-    .map(row => row.props.accessibilityLabel);
-}
-
 function getInput() {
   return screen.getByLabelText('Add a food');
 }
@@ -32,7 +27,7 @@ describe('typed input', () => {
   it('adds each matched food of a list', async () => {
     await addFoods('2 eggs, leftover rice and brocoli');
 
-    expect(listRowLabels()).toEqual(['Rice', 'Eggs']);
+    expect(getRowLabels()).toEqual(['Rice', 'Eggs']);
   });
 
   it('keeps a misspelt food in the field', async () => {
@@ -78,7 +73,7 @@ describe('typed input', () => {
     await pressButton('Add “oca” as your own food');
     await pressButton('Vegetable');
 
-    expect(listRowLabels()).toEqual(['Oca']);
+    expect(getRowLabels()).toEqual(['Oca']);
   });
 
   it('asks whether a custom sauce is vegetarian', async () => {
@@ -107,7 +102,7 @@ describe('rows', () => {
     await pressButton('Delete Rice');
     await pressButton('Undo');
 
-    expect(listRowLabels()).toEqual(['Eggs', 'Rice']);
+    expect(getRowLabels()).toEqual(['Eggs', 'Rice']);
   });
 
   it('restores a cleared list on undo', async () => {
@@ -116,7 +111,7 @@ describe('rows', () => {
     await pressButton('Clear');
     await pressButton('Undo');
 
-    expect(listRowLabels()).toEqual(['Eggs', 'Rice']);
+    expect(getRowLabels()).toEqual(['Eggs', 'Rice']);
   });
 
   it('survive a restart', async () => {
@@ -126,7 +121,7 @@ describe('rows', () => {
     await restartApp(services);
     await openConfirm();
 
-    expect(listRowLabels()).toEqual(['Eggs']);
+    expect(getRowLabels()).toEqual(['Eggs']);
   });
 
   it('stay on screen when they cannot be persisted', async () => {
@@ -138,7 +133,7 @@ describe('rows', () => {
     expect(
       screen.getByText('We couldn’t save that for next time'),
     ).toBeOnTheScreen();
-    expect(listRowLabels()).toEqual(['Eggs']);
+    expect(getRowLabels()).toEqual(['Eggs']);
   });
 
   it('stop at 20 pieces', async () => {

@@ -16,7 +16,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme/useTheme';
 import IdeaActions from './IdeaActions';
 import IdeaHeader from './IdeaHeader';
-import Recipe from './Recipe';
+import RecipeContent from './RecipeContent';
 
 const HEADER_HEIGHT = 56;
 
@@ -65,7 +65,7 @@ export default function IdeaDetailScreen({
         >
           <DishIllustration dish={idea} size={pictureSize} />
         </View>
-        <Recipe
+        <RecipeContent
           idea={idea}
           onStepsLayout={shouldShowSteps ? scrollToSteps : undefined}
         />

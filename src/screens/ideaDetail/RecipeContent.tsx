@@ -33,12 +33,15 @@ const OMISSION_EXPLANATIONS: Record<OmissionReason, string> = {
   item_limit: 'There’s enough in this dish already',
 };
 
-interface RecipeProps {
+interface RecipeContentProps {
   idea: Idea;
   onStepsLayout?(event: LayoutChangeEvent): void;
 }
 
-function Recipe({ idea, onStepsLayout }: RecipeProps): ReactElement {
+function RecipeContent({
+  idea,
+  onStepsLayout,
+}: RecipeContentProps): ReactElement {
   // Unless the screen opens at the steps, they start below the fold and follow in a background render.
   const hasSteps = useDeferredValue(true, onStepsLayout !== undefined);
 
@@ -128,4 +131,4 @@ function Recipe({ idea, onStepsLayout }: RecipeProps): ReactElement {
   );
 }
 
-export default memo(Recipe);
+export default memo(RecipeContent);
