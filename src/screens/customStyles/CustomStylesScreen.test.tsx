@@ -35,12 +35,10 @@ it('uses a new style’s method and seasonings in the next ideas', async () => {
   });
   await openIdeas();
   await pressButton('Your styles');
-  await pressButton('New style');
   await fillField('Name', 'Levantine');
   await fillField('Seasonings', 'sumac & cumin');
   await pressControl('radio', 'Bake');
   await pressButton('Save');
-  await pressButton('Back');
 
   const title = await openIdea();
 
