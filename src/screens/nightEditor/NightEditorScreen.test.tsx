@@ -29,6 +29,15 @@ async function editPlannedNight() {
   return services;
 }
 
+it('opens a displayed night without reading it again', async () => {
+  const { connection } = await renderApp({ nights: [PLANNED_NIGHT] });
+  connection.failingSql = /FROM nights/;
+
+  await pressButton('Edit tonight');
+
+  expect(screen.getByLabelText('Meal')).toHaveDisplayValue('Soup');
+});
+
 describe('saving', () => {
   it('stores the meal, the backup and the notes', async () => {
     const { connection } = await editEmptyNight();

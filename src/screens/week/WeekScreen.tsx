@@ -39,6 +39,8 @@ export default function WeekScreen({
   const isCurrentWeek = weekStartDate === currentWeekStartDate;
 
   const nightsQuery = useNightsInContext(weekStartDate, DAYS_PER_WEEK);
+  // Preloads the following week, so that paging takes one render.
+  useNightsInContext(shiftDate(weekStartDate, DAYS_PER_WEEK), DAYS_PER_WEEK);
   const openWeekMenu = useWeekMenu(weekStartDate);
   const pickWeek = useWeekPicker();
   const requirePro = useProGate();
