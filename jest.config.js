@@ -6,6 +6,8 @@ const testEnvironment = './test/environment.js';
 
 module.exports = {
   testTimeout: 120_000,
+  // Without a limit a worker grows past 1 GB, and freeing that can exceed Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '300MB',
   projects: [
     {
       displayName: 'unit',
