@@ -6,7 +6,7 @@ import { Keyboard, type ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import Button from '../../components/Button';
 import ScrollContent from '../../components/layout/ScrollContent';
-import StackLayout from '../../components/layout/StackLayout';
+import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import SafetyNotice from '../../components/SafetyNotice';
 import TextField from '../../components/TextField';
@@ -73,7 +73,7 @@ export default function ConfirmScreen({
   }
 
   return (
-    <StackLayout
+    <StackScreenLayout
       title={detectionOutcome === 'found' ? 'Is this right?' : 'Your leftovers'}
       actions={
         (hasRows || detectionOutcome) && (
@@ -145,6 +145,6 @@ export default function ConfirmScreen({
         )}
         {(hasRows || detectionOutcome === null) && <FoodRowList />}
       </ScrollContent>
-    </StackLayout>
+    </StackScreenLayout>
   );
 }

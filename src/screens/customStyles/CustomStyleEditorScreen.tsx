@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import ScrollContent from '../../components/layout/ScrollContent';
-import StackLayout from '../../components/layout/StackLayout';
+import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import ProBoundary from '../../components/ProBoundary';
 import TextField from '../../components/TextField';
 import { useToast } from '../../components/toast/ToastContext';
@@ -62,7 +62,7 @@ export default function CustomStyleEditorScreen({
   }
 
   return (
-    <StackLayout
+    <StackScreenLayout
       title={customStyle ? 'Edit style' : 'New style'}
       footer={
         isPro ? (
@@ -101,6 +101,6 @@ export default function CustomStyleEditorScreen({
           </View>
         </ScrollContent>
       </ProBoundary>
-    </StackLayout>
+    </StackScreenLayout>
   );
 }

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import Button from '../../components/Button';
-import StackLayout from '../../components/layout/StackLayout';
+import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import { useContentStyle } from '../../components/layout/useContentStyle';
 import ProBoundary from '../../components/ProBoundary';
 import QueryBoundary from '../../components/QueryBoundary';
@@ -40,7 +40,7 @@ export default function CustomStylesScreen({
   );
 
   return (
-    <StackLayout
+    <StackScreenLayout
       title="Custom styles"
       footer={
         isPro ? (
@@ -73,6 +73,6 @@ export default function CustomStylesScreen({
           ListEmptyComponent={emptyPanel}
         />
       </ProBoundary>
-    </StackLayout>
+    </StackScreenLayout>
   );
 }

@@ -6,7 +6,7 @@ import Button from '../../components/Button';
 import FavouriteSearchField from '../../components/FavouriteSearchField';
 import IconButton from '../../components/IconButton';
 import ScrollContent from '../../components/layout/ScrollContent';
-import TabLayout from '../../components/layout/TabLayout';
+import TabScreenLayout from '../../components/layout/TabScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
 import StatusPanel from '../../components/StatusPanel';
 import { useFavourites } from '../../hooks/useFavourites';
@@ -36,7 +36,7 @@ export default function FavouritesScreen({
 
   if (favourites.length > 0) {
     return (
-      <TabLayout
+      <TabScreenLayout
         subtitle={pluralize('saved meal', favourites.length, true)}
         title="Favourites"
         actions={addButton}
@@ -49,11 +49,11 @@ export default function FavouritesScreen({
           query={deferredQuery}
           onChangeQuery={setQuery}
         />
-      </TabLayout>
+      </TabScreenLayout>
     );
   }
   return (
-    <TabLayout
+    <TabScreenLayout
       subtitle="Worth making again"
       title="Favourites"
       actions={addButton}
@@ -76,6 +76,6 @@ export default function FavouritesScreen({
           )}
         </QueryBoundary>
       </ScrollContent>
-    </TabLayout>
+    </TabScreenLayout>
   );
 }

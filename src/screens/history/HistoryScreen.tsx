@@ -3,7 +3,7 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { type ReactElement, useState } from 'react';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
-import StackLayout from '../../components/layout/StackLayout';
+import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import ProBoundary from '../../components/ProBoundary';
 import { useSheet } from '../../components/sheet/SheetContext';
 import { shiftDate } from '../../domain/planning/localDate';
@@ -41,7 +41,7 @@ export default function HistoryScreen(): ReactElement {
   }
 
   return (
-    <StackLayout
+    <StackScreenLayout
       title="History"
       actions={
         isPro &&
@@ -69,6 +69,6 @@ export default function HistoryScreen(): ReactElement {
           currentWeekStartDate={currentWeekStartDate}
         />
       </ProBoundary>
-    </StackLayout>
+    </StackScreenLayout>
   );
 }

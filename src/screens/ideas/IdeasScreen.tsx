@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import Chip from '../../components/Chip';
 import ScrollContent from '../../components/layout/ScrollContent';
-import StackLayout from '../../components/layout/StackLayout';
+import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { getConfirmedItems } from '../../domain/confirmation/rows';
@@ -34,7 +34,10 @@ export default function IdeasScreen({
   const ideas = useMemo(() => generateIdeas(items, filters), [items, filters]);
 
   return (
-    <StackLayout title="Dinner ideas" actions={<ItemAvatars items={items} />}>
+    <StackScreenLayout
+      title="Dinner ideas"
+      actions={<ItemAvatars items={items} />}
+    >
       <ScrollContent>
         <StyleChips
           selectedStyle={filters.style}
@@ -76,6 +79,6 @@ export default function IdeasScreen({
           />
         )}
       </ScrollContent>
-    </StackLayout>
+    </StackScreenLayout>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import ScrollContent from '../../components/layout/ScrollContent';
-import StackLayout from '../../components/layout/StackLayout';
+import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
 import { useToast } from '../../components/toast/ToastContext';
 import { formatLongDate } from '../../domain/planning/localDate';
@@ -23,12 +23,12 @@ export default function NightEditorScreen({
     return <NightForm key={date} night={nightsQuery.data[0]} />;
   }
   return (
-    <StackLayout title={formatLongDate(date)}>
+    <StackScreenLayout title={formatLongDate(date)}>
       <ScrollContent>
         <QueryBoundary query={nightsQuery} subject="this night">
           {() => null}
         </QueryBoundary>
       </ScrollContent>
-    </StackLayout>
+    </StackScreenLayout>
   );
 }

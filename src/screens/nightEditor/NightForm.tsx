@@ -8,7 +8,7 @@ import {
 } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/Button';
-import StackLayout from '../../components/layout/StackLayout';
+import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import { useContentStyle } from '../../components/layout/useContentStyle';
 import {
   formatLongDate,
@@ -88,7 +88,7 @@ export default function NightForm({
   }
 
   return (
-    <StackLayout
+    <StackScreenLayout
       title={formatLongDate(night.date)}
       footer={
         <>
@@ -132,6 +132,6 @@ export default function NightForm({
           </View>
         </FormProvider>
       </ScrollView>
-    </StackLayout>
+    </StackScreenLayout>
   );
 }

@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import ScrollContent from '../../components/layout/ScrollContent';
-import TabLayout from '../../components/layout/TabLayout';
+import TabScreenLayout from '../../components/layout/TabScreenLayout';
 import type { TabRouteProps } from '../../navigation/routes';
 import type { ViewfinderHandle } from '../../services/camera';
 import { useServices } from '../../services/ServicesContext';
@@ -73,7 +73,7 @@ export default function ScanScreen({
   }
 
   return (
-    <TabLayout
+    <TabScreenLayout
       subtitle={shouldAppend ? 'What else have you got?' : 'What have you got?'}
       title="Scan"
     >
@@ -117,6 +117,6 @@ export default function ScanScreen({
           </>
         )}
       </ScrollContent>
-    </TabLayout>
+    </TabScreenLayout>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import EmojiIcon from '../../components/illustration/EmojiIcon';
 import ScrollContent from '../../components/layout/ScrollContent';
-import StackLayout from '../../components/layout/StackLayout';
+import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import ListGroup from '../../components/ListGroup';
 import { useSheet } from '../../components/sheet/SheetContext';
 import Typography from '../../components/Typography';
@@ -36,7 +36,7 @@ export default function LicencesScreen(): ReactElement {
   }
 
   return (
-    <StackLayout title="Licences and credits">
+    <StackScreenLayout title="Licences and credits">
       <ScrollContent>
         <View className="gap-5">
           <Typography color="textSecondary">
@@ -56,6 +56,6 @@ export default function LicencesScreen(): ReactElement {
           </ListGroup>
         </View>
       </ScrollContent>
-    </StackLayout>
+    </StackScreenLayout>
   );
 }

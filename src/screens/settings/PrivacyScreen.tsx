@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Card from '../../components/Card';
 import EmojiIcon from '../../components/illustration/EmojiIcon';
 import ScrollContent from '../../components/layout/ScrollContent';
-import StackLayout from '../../components/layout/StackLayout';
+import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import Typography from '../../components/Typography';
 import { useServices } from '../../services/ServicesContext';
 import { listPrivacySections } from './privacyStatement';
@@ -12,7 +12,7 @@ export default function PrivacyScreen(): ReactElement {
   const { platform } = useServices().device;
 
   return (
-    <StackLayout title="Privacy">
+    <StackScreenLayout title="Privacy">
       <ScrollContent>
         <View className="items-center gap-2 rounded-hero bg-successSurface px-5 py-6">
           <View className="mb-1 h-20 w-20 items-center justify-center rounded-full bg-surface">
@@ -37,6 +37,6 @@ export default function PrivacyScreen(): ReactElement {
           </Card>
         ))}
       </ScrollContent>
-    </StackLayout>
+    </StackScreenLayout>
   );
 }

@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import ScrollContent from '../../components/layout/ScrollContent';
-import TabLayout from '../../components/layout/TabLayout';
+import TabScreenLayout from '../../components/layout/TabScreenLayout';
 import ListGroup from '../../components/ListGroup';
 import Typography from '../../components/Typography';
 import type { TabRouteProps } from '../../navigation/routes';
@@ -21,7 +21,7 @@ export default function SettingsScreen({
   const { appVersion } = useServices().device;
 
   return (
-    <TabLayout subtitle="Make it yours" title="Settings">
+    <TabScreenLayout subtitle="Make it yours" title="Settings">
       <ScrollContent>
         <View className="gap-5">
           <EntitlementCard />
@@ -52,6 +52,6 @@ export default function SettingsScreen({
           </View>
         </View>
       </ScrollContent>
-    </TabLayout>
+    </TabScreenLayout>
   );
 }

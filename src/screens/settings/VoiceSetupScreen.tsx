@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import ScrollContent from '../../components/layout/ScrollContent';
-import StackLayout from '../../components/layout/StackLayout';
+import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
 import Typography from '../../components/Typography';
 import { getWidgetContent } from '../../domain/planning/widgetSnapshot';
@@ -18,7 +18,7 @@ export default function VoiceSetupScreen(): ReactElement {
   const snapshotQuery = useWidgetSnapshot();
 
   return (
-    <StackLayout title="Widget and voice">
+    <StackScreenLayout title="Widget and voice">
       <ScrollContent>
         <QueryBoundary query={snapshotQuery} subject="your plan">
           {snapshot => {
@@ -43,6 +43,6 @@ export default function VoiceSetupScreen(): ReactElement {
           }}
         </QueryBoundary>
       </ScrollContent>
-    </StackLayout>
+    </StackScreenLayout>
   );
 }

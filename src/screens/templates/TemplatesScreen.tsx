@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
-import StackLayout from '../../components/layout/StackLayout';
+import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import { useContentStyle } from '../../components/layout/useContentStyle';
 import ProBoundary from '../../components/ProBoundary';
 import QueryBoundary from '../../components/QueryBoundary';
@@ -56,7 +56,7 @@ export default function TemplatesScreen({
   );
 
   return (
-    <StackLayout
+    <StackScreenLayout
       title="Templates"
       actions={
         isPro &&
@@ -101,6 +101,6 @@ export default function TemplatesScreen({
           ListEmptyComponent={emptyPanel}
         />
       </ProBoundary>
-    </StackLayout>
+    </StackScreenLayout>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import ScrollContent from '../../components/layout/ScrollContent';
-import TabLayout from '../../components/layout/TabLayout';
+import TabScreenLayout from '../../components/layout/TabScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
 import { formatLongDate } from '../../domain/planning/localDate';
 import { useNightsInContext } from '../../hooks/useNights';
@@ -15,7 +15,7 @@ export default function TonightScreen(): ReactElement {
   const { isSuccess, data: nights } = nightsQuery;
 
   return (
-    <TabLayout subtitle={formatLongDate(today)} title="Tonight">
+    <TabScreenLayout subtitle={formatLongDate(today)} title="Tonight">
       {isSuccess && nights[0].status !== 'empty' ? (
         <TonightPlan tonight={nights[0]} tomorrow={nights[1]} />
       ) : (
@@ -30,6 +30,6 @@ export default function TonightScreen(): ReactElement {
           </QueryBoundary>
         </ScrollContent>
       )}
-    </TabLayout>
+    </TabScreenLayout>
   );
 }

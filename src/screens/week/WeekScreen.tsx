@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import ScrollContent from '../../components/layout/ScrollContent';
-import TabLayout from '../../components/layout/TabLayout';
+import TabScreenLayout from '../../components/layout/TabScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
 import { clampToToday, shiftDate } from '../../domain/planning/localDate';
 import type { LocalDate } from '../../domain/planning/types';
@@ -67,7 +67,7 @@ export default function WeekScreen({
   }
 
   return (
-    <TabLayout
+    <TabScreenLayout
       subtitle={formatWeekSpan(weekStartDate)}
       title={formatRelativeWeek(weekStartDate, currentWeekStartDate)}
       actions={
@@ -116,6 +116,6 @@ export default function WeekScreen({
           </QueryBoundary>
         </ScrollContent>
       </View>
-    </TabLayout>
+    </TabScreenLayout>
   );
 }

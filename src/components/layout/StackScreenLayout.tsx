@@ -7,7 +7,7 @@ import { useScreenInsets } from './useScreenInsets';
 
 const KEYBOARD_GAP = 12;
 
-interface StackLayoutProps {
+interface StackScreenLayoutProps {
   title: string;
   /** Buttons opposite the title. */
   actions?: ReactNode;
@@ -17,12 +17,12 @@ interface StackLayoutProps {
 }
 
 /** The frame of a pushed screen. */
-export default function StackLayout({
+export default function StackScreenLayout({
   title,
   actions,
   footer,
   children,
-}: StackLayoutProps): ReactElement {
+}: StackScreenLayoutProps): ReactElement {
   const { top, bottom } = useScreenInsets();
   return (
     <KeyboardAvoidingView

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Typography from '../Typography';
 import { useScreenInsets } from './useScreenInsets';
 
-interface TabLayoutProps {
+interface TabScreenLayoutProps {
   /** The line above the title. */
   subtitle: string;
   title: string;
@@ -13,12 +13,12 @@ interface TabLayoutProps {
 }
 
 /** The frame of a tab's screen. */
-export default function TabLayout({
+export default function TabScreenLayout({
   subtitle,
   title,
   actions,
   children,
-}: TabLayoutProps): ReactElement {
+}: TabScreenLayoutProps): ReactElement {
   const { top } = useScreenInsets();
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
