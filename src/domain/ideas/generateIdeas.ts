@@ -94,7 +94,10 @@ function composeBestIdeas(
         preferUnusedFoods(candidate, unusedFoods, available, options);
       for (const variant of refitted ? [refitted, candidate] : [candidate]) {
         const idea = composeIdea(variant, context, titles);
-        if (idea) {
+        if (
+          idea &&
+          !ideas.some(({ steps }) => steps.join() === idea.steps.join())
+        ) {
           return [variant, idea];
         }
       }

@@ -74,7 +74,16 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
     selectGroups('sauced_bean'),
     combineSelectors(SEAFOOD, NOODLES, PASTA),
   ],
-  ['incompatible', selectGroups('tinned_fish'), selectGroups('sausage')],
+  [
+    'incompatible',
+    selectGroups('tinned_fish', 'white_fish'),
+    selectGroups('sausage'),
+  ],
+  [
+    'incompatible',
+    selectGroups('white_fish', 'smoked_fish'),
+    selectGroups('red_meat'),
+  ],
   ['incompatible', MASH, STARCHES],
   [
     'incompatible',

@@ -41,6 +41,22 @@ describe('ranking', () => {
     ]);
   });
 
+  it('drops a dish whose steps repeat those of an earlier idea', () => {
+    const ideas = generateFromBasket(
+      '1 chicken, 1 onion, 1 raw noodles, 1 potato wedges',
+      {
+        id: 'style-1',
+        name: 'House style',
+        seasonings: ['sumac'],
+        method: 'pan_fry',
+      },
+    );
+
+    expect(new Set(ideas.map(({ steps }) => steps.join())).size).toBe(
+      ideas.length,
+    );
+  });
+
   it('makes no dinner of one light vegetable', () => {
     expect(listDishKeys('2 courgettes')).toEqual([]);
   });

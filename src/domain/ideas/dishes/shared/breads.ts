@@ -274,7 +274,7 @@ export const BREAD_DISHES: Dish[] = [
     family: 'croutons',
     method: 'pan_fry',
     presentation: 'salad',
-    titles: ['<foods> salad with fried {base}'],
+    titles: ['<food> and fried <base> salad'],
     requires: [
       { foods: combineSelectors(BREAD, FLATBREADS), isImplied: true },
       { foods: SALAD_BASES, minShare: 0.25 },
@@ -410,6 +410,7 @@ export const BREAD_DISHES: Dish[] = [
   },
   {
     key: 'cold_wraps',
+    family: 'salad',
     method: 'assemble',
     presentation: 'wrap',
     titles: ['<foods> salad {base}'],

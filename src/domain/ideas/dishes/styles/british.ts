@@ -257,7 +257,7 @@ export const BRITISH_DISHES: Dish[] = [
       FOLD_IN_DELICATES,
       {
         foods: CRUSHED_POTATOES,
-        text: 'Add {foods}, squash into a cake and fry for {minutes}, turning once, until crusty and piping hot.',
+        text: 'Add {foods}, squash into a cake and fry for {minutes}, turning once, until crusty and {done}.',
         heat: { method: 'pan_fry', minMinutes: 6 },
         startsStep: true,
       },
@@ -318,7 +318,7 @@ export const BRITISH_DISHES: Dish[] = [
       COOK_EGGS_IN_HOLLOWS,
       ...MELT_CHEESE,
       ...serveHotSide(BAKED_BEANS),
-      ...SERVE,
+      ...SERVE_WITH_BREAD,
     ],
   },
   {

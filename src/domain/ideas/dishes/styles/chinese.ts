@@ -55,7 +55,6 @@ import {
   RAW_POTATOES,
   RICE,
   SHELLFISH,
-  SOUP_FLAVOURS,
   TOMATOES,
   VEGETABLES,
   WOK_FOODS,
@@ -201,13 +200,9 @@ export const CHINESE_DISHES: Dish[] = [
     method: 'simmer',
     presentation: 'soup',
     titles: ['<foods> noodle soup'],
-    requires: [
-      { foods: NOODLES, isImplied: true },
-      { foods: BROTH_FOODS },
-      { foods: SOUP_FLAVOURS },
-    ],
+    requires: [{ foods: NOODLES, isImplied: true }, { foods: BROTH_FOODS }],
     maxGrams: 2000,
-    isClassic: true,
+
     actions: [
       HEAT_POT,
       FRY_BASE,

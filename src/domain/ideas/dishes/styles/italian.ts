@@ -284,7 +284,7 @@ export const ITALIAN_DISHES: Dish[] = [
     presentation: 'frying_pan',
     titles: [
       'Golden {rawProtein} with crispy {base}[ and {food}]',
-      'Crispy {base} with {foods}',
+      'Crispy {base} with {extras}',
     ],
     requires: [
       { foods: selectCooked('rice'), minShare: 0.15 },
