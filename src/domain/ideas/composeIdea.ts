@@ -68,7 +68,7 @@ export function composeIdea(
   if (!tasks) {
     return undefined;
   }
-  const seasoning = style.getSeasoning(ingredients);
+  const seasoning = style.getSeasoning(candidate);
   const title = writeTitle(candidate, seasoning.adjective, earlierTitles);
   if (!title) {
     return undefined;

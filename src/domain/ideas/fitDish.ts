@@ -140,7 +140,10 @@ export function fitDish(
 ): Candidate | undefined {
   const { maxMinutes, pairingTable, getRoutes } = options;
   const essentials: Ingredient[] = [];
-  for (const { foods } of dish.requires) {
+  for (const { foods, minCount } of dish.requires) {
+    if (minCount === 0) {
+      continue;
+    }
     const essential = available.find(ingredient =>
       isSelected(ingredient, foods),
     );

@@ -49,8 +49,8 @@ it('composes a complete dinner from chicken, rice and spinach', () => {
     omittedItems: [],
     steps: [
       'Slice the 2 chicken breasts into thick strips. Toss the chicken with 2¼ tsp Italian herb seasoning and 3 g salt.',
-      'Heat 30 ml oil in a frying pan on medium-high. Fry the chicken for 12 minutes, turning, until golden and cooked through.',
-      'Push everything aside, press in the cooked rice and leave for 4 minutes, until crisp underneath and piping hot.',
+      'Heat 30 ml oil in a frying pan on medium-high. Fry the chicken for 12 minutes, until golden and cooked through.',
+      'Stir in the cooked rice until piping hot, then press flat and leave for 4 minutes, until crisp underneath.',
       'Fold in the 2 handfuls of spinach and cook for 2 minutes, until wilted.',
     ],
   });
@@ -156,7 +156,7 @@ describe('technique', () => {
     ]);
 
     expect(new Set(ideas.map(({ method }) => method))).toEqual(
-      new Set(['pan_fry']),
+      new Set(['pan_fry', 'stir_fry']),
     );
   });
 
@@ -178,7 +178,7 @@ describe('technique', () => {
     );
 
     expect(idea.steps.join(' ')).toMatch(
-      /While you cook the rest, boil the rice .* Give the rice 2 minutes more, until tender/,
+      /While you cook the rest, boil the rice .* Let the rice boil for a last 2 minutes, until tender/,
     );
   });
 });

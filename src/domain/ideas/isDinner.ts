@@ -1,3 +1,4 @@
+import { sumMainGrams } from './amounts';
 import {
   BOILED_EGGS,
   BREAD,
@@ -6,13 +7,17 @@ import {
   EGGS,
   FLATBREADS,
   MEAT_ALTERNATIVES,
+  MELTING_CHEESES,
   NOODLES,
   PASTA,
   POTATOES,
   PROTEINS,
   PULSES,
   READY_MEALS,
+  SALAD_FRUIT,
   STARCHES,
+  TOMATO_BASES,
+  VEGETABLES,
 } from './dishes/foodSets';
 import type { Ingredient } from './ingredients';
 import { combineSelectors, isSelected, selectGroups } from './selectors';
@@ -64,6 +69,48 @@ const SUBSTANTIAL_FOODS = combineSelectors(
   FLATBREADS,
 );
 
+const FILLING_FOODS = combineSelectors(
+  STANDALONE_FOODS,
+  PROTEINS,
+  BOILED_EGGS,
+  STARCHES,
+  CHIPS,
+  MELTING_CHEESES,
+);
+
+const GARNISHES = selectGroups('onion', 'spring_onion', 'salad_leaf');
+const GARNISH_CARRIERS = combineSelectors(
+  STARCHES,
+  POTATOES,
+  EGGS,
+  BREAD,
+  PULSES,
+);
+const MAX_GARNISH_SHARE = 0.5;
+
+/** Foods that keep meat or a starch from being dry. */
+const MOIST_FOODS = combineSelectors(
+  VEGETABLES,
+  TOMATO_BASES,
+  SALAD_FRUIT,
+  READY_MEALS,
+  EGGS,
+  selectGroups(
+    'melting_cheese',
+    'crumbly_cheese',
+    'soft_cheese',
+    'avocado',
+    'salad_vegetable',
+    'sauced_bean',
+    'cooking_sauce',
+    'stir_in_sauce',
+    'stir_fry_sauce',
+    'cold_sauce',
+    'cream',
+    'stock',
+  ),
+);
+
 /** Whether `ingredients` amount to a dinner: two main foods, or one that can stand alone. */
 export function isDinner(ingredients: Ingredient[]): boolean {
   const mains = ingredients.filter(
@@ -79,4 +126,25 @@ export function isSubstantial(ingredients: Ingredient[]): boolean {
   return ingredients.some(ingredient =>
     isSelected(ingredient, SUBSTANTIAL_FOODS),
   );
+}
+
+/** Whether `ingredients` include a vegetable, cheese, egg or sauce. */
+export function isBalanced(ingredients: Ingredient[]): boolean {
+  return ingredients.some(ingredient => isSelected(ingredient, MOIST_FOODS));
+}
+
+/** Whether `ingredients` are mainly onions or salad leaves, with no starch or egg to carry them. */
+export function isMostlyGarnish(ingredients: Ingredient[]): boolean {
+  return (
+    !ingredients.some(ingredient => isSelected(ingredient, GARNISH_CARRIERS)) &&
+    sumMainGrams(
+      ingredients.filter(ingredient => isSelected(ingredient, GARNISHES)),
+    ) >
+      MAX_GARNISH_SHARE * sumMainGrams(ingredients)
+  );
+}
+
+/** Whether `ingredients` would fill a plate without their bread or crumbled cheese. */
+export function isFilling(ingredients: Ingredient[]): boolean {
+  return ingredients.some(ingredient => isSelected(ingredient, FILLING_FOODS));
 }

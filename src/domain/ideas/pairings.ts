@@ -11,6 +11,7 @@ import {
   MEAT,
   NOODLES,
   PASTA,
+  PIZZAS,
   POTATOES,
   PROTEINS,
   READY_MEALS,
@@ -72,7 +73,7 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
   [
     'incompatible',
     selectGroups('sauced_bean'),
-    combineSelectors(SEAFOOD, NOODLES, PASTA),
+    combineSelectors(SEAFOOD, NOODLES, PASTA, selectGroups('couscous')),
   ],
   [
     'incompatible',
@@ -84,13 +85,40 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
     selectGroups('white_fish', 'smoked_fish'),
     selectGroups('red_meat'),
   ],
-  ['incompatible', MASH, STARCHES],
+  ['incompatible', MASH, combineSelectors(STARCHES, FLATBREADS)],
+  ['incompatible', selectGroups('cream'), selectGroups('cold_sauce')],
   [
     'incompatible',
+    selectFoods('mayonnaise'),
     combineSelectors(
-      selectGroups('baked_dish'),
-      selectFoods('pizza', 'pepperoni_pizza', 'margherita_pizza'),
+      GRAINS,
+      NOODLES,
+      READY_MEALS,
+      selectGroups('mince', 'soft_vegetable', 'tinned_tomato', 'lentil'),
     ),
+  ],
+  [
+    'incompatible',
+    selectGroups('tinned_fish'),
+    selectGroups('white_fish', 'smoked_fish', 'squash'),
+  ],
+  [
+    'incompatible',
+    selectFoods('paneer', 'chorizo'),
+    selectGroups('tofu', 'tinned_fish'),
+  ],
+  ['incompatible', selectFoods('paneer'), combineSelectors(MEAT, SEAFOOD)],
+  [
+    'incompatible',
+    selectFoods('apple', 'pear'),
+    combineSelectors(
+      selectFoods('beef', 'kidney_bean'),
+      selectGroups('soft_vegetable', 'tomato', 'noodle', 'tofu'),
+    ),
+  ],
+  [
+    'incompatible',
+    combineSelectors(selectGroups('baked_dish'), PIZZAS),
     combineSelectors(FLATBREADS, BREAD, STARCHES),
   ],
   [
@@ -157,6 +185,8 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
   ],
   ['unusual', GRAINS, combineSelectors(BREAD, POTATOES)],
   ['unusual', PASTA, BREAD],
+  ['unusual', selectGroups('lentil'), selectGroups('bean', 'tofu')],
+  ['unusual', selectGroups('tofu'), selectGroups('cured_meat')],
   ['unusual', selectGroups('sauced_bean'), SALAD],
   [
     'unusual',

@@ -1,7 +1,12 @@
 import { FILLINGS, HOT_SIDES, READY_MEALS } from './dishes/foodSets';
 import type { Candidate } from './fitDish';
 import type { Ingredient } from './ingredients';
-import { isSubstantial } from './isDinner';
+import {
+  isBalanced,
+  isFilling,
+  isMostlyGarnish,
+  isSubstantial,
+} from './isDinner';
 import { isSideDish } from './routes';
 import { isSelected } from './selectors';
 import type { StyleProfile } from './styles';
@@ -69,7 +74,8 @@ function isSideDishOf(
     isSelected(leadFood, READY_MEALS) && !ingredients.includes(leadFood);
   return (
     kcal < MIN_DINNER_KCAL ||
-    !isSubstantial(ingredients) ||
+    !isFilling(ingredients) ||
+    !isBalanced(ingredients) ||
     (omitsReadyMeal &&
       !ingredients.some(
         ingredient =>
@@ -98,7 +104,8 @@ function isWorthOffering(
     candidate.hasUnusualPair ||
     candidate.mainCount < best.mainCount * MIN_MAIN_FRACTION ||
     isRepeat(candidate, chosen) ||
-    (isPartial && isSideDishOf(best, candidate))
+    (isPartial && isSideDishOf(best, candidate)) ||
+    isMostlyGarnish(candidate.ingredients)
   ) {
     return false;
   }
@@ -107,7 +114,8 @@ function isWorthOffering(
     countUsableFoods(candidate, unusedFoods) > 0 ||
     (!isPartial &&
       !isFallback(candidate, style) &&
-      isSubstantial(candidate.ingredients))
+      isSubstantial(candidate.ingredients) &&
+      isBalanced(candidate.ingredients))
   );
 }
 
@@ -127,6 +135,8 @@ function listCriteria(
     ({ method }) => Number(method === style.preferredMethod),
     ({ ingredients }) => Number(isSelected(ingredients[0], READY_MEALS)),
     ({ hasUnusualPair }) => Number(!hasUnusualPair),
+    ({ hasUnusualPair, dish }) =>
+      Number(hasUnusualPair && dish.suitsUnusualPairs === true),
     ({ isRushed }) => Number(!isRushed),
     candidate => Number(!isFallback(candidate, style)),
     ({ ingredients }) => ingredients.length,

@@ -77,7 +77,7 @@ export function createRouter(
     const routes: Routes = new Map();
     matchingActions.forEach((actions, ingredient) => {
       const route = chooseRoute(ingredient, actions);
-      if (route) {
+      if (route && !isSelected(ingredient, dish.excludes)) {
         routes.set(ingredient, route);
       }
     });

@@ -1,6 +1,14 @@
 import { capitalizeText } from '../formatText';
-import { CHEESES, INDIAN_MEALS } from './dishes/foodSets';
-import type { Ingredient } from './ingredients';
+import { WHISK_DRESSING } from './dishes/actions/salad';
+import {
+  CHEESES,
+  CHIPS,
+  INDIAN_MEALS,
+  PASTA,
+  PIZZAS,
+  POTATOES,
+  PULSES,
+} from './dishes/foodSets';
 import {
   combineSelectors,
   isSelected,
@@ -9,6 +17,8 @@ import {
   type Selector,
 } from './selectors';
 import { BUILT_IN_STYLES, type BuiltInStyle } from './types';
+
+import type { Candidate } from './fitDish';
 
 export interface Seasoning {
   label: string;
@@ -30,13 +40,24 @@ function createBlend(name: string, adjective: string): Seasoning {
   };
 }
 
+const SICHUAN_SEASONING = createBlend('Sichuan', 'spicy');
+const CHILLI_SEASONING = createBlend('mild chilli', 'spicy');
+
 const STYLE_SEASONINGS: Record<BuiltInStyle, Seasoning> = {
   chinese: createBlend('five-spice', 'five-spice'),
   italian: createBlend('Italian herb', 'herby'),
-  indian: createBlend('garam masala', 'masala'),
+  indian: createBlend('mild curry', 'masala'),
   mexican: createBlend('fajita', 'smoky'),
   british: createBlend('mixed herb', 'herby'),
   mediterranean: createBlend('Mediterranean', 'herby'),
+};
+
+/** Blends that taste good on a salad. */
+const SALAD_SEASONINGS: Record<BuiltInStyle, Seasoning> = {
+  ...STYLE_SEASONINGS,
+  chinese: SICHUAN_SEASONING,
+  indian: { ...createBlend('chaat masala', 'tangy'), isGroundSpice: false },
+  mediterranean: createBlend('za’atar', 'herby'),
 };
 
 interface Substitution {
@@ -52,6 +73,11 @@ const SUBSTITUTIONS: Substitution[] = [
     foods: INDIAN_MEALS,
     styles: BUILT_IN_STYLES,
     seasoning: STYLE_SEASONINGS.indian,
+  },
+  {
+    foods: PIZZAS,
+    styles: BUILT_IN_STYLES,
+    seasoning: STYLE_SEASONINGS.italian,
   },
   {
     foods: combineSelectors(
@@ -91,19 +117,49 @@ const SUBSTITUTIONS: Substitution[] = [
       ),
     ),
     styles: ['chinese'],
-    seasoning: createBlend('mild chilli', 'spicy'),
+    seasoning: CHILLI_SEASONING,
+  },
+  {
+    foods: combineSelectors(
+      POTATOES,
+      CHIPS,
+      PULSES,
+      selectGroups('lentil', 'tomato', 'avocado', 'sliced_bread'),
+    ),
+    styles: ['chinese'],
+    seasoning: SICHUAN_SEASONING,
+  },
+  {
+    foods: combineSelectors(
+      PASTA,
+      selectFoods('chorizo', 'salami', 'pepperoni', 'mozzarella'),
+      selectGroups('hard_cheese'),
+    ),
+    styles: ['indian'],
+    seasoning: CHILLI_SEASONING,
+  },
+  {
+    foods: selectGroups('stir_fry_sauce'),
+    styles: ['indian', 'mexican', 'british'],
+    seasoning: CHILLI_SEASONING,
   },
 ];
 
-/** Returns the blend of `style`, or a substitute if that would clash with one of `ingredients`. */
+/** Returns the blend of `style`, or a substitute if that would clash with the dish or one of its foods. */
 export function chooseSeasoning(
   style: BuiltInStyle,
-  ingredients: Ingredient[],
+  { dish, ingredients }: Candidate,
 ): Seasoning {
+  const isSalad =
+    dish.method === 'assemble' || dish.actions.includes(WHISK_DRESSING);
+
   const substitution = SUBSTITUTIONS.find(
     ({ foods, styles }) =>
       styles.includes(style) &&
       ingredients.some(ingredient => isSelected(ingredient, foods)),
   );
-  return substitution?.seasoning ?? STYLE_SEASONINGS[style];
+  return (
+    substitution?.seasoning ??
+    (isSalad ? SALAD_SEASONINGS : STYLE_SEASONINGS)[style]
+  );
 }

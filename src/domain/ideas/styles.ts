@@ -3,7 +3,7 @@ import type { CookingMethod } from '../foods/types';
 import { capitalizeText, formatList } from '../formatText';
 import { STYLE_DISHES } from './dishes';
 import type { Dish } from './dishes/types';
-import type { Ingredient } from './ingredients';
+import type { Candidate } from './fitDish';
 import { chooseSeasoning, type Seasoning } from './seasonings';
 import type { BuiltInStyle, IdeaFilters } from './types';
 
@@ -14,7 +14,7 @@ export interface StyleProfile {
   /** The style's own dishes, besides the shared ones. */
   dishes: Dish[];
   preferredMethod?: CookingMethod;
-  getSeasoning: (ingredients: Ingredient[]) => Seasoning;
+  getSeasoning: (candidate: Candidate) => Seasoning;
   isVegetarian: boolean;
 }
 
@@ -24,7 +24,7 @@ export function getStyleProfile(style: IdeaFilters['style']): StyleProfile {
       name: style,
       builtInStyle: style,
       dishes: STYLE_DISHES[style],
-      getSeasoning: ingredients => chooseSeasoning(style, ingredients),
+      getSeasoning: candidate => chooseSeasoning(style, candidate),
       isVegetarian: true,
     };
   }

@@ -20,6 +20,10 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
   ],
 
   [
+    selectFoods('soy_sauce', 'ginger'),
+    ['chinese', 'indian', 'mexican', 'british'],
+  ],
+  [
     combineSelectors(
       selectGroups('stir_fry_sauce'),
       selectFoods(
@@ -47,7 +51,6 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
       'thai_red_curry_paste',
       'thai_green_curry_paste',
       'tamarind_paste',
-      'ginger',
       'ginger_paste',
       'ginger_garlic_paste',
       'lemongrass',

@@ -55,19 +55,21 @@ export const WHOLE_CHOPS: Cut = [
 
 export const OVEN_CUTS: Cut[] = [
   [selectFoods('carrot'), { verb: 'thinly slice' }],
+  [RAW_POTATOES, { verb: 'cut', suffix: 'into thin wedges' }],
   [
-    combineSelectors(RAW_POTATOES, ROOTS),
-    { verb: 'cut', suffix: 'into small cubes' },
+    combineSelectors(ROOTS, selectFoods('aubergine')),
+    { verb: 'cut', suffix: 'into 1 cm cubes' },
   ],
+  [selectGroups('tofu'), { verb: 'dry and cube' }],
   [
     combineSelectors(
       RAW_MEAT,
       selectRaw('pepper', 'soft_vegetable'),
-      selectGroups('tofu', 'frying_cheese'),
+      selectGroups('frying_cheese'),
     ),
     { verb: 'cut', suffix: 'into chunks' },
   ],
-  [selectRaw('onion', 'cabbage'), { verb: 'slice' }],
+  [selectRaw('onion', 'cabbage'), { verb: 'thickly slice' }],
   [selectRaw('mushroom', 'tomato'), { verb: 'halve' }],
   [combineSelectors(RAW_FISH, selectRaw('sausage')), null],
 ];

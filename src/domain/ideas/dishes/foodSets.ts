@@ -5,6 +5,7 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
+  subtractSelector,
 } from '../selectors';
 
 const FISH_GROUPS: FoodGroup[] = ['white_fish', 'oily_fish', 'smoked_fish'];
@@ -89,7 +90,7 @@ export const CHEESES = selectGroups(
 export const ONIONS = selectRaw('onion');
 export const TOMATOES = selectRaw('tomato');
 export const GREENS = selectRaw('leafy_green');
-const TOUGH_GREENS = selectFoods(
+export const TOUGH_GREENS = selectFoods(
   'kale',
   'spring_greens',
   'chard',
@@ -187,6 +188,11 @@ export const INDIAN_MEALS = selectFoods(
   'sambar',
   'rasam',
 );
+export const PIZZAS = selectFoods(
+  'pizza',
+  'pepperoni_pizza',
+  'margherita_pizza',
+);
 export const READY_MEALS = selectGroups(
   'saucy_dish',
   'soup',
@@ -232,15 +238,20 @@ export const FRIED_FOODS = combineSelectors(
   PULSES,
   selectFoods('meatball'),
 );
+/** Aubergine turns grey in water. */
+export const BROTH_VEGETABLES = combineSelectors(
+  subtractSelector(VEGETABLES, selectGroups('soft_vegetable')),
+  selectFoods('courgette'),
+);
 /** Foods that taste good boiled in a broth. */
 export const BROTH_FOODS = combineSelectors(
-  RAW_MEAT,
+  selectRaw('poultry'),
   RAW_MINCE,
   RAW_PORK_PRODUCTS,
   COOKED_MEAT,
   SHELLFISH,
   PULSES,
-  VEGETABLES,
+  BROTH_VEGETABLES,
   selectGroups(...FISH_GROUPS, 'tofu', 'meat_substitute'),
 );
 export const PAN_FOODS = combineSelectors(FRIED_FOODS, COOKED_FISH);
@@ -294,23 +305,12 @@ export const WOK_VEGETABLES = selectRaw(
 
 /** Foods that give a soup its body. */
 export const SOUP_BASES = combineSelectors(
-  selectFoods('leek'),
-  selectRaw('bone_in_meat'),
+  selectRaw('bone_in_meat', 'poultry'),
   selectGroups(
     'root',
     'squash',
-    'stalk',
-    'floret',
-    'cabbage',
-    'leafy_green',
-    'pod',
     'pea',
     'sweetcorn',
-    'pepper',
-    'soft_vegetable',
-    'mushroom',
-    'tomato',
-    'tinned_tomato',
     'potato',
     'lentil',
     'bean',
@@ -329,27 +329,21 @@ export const WRAP_TOPPINGS = combineSelectors(
   ),
 );
 
-/** Foods that are fried first and flavour the water. */
+/** Foods that turn water into a broth. */
 export const SOUP_FLAVOURS = combineSelectors(
   selectRaw(
     'onion',
-    'stalk',
-    'root',
-    'squash',
-    'pepper',
     'mushroom',
-    'tomato',
-    'mince',
     'bone_in_meat',
     'poultry',
     'sausage',
+    'lentil',
   ),
   selectGroups(
     'tinned_tomato',
     'stock',
     'bacon',
     'cured_meat',
-    'aromatic',
     'cooking_paste',
     'cooking_sauce',
   ),

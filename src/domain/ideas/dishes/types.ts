@@ -9,7 +9,7 @@ export interface Heat {
   minMinutes?: number;
   /** Added to each food's hob time, because an oven or a larger cut is slower. */
   addedMinutes?: number;
-  /** The least time for raw roots and onions, which soften slowly in dry heat. */
+  /** The least time for raw roots, onions, peppers and the like, which soften slowly in dry heat. */
   minFirmVegetableMinutes?: number;
   /** Added for foods that improve with longer cooking, if the idea's minutes allow it. */
   optionalMinutes?: number;
@@ -28,7 +28,7 @@ export type Cut = [Selector, Preparation | null];
 
 /**
  * One instruction of a dish. Its texts may contain `{foods}`, `{it}`, `{minutes}`, `{done}`,
- * `{pan}`, `{trays}` and the four basics. `{foods+salt}` makes one list, and `[a segment]` is dropped if a
+ * `{pan}`, `{trays}`, `{swap}` and the four basics. `{foods+salt}` makes one list, and `[a segment]` is dropped if a
  * placeholder in it is empty.
  */
 export interface Action {
@@ -83,14 +83,18 @@ export interface Dish {
   /** Patterns in order of preference; see `writeTitle`. */
   titles: string[];
   requires: Requirement[];
+  /** Foods that the dish never takes, although an action selects their group. */
+  excludes?: Selector;
   /** The most main food, in grams, that the dish's pan, pot or trays hold. */
   maxGrams: number;
   /** Whether a style's dish is the obvious use of its foods, and so is offered in every style. */
   isClassic?: boolean;
-  /** The built-in styles that a shared dish suits. In the others it is a fallback. */
+  /** The built-in styles that a shared or classic dish suits. In the others it is a fallback. */
   homeStyles?: BuiltInStyle[];
   /** Whether the dish can carry an unusual pairing, such as chicken with beef. */
   allowsUnusualPairs?: boolean;
+  /** Whether the dish is made for an unusual pairing, and so outranks others that only tolerate it. */
+  suitsUnusualPairs?: boolean;
   /** Families that this plain dish resembles. It ranks last, and is offered only if it uses more food than theirs. */
   fallbackFor?: string[];
   /** Opens the first step, so that the oven or grill heats during the knife work. */

@@ -3,13 +3,23 @@ import type { Heat } from '../dishes/types';
 import type { Ingredient } from '../ingredients';
 import { isSelected } from '../selectors';
 
+import type { FoodGroup } from '../../foods/types';
+
 const REHEAT_MINUTES = 3;
+const ROAST_POTATO_REHEAT_MINUTES = 6;
 const GRAMS_PER_EXTRA_REHEAT_MINUTE = 400;
 const MAX_EXTRA_REHEAT_MINUTES = 5;
 /** Cooked food dries out if it takes all of an oven's added minutes. */
 const MAX_ADDED_REHEAT_MINUTES = 3;
 const GRAMS_PER_EXTRA_EGG_MINUTE = 200;
 const CRISPING_MINUTES = 3;
+const FIRM_VEGETABLE_GROUPS: FoodGroup[] = [
+  'root',
+  'onion',
+  'stalk',
+  'pepper',
+  'soft_vegetable',
+];
 
 function getOptionalMinutes(
   ingredient: Ingredient,
@@ -31,7 +41,7 @@ function getRequiredMinutes(
   if (isRaw) {
     const bulkMinutes =
       food.group === 'egg' ? Math.floor(grams / GRAMS_PER_EXTRA_EGG_MINUTE) : 0;
-    const isFirm = food.group === 'root' || food.group === 'onion';
+    const isFirm = FIRM_VEGETABLE_GROUPS.includes(food.group);
     return Math.max(
       food.cookMinutesRaw + bulkMinutes + addedMinutes,
       isFirm ? minFirmVegetableMinutes : 0,
@@ -42,7 +52,9 @@ function getRequiredMinutes(
     MAX_EXTRA_REHEAT_MINUTES,
   );
   return (
-    REHEAT_MINUTES +
+    (food.foodKey === 'roast_potato'
+      ? ROAST_POTATO_REHEAT_MINUTES
+      : REHEAT_MINUTES) +
     bulkMinutes +
     Math.min(addedMinutes, MAX_ADDED_REHEAT_MINUTES)
   );

@@ -25,9 +25,12 @@ function canJoinBatch(
     batch.ingredients.some(
       ({ mustCook, food }) => mustCook && food.category === 'meat',
     );
+  // Food that is drained would boil to mush.
+  const isDrained = heat?.method === 'simmer' && heat.isSeparate;
   return (
     batch.minutes - minutes <= TOLERANCE_MINUTES ||
     (!isBrowningMeat &&
+      !isDrained &&
       batch.minutes - minutes <= MAX_EXCESS_MINUTES &&
       minutes >= batch.minutes * MIN_BATCH_FRACTION &&
       ingredients.every(

@@ -78,6 +78,8 @@ export function writeSteps({
         return writeDoneness(task, mentions);
       case 'trays':
         return formatTrays(mainGrams);
+      case 'swap':
+        return mainGrams > GRAMS_PER_TRAY ? 'swapping shelves halfway' : '';
       case 'pan':
         return formatPan(mainGrams);
       default:

@@ -13,7 +13,8 @@ export const BOIL: Action = {
 export const OVERLAPPED_BOILING = {
   startText:
     'While you cook the rest, boil {foods} in {water}[ until {done}, then drain].',
-  finishText: 'Give {foods} {minutes} more, until tender, then drain.',
+  finishText:
+    'Let {foods} boil for a last {minutes}, until tender, then drain.',
 };
 
 /** Boils the raw `foods` that a later action uses. */
@@ -56,3 +57,22 @@ export const BOIL_DRY_SIDE: Action[] = [
   },
   STEEP_COUSCOUS,
 ];
+
+/** As `BOIL_DRY_FOODS`, for a dish that later uses `LOOSEN_PASTA`. */
+export const BOIL_PASTA: Action = {
+  ...BOIL_STARCHES,
+  text: 'Boil {foods} in {water} for {minutes}[, until {done}. Drain, saving a ladleful of the water].',
+  overlap: {
+    startText:
+      'While you cook the rest, boil {foods} in {water}[ until {done}. Drain, saving a ladleful of the water].',
+    finishText:
+      'Let {foods} boil for a last {minutes}, until tender. Drain, saving a ladleful of the water.',
+  },
+  laterText:
+    'Add {foods} and boil for {minutes}[, until {done}. Drain, saving a ladleful of the water].',
+};
+
+export const LOOSEN_PASTA: Action = {
+  mentions: DRY_STARCHES,
+  text: 'Stir the saved water through {foods}.',
+};

@@ -46,7 +46,7 @@ export const TEMPER_SPICES: Action[] = [
 export const FRY: Action = {
   otherFoods: FRIED_FOODS,
   text: 'Add {foods} and fry for {minutes}[, until {done}].',
-  emptyPanText: 'Fry {foods} for {minutes}, turning[, until {done}].',
+  emptyPanText: 'Fry {foods} for {minutes}[, until {done}].',
   laterText: 'Add {foods} and cook for {minutes}[, until {done}].',
   heat: { method: 'pan_fry', appearance: 'browned' },
   cuts: PAN_CUTS,
@@ -96,7 +96,7 @@ export const ENRICH: Action = {
     selectGroups('stir_in_sauce', 'soft_cheese'),
     COOKING_CREAMS,
   ),
-  text: 'Off the heat, stir in {foods}.',
+  text: 'Lower the heat and stir in {foods}.',
 };
 
 export const SCRAMBLE_ASIDE: Action = {
@@ -158,6 +158,6 @@ export function rewordSeasoning(text: string): Action {
   };
 }
 
-export const SEASON_WITHOUT_SALT = rewordSeasoning(
-  'Stir in {foods+seasoning} and fry for {minutes}.',
+export const SEASON_WITH_HALF_SALT = rewordSeasoning(
+  'Stir in {foods+seasoning} with half of the {salt} for {minutes}.',
 );

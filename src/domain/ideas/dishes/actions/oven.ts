@@ -4,12 +4,13 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
+  subtractSelector,
   type Selector,
 } from '../../selectors';
 import { OVEN_CUTS, WHOLE_CHOPS } from '../cuts';
 import {
   CHEESES,
-  COOKED_MEAT,
+  COLD_CUTS,
   COOKED_VEGETABLES,
   EGGS,
   FLAVOURINGS,
@@ -19,23 +20,29 @@ import {
   ONIONS,
   POTATOES,
   QUICK_VEGETABLES,
+  RAW_FISH,
   RAW_PORK_PRODUCTS,
   ROOTS,
+  VEGETABLES,
 } from '../foodSets';
-import type { Action } from '../types';
+import type { Action, Requirement } from '../types';
 import { TOP_WITH_CHEESE } from './serving';
 
+const SMALL_VEGETABLES = selectGroups('pea', 'sweetcorn', 'shoot');
 const OVEN_FOODS = combineSelectors(
   selectRaw('poultry'),
   selectFoods('pork', 'pork_chop', 'pork_belly', 'lamb', 'lamb_chop'),
   RAW_PORK_PRODUCTS,
-  COOKED_MEAT,
-  selectGroups('white_fish', 'oily_fish', 'smoked_fish', 'shellfish'),
+  selectCooked('sausage', 'cured_meat', 'bacon'),
+  RAW_FISH,
+  selectRaw('shellfish'),
   MEAT_ALTERNATIVES,
   POTATOES,
   ROOTS,
-  QUICK_VEGETABLES,
-  COOKED_VEGETABLES,
+  subtractSelector(
+    combineSelectors(QUICK_VEGETABLES, COOKED_VEGETABLES),
+    SMALL_VEGETABLES,
+  ),
   selectRaw('bone_in_meat', 'patty', 'cooked_potato'),
   selectCooked('bean'),
 );
@@ -55,14 +62,14 @@ export const MIX_SEASONED_OIL: Action = {
 
 export const ROAST: Action = {
   otherFoods: OVEN_FOODS,
-  text: 'Coat {foods} in the oil and roast on {trays} for {minutes}[, until {done}].',
+  text: 'Coat {foods} in the oil and roast on {trays} for {minutes}[, {swap}][, until {done}].',
   laterText:
     'Add {foods}, turn in the oil and roast for {minutes} more[, until {done}].',
   heat: {
     method: 'bake',
     minMinutes: 12,
     addedMinutes: 5,
-    minFirmVegetableMinutes: 15,
+    minFirmVegetableMinutes: 18,
     optionalMinutes: 6,
   },
   cuts: [WHOLE_CHOPS, ...OVEN_CUTS],
@@ -70,10 +77,16 @@ export const ROAST: Action = {
 };
 
 export const FINISH_IN_OVEN: Action[] = [
+  // Open roasting would dry these out.
   {
-    otherFoods: GREENS,
-    text: 'Turn {foods} in the hot oil and bake for {minutes}, until {done}.',
-    heat: { method: 'bake' },
+    otherFoods: combineSelectors(
+      GREENS,
+      SMALL_VEGETABLES,
+      COLD_CUTS,
+      selectCooked('white_fish', 'oily_fish', 'smoked_fish', 'shellfish'),
+    ),
+    text: 'Stir {foods} into the juices, cover with foil and bake for {minutes}, until {done}.',
+    heat: { method: 'bake', minMinutes: 5 },
   },
   {
     otherFoods: EGGS,
@@ -130,3 +143,14 @@ export function grillWhileCooking(foods: Selector): Action {
     startsStep: true,
   };
 }
+
+/** Boneless meat dries out on a tray of its own. */
+export const TRAYBAKE_BODY: Requirement = {
+  foods: combineSelectors(
+    VEGETABLES,
+    POTATOES,
+    RAW_FISH,
+    selectRaw('bone_in_meat', 'sausage', 'poultry', 'cooked_potato'),
+  ),
+  minShare: 0.2,
+};

@@ -12,10 +12,10 @@ import {
   EGGS,
   FATS,
   MEAT,
-  RAW_MEAT,
   RAW_MINCE,
   RAW_PORK_PRODUCTS,
   ROOTS,
+  SOUP_BASES,
   SOUP_FLAVOURS,
   STARCHES,
   TOMATO_BASES,
@@ -34,36 +34,37 @@ export const SOUP_REQUIREMENTS: Requirement[] = [
   {
     foods: combineSelectors(POT_FOODS, MEAT, TOMATO_BASES, STARCHES, EGGS),
     minCount: 2,
-    minShare: 0.72,
+    minShare: 0.85,
   },
   { foods: SOUP_FLAVOURS },
+  { foods: SOUP_BASES, minShare: 0.28 },
 ];
 
 export const HEAT_POT: Action = {
   otherFoods: FATS,
-  text: 'Heat {oil+foods} in a large saucepan on medium.',
+  text: 'Heat {oil+foods} in a large saucepan on medium-high.',
   isRequired: true,
   startsStep: true,
 };
 
 export const FRY_BASE: Action = {
   otherFoods: combineSelectors(
-    RAW_MEAT,
     RAW_MINCE,
     RAW_PORK_PRODUCTS,
     ROOTS,
+    selectFoods('courgette', 'chorizo'),
     selectRaw(
+      'poultry',
       'bone_in_meat',
       'patty',
       'onion',
       'stalk',
       'pepper',
       'mushroom',
-      'soft_vegetable',
     ),
   ),
-  text: 'Fry {foods} for {minutes}, stirring.',
-  heat: { method: 'simmer', phase: 'start', minMinutes: 4 },
+  text: 'Brown {foods} for {minutes}.',
+  heat: { method: 'simmer', phase: 'start', minMinutes: 5 },
   cuts: POT_CUTS,
 };
 
@@ -81,7 +82,7 @@ export const ADD_WATER: Action = {
 
 export const SIMMER: Action = {
   otherFoods: POT_FOODS,
-  text: '[Add {foods} and ]simmer for {minutes}[, until {done}].',
+  text: '[Add {foods} and ]simmer, half covered, for {minutes}[, until {done}].',
   laterText: 'Add {foods} and cook for {minutes} more[, until {done}].',
   heat: {
     method: 'simmer',
@@ -97,4 +98,9 @@ export const SIMMER: Action = {
 export const REMOVE_BONES: Action = {
   mentions: selectRaw('bone_in_meat'),
   text: 'Lift out {foods}, pull the meat off the bones and return it.',
+};
+
+export const THICKEN_SOUP: Action = {
+  mentions: selectGroups('potato', 'root', 'squash', 'bean', 'lentil'),
+  text: 'Mash half of {foods} into the broth to thicken it.',
 };

@@ -16,7 +16,7 @@ import {
   SALAD,
   SALAD_FRUIT,
 } from '../foodSets';
-import type { Action } from '../types';
+import type { Action, Requirement } from '../types';
 
 /** Foods that make a plate a salad. */
 export const SALAD_BASES = combineSelectors(
@@ -24,6 +24,33 @@ export const SALAD_BASES = combineSelectors(
   SALAD_FRUIT,
   selectRaw('tomato', 'leafy_green', 'pepper', 'cabbage', 'root'),
 );
+
+/** The dressing is only oil, so a cold dish needs something juicy, sharp or creamy. */
+export const COLD_DISH_MOISTURE: Requirement = {
+  foods: combineSelectors(
+    SALAD_FRUIT,
+    selectRaw('tomato', 'pepper'),
+    selectGroups(
+      'salad_vegetable',
+      'avocado',
+      'crumbly_cheese',
+      'soft_cheese',
+      'preserved_vegetable',
+      'sour_citrus',
+      'vinegar',
+      'cold_sauce',
+      'stir_in_sauce',
+      'stir_fry_sauce',
+    ),
+  ),
+};
+
+/** More fruit than this makes a dessert. */
+export const FRUIT_LIMIT: Requirement = {
+  foods: SALAD_FRUIT,
+  minCount: 0,
+  maxShare: 0.35,
+};
 
 /** Foods eaten cold. A raw one that must be cooked never joins an action without heat. */
 export const COLD_VEGETABLES = combineSelectors(
@@ -94,6 +121,12 @@ export const WHISK_DRESSING: Action = {
   text: 'Whisk {oil} with {foods+seasoning+salt} in a large bowl.',
   groundSpiceText:
     'Warm {oil} with {seasoning} until fragrant, then cool in a large bowl and stir in {foods+salt}.',
+  cuts: [
+    [
+      selectFoods('garlic'),
+      { verb: 'grate', suffix: '(use less if you find it fiery)' },
+    ],
+  ],
   isRequired: true,
   startsStep: true,
 };

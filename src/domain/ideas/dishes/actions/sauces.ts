@@ -39,6 +39,7 @@ const STURDY_FOODS = combineSelectors(
     'stalk',
     'floret',
     'cabbage',
+    'pod',
     'pepper',
     'soft_vegetable',
     'mushroom',
@@ -58,7 +59,7 @@ const LATE_FOODS = combineSelectors(
 
 export const BROWN_FOR_STEWING: Action = {
   otherFoods: STURDY_FOODS,
-  text: 'Fry {foods} for {minutes}, turning.',
+  text: 'Brown {foods} for {minutes}.',
   heat: {
     method: 'pan_fry',
     phase: 'start',
@@ -80,7 +81,7 @@ export const ADD_SAUCE_BASE: Action = {
 };
 
 export const STEW: Action = {
-  otherFoods: combineSelectors(LATE_FOODS, RAW_FISH, selectRaw('pod')),
+  otherFoods: combineSelectors(LATE_FOODS, RAW_FISH),
   text: '[Add {foods}, ]half cover and simmer for {minutes}[, until {done}].',
   laterText: 'Add {foods} and cook for {minutes} more[, until {done}].',
   heat: {

@@ -35,16 +35,23 @@ export function serveHotSide(foods: Selector): Action[] {
 const TOP: Action = {
   otherFoods: combineSelectors(
     BOILED_EGGS,
-    selectGroups('spring_onion', 'soft_herb', 'nut', 'preserved_vegetable'),
+    selectGroups(
+      'avocado',
+      'spring_onion',
+      'soft_herb',
+      'nut',
+      'preserved_vegetable',
+    ),
+    selectFoods('pesto', 'red_pesto', 'veggie_pesto'),
     CRUNCHY_TOPPINGS,
   ),
-  text: 'Scatter with {foods}.',
+  text: 'Finish with {foods}.',
   isSide: true,
 };
 
 export const TOP_WITH_CHEESE: Action = {
   otherFoods: CHEESES,
-  text: 'Scatter with {foods}.',
+  text: 'Finish with {foods}.',
 };
 
 export const SQUEEZE_CITRUS: Action = {
@@ -62,9 +69,6 @@ export const SERVE_COLD_SIDES: Action = {
       'crisp',
       'poppadom',
       'tortilla_chip',
-      'pesto',
-      'red_pesto',
-      'veggie_pesto',
       'sweet_chilli_sauce',
     ),
   ),

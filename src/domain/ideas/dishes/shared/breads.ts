@@ -23,6 +23,7 @@ import {
   COLD_PROTEINS,
   COLD_TOPPINGS,
   COLD_VEGETABLES,
+  FRUIT_LIMIT,
   SALAD_BASES,
   TOP_SALAD,
   TOSS_SALAD,
@@ -36,7 +37,7 @@ import {
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
-import { BREAD_CUTS, SALAD_CUTS } from '../cuts';
+import { BREAD_CUTS, FINE_CUTS, SALAD_CUTS } from '../cuts';
 import {
   BREAD,
   CHEESES,
@@ -52,6 +53,7 @@ import {
   SALAD,
   TOMATO_BASES,
   TOMATOES,
+  TORTILLAS,
   VEGETABLES,
   WRAP_TOPPINGS,
 } from '../foodSets';
@@ -278,6 +280,7 @@ export const BREAD_DISHES: Dish[] = [
     requires: [
       { foods: combineSelectors(BREAD, FLATBREADS), isImplied: true },
       { foods: SALAD_BASES, minShare: 0.25 },
+      FRUIT_LIMIT,
     ],
     maxGrams: 1600,
     actions: [
@@ -295,8 +298,11 @@ export const BREAD_DISHES: Dish[] = [
       },
       {
         ...TOSS_SALAD,
-        foods: selectGroups('vinegar'),
-        text: 'Toss {foods} with {salt}, then tip in the fried pieces and their oil.',
+        foods: combineSelectors(
+          selectGroups('vinegar'),
+          selectFoods('mayonnaise', 'yoghurt'),
+        ),
+        text: 'Toss {foods} with {salt}, then tip in everything from the pan.',
       },
       TOP_SALAD,
       SQUEEZE_CITRUS,
@@ -379,7 +385,7 @@ export const BREAD_DISHES: Dish[] = [
     presentation: 'wrap',
     titles: ['[{style} ]<foods> {base}'],
     requires: [
-      { foods: FLATBREADS, minShare: 0.1, isImplied: true },
+      { foods: FLATBREADS, minShare: 0.15, isImplied: true },
       { foods: combineSelectors(FILLINGS, POTATOES), minShare: 0.25 },
     ],
     maxGrams: 1800,
@@ -402,9 +408,35 @@ export const BREAD_DISHES: Dish[] = [
       },
       {
         otherFoods: WRAP_TOPPINGS,
-        text: '[Add {foods}, then ]fold and eat while hot.',
+        text: '[Add {foods}, then ]fold up.',
         isRequired: true,
       },
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'tostadas',
+    method: 'pan_fry',
+    presentation: 'flatbread',
+    titles: ['Crisp <foods> tostadas'],
+    requires: [
+      { foods: TORTILLAS, minShare: 0.22, maxShare: 0.6, isImplied: true },
+      { foods: FILLINGS, minShare: 0.3 },
+    ],
+    maxGrams: 1300,
+    actions: [
+      HEAT_PAN,
+      {
+        foods: TORTILLAS,
+        text: 'Fry {foods} one at a time, until crisp on both sides. Set aside.',
+        cuts: BREAD_CUTS,
+      },
+      { ...FRY_WITH_POTATOES, cuts: FINE_CUTS, startsStep: true },
+      SEASON,
+      FOLD_IN_DELICATES,
+      SCRAMBLE_ASIDE,
+      { foods: TORTILLAS, text: 'Pile on to {foods}.', startsStep: true },
+      { otherFoods: WRAP_TOPPINGS, text: 'Top with {foods}.' },
       ...SERVE,
     ],
   },
@@ -416,7 +448,9 @@ export const BREAD_DISHES: Dish[] = [
     titles: ['<foods> salad {base}'],
     requires: [
       { foods: FLATBREADS, minShare: 0.12, isImplied: true },
-      { foods: combineSelectors(COLD_PROTEINS, SALAD, TOMATOES, PULSES) },
+      {
+        foods: combineSelectors(COLD_PROTEINS, PULSES, selectGroups('avocado')),
+      },
       { foods: SALAD_BASES },
     ],
     maxGrams: 1800,
@@ -429,7 +463,7 @@ export const BREAD_DISHES: Dish[] = [
       SQUEEZE_CITRUS,
       {
         foods: FLATBREADS,
-        text: 'Pile on to {foods} and fold up snugly.',
+        text: 'Warm {foods} in a dry pan, fill and fold.',
         cuts: BREAD_CUTS,
         startsStep: true,
       },

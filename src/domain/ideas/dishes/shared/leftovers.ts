@@ -42,6 +42,7 @@ import {
   COOKED_MEAT,
   COOKED_VEGETABLES,
   COOKING_SAUCES,
+  CURED_MEATS,
   EGGS,
   FLATBREADS,
   GRAINS,
@@ -50,6 +51,7 @@ import {
   MASH,
   MELTING_CHEESES,
   PASTA,
+  PIZZAS,
   POTATOES,
   PULSES,
   QUICK_VEGETABLES,
@@ -376,6 +378,52 @@ export const LEFTOVER_DISHES: Dish[] = [
     ],
   },
   {
+    key: 'loaded_pizza',
+    family: 'reheated_plate',
+    method: 'pan_fry',
+    presentation: 'plate',
+    titles: [
+      '{base} loaded with {hotFoods}',
+      'Pan-crisped {base}[ with {extras}]',
+    ],
+    requires: [{ foods: PIZZAS, minShare: 0.55 }, { foods: CRISP_FOODS }],
+    maxGrams: 1400,
+    actions: [
+      HEAT_PAN,
+      {
+        ...FRY,
+        otherFoods: combineSelectors(
+          CURED_MEATS,
+          GREENS,
+          selectGroups(
+            'poultry',
+            'sausage',
+            'mince',
+            'frying_cheese',
+            'onion',
+            'pepper',
+            'mushroom',
+            'soft_vegetable',
+            'tomato',
+            'sweetcorn',
+          ),
+        ),
+      },
+      { ...SEASON, startsStep: false },
+      {
+        foods: PIZZAS,
+        text: 'Spoon on to {foods}, then heat in the wiped pan, covered, for {minutes}, until crisp underneath and piping hot.',
+        emptyPanText:
+          'Brush the oil over the crust of {foods}, then heat in the wiped pan, covered, for {minutes}, until crisp underneath and piping hot.',
+        heat: { method: 'reheat', minMinutes: 5 },
+        cuts: [[PIZZAS, null]],
+        startsStep: true,
+      },
+      ...MELT_CHEESE,
+      ...SERVE,
+    ],
+  },
+  {
     key: 'crisped_leftovers',
     family: 'reheated_plate',
     method: 'pan_fry',
@@ -383,6 +431,7 @@ export const LEFTOVER_DISHES: Dish[] = [
     titles: ['Pan-crisped {base}[ with {extras}]'],
     requires: [{ foods: CRISP_FOODS, minShare: 0.25 }],
     maxGrams: 1400,
+    excludes: PIZZAS,
     actions: [
       {
         text: 'Mix {oil} with {seasoning+salt} and warm it in a large frying pan on medium.',

@@ -22,6 +22,7 @@ import {
   HEAT_OVEN,
   MIX_SEASONED_OIL,
   ROAST,
+  TRAYBAKE_BODY,
 } from '../actions/oven';
 import { FINISH_FILLING } from '../actions/sauces';
 import {
@@ -34,6 +35,8 @@ import {
 } from '../actions/serving';
 import { OVEN_CUTS, WHOLE_CHOPS } from '../cuts';
 import {
+  CHEESES,
+  COLD_CUTS,
   COOKED_VEGETABLES,
   DRY_LENTILS,
   GRAINS,
@@ -44,6 +47,7 @@ import {
   ONIONS,
   PASTA,
   POTATOES,
+  PROTEINS,
   PULSES,
   RAW_FISH,
   RAW_MEAT,
@@ -83,6 +87,11 @@ const PARCEL_FOODS = combineSelectors(
     'tomato',
   ),
 );
+const CHARRED_VEGETABLES = combineSelectors(
+  selectFoods('courgette', 'onion', 'red_onion'),
+  selectRaw('floret', 'pepper', 'mushroom', 'tomato', 'pod'),
+  selectCooked('floret', 'root', 'squash', 'potato'),
+);
 const SKEWERED_PROTEINS = combineSelectors(
   RAW_MEAT,
   selectRaw('frying_cheese', 'tofu'),
@@ -105,7 +114,7 @@ export const OVEN_DISHES: Dish[] = [
           RAW_FISH,
           POTATOES,
           ROOTS,
-          selectCooked('sausage'),
+
           selectRaw(
             'bone_in_meat',
             'sausage',
@@ -119,6 +128,7 @@ export const OVEN_DISHES: Dish[] = [
           ),
         ),
       },
+      TRAYBAKE_BODY,
     ],
     maxGrams: 6000,
     allowsUnusualPairs: true,
@@ -183,6 +193,7 @@ export const OVEN_DISHES: Dish[] = [
     requires: [{ foods: SKEWERED_PROTEINS, minShare: 0.25 }],
     maxGrams: 1800,
     preheatText: HEAT_GRILL,
+    excludes: selectFoods('leek', 'aubergine'),
     actions: [
       ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
@@ -206,9 +217,13 @@ export const OVEN_DISHES: Dish[] = [
     method: 'bake',
     presentation: 'traybake',
     titles: ['[{style} ]grilled {bases}[ with {extras}]'],
-    requires: [{ foods: GRILLED_FOODS, minShare: 0.35 }],
+    requires: [
+      { foods: GRILLED_FOODS, minShare: 0.35 },
+      { foods: combineSelectors(PROTEINS, CHEESES) },
+    ],
     maxGrams: 1200,
     preheatText: HEAT_GRILL,
+    excludes: selectFoods('leek', 'aubergine'),
     actions: [
       ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
@@ -221,7 +236,6 @@ export const OVEN_DISHES: Dish[] = [
           method: 'bake',
           minMinutes: 6,
           addedMinutes: 2,
-          optionalMinutes: 3,
         },
         cuts: [
           WHOLE_CHOPS,
@@ -239,6 +253,53 @@ export const OVEN_DISHES: Dish[] = [
       TOP_WITH_CHEESE,
 
       ...serveHotSide(HOT_SIDES),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'charred_vegetables',
+    family: 'grilled',
+    method: 'bake',
+    presentation: 'traybake',
+    titles: ['Charred {bases}[ with {extra}]'],
+    requires: [{ foods: CHARRED_VEGETABLES, minShare: 0.4 }],
+    maxGrams: 1100,
+    fallbackFor: ['traybake'],
+    preheatText: HEAT_GRILL,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      MIX_SEASONED_OIL,
+      {
+        foods: combineSelectors(
+          CHARRED_VEGETABLES,
+          selectCooked('bean'),
+          selectGroups('sweetcorn', 'bacon', 'sausage', 'frying_cheese'),
+        ),
+        text: 'Coat {foods} in the oil and grill on a tray for {minutes}[, turning, until {done}].',
+        laterText:
+          'Stir in {foods} and grill for {minutes} more[, until {done}].',
+        heat: {
+          method: 'bake',
+          minMinutes: 8,
+          addedMinutes: 2,
+          optionalMinutes: 3,
+          appearance: 'charred',
+        },
+        cuts: [[selectRaw('tomato', 'mushroom'), { verb: 'halve' }]],
+        startsStep: true,
+      },
+      {
+        otherFoods: combineSelectors(
+          COLD_CUTS,
+          selectCooked('pod', 'pea', 'mushroom'),
+          selectFoods('spinach'),
+          selectCooked('shellfish', 'oily_fish', 'white_fish'),
+        ),
+        text: 'Toss {foods} in the juices and grill for {minutes}, until {done}.',
+        heat: { method: 'bake' },
+      },
+      { ...TOP_WITH_CHEESE, foods: selectCooked('tinned_fish') },
+      ...serveHotSide(GRAINS),
       ...SERVE_WITH_BREAD,
     ],
   },

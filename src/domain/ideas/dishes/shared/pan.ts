@@ -4,6 +4,7 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
+  subtractSelector,
 } from '../../selectors';
 import { BOIL, BOIL_DRY_FOODS, OVERLAPPED_BOILING } from '../actions/boiling';
 import {
@@ -12,6 +13,7 @@ import {
   ENRICH,
   FOLD_IN_DELICATES,
   FRY,
+  FRY_FINELY_CUT,
   GLAZE,
   HEAT_PAN,
   HEAT_WOK,
@@ -25,7 +27,9 @@ import {
 import { HEAT_POT } from '../actions/pot';
 import {
   ADD_READY_SAUCE,
+  ADD_SAUCE_BASE,
   BROWN_FOR_STEWING,
+  STEW,
   STEW_IN_SAUCE,
 } from '../actions/sauces';
 import {
@@ -39,6 +43,8 @@ import {
 } from '../actions/serving';
 import { PAN_CUTS, WHOLE_CHOPS } from '../cuts';
 import {
+  CHIPS,
+  COLD_CUTS,
   COOKED_FISH,
   COOKED_MEAT,
   COOKED_POTATOES,
@@ -47,6 +53,7 @@ import {
   CURED_MEATS,
   DRY_LENTILS,
   EGGS,
+  FISH,
   FLAVOURINGS,
   GRAINS,
   GREENS,
@@ -57,12 +64,15 @@ import {
   PAN_FOODS_AND_POTATOES,
   PASTA,
   POTATOES,
+  PROTEINS,
   PULSES,
   QUICK_VEGETABLES,
   RAW_FISH,
   RAW_MEAT,
   RAW_MINCE,
+  RAW_POTATOES,
   ROOTS,
+  SEAFOOD,
   SHELLFISH,
   STARCHES,
   TOMATO_BASES,
@@ -79,7 +89,7 @@ const SEARED_FOODS = combineSelectors(
 );
 const PLATED_PROTEINS = combineSelectors(
   SEARED_FOODS,
-  selectRaw('shellfish', 'sausage', 'frying_cheese', 'meat_substitute'),
+  selectRaw('shellfish', 'sausage', 'meat_substitute'),
   selectFoods('gammon'),
 );
 const BOILED_VEGETABLES = selectRaw(
@@ -91,22 +101,27 @@ const BOILED_VEGETABLES = selectRaw(
   'pod',
   'pea',
   'sweetcorn',
-  'leafy_green',
   'lentil',
+);
+const BLANCHED_VEGETABLES = combineSelectors(
+  selectFoods('kale', 'spring_greens', 'carrot'),
+  selectRaw('floret', 'cabbage', 'pod', 'pea', 'potato'),
+);
+const SIZZLED_TOPPINGS = combineSelectors(
+  CURED_MEATS,
+  COOKED_MEAT,
+  SHELLFISH,
+  PULSES,
+  RAW_MINCE,
+  selectGroups('mushroom', 'onion', 'tomato', 'pepper', 'sweetcorn'),
 );
 const CRISPED_TOPPINGS = combineSelectors(
   COOKED_MEAT,
   selectGroups('frying_cheese', 'tofu', 'bacon', 'cured_meat', 'mince'),
 );
-const SMOTHERED_VEGETABLES = selectRaw(
-  'onion',
-  'cabbage',
-  'pod',
-  'mushroom',
-  'stalk',
-  'pepper',
-  'soft_vegetable',
-  'root',
+const SMOTHERED_VEGETABLES = combineSelectors(
+  selectFoods('leek', 'fennel'),
+  selectRaw('cabbage', 'pepper', 'soft_vegetable'),
 );
 const BRAISED_FOODS = combineSelectors(
   RAW_MEAT,
@@ -130,6 +145,10 @@ const BRAISED_FOODS = combineSelectors(
     'stalk',
   ),
 );
+const UNSALTED_PROTEINS = subtractSelector(
+  PROTEINS,
+  combineSelectors(CURED_MEATS, selectGroups('frying_cheese')),
+);
 const SAUTEED_FOODS = combineSelectors(
   PAN_FOODS_AND_POTATOES,
   selectRaw('patty', 'offal'),
@@ -146,12 +165,10 @@ const SAUTE: Action[] = [
   SEASON,
   ADD_READY_SAUCE,
   FOLD_IN_DELICATES,
-  tossThrough(
-    combineSelectors(PASTA, NOODLES, DRY_LENTILS, selectGroups('sauced_bean')),
-  ),
+  tossThrough(combineSelectors(PASTA, NOODLES, DRY_LENTILS)),
   GLAZE,
+  ENRICH,
   COOK_EGGS_IN_HOLLOWS,
-  { ...ENRICH, text: 'Off the heat, spoon over {foods}.' },
   ...MELT_CHEESE,
   ...GARNISH,
   ...serveHotSide(HOT_SIDES),
@@ -163,7 +180,7 @@ const SAUTE: Action[] = [
 export const PAN_DISHES: Dish[] = [
   {
     key: 'steamed_shellfish',
-    family: 'one_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'stew',
     titles: ['Pot-steamed {base}[ with {extras}]'],
@@ -192,6 +209,45 @@ export const PAN_DISHES: Dish[] = [
     ],
   },
   {
+    key: 'pot_roast',
+    family: 'stew',
+    method: 'pan_fry',
+    presentation: 'stew',
+    titles: ['Pot-roast {base}[ with {extras}]'],
+    requires: [{ foods: selectRaw('bone_in_meat') }],
+    maxGrams: 2200,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      HEAT_POT,
+      {
+        foods: selectRaw(
+          'bone_in_meat',
+          'bacon',
+          'sausage',
+          'cured_meat',
+          'onion',
+        ),
+        text: 'Brown {foods} well for {minutes}.',
+        heat: { method: 'simmer', phase: 'start', minMinutes: 8 },
+      },
+      SEASON,
+      ADD_SAUCE_BASE,
+      {
+        ...STEW,
+        otherFoods: combineSelectors(
+          VEGETABLES,
+          PULSES,
+          selectGroups('potato'),
+        ),
+        text: '[Add {foods}, ]cover tightly and cook on medium-low for {minutes}, turning now and then[, until {done}].',
+        cuts: [[RAW_POTATOES, { verb: 'cut', suffix: 'into 1 cm cubes' }]],
+      },
+      ENRICH,
+      ...serveHotSide(combineSelectors(GRAINS, MASH)),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
     key: 'seared',
     method: 'pan_fry',
     presentation: 'plate',
@@ -214,6 +270,7 @@ export const PAN_DISHES: Dish[] = [
           QUICK_VEGETABLES,
           COOKED_VEGETABLES,
           COOKED_POTATOES,
+          CHIPS,
           PULSES,
           CURED_MEATS,
           selectFoods('carrot'),
@@ -232,7 +289,7 @@ export const PAN_DISHES: Dish[] = [
       {
         mentions: SEARED_FOODS,
         text: 'Spoon everything from the pan over {foods}.',
-        emptyPanText: 'Spoon the pan juices over {foods}.',
+        emptyPanText: 'Spoon the seasoned oil from the pan over {foods}.',
       },
       {
         ...TOP_WITH_CHEESE,
@@ -243,7 +300,7 @@ export const PAN_DISHES: Dish[] = [
   },
   {
     key: 'tomato_braise',
-    family: 'one_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'stew',
     titles: ['{food} in [{style} ]tomato sauce[ with {extra}]'],
@@ -273,7 +330,7 @@ export const PAN_DISHES: Dish[] = [
   },
   {
     key: 'simmered_in_sauce',
-    family: 'one_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'stew',
     titles: ['{hotFoods} simmered in {sauce}[, with {extra}]'],
@@ -296,8 +353,50 @@ export const PAN_DISHES: Dish[] = [
     ],
   },
   {
-    key: 'creamy_pan',
+    key: 'baked_bean_pot',
     family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'stew',
+    titles: ['Cowboy {base} with {hotFoods}'],
+    requires: [{ foods: selectGroups('sauced_bean'), minShare: 0.25 }],
+    maxGrams: 2000,
+    actions: [
+      HEAT_POT,
+      {
+        ...FRY_FINELY_CUT,
+        otherFoods: selectGroups(
+          'sausage',
+          'bacon',
+          'cured_meat',
+          'mince',
+          'poultry',
+          'onion',
+          'stalk',
+          'root',
+          'pepper',
+          'mushroom',
+          'tomato',
+          'sweetcorn',
+          'potato',
+          'bean',
+        ),
+      },
+      SEASON,
+      {
+        foods: selectGroups('sauced_bean'),
+        text: 'Add {foods} and bubble for {minutes}, until thick and piping hot.',
+        heat: { method: 'pan_fry', minMinutes: 5 },
+      },
+      FOLD_IN_DELICATES,
+      COOK_EGGS_IN_HOLLOWS,
+      ...MELT_CHEESE,
+      ...serveHotSide(MASH),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'creamy_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'stew',
     titles: ['Creamy {hotFoods}[ with {extra}]'],
@@ -384,7 +483,7 @@ export const PAN_DISHES: Dish[] = [
     family: 'seared',
     method: 'pan_fry',
     presentation: 'plate',
-    titles: ['Golden {base} with [{style} ]{hotFoods}'],
+    titles: ['Pan-fried {base} with [{style} ]{hotFoods}'],
     requires: [
       {
         foods: PLATED_PROTEINS,
@@ -426,9 +525,11 @@ export const PAN_DISHES: Dish[] = [
         ],
       },
       ADD_FLAVOURINGS,
+      FOLD_IN_DELICATES,
       {
         mentions: BOILED_VEGETABLES,
-        text: 'Lift on to plates. Toss {foods} in the hot pan with the rest of the rub, and add alongside.',
+        text: 'Lift out. Fry {foods} in the pan juices with the rest of the rub for {minutes}, and serve together.',
+        heat: { method: 'pan_fry', minMinutes: 2 },
         startsStep: true,
       },
       TOP_WITH_CHEESE,
@@ -448,6 +549,7 @@ export const PAN_DISHES: Dish[] = [
     requires: [{ foods: WOK_VEGETABLES, minShare: 0.12 }],
     maxGrams: 1600,
     homeStyles: ['chinese'],
+    excludes: FISH,
     actions: [
       SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
@@ -468,7 +570,7 @@ export const PAN_DISHES: Dish[] = [
     family: 'one_pan',
     method: 'pan_fry',
     presentation: 'stew',
-    titles: ['Slow-fried {bases}[ with {extras}]'],
+    titles: ['Melting {bases}[ with {extras}]'],
     requires: [{ foods: SMOTHERED_VEGETABLES, minShare: 0.25 }],
     maxGrams: 1800,
     homeStyles: ['italian', 'british', 'mediterranean'],
@@ -494,7 +596,7 @@ export const PAN_DISHES: Dish[] = [
         ),
         emptyPanText:
           'Add {foods}, cover and sweat for {minutes}, stirring now and then[, until {done}].',
-        heat: { method: 'pan_fry', minMinutes: 10, optionalMinutes: 6 },
+        heat: { method: 'pan_fry', minMinutes: 15, optionalMinutes: 6 },
       },
       tossThrough(DRY_LENTILS),
       ENRICH,
@@ -514,8 +616,9 @@ export const PAN_DISHES: Dish[] = [
       { foods: CRISPED_TOPPINGS, maxCount: 1 },
       {
         foods: combineSelectors(VEGETABLES, POTATOES, PULSES, DRY_LENTILS),
-        minShare: 0.2,
+        minShare: 0.4,
       },
+      { foods: combineSelectors(VEGETABLES, DRY_LENTILS) },
     ],
     maxGrams: 1500,
     actions: [
@@ -545,7 +648,7 @@ export const PAN_DISHES: Dish[] = [
       tossThrough(DRY_LENTILS),
       {
         mentions: CRISPED_TOPPINGS,
-        text: 'Spoon into bowls and pile {foods} on top.',
+        text: 'Dish up and pile {foods} on top.',
         startsStep: true,
       },
       TOP_WITH_CHEESE,
@@ -553,6 +656,37 @@ export const PAN_DISHES: Dish[] = [
       ...serveHotSide(GRAINS),
       ...SERVE_BREAD,
       SERVE_COLD_SIDES,
+    ],
+  },
+  {
+    key: 'dressed_vegetables',
+    family: 'seared',
+    method: 'simmer',
+    presentation: 'plate',
+    titles: [
+      '{bases} with sizzled {protein}',
+      '{bases} with sizzled {hotFood}',
+    ],
+    requires: [
+      { foods: BLANCHED_VEGETABLES, minShare: 0.3 },
+      { foods: SIZZLED_TOPPINGS },
+    ],
+    maxGrams: 1600,
+    excludes: FISH,
+    actions: [
+      { ...BOIL, foods: BLANCHED_VEGETABLES, overlap: OVERLAPPED_BOILING },
+      HEAT_PAN,
+      { ...FRY_FINELY_CUT, otherFoods: SIZZLED_TOPPINGS },
+      SEASON,
+      FOLD_IN_DELICATES,
+      GLAZE,
+      {
+        mentions: BLANCHED_VEGETABLES,
+        text: 'Spoon over {foods}, with all of the hot oil.',
+      },
+      TOP_WITH_CHEESE,
+      ...serveHotSide(selectCooked('rice', 'whole_grain', 'couscous')),
+      ...SERVE_WITH_BREAD,
     ],
   },
   {
@@ -588,10 +722,70 @@ export const PAN_DISHES: Dish[] = [
       },
       {
         mentions: combineSelectors(WOK_FOODS, GREENS),
-        text: 'Spread over plates and pile {foods} on top.',
+        text: 'Dish up and pile {foods} on top.',
         startsStep: true,
       },
       TOP_WITH_CHEESE,
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'sharing_platter',
+    family: 'seared',
+    method: 'pan_fry',
+    presentation: 'plate',
+    titles: ['<base> and <base> platter[ with {extra}]'],
+    requires: [{ foods: UNSALTED_PROTEINS, minCount: 2 }],
+    maxGrams: 2200,
+    allowsUnusualPairs: true,
+    suitsUnusualPairs: true,
+    excludes: selectGroups('mince', 'tinned_fish'),
+    fallbackFor: ['grilled'],
+    actions: [
+      {
+        mentions: UNSALTED_PROTEINS,
+        text: 'Mix {seasoning} with {salt} and sprinkle half over {foods}.',
+      },
+      ...BOIL_DRY_FOODS,
+      HEAT_PAN,
+      {
+        ...FRY,
+        otherFoods: combineSelectors(
+          PLATED_PROTEINS,
+          COLD_CUTS,
+          CURED_MEATS,
+          SEAFOOD,
+          MEAT_ALTERNATIVES,
+        ),
+        laterText:
+          'Lay {foods} alongside and fry for {minutes}[, until {done}].',
+        heat: { method: 'pan_fry', isSeparate: true, appearance: 'golden' },
+        cuts: [
+          [
+            combineSelectors(
+              FISH,
+              selectGroups('sausage', 'bacon', 'cured_meat'),
+            ),
+            null,
+          ],
+          WHOLE_CHOPS,
+        ],
+      },
+      { text: 'Keep warm in separate piles on a platter.' },
+      {
+        ...FRY,
+        otherFoods: combineSelectors(VEGETABLES, POTATOES, PULSES),
+        startsStep: true,
+      },
+      ADD_FLAVOURINGS,
+      SCRAMBLE_ASIDE,
+      tossThrough(combineSelectors(STARCHES, DRY_LENTILS)),
+      {
+        text: 'Stir in the rest of the mix for {minutes}, then tip on to the platter.',
+        heat: { method: 'pan_fry' },
+      },
+      TOP_WITH_CHEESE,
+      ...serveHotSide(combineSelectors(MASH, selectGroups('sauced_bean'))),
       ...SERVE_WITH_BREAD,
     ],
   },
@@ -605,6 +799,7 @@ export const PAN_DISHES: Dish[] = [
     maxGrams: 2200,
     allowsUnusualPairs: true,
     fallbackFor: ['pasta', 'stir_fry'],
+    excludes: selectRaw('white_fish'),
     actions: SAUTE,
   },
   {

@@ -4,6 +4,7 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
+  subtractSelector,
 } from '../../selectors';
 import { BOIL, BOIL_DRY_FOODS } from '../actions/boiling';
 import {
@@ -17,11 +18,13 @@ import {
   tossThrough,
 } from '../actions/hob';
 import {
+  COLD_DISH_MOISTURE,
   COLD_PROTEINS,
   COLD_TOPPINGS,
   COLD_VEGETABLES,
   CUPPED_LETTUCES,
   FILL_LETTUCE_LEAVES,
+  FRUIT_LIMIT,
   SALAD_BASES,
   TOP_SALAD,
   TOSS_SALAD,
@@ -42,10 +45,11 @@ import {
   COOKED_MEAT,
   COOKED_VEGETABLES,
   DRY_LENTILS,
+  FRIED_FOODS,
   GRAINS,
+  GREENS,
   MEAT,
   MEAT_ALTERNATIVES,
-  PAN_FOODS,
   POTATOES,
   PROTEINS,
   PULSES,
@@ -104,18 +108,19 @@ export const SALAD_DISHES: Dish[] = [
     presentation: 'salad',
     titles: ['Warm <hotFood> and <base> salad[ with {extra}]'],
     requires: [
-      { foods: COLD_SALAD_FOODS },
-      { foods: combineSelectors(PAN_FOODS, POTATOES) },
+      { foods: selectGroups('salad_leaf', 'avocado', 'salad_fruit') },
+      { foods: combineSelectors(FRIED_FOODS, POTATOES) },
     ],
     maxGrams: 1600,
     allowsUnusualPairs: true,
+    excludes: selectGroups('mince'),
     actions: [
       SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       FRY_WITH_POTATOES,
       SEASON,
-      FOLD_IN_DELICATES,
+      { ...FOLD_IN_DELICATES, otherFoods: GREENS },
       tossThrough(
         combineSelectors(
           selectGroups('short_pasta', 'whole_grain', 'couscous'),
@@ -126,7 +131,7 @@ export const SALAD_DISHES: Dish[] = [
 
       {
         foods: combineSelectors(COLD_SALAD_FOODS, TOMATOES),
-        text: 'Cool a little, then toss in a bowl with {foods}, using the warm oil as a dressing.',
+        text: 'Leave to cool a little, then spoon over {foods}, with the warm oil as a dressing.',
         cuts: SALAD_CUTS,
         isSide: true,
         startsStep: true,
@@ -152,6 +157,7 @@ export const SALAD_DISHES: Dish[] = [
       { foods: CRUNCHY_VEGETABLES, minShare: 0.15 },
     ],
     maxGrams: 1800,
+    excludes: selectGroups('mince'),
     actions: [
       {
         foods: combineSelectors(
@@ -161,14 +167,14 @@ export const SALAD_DISHES: Dish[] = [
           selectGroups('crumbly_cheese', 'vinegar'),
           selectFoods('red_onion'),
         ),
-        text: 'Toss {foods} with half of the {oil} and a pinch of the {salt}.',
+        text: 'Toss {foods} with half of the {oil} and half of the {salt}.',
         cuts: SALAD_CUTS,
         startsStep: true,
       },
       ...BOIL_DRY_FOODS,
       {
         mentions: PROTEINS,
-        text: 'Rub {foods} with {seasoning} and the remaining salt.',
+        text: 'Dust {foods} with {seasoning}.',
         startsStep: true,
       },
       {
@@ -183,7 +189,7 @@ export const SALAD_DISHES: Dish[] = [
           'Fry {foods} in the rest of the oil on medium-high for {minutes}[, until {done}].',
       },
       {
-        text: 'Serve straight from the pan, with the salad.',
+        text: 'Plate up with the salad, and use the remaining salt to taste.',
         startsStep: true,
       },
       ...GARNISH,
@@ -265,6 +271,14 @@ export const SALAD_DISHES: Dish[] = [
           selectCooked('pod', 'floret', 'sweetcorn'),
         ),
       },
+      {
+        foods: combineSelectors(
+          COLD_DISH_MOISTURE.foods,
+          SALAD_BASES,
+          selectRaw('stalk', 'spring_onion'),
+        ),
+      },
+      { ...FRUIT_LIMIT, maxShare: 0.6 },
     ],
     allowsUnusualPairs: true,
     maxGrams: 2500,
@@ -272,7 +286,11 @@ export const SALAD_DISHES: Dish[] = [
       WHISK_DRESSING,
       {
         ...TOSS_SALAD,
-        otherFoods: combineSelectors(COLD_VEGETABLES, SALAD_STARCHES),
+        otherFoods: combineSelectors(
+          COLD_VEGETABLES,
+          SALAD_STARCHES,
+          selectCooked('poultry', 'red_meat', 'tinned_fish', 'shellfish'),
+        ),
       },
       TOP_SALAD,
       SQUEEZE_CITRUS,
@@ -291,6 +309,7 @@ export const SALAD_DISHES: Dish[] = [
       {
         foods: combineSelectors(COLD_PROTEINS, PULSES, selectGroups('avocado')),
       },
+      COLD_DISH_MOISTURE,
     ],
     maxGrams: 1200,
     actions: [
@@ -318,7 +337,7 @@ export const SALAD_DISHES: Dish[] = [
     titles: ['Warm <base> bowl with {foods}'],
     requires: [
       { foods: selectCooked('rice', 'whole_grain', 'couscous'), minShare: 0.2 },
-      { foods: SALAD_BASES },
+      { foods: subtractSelector(SALAD_BASES, SALAD_FRUIT) },
     ],
     maxGrams: 2000,
     actions: [

@@ -13,28 +13,52 @@ import {
   REMOVE_BONES,
   SIMMER,
   SOUP_REQUIREMENTS,
+  THICKEN_SOUP,
 } from '../actions/pot';
 import {
   GARNISH,
   SERVE_BREAD,
-  SERVE_COLD_SIDES,
   serveHotSide,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
 import {
+  BROTH_VEGETABLES,
+  CHEESES,
   DRY_LENTILS,
   EGGS,
   MASH,
   NOODLES,
   PULSES,
-  SALAD,
-  SOUP_BASES,
   SOUP_FLAVOURS,
   STARCHES,
+  TOUGH_GREENS,
   VEGETABLES,
 } from '../foodSets';
 import type { Dish } from '../types';
 
+const PUREED_FOODS = combineSelectors(
+  MASH,
+  selectFoods('courgette', 'leek'),
+  selectGroups(
+    'potato',
+    'root',
+    'squash',
+    'floret',
+    'pea',
+    'sweetcorn',
+    'lentil',
+    'tomato',
+    'tinned_tomato',
+    'mushroom',
+    'bean',
+  ),
+);
+const SOUP_TOPPINGS = selectGroups(
+  'bacon',
+  'cured_meat',
+  'sausage',
+  'frying_cheese',
+);
 const SOUP_STARCHES = selectGroups(
   'rice',
   'whole_grain',
@@ -75,10 +99,7 @@ export const SOUP_DISHES: Dish[] = [
         ...SIMMER,
         text: '[Add {foods} and ]simmer uncovered for {minutes}[, until {done}].',
       },
-      {
-        mentions: selectGroups('potato', 'root', 'squash'),
-        text: 'Crush some of {foods} to thicken it.',
-      },
+      THICKEN_SOUP,
       ...GARNISH,
       ...serveHotSide(MASH),
       ...SERVE_BREAD,
@@ -106,7 +127,7 @@ export const SOUP_DISHES: Dish[] = [
     method: 'simmer',
     presentation: 'soup',
     titles: ['[{style} ]<foods> soup[ with {extra}]'],
-    requires: [{ foods: SOUP_BASES, minShare: 0.18 }, ...SOUP_REQUIREMENTS],
+    requires: SOUP_REQUIREMENTS,
     maxGrams: 2600,
     actions: [
       HEAT_POT,
@@ -125,11 +146,11 @@ export const SOUP_DISHES: Dish[] = [
         isSide: true,
       },
       REMOVE_BONES,
+      THICKEN_SOUP,
       ENRICH,
       { ...TOP_WITH_CHEESE, isSide: true },
       ...GARNISH,
       ...SERVE_BREAD,
-      { ...SERVE_COLD_SIDES, otherFoods: SALAD },
     ],
   },
   {
@@ -139,7 +160,7 @@ export const SOUP_DISHES: Dish[] = [
     presentation: 'soup',
     titles: ['<base> and <starch> soup[ with {food}]'],
     requires: [
-      { foods: selectRaw('poultry', 'sausage', 'mince', 'bacon') },
+      { foods: selectRaw('poultry', 'sausage', 'bacon') },
       { foods: SOUP_STARCHES, maxShare: 0.55 },
       {
         foods: combineSelectors(
@@ -151,7 +172,7 @@ export const SOUP_DISHES: Dish[] = [
     maxGrams: 2400,
     actions: [
       HEAT_POT,
-      { ...FRY_BASE, text: 'Brown {foods} for {minutes}.' },
+      FRY_BASE,
       SEASON,
       ADD_WATER,
       { ...SIMMER, foods: SOUP_STARCHES },
@@ -166,37 +187,45 @@ export const SOUP_DISHES: Dish[] = [
     presentation: 'soup',
     titles: ['Smooth <foods> soup[ with {extra}]'],
     requires: [
+      { foods: PUREED_FOODS, minShare: 0.5 },
+      {
+        foods: combineSelectors(PUREED_FOODS, BROTH_VEGETABLES),
+        minShare: 0.72,
+      },
       {
         foods: combineSelectors(
-          selectGroups(
-            'potato',
-            'root',
-            'squash',
-            'floret',
-            'pea',
-            'lentil',
-            'tinned_tomato',
-            'mushroom',
-            'bean',
-          ),
-          MASH,
+          SOUP_FLAVOURS,
+          CHEESES,
+          selectRaw('root', 'squash', 'stalk', 'pepper', 'tomato'),
         ),
-        minShare: 0.6,
       },
-      { foods: SOUP_FLAVOURS },
     ],
     maxGrams: 2600,
+    excludes: combineSelectors(
+      TOUGH_GREENS,
+      selectGroups('pod', 'cabbage', 'shoot'),
+    ),
     actions: [
       HEAT_POT,
       {
+        foods: SOUP_TOPPINGS,
+        text: 'Fry {foods} for {minutes}, until {done}. Lift out.',
+        heat: { method: 'pan_fry', isSeparate: true, appearance: 'crisp' },
+        isSide: true,
+      },
+      {
         ...FRY_BASE,
-        otherFoods: selectRaw(
-          'onion',
-          'stalk',
-          'root',
-          'squash',
-          'pepper',
-          'mushroom',
+        otherFoods: combineSelectors(
+          selectFoods('courgette'),
+          selectRaw(
+            'onion',
+            'stalk',
+            'root',
+            'squash',
+            'pepper',
+            'mushroom',
+            'tomato',
+          ),
         ),
       },
       SEASON,
@@ -204,7 +233,7 @@ export const SOUP_DISHES: Dish[] = [
       {
         ...SIMMER,
         otherFoods: combineSelectors(
-          VEGETABLES,
+          BROTH_VEGETABLES,
           selectGroups('potato'),
           MASH,
           PULSES,
@@ -216,7 +245,7 @@ export const SOUP_DISHES: Dish[] = [
         startsStep: true,
       },
       { ...ENRICH, text: 'Stir in {foods}.' },
-      { ...TOP_WITH_CHEESE, isSide: true },
+      { ...TOP_WITH_CHEESE, mentions: SOUP_TOPPINGS, isSide: true },
       ...GARNISH,
       ...SERVE_BREAD,
     ],

@@ -7,7 +7,13 @@ import {
   selectRaw,
   subtractSelector,
 } from '../../selectors';
-import { BOIL_DRY_FOODS, BOIL_DRY_SIDE, boilFirst } from '../actions/boiling';
+import {
+  BOIL_DRY_FOODS,
+  BOIL_DRY_SIDE,
+  BOIL_PASTA,
+  boilFirst,
+  LOOSEN_PASTA,
+} from '../actions/boiling';
 import {
   COOK_EGGS_IN_HOLLOWS,
   ENRICH,
@@ -19,14 +25,14 @@ import {
   SCRAMBLE_ASIDE,
   SEASON,
   SEASON_RAW_PROTEIN,
-  SEASON_WITHOUT_SALT,
+  SEASON_WITH_HALF_SALT,
   tossThrough,
 } from '../actions/hob';
 import { HEAT_OVEN, MIX_SEASONED_OIL, ROAST } from '../actions/oven';
 import {
-  COLD_PROTEINS,
   COLD_TOPPINGS,
   COLD_VEGETABLES,
+  FRUIT_LIMIT,
   TOP_SALAD,
   WHISK_DRESSING,
 } from '../actions/salad';
@@ -46,6 +52,7 @@ import {
 } from '../actions/serving';
 import { FINE_CUTS, PAN_CUTS, SALAD_CUTS, WHOLE_CHOPS } from '../cuts';
 import {
+  BREAD,
   CHEESES,
   CHIPS,
   COLD_CUTS,
@@ -53,6 +60,7 @@ import {
   COOKED_VEGETABLES,
   EGGS,
   FILLINGS,
+  FISH,
   FRIED_FOODS,
   GRAINS,
   GREENS,
@@ -65,10 +73,12 @@ import {
   PULSES,
   RAW_FISH,
   RAW_POTATOES,
+  ROOTS,
   TOMATO_BASES,
+  VEGETABLES,
   WOK_FOODS,
 } from '../foodSets';
-import type { Dish } from '../types';
+import type { Action, Dish } from '../types';
 
 const ROAST_TOSSED_FOODS = combineSelectors(
   PASTA,
@@ -89,8 +99,19 @@ const PATTY_FILLINGS = combineSelectors(
   COOKED_FISH,
   COOKED_VEGETABLES,
   CHEESES,
-  selectGroups('spring_onion', 'flour'),
+  selectGroups('spring_onion', 'aromatic', 'flour'),
 );
+
+/** Bread beside a starch is too heavy, but its crumbs add crunch. */
+const SERVE_WITH_CRUMBS: Action[] = [
+  {
+    foods: BREAD,
+    text: 'Toast {foods} until very crisp, and crumble on top.',
+    cuts: [[BREAD, null]],
+    isSide: true,
+  },
+  ...SERVE_WITH_BREAD,
+];
 
 /** Dishes built on pasta, noodles, grains or mash. */
 export const STARCH_DISHES: Dish[] = [
@@ -114,7 +135,7 @@ export const STARCH_DISHES: Dish[] = [
       tossThrough(combineSelectors(PASTA, NOODLES)),
       ENRICH,
       TOP_WITH_CHEESE,
-      ...SERVE_WITH_BREAD,
+      ...SERVE_WITH_CRUMBS,
     ],
   },
   {
@@ -162,18 +183,53 @@ export const STARCH_DISHES: Dish[] = [
     allowsUnusualPairs: true,
     actions: [
       SEASON_RAW_PROTEIN,
-      ...BOIL_DRY_FOODS,
+      BOIL_PASTA,
       HEAT_PAN,
       FRY,
       SEASON,
       ADD_READY_SAUCE,
       FOLD_IN_DELICATES,
-      SCRAMBLE_ASIDE,
+
       tossThrough(combineSelectors(PASTA, NOODLES)),
+      LOOSEN_PASTA,
+      {
+        foods: EGGS,
+        text: 'On a low heat, pour in {foods} and stir for {minutes}, until set to a creamy coating.',
+        heat: { method: 'pan_fry' },
+        cuts: [[EGGS, { verb: 'beat' }]],
+      },
       GLAZE,
       { ...ENRICH, foods: selectFoods('mayonnaise') },
       TOP_WITH_CHEESE,
-      ...SERVE_WITH_BREAD,
+      ...SERVE_WITH_CRUMBS,
+    ],
+  },
+  {
+    key: 'potato_pasta',
+    family: 'pasta',
+    method: 'pan_fry',
+    presentation: 'bowl',
+    titles: ['Neapolitan {starch} and {base}[ with {food}]'],
+    requires: [
+      { foods: selectGroups('potato'), minShare: 0.15, isImplied: true },
+      { foods: selectRaw('short_pasta', 'long_pasta') },
+    ],
+    maxGrams: 2200,
+    allowsUnusualPairs: true,
+    suitsUnusualPairs: true,
+    actions: [
+      BOIL_PASTA,
+      HEAT_PAN,
+      FRY_WITH_POTATOES,
+      SEASON,
+      FOLD_IN_DELICATES,
+      {
+        ...tossThrough(PASTA),
+        text: 'Add {foods} with the saved water and stir hard for {minutes}, until creamy and piping hot.',
+      },
+      ENRICH,
+      TOP_WITH_CHEESE,
+      ...SERVE,
     ],
   },
   {
@@ -211,7 +267,7 @@ export const STARCH_DISHES: Dish[] = [
     titles: ['Crisp-fried {base} with {foods}'],
     requires: [
       { foods: selectCooked('short_pasta'), minShare: 0.25 },
-      { foods: combineSelectors(FILLINGS, CHEESES) },
+      { foods: combineSelectors(VEGETABLES, CHEESES, EGGS) },
     ],
     maxGrams: 1200,
     actions: [
@@ -265,7 +321,7 @@ export const STARCH_DISHES: Dish[] = [
       tossThrough(combineSelectors(GRAINS, selectGroups('dried_fruit'))),
       GLAZE,
       TOP_WITH_CHEESE,
-      ...SERVE_WITH_BREAD,
+      ...SERVE_WITH_CRUMBS,
     ],
   },
   {
@@ -315,7 +371,7 @@ export const STARCH_DISHES: Dish[] = [
       },
       { ...ENRICH, text: 'Stir in {foods}.' },
       TOP_WITH_CHEESE,
-      ...SERVE_WITH_BREAD,
+      ...SERVE_WITH_CRUMBS,
     ],
   },
   {
@@ -341,17 +397,18 @@ export const STARCH_DISHES: Dish[] = [
       },
     ],
     maxGrams: 1500,
+    excludes: combineSelectors(FISH, ROOTS),
     actions: [
       SEASON_RAW_PROTEIN,
       HEAT_PAN,
       {
         foods: CHIPS,
-        text: 'Fry {foods} for {minutes}, until crisp and {done}. Keep warm on plates.',
+        text: 'Fry {foods} for {minutes}, until crisp and {done}. Keep warm.',
         heat: { method: 'pan_fry', minMinutes: 4, isSeparate: true },
       },
       {
         ...FRY,
-        cuts: [WHOLE_CHOPS, [RAW_FISH, null], ...PAN_CUTS],
+        cuts: [WHOLE_CHOPS, ...PAN_CUTS],
         startsStep: true,
       },
       SEASON,
@@ -405,6 +462,39 @@ export const STARCH_DISHES: Dish[] = [
     ],
   },
   {
+    key: 'rosti',
+    method: 'pan_fry',
+    presentation: 'patties',
+    titles: ['<base> rösti with {extras}', 'Crisp <base> rösti'],
+    requires: [{ foods: RAW_POTATOES, minShare: 0.35 }],
+    maxGrams: 1300,
+    fallbackFor: ['patties'],
+    actions: [
+      {
+        foods: combineSelectors(RAW_POTATOES, selectRaw('root')),
+        text: 'Squeeze {foods} dry and toss with {seasoning+salt}.',
+        cuts: [
+          [
+            combineSelectors(RAW_POTATOES, selectRaw('root')),
+            { verb: 'coarsely grate' },
+          ],
+        ],
+      },
+      HEAT_PAN,
+      {
+        mentions: combineSelectors(RAW_POTATOES, selectRaw('root')),
+        text: 'Press {foods} into thin cakes in the pan and fry on medium for {minutes}, turning once, until crisp and tender. Keep warm.',
+        heat: { method: 'pan_fry', isSeparate: true },
+      },
+      { ...FRY, startsStep: true },
+      FOLD_IN_DELICATES,
+      COOK_EGGS_IN_HOLLOWS,
+      { mentions: FILLINGS, text: 'Pile on to the rösti.' },
+      TOP_WITH_CHEESE,
+      ...SERVE,
+    ],
+  },
+  {
     key: 'vegetable_mash',
     family: 'patties',
     method: 'simmer',
@@ -422,14 +512,14 @@ export const STARCH_DISHES: Dish[] = [
         startsStep: true,
       },
       FRY,
-      SEASON_WITHOUT_SALT,
+      SEASON_WITH_HALF_SALT,
       FOLD_IN_DELICATES,
       {
         foods: combineSelectors(
           CRUSHED_VEGETABLES,
           selectGroups('fat', 'cream'),
         ),
-        text: 'Roughly mash {foods} with {salt} and the rest of the oil. Spoon everything from the pan over it.',
+        text: 'Roughly mash {foods} with the remaining salt and oil. Spoon everything from the pan over it.',
         startsStep: true,
       },
       TOP_WITH_CHEESE,
@@ -444,9 +534,11 @@ export const STARCH_DISHES: Dish[] = [
     titles: ['Warm <base> bowl with {foods}'],
     requires: [
       { foods: selectRaw('rice', 'couscous'), minShare: 0.2 },
-      { foods: combineSelectors(COLD_VEGETABLES, COLD_PROTEINS) },
+      { foods: combineSelectors(COLD_VEGETABLES, COOKED_FISH, CHEESES) },
+      FRUIT_LIMIT,
     ],
     maxGrams: 2500,
+    excludes: COLD_CUTS,
     actions: [
       ...BOIL_DRY_FOODS,
       WHISK_DRESSING,

@@ -19,7 +19,7 @@ import {
   HEAT_PAN,
   rubWithSeasoning,
   SEASON,
-  SEASON_WITHOUT_SALT,
+  SEASON_WITH_HALF_SALT,
   tossThrough,
 } from '../actions/hob';
 import {
@@ -36,6 +36,7 @@ import {
   REMOVE_BONES,
   SIMMER,
   SOUP_REQUIREMENTS,
+  THICKEN_SOUP,
 } from '../actions/pot';
 import {
   SALAD_BASES,
@@ -79,6 +80,7 @@ import {
   RICE,
   ROOTS,
   SEAFOOD,
+  SHELLFISH,
   VEGETABLES,
 } from '../foodSets';
 import type { Action, Cut, Dish } from '../types';
@@ -116,8 +118,11 @@ const SAUSAGE_CUTS: Cut[] = [
   [selectCooked('sausage'), { verb: 'halve', suffix: 'lengthways' }],
 ];
 
-/** Raw fish would disintegrate in a dish that is pressed flat. */
-const PRESSED_FOODS = subtractSelector(FRIED_FOODS, RAW_FISH);
+/** Raw fish would disintegrate, and prawns and steak toughen, in a dish that is pressed flat. */
+const PRESSED_FOODS = subtractSelector(
+  FRIED_FOODS,
+  combineSelectors(RAW_FISH, SHELLFISH, selectRaw('red_meat')),
+);
 
 const MAKE_MASH: Action[] = [
   {
@@ -126,8 +131,11 @@ const MAKE_MASH: Action[] = [
     heat: { method: 'reheat', isSeparate: true },
     startsStep: true,
   },
-  { foods: selectGroups('potato'), text: 'Mash {foods} with {salt}.' },
-  { foods: MASH, text: 'Beat {foods}[ with {salt}] until fluffy.' },
+  {
+    foods: selectGroups('potato'),
+    text: 'Mash {foods} with the remaining salt.',
+  },
+  { foods: MASH, text: 'Beat any remaining salt into {foods}.' },
   { foods: selectGroups('fat', 'cream'), text: 'Stir in {foods}.' },
 ];
 
@@ -164,7 +172,7 @@ export const BRITISH_DISHES: Dish[] = [
         emptyPanText: 'Fry {foods} for {minutes}, turning[, until {done}].',
         cuts: SAUSAGE_CUTS,
       },
-      SEASON_WITHOUT_SALT,
+      SEASON_WITH_HALF_SALT,
       ...MAKE_MASH,
       { foods: CHEESES, text: 'Fold in {foods}.' },
       { text: 'Pile everything from the pan on top.' },
@@ -186,6 +194,16 @@ export const BRITISH_DISHES: Dish[] = [
     requires: [
       { foods: selectGroups('mince'), minShare: 0.15 },
       { foods: MASHABLES, minShare: 0.25, isImplied: true },
+      {
+        foods: selectGroups(
+          'onion',
+          'root',
+          'mushroom',
+          'tomato',
+          'cooking_sauce',
+          'sauced_bean',
+        ),
+      },
     ],
     maxGrams: 2200,
     preheatText: HEAT_GRILL,
@@ -194,7 +212,7 @@ export const BRITISH_DISHES: Dish[] = [
       boilFirst(RAW_POTATOES),
       HEAT_PAN,
       FRY_FINELY_CUT,
-      SEASON_WITHOUT_SALT,
+      SEASON_WITH_HALF_SALT,
       ADD_READY_SAUCE,
       tossThrough(BAKED_BEANS),
       FOLD_IN_DELICATES,
@@ -244,7 +262,7 @@ export const BRITISH_DISHES: Dish[] = [
     presentation: 'frittata',
     titles: ['Bubble and squeak[ with {extra}]'],
     requires: [
-      { foods: CRUSHED_POTATOES, minShare: 0.3, isImplied: true },
+      { foods: CRUSHED_POTATOES, minShare: 0.38, isImplied: true },
       { foods: SQUEAK_GREENS, isImplied: true },
     ],
     maxGrams: 1500,
@@ -303,6 +321,7 @@ export const BRITISH_DISHES: Dish[] = [
     ],
     requires: [{ foods: POTATOES, minShare: 0.2 }, { foods: FILLINGS }],
     maxGrams: 1700,
+    isClassic: true,
     actions: [
       HEAT_PAN,
       {
@@ -591,7 +610,7 @@ export const BRITISH_DISHES: Dish[] = [
     maxGrams: 2600,
     actions: [
       HEAT_POT,
-      { ...FRY_BASE, text: 'Brown {foods} for {minutes}.' },
+      FRY_BASE,
       SEASON,
       ADD_WATER,
       {
@@ -599,10 +618,7 @@ export const BRITISH_DISHES: Dish[] = [
         foods: selectGroups('whole_grain', 'rice', 'mash'),
         text: '[Add {foods}, ]cover and simmer for {minutes}[, until {done}].',
       },
-      {
-        mentions: selectGroups('potato', 'root', 'squash'),
-        text: 'Crush some of {foods} to thicken it.',
-      },
+      THICKEN_SOUP,
       REMOVE_BONES,
       ENRICH,
       { ...TOP_WITH_CHEESE, isSide: true },

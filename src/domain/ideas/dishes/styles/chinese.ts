@@ -45,6 +45,7 @@ import {
   COOKED_VEGETABLES,
   EGGS,
   FILLINGS,
+  FISH,
   GREENS,
   NOODLES,
   POTATOES,
@@ -55,6 +56,7 @@ import {
   RAW_POTATOES,
   RICE,
   SHELLFISH,
+  SOUP_FLAVOURS,
   TOMATOES,
   VEGETABLES,
   WOK_FOODS,
@@ -200,7 +202,17 @@ export const CHINESE_DISHES: Dish[] = [
     method: 'simmer',
     presentation: 'soup',
     titles: ['<foods> noodle soup'],
-    requires: [{ foods: NOODLES, isImplied: true }, { foods: BROTH_FOODS }],
+    requires: [
+      { foods: NOODLES, minShare: 0.22, isImplied: true },
+      { foods: BROTH_FOODS },
+      {
+        foods: combineSelectors(
+          SOUP_FLAVOURS,
+          selectRaw('shellfish'),
+          selectGroups('stir_fry_sauce'),
+        ),
+      },
+    ],
     maxGrams: 2000,
 
     actions: [
@@ -410,6 +422,7 @@ export const CHINESE_DISHES: Dish[] = [
     titles: ['Wok-charred {base} with {extras}'],
     requires: [{ foods: BLISTERED_VEGETABLES, minShare: 0.25 }],
     maxGrams: 1300,
+    excludes: FISH,
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_WOK,

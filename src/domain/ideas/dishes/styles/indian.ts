@@ -19,15 +19,21 @@ import {
   TEMPER_SPICES,
   tossThrough,
 } from '../actions/hob';
-import { FINISH_IN_OVEN, MIX_SEASONED_OIL, ROAST } from '../actions/oven';
+import {
+  FINISH_IN_OVEN,
+  MIX_SEASONED_OIL,
+  ROAST,
+  TRAYBAKE_BODY,
+} from '../actions/oven';
 import {
   ADD_WATER,
   FRY_BASE,
   HEAT_POT,
   SIMMER,
   SOUP_REQUIREMENTS,
+  THICKEN_SOUP,
 } from '../actions/pot';
-import { SALAD_BASES, TOP_SALAD, TOSS_SALAD } from '../actions/salad';
+import { COLD_DISH_MOISTURE, TOP_SALAD, TOSS_SALAD } from '../actions/salad';
 import {
   ADD_READY_SAUCE,
   ADD_SAUCE_BASE,
@@ -52,6 +58,7 @@ import {
   COOKED_VEGETABLES,
   COOKING_SAUCES,
   CRUSHABLE_POTATOES,
+  CURED_MEATS,
   DRY_LENTILS,
   EGGS,
   FATS,
@@ -61,7 +68,6 @@ import {
   GRAINS,
   MASHABLES,
   MEAT_ALTERNATIVES,
-  ONIONS,
   PAN_FOODS_AND_POTATOES,
   POTATOES,
   PULSES,
@@ -92,7 +98,6 @@ const DAL_FOODS = combineSelectors(
   PULSES,
   COOKED_MEAT,
   COOKING_SAUCES,
-  selectGroups('stock'),
 );
 const TIKKI_FOODS = combineSelectors(
   MASHABLES,
@@ -123,14 +128,16 @@ const POUR_TARKA: Action = {
 
 const SIMMER_DAL: Action[] = [
   {
-    text: 'Bring {water} to the boil in a large saucepan with {salt}.',
+    foods: selectGroups('stock'),
+    text: 'Bring {water} to the boil in a large saucepan with {foods+salt}.',
+    isRequired: true,
     startsStep: true,
   },
   {
     ...SIMMER,
     foods: DRY_LENTILS,
     otherFoods: DAL_FOODS,
-    text: '[Add {foods} and ]simmer uncovered for {minutes}[, until {done}].',
+
     startsStep: false,
   },
 ];
@@ -162,7 +169,7 @@ export const INDIAN_DISHES: Dish[] = [
     method: 'simmer',
     presentation: 'stew',
     titles: ['Tarka dal[ with {extras}]'],
-    requires: [{ foods: DRY_LENTILS, minShare: 0.4, isImplied: true }],
+    requires: [{ foods: DRY_LENTILS, minShare: 0.5, isImplied: true }],
     maxGrams: 2200,
     actions: [
       ...SIMMER_DAL,
@@ -222,7 +229,7 @@ export const INDIAN_DISHES: Dish[] = [
   },
   {
     key: 'bean_masala',
-    family: 'one_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'stew',
     titles: ['<base> masala[ with {extras}]'],
@@ -243,7 +250,7 @@ export const INDIAN_DISHES: Dish[] = [
   },
   {
     key: 'creamy_curry',
-    family: 'one_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'stew',
     titles: ['Creamy <hotFoods> curry[ with {extra}]'],
@@ -281,6 +288,7 @@ export const INDIAN_DISHES: Dish[] = [
       },
     ],
     maxGrams: 1600,
+    excludes: CURED_MEATS,
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_WOK,
@@ -298,7 +306,7 @@ export const INDIAN_DISHES: Dish[] = [
   },
   {
     key: 'bhuna',
-    family: 'one_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'stew',
     titles: ['<food> bhuna[ with {extra}]'],
@@ -367,10 +375,11 @@ export const INDIAN_DISHES: Dish[] = [
     family: 'traybake',
     method: 'bake',
     presentation: 'traybake',
-    titles: ['<base> tikka traybake[ with {extras}]'],
-    requires: [{ foods: TIKKA_FOODS }],
+    titles: ['Tikka-style <base> traybake[ with {extras}]'],
+    requires: [{ foods: TIKKA_FOODS }, TRAYBAKE_BODY],
     maxGrams: 6000,
     preheatText: 'Heat the oven to 240°C (220°C fan).',
+    excludes: CURED_MEATS,
     actions: [
       {
         ...MIX_SEASONED_OIL,
@@ -384,7 +393,7 @@ export const INDIAN_DISHES: Dish[] = [
           method: 'bake',
           minMinutes: 12,
           addedMinutes: 3,
-          minFirmVegetableMinutes: 15,
+          minFirmVegetableMinutes: 17,
           optionalMinutes: 5,
           appearance: 'charred',
         },
@@ -545,11 +554,11 @@ export const INDIAN_DISHES: Dish[] = [
       },
       ADD_WATER,
       SIMMER,
+      THICKEN_SOUP,
       ENRICH,
       ...GARNISH,
       ...serveHotSide(GRAINS),
       ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
     ],
   },
   {
@@ -601,9 +610,18 @@ export const INDIAN_DISHES: Dish[] = [
     titles: ['<bases> chaat[ with {extras}]'],
     requires: [
       { foods: CHAAT_BASES, minShare: 0.25 },
-      { foods: combineSelectors(SALAD_BASES, ONIONS) },
+      {
+        foods: combineSelectors(
+          COLD_DISH_MOISTURE.foods,
+          selectFoods('onion', 'red_onion'),
+        ),
+      },
     ],
     maxGrams: 1800,
+    excludes: combineSelectors(
+      CURED_MEATS,
+      selectGroups('sausage', 'red_meat'),
+    ),
     actions: [
       {
         text: 'Warm {oil} with {seasoning} for {minutes}, until fragrant.',

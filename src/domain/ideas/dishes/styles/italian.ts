@@ -5,7 +5,7 @@ import {
   selectGroups,
   selectRaw,
 } from '../../selectors';
-import { BOIL_DRY_FOODS } from '../actions/boiling';
+import { BOIL_DRY_FOODS, BOIL_PASTA, LOOSEN_PASTA } from '../actions/boiling';
 import { BEAT_EGGS } from '../actions/eggs';
 import {
   ADD_FLAVOURINGS,
@@ -71,6 +71,7 @@ import {
   PULSES,
   RICE,
   SALAD,
+  SEAFOOD,
   TOMATO_BASES,
   TOMATOES,
   VEGETABLES,
@@ -205,7 +206,7 @@ export const ITALIAN_DISHES: Dish[] = [
     maxGrams: 2000,
     actions: [
       SEASON_RAW_PROTEIN,
-      ...BOIL_DRY_FOODS,
+      BOIL_PASTA,
       HEAT_PAN,
       FRY,
       SEASON,
@@ -215,6 +216,7 @@ export const ITALIAN_DISHES: Dish[] = [
         ...tossThrough(PASTA),
         text: 'Add {foods} and toss hard for {minutes}, until glossy and piping hot.',
       },
+      LOOSEN_PASTA,
       { ...ENRICH, foods: selectFoods('mayonnaise') },
       TOP_WITH_CHEESE,
       ...SERVE,
@@ -279,7 +281,6 @@ export const ITALIAN_DISHES: Dish[] = [
   },
   {
     key: 'crispy_rice',
-    family: 'fried_rice',
     method: 'pan_fry',
     presentation: 'frying_pan',
     titles: [
@@ -291,6 +292,8 @@ export const ITALIAN_DISHES: Dish[] = [
       { foods: combineSelectors(FILLINGS, CHEESES) },
     ],
     maxGrams: 1300,
+    isClassic: true,
+    homeStyles: ['italian'],
     actions: [
       SEASON_RAW_PROTEIN,
       HEAT_PAN,
@@ -298,9 +301,7 @@ export const ITALIAN_DISHES: Dish[] = [
       SEASON,
       {
         foods: RICE,
-        text: 'Push everything aside, press in {foods} and leave for {minutes}, until crisp underneath and piping hot.',
-        emptyPanText:
-          'Press in {foods} and leave for {minutes}, until crisp underneath and piping hot.',
+        text: 'Stir in {foods} until piping hot, then press flat and leave for {minutes}, until crisp underneath.',
         heat: { method: 'pan_fry', minMinutes: 4 },
       },
       { ...FOLD_IN_DELICATES, startsStep: true },
@@ -359,6 +360,7 @@ export const ITALIAN_DISHES: Dish[] = [
       ...SOUP_REQUIREMENTS,
     ],
     maxGrams: 2400,
+    excludes: SEAFOOD,
     actions: [
       HEAT_POT,
       FRY_BASE,
@@ -394,6 +396,7 @@ export const ITALIAN_DISHES: Dish[] = [
       ...SOUP_REQUIREMENTS,
     ],
     maxGrams: 2400,
+    excludes: SEAFOOD,
     actions: [
       HEAT_POT,
       {
@@ -413,7 +416,7 @@ export const ITALIAN_DISHES: Dish[] = [
   },
   {
     key: 'cacciatore',
-    family: 'one_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'stew',
     titles: ['<base> cacciatore[ with {extra}]'],

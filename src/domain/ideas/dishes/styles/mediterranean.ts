@@ -117,7 +117,7 @@ const TOSS_CHOPPED_SALAD: Action = {
 export const MEDITERRANEAN_DISHES: Dish[] = [
   {
     key: 'shakshuka',
-    family: 'one_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'eggs_in_sauce',
     titles: ['Shakshuka[ with {food}]'],
@@ -216,7 +216,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     family: 'fried_rice',
     method: 'pan_fry',
     presentation: 'bowl',
-    titles: ['<base> pilaf with {foods}'],
+    titles: ['Pilaf-style {base} with {foods}'],
     requires: [
       { foods: GRAINS, minShare: 0.15 },
       { foods: combineSelectors(PAN_FOODS, GREENS, DRY_LENTILS) },
@@ -288,6 +288,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     requires: [{ foods: SKEWERED_FOODS, minShare: 0.3, maxCount: 1 }],
     maxGrams: 1800,
     preheatText: HEAT_GRILL,
+    excludes: selectFoods('leek', 'aubergine'),
     actions: [
       ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
@@ -351,7 +352,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
   },
   {
     key: 'ratatouille',
-    family: 'one_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'stew',
     titles: ['Quick <base> ratatouille[ with {extra}]'],
@@ -407,6 +408,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
       ...SOUP_REQUIREMENTS,
     ],
     maxGrams: 2400,
+    excludes: selectGroups('oily_fish'),
     actions: [
       HEAT_POT,
       FRY_BASE,
@@ -415,7 +417,6 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
       {
         ...SIMMER,
         foods: selectGroups('rice', 'whole_grain', 'short_pasta'),
-        text: '[Add {foods} and ]simmer briskly, uncovered, for {minutes}[, until {done}].',
       },
       {
         mentions: combineSelectors(PULSES, DRY_LENTILS),
@@ -444,7 +445,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
         heat: {
           method: 'bake',
           minMinutes: 16,
-          minFirmVegetableMinutes: 15,
+          minFirmVegetableMinutes: 20,
           addedMinutes: 5,
           optionalMinutes: 8,
           appearance: 'caramelised',

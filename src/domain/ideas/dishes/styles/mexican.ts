@@ -31,6 +31,7 @@ import {
   HEAT_POT,
   SIMMER,
   SOUP_REQUIREMENTS,
+  THICKEN_SOUP,
 } from '../actions/pot';
 import { SALAD_BASES, TOP_SALAD, TOSS_SALAD } from '../actions/salad';
 import {
@@ -56,6 +57,7 @@ import {
   CRUSHABLE_POTATOES,
   EGGS,
   FILLINGS,
+  FISH,
   FRIED_FOODS,
   GRAINS,
   MELTING_CHEESES,
@@ -105,7 +107,7 @@ export const MEXICAN_DISHES: Dish[] = [
     presentation: 'wrap',
     titles: ['<foods> fajitas'],
     requires: [
-      { foods: TORTILLAS, minShare: 0.08, isImplied: true },
+      { foods: TORTILLAS, minShare: 0.13, isImplied: true },
       { foods: PEPPERS },
     ],
     maxGrams: 1800,
@@ -143,7 +145,7 @@ export const MEXICAN_DISHES: Dish[] = [
     presentation: 'tacos',
     titles: ['<foods> tacos'],
     requires: [
-      { foods: TACO_SHELLS, minShare: 0.08, isImplied: true },
+      { foods: TACO_SHELLS, minShare: 0.13, isImplied: true },
       { foods: TORTILLA_FILLINGS },
     ],
     maxGrams: 1800,
@@ -168,7 +170,7 @@ export const MEXICAN_DISHES: Dish[] = [
     presentation: 'wrap',
     titles: ['<food> and <starch> burritos'],
     requires: [
-      { foods: TORTILLAS, minShare: 0.08, isImplied: true },
+      { foods: TORTILLAS, minShare: 0.13, isImplied: true },
       { foods: RICE },
       { foods: TORTILLA_FILLINGS },
     ],
@@ -228,7 +230,7 @@ export const MEXICAN_DISHES: Dish[] = [
     presentation: 'gratin',
     titles: ['<foods> enchiladas'],
     requires: [
-      { foods: TORTILLAS, minShare: 0.08, isImplied: true },
+      { foods: TORTILLAS, minShare: 0.13, isImplied: true },
       { foods: MELTING_CHEESES },
       { foods: combineSelectors(TOMATO_BASES, COOKING_SAUCES) },
     ],
@@ -248,7 +250,7 @@ export const MEXICAN_DISHES: Dish[] = [
   },
   {
     key: 'huevos_rancheros',
-    family: 'one_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'eggs_in_sauce',
     titles: ['Huevos rancheros[ with {extra}]'],
@@ -309,6 +311,7 @@ export const MEXICAN_DISHES: Dish[] = [
     requires: [{ foods: PEPPERS, minShare: 0.3 }, { foods: STUFFINGS }],
     maxGrams: 2000,
     preheatText: HEAT_GRILL,
+    isClassic: true,
     actions: [
       ...BOIL_DRY_FOODS,
       {
@@ -340,7 +343,7 @@ export const MEXICAN_DISHES: Dish[] = [
     presentation: 'traybake',
     titles: ['<foods> nachos'],
     requires: [
-      { foods: TORTILLA_CHIPS, minShare: 0.08, isImplied: true },
+      { foods: TORTILLA_CHIPS, minShare: 0.13, isImplied: true },
       { foods: MELTING_CHEESES },
     ],
     maxGrams: 1400,
@@ -359,7 +362,7 @@ export const MEXICAN_DISHES: Dish[] = [
   },
   {
     key: 'bean_pot',
-    family: 'one_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'stew',
     titles: ['Tex-Mex [<protein> and ]<base> pot[ with {extra}]'],
@@ -381,7 +384,7 @@ export const MEXICAN_DISHES: Dish[] = [
   },
   {
     key: 'picadillo',
-    family: 'one_pan',
+    family: 'stew',
     method: 'pan_fry',
     presentation: 'frying_pan',
     titles: ['<base> picadillo[ with {extras}]'],
@@ -475,7 +478,7 @@ export const MEXICAN_DISHES: Dish[] = [
       },
       {
         foods: GRAINS,
-        text: 'Spoon {foods} into bowls and top with everything from the pan.',
+        text: 'Dish up {foods} and top with everything from the pan.',
       },
       { otherFoods: TACO_TOPPINGS, text: 'Finish with {foods}.' },
       ...SERVE,
@@ -535,6 +538,7 @@ export const MEXICAN_DISHES: Dish[] = [
       },
     ],
     maxGrams: 1600,
+    excludes: FISH,
     actions: [
       SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
@@ -637,6 +641,7 @@ export const MEXICAN_DISHES: Dish[] = [
       SEASON,
       ADD_WATER,
       { ...SIMMER, foods: RICE },
+      THICKEN_SOUP,
       {
         otherFoods: combineSelectors(CHEESES, selectGroups('avocado')),
         mentions: TORTILLAS,
