@@ -49,6 +49,7 @@ export default defineConfig(({ command }) => ({
     createPdfPlugin(),
     createRecognizerFilesPlugin(process.env.LABELER_MODEL_PATH),
   ],
+  server: { warmup: { clientFiles: ['./main.tsx'] } },
   optimizeDeps: {
     include: ['nativewind/jsx-dev-runtime'],
     rolldownOptions: {
