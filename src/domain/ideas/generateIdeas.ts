@@ -2,6 +2,7 @@ import type { ConfirmedItem } from '../foods/types';
 import { calculateMinutes } from './amounts';
 import { composeIdea, type IdeaContext } from './composeIdea';
 import { CLASSIC_DISHES, SHARED_DISHES } from './dishes';
+import type { Dish } from './dishes/types';
 import { fitDish, type Candidate, type FitOptions } from './fitDish';
 import {
   createIngredients,
@@ -10,13 +11,15 @@ import {
 } from './ingredients';
 import { isDinner, isSubstantial } from './isDinner';
 import { createPairingTable } from './pairings';
-import { rankCandidates } from './rankCandidates';
+import { rankCandidates, SUFFICIENT_IDEA_COUNT } from './rankCandidates';
 import { createRouter } from './routes';
 import { getStyleProfile, type StyleProfile } from './styles';
 import { suitsStyle } from './suitsStyle';
 import type { Idea, IdeaFilters, OmissionReason } from './types';
 
 const MAX_IDEA_COUNT = 5;
+const MIN_REDUCIBLE_MAIN_COUNT = 3;
+const MAX_REDUCIBLE_MAIN_COUNT = 6;
 
 function findExclusions(
   ingredients: Ingredient[],
@@ -130,6 +133,27 @@ function addRushedCandidates(candidates: Candidate[]): Candidate[] {
   );
 }
 
+/** Fits each dish to a short list less one main food, which may be what exceeded its shares or minutes. */
+function fitWithoutOneFood(
+  dishes: Dish[],
+  available: Ingredient[],
+  options: FitOptions,
+): Candidate[] {
+  const mains = available.filter(({ isMain }) => isMain);
+  if (
+    mains.length < MIN_REDUCIBLE_MAIN_COUNT ||
+    mains.length > MAX_REDUCIBLE_MAIN_COUNT
+  ) {
+    return [];
+  }
+  return mains.flatMap(omitted => {
+    const remaining = available.filter(ingredient => ingredient !== omitted);
+    return dishes
+      .flatMap(dish => fitDish(dish, remaining, options) ?? [])
+      .filter(({ dish }) => options.getRoutes(dish).has(omitted));
+  });
+}
+
 function countMainItems({ items }: Idea): number {
   return items.filter(({ isMain }) => isMain).length;
 }
@@ -164,18 +188,31 @@ export function generateIdeas(
     pairingTable: createPairingTable(available),
     getRoutes: createRouter(available),
   };
-  const candidates = [
+  const dishes = [
     ...new Set([...style.dishes, ...CLASSIC_DISHES, ...SHARED_DISHES]),
-  ]
-    .flatMap(dish => fitDish(dish, available, options) ?? [])
-    .filter(
+  ];
+
+  function composeIdeas(candidates: Candidate[]): Idea[] {
+    const dinners = candidates.filter(
       ({ ingredients, mainCount }) =>
         isDinner(ingredients) && (mainCount > 1 || !isFiltered),
     );
+    return composeBestIdeas(addRushedCandidates(dinners), available, options, {
+      style,
+      allIngredients,
+      exclusions,
+    }).sort((a, b) => countMainItems(b) - countMainItems(a));
+  }
 
-  return composeBestIdeas(addRushedCandidates(candidates), available, options, {
-    style,
-    allIngredients,
-    exclusions,
-  }).sort((a, b) => countMainItems(b) - countMainItems(a));
+  const candidates = dishes.flatMap(
+    dish => fitDish(dish, available, options) ?? [],
+  );
+  const ideas = composeIdeas(candidates);
+  const partialCandidates =
+    ideas.length < SUFFICIENT_IDEA_COUNT
+      ? fitWithoutOneFood(dishes, available, options)
+      : [];
+  return partialCandidates.length > 0
+    ? composeIdeas([...candidates, ...partialCandidates])
+    : ideas;
 }

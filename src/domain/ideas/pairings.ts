@@ -49,7 +49,29 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
   ['incompatible', selectGroups('wine')],
   ['incompatible', selectGroups('vinegar')],
   ['incompatible', selectGroups('sweetener')],
-  ['incompatible', selectGroups('stir_fry_sauce'), CHEESES],
+  [
+    'incompatible',
+    selectGroups('stir_fry_sauce'),
+    combineSelectors(CHEESES, selectGroups('cold_sauce')),
+  ],
+  [
+    'incompatible',
+    selectFoods('ginger', 'yoghurt', 'greek_yoghurt'),
+    combineSelectors(
+      PIZZAS,
+      selectFoods('bolognese', 'veggie_bolognese'),
+      selectGroups('melting_cheese', 'hard_cheese', 'sauced_bean'),
+    ),
+  ],
+  ['incompatible', selectGroups('frying_cheese')],
+  ['incompatible', INDIAN_MEALS, PASTA],
+  [
+    'incompatible',
+    selectGroups('avocado'),
+    selectFoods('bolognese', 'veggie_bolognese'),
+  ],
+  ['incompatible', selectGroups('cooked_potato'), BREAD],
+  ['incompatible', selectGroups('sauced_bean'), selectGroups('lentil')],
   [
     'incompatible',
     FISH,

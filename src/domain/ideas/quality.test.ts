@@ -91,6 +91,24 @@ describe('seasoning', () => {
 });
 
 describe('technique', () => {
+  it('gives vegetables longer on crowded trays', () => {
+    const [idea] = generateFromBasket('20 potatoes, 2 onions');
+
+    expect(idea.steps.join(' ')).toMatch(/for 30 minutes, swapping shelves/);
+  });
+
+  it('offers no soup without a food that gives it body', () => {
+    const ideas = generateFromBasket('1 courgette, 1 pepper, 2 beef mince');
+
+    expect(ideas.map(({ presentation }) => presentation)).not.toContain('soup');
+  });
+
+  it('keeps an unusual pair of proteins apart', () => {
+    const [idea] = generateFromBasket('1 pork, 1 salmon, 1 rice');
+
+    expect(idea.dishKey).toBe('sharing_platter');
+  });
+
   it('offers no traybake that leaves no minutes to heat the oven', () => {
     expect(
       listDishKeys('2 cooked salmon, 2 cooked potatoes, 2 cooked peas'),

@@ -14,7 +14,7 @@ import type { StyleProfile } from './styles';
 /** An idea uses at least this fraction of the best idea's main food count. */
 const MIN_MAIN_FRACTION = 2 / 3;
 /** Beyond this many ideas, another must be as good as the first or use a food that none does. */
-const SUFFICIENT_IDEA_COUNT = 3;
+export const SUFFICIENT_IDEA_COUNT = 3;
 /** Below this, an idea that omits food or has only vegetables is a side dish. */
 const MIN_DINNER_KCAL = 250;
 
@@ -98,6 +98,7 @@ function isWorthOffering(
   const isPartial = candidate.mainCount < best.mainCount;
   if (
     (candidate.isRushed &&
+      chosen.length >= SUFFICIENT_IDEA_COUNT &&
       countUsableFoods(candidate, unusedFoods) < candidate.mainCount) ||
     (candidate.kcal < MIN_DINNER_KCAL &&
       !isSubstantial(candidate.ingredients)) ||
@@ -105,7 +106,13 @@ function isWorthOffering(
     candidate.mainCount < best.mainCount * MIN_MAIN_FRACTION ||
     isRepeat(candidate, chosen) ||
     (isPartial && isSideDishOf(best, candidate)) ||
-    isMostlyGarnish(candidate.ingredients)
+    isMostlyGarnish(
+      candidate.ingredients.filter(
+        ingredient =>
+          !isSideDish(ingredient, candidate.routes) ||
+          isSelected(ingredient, HOT_SIDES),
+      ),
+    )
   ) {
     return false;
   }

@@ -19,10 +19,7 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
     ['italian', 'indian', 'mexican', 'british', 'mediterranean'],
   ],
 
-  [
-    selectFoods('soy_sauce', 'ginger'),
-    ['chinese', 'indian', 'mexican', 'british'],
-  ],
+  [selectFoods('soy_sauce'), ['chinese', 'indian', 'mexican', 'british']],
   [
     combineSelectors(
       selectGroups('stir_fry_sauce'),
@@ -51,6 +48,7 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
       'thai_red_curry_paste',
       'thai_green_curry_paste',
       'tamarind_paste',
+      'ginger',
       'ginger_paste',
       'ginger_garlic_paste',
       'lemongrass',

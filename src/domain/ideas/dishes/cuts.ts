@@ -55,7 +55,7 @@ export const WHOLE_CHOPS: Cut = [
 
 export const OVEN_CUTS: Cut[] = [
   [selectFoods('carrot'), { verb: 'thinly slice' }],
-  [RAW_POTATOES, { verb: 'cut', suffix: 'into thin wedges' }],
+  [RAW_POTATOES, { verb: 'cut', suffix: 'into 1 cm slices' }],
   [
     combineSelectors(ROOTS, selectFoods('aubergine')),
     { verb: 'cut', suffix: 'into 1 cm cubes' },
@@ -67,7 +67,7 @@ export const OVEN_CUTS: Cut[] = [
       selectRaw('pepper', 'soft_vegetable'),
       selectGroups('frying_cheese'),
     ),
-    { verb: 'cut', suffix: 'into chunks' },
+    { verb: 'cut', suffix: 'into 2 cm chunks' },
   ],
   [selectRaw('onion', 'cabbage'), { verb: 'thickly slice' }],
   [selectRaw('mushroom', 'tomato'), { verb: 'halve' }],

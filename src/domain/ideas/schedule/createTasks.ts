@@ -108,11 +108,12 @@ export function createTasks(
       continue;
     }
 
+    const loadGrams = sumMainGrams(ingredients);
     const foodBatches = ingredients.map(ingredient => ({
       ingredients: [ingredient],
       minutes: heatedIngredients.has(ingredient)
         ? 0
-        : getHeatMinutes(ingredient, heat, includesOptionalMinutes),
+        : getHeatMinutes(ingredient, heat, loadGrams, includesOptionalMinutes),
     }));
     if (heat.phase === 'start') {
       const minutes = Math.max(

@@ -13,6 +13,9 @@ const MAX_EXTRA_REHEAT_MINUTES = 5;
 const MAX_ADDED_REHEAT_MINUTES = 3;
 const GRAMS_PER_EXTRA_EGG_MINUTE = 200;
 const CRISPING_MINUTES = 3;
+const UNCROWDED_GRAMS = 600;
+const GRAMS_PER_CROWDING_MINUTE = 150;
+const MAX_CROWDING_MINUTES = 5;
 const FIRM_VEGETABLE_GROUPS: FoodGroup[] = [
   'root',
   'onion',
@@ -60,10 +63,31 @@ function getRequiredMinutes(
   );
 }
 
-/** Returns the minutes of `heat` that cook or reheat `ingredient`. Sauces and spices need none. */
+/** Raw vegetables soften more slowly in a full pan or tray. */
+function getCrowdingMinutes(
+  ingredient: Ingredient,
+  { method }: Heat,
+  loadGrams: number,
+): number {
+  if (
+    method === 'simmer' ||
+    !ingredient.isRaw ||
+    ingredient.food.category !== 'vegetable'
+  ) {
+    return 0;
+  }
+  const excessGrams = Math.max(0, loadGrams - UNCROWDED_GRAMS);
+  return Math.min(
+    Math.floor(excessGrams / GRAMS_PER_CROWDING_MINUTE),
+    MAX_CROWDING_MINUTES,
+  );
+}
+
+/** Returns the minutes of `heat` that cook or reheat `ingredient` among `loadGrams` of food. Sauces and spices need none. */
 export function getHeatMinutes(
   ingredient: Ingredient,
   heat: Heat,
+  loadGrams: number,
   includesOptionalMinutes: boolean,
 ): number {
   if (!ingredient.isMain) {
@@ -71,6 +95,7 @@ export function getHeatMinutes(
   }
   return (
     getRequiredMinutes(ingredient, heat) +
+    getCrowdingMinutes(ingredient, heat, loadGrams) +
     (includesOptionalMinutes ? getOptionalMinutes(ingredient, heat) : 0)
   );
 }

@@ -87,7 +87,7 @@ export function createMentions(allIngredients: Ingredient[]): Mentions {
     const name = `${needsState ? `${item.state} ` : ''}${formatFoodName(food, item.pieces)}`;
     if (isIntroduced) {
       if (food.group === 'bone_in_meat' && !ingredient.isRaw) {
-        return `meat from the ${name}`;
+        return `shredded ${name}`;
       }
       // The minutes would not cook a bird that is left whole.
       return ingredient.isRaw && food.rawPreparation?.verb === 'joint'

@@ -18,7 +18,7 @@ const SHORT_LIST_STEP_LENGTH = 160;
 const LONG_LIST_STEP_LENGTH = 240;
 const SMALL_PAN_GRAMS = 600;
 const LARGE_PAN_GRAMS = 1200;
-const GRAMS_PER_TRAY = 1200;
+const GRAMS_PER_TRAY = 1300;
 const CLAUSES_AROUND_COOKING_VERB =
   /^(.+?)(?:,| and) ((?:half cover|cover|baste|cook|fry|stir-fry|toss|roast|bake|grill|simmer|boil),? (?:and|for|on|well) .+)$/;
 

@@ -39,6 +39,7 @@ const OVEN_FOODS = combineSelectors(
   MEAT_ALTERNATIVES,
   POTATOES,
   ROOTS,
+  selectFoods('kale'),
   subtractSelector(
     combineSelectors(QUICK_VEGETABLES, COOKED_VEGETABLES),
     SMALL_VEGETABLES,

@@ -212,6 +212,7 @@ export const BREAD_DISHES: Dish[] = [
       },
     ],
     maxGrams: 1400,
+    excludes: selectRaw('white_fish', 'root'),
     actions: [
       SEASON_RAW_PROTEIN,
       HEAT_PAN,
@@ -332,7 +333,8 @@ export const BREAD_DISHES: Dish[] = [
       SEASON,
       FOLD_IN_DELICATES,
       COOK_EGGS_IN_HOLLOWS,
-      { ...TOP_WITH_CHEESE, mentions: BREAD },
+      { mentions: BREAD, text: 'Scatter {foods} back over, for crunch.' },
+      TOP_WITH_CHEESE,
       ...SERVE,
     ],
   },

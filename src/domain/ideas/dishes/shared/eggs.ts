@@ -3,6 +3,7 @@ import {
   selectCooked,
   selectFoods,
   selectGroups,
+  selectRaw,
 } from '../../selectors';
 import { BOIL_DRY_FOODS } from '../actions/boiling';
 import { BEAT_EGGS, SET_OMELETTE, SOFTLY_SCRAMBLE } from '../actions/eggs';
@@ -140,8 +141,13 @@ export const EGG_DISHES: Dish[] = [
       'Fried {base} with [{style} ]{hotFood}[ and {extra}]',
       'Fried {base}[ with {extras}]',
     ],
-    requires: [{ foods: selectFoods('egg', 'duck_egg') }, { foods: EGGS }],
+    requires: [
+      { foods: selectFoods('egg', 'duck_egg') },
+      { foods: EGGS },
+      { foods: GRAINS, minCount: 0, maxShare: 0.45 },
+    ],
     maxGrams: 1400,
+    excludes: selectRaw('red_meat', 'shellfish'),
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,

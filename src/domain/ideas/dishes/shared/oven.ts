@@ -88,8 +88,8 @@ const PARCEL_FOODS = combineSelectors(
   ),
 );
 const CHARRED_VEGETABLES = combineSelectors(
-  selectFoods('courgette', 'onion', 'red_onion'),
-  selectRaw('floret', 'pepper', 'mushroom', 'tomato', 'pod'),
+  selectFoods('onion', 'red_onion'),
+  selectRaw('soft_vegetable', 'floret', 'pepper', 'mushroom', 'tomato', 'pod'),
   selectCooked('floret', 'root', 'squash', 'potato'),
 );
 const SKEWERED_PROTEINS = combineSelectors(
@@ -266,6 +266,7 @@ export const OVEN_DISHES: Dish[] = [
     maxGrams: 1100,
     fallbackFor: ['traybake'],
     preheatText: HEAT_GRILL,
+    excludes: selectFoods('aubergine'),
     actions: [
       ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
@@ -285,7 +286,10 @@ export const OVEN_DISHES: Dish[] = [
           optionalMinutes: 3,
           appearance: 'charred',
         },
-        cuts: [[selectRaw('tomato', 'mushroom'), { verb: 'halve' }]],
+        cuts: [
+          [selectRaw('tomato', 'mushroom'), { verb: 'halve' }],
+          [ONIONS, { verb: 'cut', suffix: 'into wedges' }],
+        ],
         startsStep: true,
       },
       {
@@ -347,6 +351,7 @@ export const OVEN_DISHES: Dish[] = [
     ],
     maxGrams: 1400,
     preheatText: HEAT_GRILL,
+    excludes: selectGroups('frying_cheese'),
     actions: [
       HEAT_PAN,
       FRY_WITH_POTATOES,

@@ -214,19 +214,28 @@ export const PAN_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'stew',
     titles: ['Pot-roast {base}[ with {extras}]'],
-    requires: [{ foods: selectRaw('bone_in_meat') }],
+    requires: [
+      { foods: selectRaw('bone_in_meat') },
+      {
+        foods: combineSelectors(
+          TOMATO_BASES,
+          selectGroups(
+            'onion',
+            'pepper',
+            'mushroom',
+            'stock',
+            'wine',
+            'cooking_sauce',
+          ),
+        ),
+      },
+    ],
     maxGrams: 2200,
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_POT,
       {
-        foods: selectRaw(
-          'bone_in_meat',
-          'bacon',
-          'sausage',
-          'cured_meat',
-          'onion',
-        ),
+        foods: selectRaw('bone_in_meat', 'onion'),
         text: 'Brown {foods} well for {minutes}.',
         heat: { method: 'simmer', phase: 'start', minMinutes: 8 },
       },
@@ -252,7 +261,7 @@ export const PAN_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'plate',
     titles: ['[{style} ]pan-fried {base}[ with {extras}]'],
-    requires: [{ foods: SEARED_FOODS, minShare: 0.3, maxCount: 1 }],
+    requires: [{ foods: SEARED_FOODS, minShare: 0.24, maxCount: 1 }],
     maxGrams: 1500,
     actions: [
       rubWithSeasoning(SEARED_FOODS),
@@ -285,6 +294,7 @@ export const PAN_DISHES: Dish[] = [
         emptyPanText:
           'Turn {foods} in the same pan for {minutes}, until {done}.',
       },
+      COOK_EGGS_IN_HOLLOWS,
       ...serveHotSide(HOT_SIDES),
       {
         mentions: SEARED_FOODS,
@@ -357,7 +367,7 @@ export const PAN_DISHES: Dish[] = [
     family: 'one_pan',
     method: 'pan_fry',
     presentation: 'stew',
-    titles: ['Cowboy {base} with {hotFoods}'],
+    titles: ['[{style} ]{base} with {hotFoods}'],
     requires: [{ foods: selectGroups('sauced_bean'), minShare: 0.25 }],
     maxGrams: 2000,
     actions: [
@@ -550,6 +560,7 @@ export const PAN_DISHES: Dish[] = [
     maxGrams: 1600,
     homeStyles: ['chinese'],
     excludes: FISH,
+
     actions: [
       SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
@@ -574,6 +585,7 @@ export const PAN_DISHES: Dish[] = [
     requires: [{ foods: SMOTHERED_VEGETABLES, minShare: 0.25 }],
     maxGrams: 1800,
     homeStyles: ['italian', 'british', 'mediterranean'],
+    excludes: selectGroups('avocado', 'sauced_bean', 'oily_fish'),
     actions: [
       ...BOIL_DRY_FOODS,
       {
@@ -596,7 +608,12 @@ export const PAN_DISHES: Dish[] = [
         ),
         emptyPanText:
           'Add {foods}, cover and sweat for {minutes}, stirring now and then[, until {done}].',
-        heat: { method: 'pan_fry', minMinutes: 15, optionalMinutes: 6 },
+        heat: {
+          method: 'pan_fry',
+          minMinutes: 15,
+          addedMinutes: 4,
+          optionalMinutes: 3,
+        },
       },
       tossThrough(DRY_LENTILS),
       ENRICH,
@@ -781,7 +798,7 @@ export const PAN_DISHES: Dish[] = [
       SCRAMBLE_ASIDE,
       tossThrough(combineSelectors(STARCHES, DRY_LENTILS)),
       {
-        text: 'Stir in the rest of the mix for {minutes}, then tip on to the platter.',
+        text: 'Add the remaining seasoning to the pan for {minutes}, then spoon everything on to the platter.',
         heat: { method: 'pan_fry' },
       },
       TOP_WITH_CHEESE,

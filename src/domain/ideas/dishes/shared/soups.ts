@@ -38,7 +38,7 @@ import type { Dish } from '../types';
 
 const PUREED_FOODS = combineSelectors(
   MASH,
-  selectFoods('courgette', 'leek'),
+  selectFoods('leek'),
   selectGroups(
     'potato',
     'root',
@@ -47,7 +47,6 @@ const PUREED_FOODS = combineSelectors(
     'pea',
     'sweetcorn',
     'lentil',
-    'tomato',
     'tinned_tomato',
     'mushroom',
     'bean',
@@ -190,7 +189,7 @@ export const SOUP_DISHES: Dish[] = [
       { foods: PUREED_FOODS, minShare: 0.5 },
       {
         foods: combineSelectors(PUREED_FOODS, BROTH_VEGETABLES),
-        minShare: 0.72,
+        minShare: 0.8,
       },
       {
         foods: combineSelectors(

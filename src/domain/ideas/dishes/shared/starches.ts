@@ -321,7 +321,7 @@ export const STARCH_DISHES: Dish[] = [
       tossThrough(combineSelectors(GRAINS, selectGroups('dried_fruit'))),
       GLAZE,
       TOP_WITH_CHEESE,
-      ...SERVE_WITH_CRUMBS,
+      ...SERVE_WITH_BREAD,
     ],
   },
   {

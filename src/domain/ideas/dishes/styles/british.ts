@@ -320,7 +320,7 @@ export const BRITISH_DISHES: Dish[] = [
       '<base>[ and <vegetable>] hash[ with {extra}]',
     ],
     requires: [{ foods: POTATOES, minShare: 0.2 }, { foods: FILLINGS }],
-    maxGrams: 1700,
+    maxGrams: 1300,
     isClassic: true,
     actions: [
       HEAT_PAN,

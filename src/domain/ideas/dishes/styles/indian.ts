@@ -515,6 +515,7 @@ export const INDIAN_DISHES: Dish[] = [
     titles: ['Bombay-style {base}[ with {foods}]'],
     requires: [{ foods: COOKED_POTATOES, minShare: 0.25 }],
     maxGrams: 1700,
+    excludes: RAW_FISH,
     actions: [
       ...TEMPER_SPICES,
       FRY_IN_SPICES,

@@ -65,7 +65,9 @@ import {
   POTATOES,
   PROTEINS,
   PULSES,
+  RAW_FISH,
   RICE,
+  SEAFOOD,
   TOMATO_BASES,
   TOMATOES,
   TORTILLAS,
@@ -415,6 +417,7 @@ export const MEXICAN_DISHES: Dish[] = [
       { foods: FILLINGS },
     ],
     maxGrams: 1700,
+    excludes: RAW_FISH,
     actions: [
       ...FRY_FILLING,
       {
@@ -501,6 +504,7 @@ export const MEXICAN_DISHES: Dish[] = [
       },
     ],
     maxGrams: 1500,
+    excludes: SEAFOOD,
     actions: [
       ...BOIL_DRY_FOODS,
       ...FRY_FILLING,
