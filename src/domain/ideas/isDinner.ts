@@ -4,6 +4,7 @@ import {
   BREAD,
   CHEESES,
   CHIPS,
+  CURED_MEATS,
   EGGS,
   FLATBREADS,
   MEAT_ALTERNATIVES,
@@ -78,13 +79,24 @@ const FILLING_FOODS = combineSelectors(
   MELTING_CHEESES,
 );
 
-const GARNISHES = selectGroups('onion', 'spring_onion', 'salad_leaf');
+const GARNISHES = selectGroups(
+  'onion',
+  'spring_onion',
+  'salad_leaf',
+  'leafy_green',
+);
 const GARNISH_CARRIERS = combineSelectors(
   STARCHES,
   POTATOES,
   EGGS,
   BREAD,
   PULSES,
+);
+const RICH_FOODS = combineSelectors(
+  CHEESES,
+  CURED_MEATS,
+  GARNISHES,
+  selectGroups('frying_cheese', 'avocado'),
 );
 const MAX_GARNISH_SHARE = 0.5;
 
@@ -133,7 +145,7 @@ export function isBalanced(ingredients: Ingredient[]): boolean {
   return ingredients.some(ingredient => isSelected(ingredient, MOIST_FOODS));
 }
 
-/** Whether `ingredients` are mainly onions or salad leaves, with no starch or egg to carry them. */
+/** Whether `ingredients` are mainly onions or leaves, with no starch or egg to carry them. */
 export function isMostlyGarnish(ingredients: Ingredient[]): boolean {
   return (
     !ingredients.some(ingredient => isSelected(ingredient, GARNISH_CARRIERS)) &&
@@ -147,4 +159,11 @@ export function isMostlyGarnish(ingredients: Ingredient[]): boolean {
 /** Whether `ingredients` would fill a plate without their bread or crumbled cheese. */
 export function isFilling(ingredients: Ingredient[]): boolean {
   return ingredients.some(ingredient => isSelected(ingredient, FILLING_FOODS));
+}
+
+/** Whether `ingredients` are only cheese, cured meat and their garnishes. */
+export function isTooRich(ingredients: Ingredient[]): boolean {
+  return ingredients.every(
+    ingredient => !ingredient.isMain || isSelected(ingredient, RICH_FOODS),
+  );
 }

@@ -67,11 +67,23 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
   ['incompatible', INDIAN_MEALS, PASTA],
   [
     'incompatible',
-    selectGroups('avocado'),
+    NOODLES,
+    combineSelectors(PASTA, selectFoods('potato', 'new_potato')),
+  ],
+  ['incompatible', MASH, DRY_LENTILS],
+  [
+    'incompatible',
+    combineSelectors(selectGroups('avocado', 'poultry'), selectFoods('paneer')),
     selectFoods('bolognese', 'veggie_bolognese'),
   ],
   ['incompatible', selectGroups('cooked_potato'), BREAD],
-  ['incompatible', selectGroups('sauced_bean'), selectGroups('lentil')],
+  [
+    'incompatible',
+    selectGroups('sauced_bean'),
+    selectGroups('lentil', 'bean', 'cream', 'stir_fry_sauce'),
+  ],
+  ['incompatible', selectGroups('tinned_fish'), selectGroups('shellfish')],
+  ['incompatible', selectGroups('frying_cheese'), selectGroups('cream')],
   [
     'incompatible',
     FISH,
@@ -129,7 +141,11 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
     selectFoods('paneer', 'chorizo'),
     selectGroups('tofu', 'tinned_fish'),
   ],
-  ['incompatible', selectFoods('paneer'), combineSelectors(MEAT, SEAFOOD)],
+  [
+    'incompatible',
+    selectFoods('paneer'),
+    combineSelectors(MEAT, SEAFOOD, CHEESES),
+  ],
   [
     'incompatible',
     selectFoods('apple', 'pear'),
@@ -263,11 +279,12 @@ export function ratePairing(
   const otherProteins = isSelected(ingredient, PROTEINS)
     ? dishIngredients.filter(other => isSelected(other, PROTEINS))
     : [];
-  // One cured meat is a seasoning, so it does not count.
+  // In a short list, one cured meat is a seasoning and does not count.
   const hasCuredMeat = [ingredient, ...otherProteins].some(protein =>
     isSelected(protein, CURED_MEATS),
   );
-  const otherProteinCount = otherProteins.length - Number(hasCuredMeat);
+  const otherProteinCount =
+    otherProteins.length - Number(hasCuredMeat && usualProteinCount > 1);
 
   if (
     pairings.includes('incompatible') ||

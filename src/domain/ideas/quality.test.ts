@@ -91,6 +91,12 @@ describe('seasoning', () => {
 });
 
 describe('technique', () => {
+  it('uses both halves of a divided seasoning', () => {
+    const [idea] = generateFromBasket('1 pork, 1 salmon, 1 rice');
+
+    expect(idea.steps.join(' ')).toMatch(/sprinkle half .* the other half/);
+  });
+
   it('gives vegetables longer on crowded trays', () => {
     const [idea] = generateFromBasket('20 potatoes, 2 onions');
 

@@ -6,6 +6,7 @@ import {
   isFilling,
   isMostlyGarnish,
   isSubstantial,
+  isTooRich,
 } from './isDinner';
 import { isSideDish } from './routes';
 import { isSelected } from './selectors';
@@ -103,6 +104,8 @@ function isWorthOffering(
     (candidate.kcal < MIN_DINNER_KCAL &&
       !isSubstantial(candidate.ingredients)) ||
     candidate.hasUnusualPair ||
+    (isTooRich(candidate.ingredients) &&
+      candidate.dish.presentation !== 'salad') ||
     candidate.mainCount < best.mainCount * MIN_MAIN_FRACTION ||
     isRepeat(candidate, chosen) ||
     (isPartial && isSideDishOf(best, candidate)) ||

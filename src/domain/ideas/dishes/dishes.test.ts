@@ -144,6 +144,7 @@ const EXAMPLE_BASKETS = {
   baked_bean_pot: '1 baked beans, 3 bacon, 1 onion',
   dressed_vegetables: '3 green beans, 3 bacon',
   pot_roast: '4 chicken drumsticks, 2 potatoes, 1 onion',
+  chowder: '2 prawns, 3 potatoes, 1 leek',
   sharing_platter: '1 pork, 1 salmon, 1 rice',
   fried_grains: '2 rice, 2 mushrooms',
   roast_and_toss: '2 pasta, 2 butternut squash',
@@ -167,7 +168,7 @@ const EXAMPLE_BASKETS = {
   traybake: '2 salmon, 2 sweet potatoes',
   skewers: '2 chicken, 1 pepper',
   grill: '2 mackerel, 1 lemon',
-  foil_parcels: '2 cod, 1 leek, 1 raw rice',
+  foil_parcels: '2 cod, 1 pepper, 1 peas, 1 rice',
   gratin: '2 courgettes, 2 cheddar',
   baked_cheese: '2 feta, 2 peppers',
   seared: '1 steak, 2 mushrooms',
@@ -184,7 +185,7 @@ const EXAMPLE_BASKETS = {
   saute: '2 chorizo, 2 prawns',
   single_saute: '3 potatoes',
   warm_salad: '3 mushrooms, 2 lettuce, 1 feta',
-  sizzled_with_salad: '2 halloumi, 3 tomatoes',
+  sizzled_with_salad: '3 halloumi, 1 cucumber',
   boiled_salad: '2 new potatoes, 2 spring onions',
   salad: '1 tuna, 1 cannellini beans, 2 tomatoes',
 
@@ -193,7 +194,7 @@ const EXAMPLE_BASKETS = {
   soup: '3 mushrooms, 1 chicken',
   dumpling_soup: '8 dumplings, 1 pak choi',
   meat_stew: '3 stewing beef, 3 carrots, 1 onion',
-  starch_soup: '3 sausages, 1 rice, 1 chicken stock',
+  starch_soup: '1 chicken, 1 rice, 1 chicken stock, 6 spring onions',
   smooth_soup: '3 butternut squash, 2 garlic',
 };
 

@@ -1,4 +1,9 @@
-import { CHIPS, COOKED_POTATOES, HARDY_FOODS } from '../dishes/foodSets';
+import {
+  CHIPS,
+  COOKED_POTATOES,
+  GREENS,
+  HARDY_FOODS,
+} from '../dishes/foodSets';
 import type { Heat } from '../dishes/types';
 import type { Ingredient } from '../ingredients';
 import { isSelected } from '../selectors';
@@ -13,7 +18,8 @@ const MAX_EXTRA_REHEAT_MINUTES = 5;
 const MAX_ADDED_REHEAT_MINUTES = 3;
 const GRAMS_PER_EXTRA_EGG_MINUTE = 200;
 const CRISPING_MINUTES = 3;
-const UNCROWDED_GRAMS = 600;
+const UNCROWDED_PAN_GRAMS = 250;
+const UNCROWDED_TRAY_GRAMS = 600;
 const GRAMS_PER_CROWDING_MINUTE = 150;
 const MAX_CROWDING_MINUTES = 5;
 const FIRM_VEGETABLE_GROUPS: FoodGroup[] = [
@@ -72,13 +78,16 @@ function getCrowdingMinutes(
   if (
     method === 'simmer' ||
     !ingredient.isRaw ||
-    ingredient.food.category !== 'vegetable'
+    ingredient.food.category !== 'vegetable' ||
+    isSelected(ingredient, GREENS)
   ) {
     return 0;
   }
-  const excessGrams = Math.max(0, loadGrams - UNCROWDED_GRAMS);
+  const uncrowdedGrams =
+    method === 'bake' ? UNCROWDED_TRAY_GRAMS : UNCROWDED_PAN_GRAMS;
+  const excessGrams = Math.max(0, loadGrams - uncrowdedGrams);
   return Math.min(
-    Math.floor(excessGrams / GRAMS_PER_CROWDING_MINUTE),
+    Math.round(excessGrams / GRAMS_PER_CROWDING_MINUTE),
     MAX_CROWDING_MINUTES,
   );
 }

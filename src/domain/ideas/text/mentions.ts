@@ -86,9 +86,6 @@ export function createMentions(allIngredients: Ingredient[]): Mentions {
       hasBothStates || (!isIntroduced && needsCookedAdjective(ingredient));
     const name = `${needsState ? `${item.state} ` : ''}${formatFoodName(food, item.pieces)}`;
     if (isIntroduced) {
-      if (food.group === 'bone_in_meat' && !ingredient.isRaw) {
-        return `shredded ${name}`;
-      }
       // The minutes would not cook a bird that is left whole.
       return ingredient.isRaw && food.rawPreparation?.verb === 'joint'
         ? `jointed ${name}`

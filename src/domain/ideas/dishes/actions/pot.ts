@@ -52,7 +52,7 @@ export const FRY_BASE: Action = {
     RAW_MINCE,
     RAW_PORK_PRODUCTS,
     ROOTS,
-    selectFoods('courgette', 'chorizo'),
+
     selectRaw(
       'poultry',
       'bone_in_meat',

@@ -86,7 +86,7 @@ export const SERVE_BREAD: Action[] = [
   },
   {
     otherFoods: FLATBREADS,
-    text: 'Warm {foods} in a dry pan, to serve alongside.',
+    text: 'Warm {foods} in a dry pan for the table.',
     cuts: [[FLATBREADS, null]],
     isSide: true,
   },

@@ -4,6 +4,7 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
+  subtractSelector,
 } from '../../selectors';
 import { BOIL_DRY_FOODS, BOIL_DRY_SIDE } from '../actions/boiling';
 import {
@@ -38,6 +39,7 @@ import {
   CHEESES,
   COLD_CUTS,
   COOKED_VEGETABLES,
+  CURED_MEATS,
   DRY_LENTILS,
   GRAINS,
   GREENS,
@@ -76,20 +78,11 @@ const GRILLED_FOODS = combineSelectors(
 const PARCEL_FOODS = combineSelectors(
   RAW_FISH,
   GREENS,
-  selectRaw(
-    'onion',
-    'stalk',
-    'pod',
-    'pea',
-    'sweetcorn',
-    'pepper',
-    'mushroom',
-    'tomato',
-  ),
+  selectRaw('pea', 'sweetcorn', 'pepper', 'mushroom', 'tomato'),
 );
 const CHARRED_VEGETABLES = combineSelectors(
   selectFoods('onion', 'red_onion'),
-  selectRaw('soft_vegetable', 'floret', 'pepper', 'mushroom', 'tomato', 'pod'),
+  selectRaw('soft_vegetable', 'floret', 'pepper', 'mushroom', 'tomato'),
   selectCooked('floret', 'root', 'squash', 'potato'),
 );
 const SKEWERED_PROTEINS = combineSelectors(
@@ -218,7 +211,7 @@ export const OVEN_DISHES: Dish[] = [
     presentation: 'traybake',
     titles: ['[{style} ]grilled {bases}[ with {extras}]'],
     requires: [
-      { foods: GRILLED_FOODS, minShare: 0.35 },
+      { foods: subtractSelector(GRILLED_FOODS, CURED_MEATS), minShare: 0.35 },
       { foods: combineSelectors(PROTEINS, CHEESES) },
     ],
     maxGrams: 1200,

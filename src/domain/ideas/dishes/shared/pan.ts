@@ -264,7 +264,10 @@ export const PAN_DISHES: Dish[] = [
     requires: [{ foods: SEARED_FOODS, minShare: 0.24, maxCount: 1 }],
     maxGrams: 1500,
     actions: [
-      rubWithSeasoning(SEARED_FOODS),
+      {
+        ...rubWithSeasoning(SEARED_FOODS),
+        minShare: SEASON_RAW_PROTEIN.minShare,
+      },
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       {
@@ -288,7 +291,7 @@ export const PAN_DISHES: Dish[] = [
           'In the same pan, fry {foods} for {minutes}[, until {done}].',
         startsStep: true,
       },
-      ADD_FLAVOURINGS,
+      { ...SEASON, startsStep: false },
       {
         ...FOLD_IN_DELICATES,
         emptyPanText:
@@ -538,7 +541,7 @@ export const PAN_DISHES: Dish[] = [
       FOLD_IN_DELICATES,
       {
         mentions: BOILED_VEGETABLES,
-        text: 'Lift out. Fry {foods} in the pan juices with the rest of the rub for {minutes}, and serve together.',
+        text: 'Lift out. Fry {foods} in the pan juices with the rest of the seasoned salt for {minutes}, then plate up.',
         heat: { method: 'pan_fry', minMinutes: 2 },
         startsStep: true,
       },
@@ -798,7 +801,7 @@ export const PAN_DISHES: Dish[] = [
       SCRAMBLE_ASIDE,
       tossThrough(combineSelectors(STARCHES, DRY_LENTILS)),
       {
-        text: 'Add the remaining seasoning to the pan for {minutes}, then spoon everything on to the platter.',
+        text: 'Stir the other half of the seasoned salt into the pan for {minutes}, then tip on to the platter.',
         heat: { method: 'pan_fry' },
       },
       TOP_WITH_CHEESE,

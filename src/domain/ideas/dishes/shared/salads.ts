@@ -40,7 +40,6 @@ import {
 } from '../actions/serving';
 import { SALAD_CUTS } from '../cuts';
 import {
-  COLD_CUTS,
   COOKED_FISH,
   COOKED_MEAT,
   COOKED_VEGETABLES,
@@ -50,6 +49,7 @@ import {
   GREENS,
   MEAT,
   MEAT_ALTERNATIVES,
+  ONIONS,
   POTATOES,
   PROTEINS,
   PULSES,
@@ -151,7 +151,7 @@ export const SALAD_DISHES: Dish[] = [
     requires: [
       {
         foods: combineSelectors(MEAT, MEAT_ALTERNATIVES, RAW_FISH, SHELLFISH),
-        minShare: 0.25,
+        minShare: 0.35,
         isImplied: true,
       },
       { foods: CRUNCHY_VEGETABLES, minShare: 0.15 },
@@ -189,7 +189,7 @@ export const SALAD_DISHES: Dish[] = [
           'Fry {foods} in the rest of the oil on medium-high for {minutes}[, until {done}].',
       },
       {
-        text: 'Plate up with the salad, and use the remaining salt to taste.',
+        text: 'Add the remaining salt if it needs it, and plate up with the salad.',
         startsStep: true,
       },
       ...GARNISH,
@@ -223,12 +223,14 @@ export const SALAD_DISHES: Dish[] = [
         minShare: 0.2,
       },
       {
-        foods: combineSelectors(
-          VEGETABLES,
-          COLD_VEGETABLES,
-          COOKED_FISH,
-          COLD_CUTS,
-          selectGroups('spring_onion'),
+        foods: subtractSelector(
+          combineSelectors(
+            VEGETABLES,
+            COLD_VEGETABLES,
+            COOKED_FISH,
+            selectGroups('spring_onion'),
+          ),
+          ONIONS,
         ),
       },
     ],

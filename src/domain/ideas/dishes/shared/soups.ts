@@ -3,6 +3,7 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
+  subtractSelector,
 } from '../../selectors';
 import { ENRICH, SEASON } from '../actions/hob';
 import {
@@ -21,6 +22,7 @@ import {
   serveHotSide,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
+import { PAN_CUTS } from '../cuts';
 import {
   BROTH_VEGETABLES,
   CHEESES,
@@ -29,8 +31,10 @@ import {
   MASH,
   NOODLES,
   PULSES,
+  SEAFOOD,
   SOUP_FLAVOURS,
   STARCHES,
+  TOMATO_BASES,
   TOUGH_GREENS,
   VEGETABLES,
 } from '../foodSets';
@@ -122,12 +126,44 @@ export const SOUP_DISHES: Dish[] = [
     ],
   },
   {
+    key: 'chowder',
+    family: 'soup',
+    method: 'simmer',
+    presentation: 'soup',
+    titles: ['<base> and <vegetable> chowder'],
+    requires: [
+      { foods: SEAFOOD },
+      { foods: selectGroups('potato'), minShare: 0.3 },
+      ...SOUP_REQUIREMENTS,
+    ],
+    maxGrams: 2000,
+    excludes: selectGroups('bean', 'lentil'),
+    actions: [
+      HEAT_POT,
+      FRY_BASE,
+      SEASON,
+      ADD_WATER,
+      SIMMER,
+      THICKEN_SOUP,
+      {
+        foods: SEAFOOD,
+        text: 'Slip in {foods} and poach gently for {minutes}, until {done}.',
+        heat: { method: 'simmer' },
+        cuts: PAN_CUTS,
+      },
+      ENRICH,
+      ...GARNISH,
+      ...SERVE_BREAD,
+    ],
+  },
+  {
     key: 'soup',
     method: 'simmer',
     presentation: 'soup',
     titles: ['[{style} ]<foods> soup[ with {extra}]'],
     requires: SOUP_REQUIREMENTS,
     maxGrams: 2600,
+    excludes: SEAFOOD,
     actions: [
       HEAT_POT,
       FRY_BASE,
@@ -159,7 +195,7 @@ export const SOUP_DISHES: Dish[] = [
     presentation: 'soup',
     titles: ['<base> and <starch> soup[ with {food}]'],
     requires: [
-      { foods: selectRaw('poultry', 'sausage', 'bacon') },
+      { foods: selectRaw('poultry') },
       { foods: SOUP_STARCHES, maxShare: 0.55 },
       {
         foods: combineSelectors(
@@ -193,7 +229,7 @@ export const SOUP_DISHES: Dish[] = [
       },
       {
         foods: combineSelectors(
-          SOUP_FLAVOURS,
+          subtractSelector(SOUP_FLAVOURS, TOMATO_BASES),
           CHEESES,
           selectRaw('root', 'squash', 'stalk', 'pepper', 'tomato'),
         ),
@@ -214,17 +250,14 @@ export const SOUP_DISHES: Dish[] = [
       },
       {
         ...FRY_BASE,
-        otherFoods: combineSelectors(
-          selectFoods('courgette'),
-          selectRaw(
-            'onion',
-            'stalk',
-            'root',
-            'squash',
-            'pepper',
-            'mushroom',
-            'tomato',
-          ),
+        otherFoods: selectRaw(
+          'onion',
+          'stalk',
+          'root',
+          'squash',
+          'pepper',
+          'mushroom',
+          'tomato',
         ),
       },
       SEASON,

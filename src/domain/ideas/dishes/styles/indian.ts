@@ -79,6 +79,7 @@ import {
   SHELLFISH,
   TOMATO_BASES,
   TOMATOES,
+  TORTILLAS,
   VEGETABLES,
   WRAP_TOPPINGS,
 } from '../foodSets';
@@ -434,7 +435,14 @@ export const INDIAN_DISHES: Dish[] = [
     presentation: 'wrap',
     titles: ['<foods> kathi rolls'],
     requires: [
-      { foods: FLATBREADS, minShare: 0.12, isImplied: true },
+      {
+        foods: combineSelectors(
+          TORTILLAS,
+          selectFoods('chapati', 'paratha', 'flatbread'),
+        ),
+        minShare: 0.12,
+        isImplied: true,
+      },
       { foods: combineSelectors(FILLINGS, POTATOES) },
     ],
     maxGrams: 1500,
@@ -544,6 +552,7 @@ export const INDIAN_DISHES: Dish[] = [
       ...SOUP_REQUIREMENTS,
     ],
     maxGrams: 2400,
+    excludes: SEAFOOD,
     actions: [
       HEAT_POT,
       SEASON,
@@ -621,7 +630,7 @@ export const INDIAN_DISHES: Dish[] = [
     maxGrams: 1800,
     excludes: combineSelectors(
       CURED_MEATS,
-      selectGroups('sausage', 'red_meat'),
+      selectGroups('sausage', 'red_meat', 'melting_cheese', 'hard_cheese'),
     ),
     actions: [
       {

@@ -523,7 +523,7 @@ export const ITALIAN_DISHES: Dish[] = [
       },
       {
         foods: BREAD,
-        text: 'Toast {foods}, tear {it} in and toss until the juices soak in.',
+        text: 'Toast {foods}, tear into the bowl and toss until the juices soak in.',
         cuts: BREAD_CUTS,
         startsStep: true,
       },

@@ -29,6 +29,7 @@ import {
   ADD_WATER,
   FRY_BASE,
   HEAT_POT,
+  REMOVE_BONES,
   SIMMER,
   SOUP_REQUIREMENTS,
   THICKEN_SOUP,
@@ -628,6 +629,7 @@ export const MEXICAN_DISHES: Dish[] = [
       ...SOUP_REQUIREMENTS,
     ],
     maxGrams: 2400,
+    excludes: SEAFOOD,
     actions: [
       HEAT_POT,
       {
@@ -645,6 +647,7 @@ export const MEXICAN_DISHES: Dish[] = [
       SEASON,
       ADD_WATER,
       { ...SIMMER, foods: RICE },
+      REMOVE_BONES,
       THICKEN_SOUP,
       {
         otherFoods: combineSelectors(CHEESES, selectGroups('avocado')),
