@@ -50,16 +50,19 @@ function isRequirementMet(
     maxCount = Infinity,
     minShare = 0,
     maxShare = 1,
+    minGrams = 0,
   }: Requirement,
   ingredients: Ingredient[],
 ): boolean {
   const matches = ingredients.filter(ingredient =>
     isSelected(ingredient, foods),
   );
-  const share = sumMainGrams(matches) / sumMainGrams(ingredients);
+  const grams = sumMainGrams(matches);
+  const share = grams / sumMainGrams(ingredients);
   return (
     matches.length >= minCount &&
     matches.length <= maxCount &&
+    grams >= minGrams &&
     share >= minShare &&
     share <= maxShare
   );

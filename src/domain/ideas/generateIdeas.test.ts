@@ -178,7 +178,7 @@ describe('technique', () => {
     );
 
     expect(idea.steps.join(' ')).toMatch(
-      /While you cook the rest, boil the rice .* Let the rice boil for another 2 minutes, until tender/,
+      /While you cook the rest, boil the rice .* By now the rice should need about 2 minutes more, until tender/,
     );
   });
 });

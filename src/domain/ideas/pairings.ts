@@ -3,6 +3,7 @@ import {
   CHEESES,
   CURED_MEATS,
   DRY_LENTILS,
+  FATS,
   FISH,
   FLATBREADS,
   GRAINS,
@@ -70,7 +71,14 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
     NOODLES,
     combineSelectors(PASTA, selectFoods('potato', 'new_potato')),
   ],
-  ['incompatible', MASH, DRY_LENTILS],
+  [
+    'incompatible',
+    MASH,
+    combineSelectors(DRY_LENTILS, selectGroups('potato', 'avocado')),
+  ],
+  ['incompatible', FATS, READY_MEALS],
+  ['incompatible', selectFoods('ginger'), CURED_MEATS],
+  ['incompatible', selectGroups('tinned_fish'), selectFoods('beef')],
   [
     'incompatible',
     combineSelectors(selectGroups('avocado', 'poultry'), selectFoods('paneer')),

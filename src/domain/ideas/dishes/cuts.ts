@@ -55,6 +55,7 @@ export const WHOLE_CHOPS: Cut = [
 
 export const OVEN_CUTS: Cut[] = [
   [selectFoods('carrot'), { verb: 'thinly slice' }],
+  [selectFoods('kale'), { verb: 'tear', suffix: 'into large pieces' }],
   [RAW_POTATOES, { verb: 'cut', suffix: 'into 1 cm slices' }],
   [
     combineSelectors(ROOTS, selectFoods('aubergine')),

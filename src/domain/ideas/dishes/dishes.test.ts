@@ -168,7 +168,7 @@ const EXAMPLE_BASKETS = {
   traybake: '2 salmon, 2 sweet potatoes',
   skewers: '2 chicken, 1 pepper',
   grill: '2 mackerel, 1 lemon',
-  foil_parcels: '2 cod, 1 pepper, 1 peas, 1 rice',
+  foil_parcels: '2 cod, 1 pepper, 1 cooked couscous, 1 mushrooms',
   gratin: '2 courgettes, 2 cheddar',
   baked_cheese: '2 feta, 2 peppers',
   seared: '1 steak, 2 mushrooms',

@@ -69,6 +69,8 @@ export interface Requirement {
   /** Bounds of the foods' fraction of the dish's main weight. */
   minShare?: number;
   maxShare?: number;
+  /** The least weight of the foods, such as enough tomatoes to make a sauce. */
+  minGrams?: number;
   /** Whether the title's fixed words already stand for these foods, as "frittata" does for eggs. */
   isImplied?: boolean;
 }

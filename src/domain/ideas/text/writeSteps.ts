@@ -79,7 +79,9 @@ export function writeSteps({
       case 'trays':
         return formatTrays(mainGrams);
       case 'swap':
-        return mainGrams > GRAMS_PER_TRAY ? 'swapping shelves halfway' : '';
+        return mainGrams > GRAMS_PER_TRAY
+          ? 'swapping shelves now and then'
+          : '';
       case 'pan':
         return formatPan(mainGrams);
       default:

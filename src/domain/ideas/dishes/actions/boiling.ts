@@ -14,7 +14,7 @@ export const OVERLAPPED_BOILING = {
   startText:
     'While you cook the rest, boil {foods} in {water}[ until {done}, then drain].',
   finishText:
-    'Let {foods} boil for another {minutes}, until tender, then drain.',
+    'By now {foods} should need about {minutes} more, until tender, then drain.',
 };
 
 /** Boils the raw `foods` that a later action uses. */
@@ -66,7 +66,7 @@ export const BOIL_PASTA: Action = {
     startText:
       'While you cook the rest, boil {foods} in {water}[ until {done}. Drain, saving a ladleful of the water].',
     finishText:
-      'Let {foods} boil for another {minutes}, until tender. Drain, saving a ladleful of the water.',
+      'By now {foods} should need about {minutes} more, until tender. Drain, saving a ladleful of the water.',
   },
   laterText:
     'Add {foods} and boil for {minutes}[, until {done}. Drain, saving a ladleful of the water].',

@@ -86,7 +86,7 @@ export const SERVE_BREAD: Action[] = [
   },
   {
     otherFoods: FLATBREADS,
-    text: 'Warm {foods} in a dry pan for the table.',
+    text: 'Warm {foods} in a dry pan and serve alongside.',
     cuts: [[FLATBREADS, null]],
     isSide: true,
   },

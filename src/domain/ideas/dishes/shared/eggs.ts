@@ -35,7 +35,7 @@ import {
   TOP_WITH_CHEESE,
 } from '../actions/serving';
 import { FINE_CUTS } from '../cuts';
-import { DRY_LENTILS, EGGS, GRAINS } from '../foodSets';
+import { DRY_LENTILS, EGGS, GRAINS, RAW_FISH } from '../foodSets';
 import type { Dish } from '../types';
 
 /** Dishes built on raw eggs. */
@@ -147,7 +147,7 @@ export const EGG_DISHES: Dish[] = [
       { foods: GRAINS, minCount: 0, maxShare: 0.45 },
     ],
     maxGrams: 1400,
-    excludes: selectRaw('red_meat', 'shellfish'),
+    excludes: combineSelectors(RAW_FISH, selectRaw('red_meat', 'shellfish')),
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,

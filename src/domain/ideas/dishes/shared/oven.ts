@@ -153,7 +153,7 @@ export const OVEN_DISHES: Dish[] = [
       {
         foods: PARCEL_FOODS,
         text: 'Bake on {trays} for {minutes}, until the fish is cooked through and the vegetables are tender.',
-        heat: { method: 'bake', addedMinutes: 8 },
+        heat: { method: 'bake', addedMinutes: 7 },
         cuts: [
           [RAW_FISH, null],
           [
@@ -255,7 +255,10 @@ export const OVEN_DISHES: Dish[] = [
     method: 'bake',
     presentation: 'traybake',
     titles: ['Charred {bases}[ with {extra}]'],
-    requires: [{ foods: CHARRED_VEGETABLES, minShare: 0.4 }],
+    requires: [
+      { foods: CHARRED_VEGETABLES, minShare: 0.4 },
+      { foods: ONIONS, minCount: 0, maxShare: 0.35 },
+    ],
     maxGrams: 1100,
     fallbackFor: ['traybake'],
     preheatText: HEAT_GRILL,

@@ -318,7 +318,7 @@ export const PAN_DISHES: Dish[] = [
     presentation: 'stew',
     titles: ['{food} in [{style} ]tomato sauce[ with {extra}]'],
     requires: [
-      { foods: TOMATO_BASES, minShare: 0.3, isImplied: true },
+      { foods: TOMATO_BASES, minShare: 0.3, minGrams: 200, isImplied: true },
       {
         foods: BRAISED_FOODS,
       },
@@ -448,7 +448,7 @@ export const PAN_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'patties',
     titles: ['[{style} ]<base> patties[ with {extras}]'],
-    requires: [{ foods: RAW_MINCE, minShare: 0.2, maxCount: 1 }],
+    requires: [{ foods: RAW_MINCE, minShare: 0.33, maxCount: 1 }],
     maxGrams: 1600,
     actions: [
       {
@@ -541,7 +541,7 @@ export const PAN_DISHES: Dish[] = [
       FOLD_IN_DELICATES,
       {
         mentions: BOILED_VEGETABLES,
-        text: 'Lift out. Fry {foods} in the pan juices with the rest of the seasoned salt for {minutes}, then plate up.',
+        text: 'Move to a warm plate. Fry {foods} in the pan juices with the rest of the seasoned salt for {minutes}, then plate up.',
         heat: { method: 'pan_fry', minMinutes: 2 },
         startsStep: true,
       },

@@ -189,7 +189,7 @@ export const SALAD_DISHES: Dish[] = [
           'Fry {foods} in the rest of the oil on medium-high for {minutes}[, until {done}].',
       },
       {
-        text: 'Add the remaining salt if it needs it, and plate up with the salad.',
+        text: 'Season to taste with the remaining salt, and plate up with the salad.',
         startsStep: true,
       },
       ...GARNISH,

@@ -273,7 +273,7 @@ export const SOUP_DISHES: Dish[] = [
         ),
       },
       {
-        text: 'Blend until smooth, or mash for a rougher soup.',
+        text: 'Ladle off half the liquid, blend, then thin with it to taste.',
         startsStep: true,
       },
       { ...ENRICH, text: 'Stir in {foods}.' },

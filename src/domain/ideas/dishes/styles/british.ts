@@ -608,7 +608,7 @@ export const BRITISH_DISHES: Dish[] = [
       ...SOUP_REQUIREMENTS,
     ],
     maxGrams: 2600,
-    excludes: SEAFOOD,
+    excludes: combineSelectors(SEAFOOD, selectGroups('tofu')),
     actions: [
       HEAT_POT,
       FRY_BASE,

@@ -123,10 +123,11 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     titles: ['Shakshuka[ with {food}]'],
     requires: [
       { foods: EGGS, maxShare: 0.5, isImplied: true },
-      { foods: TOMATO_BASES, minShare: 0.25, isImplied: true },
+      { foods: TOMATO_BASES, minShare: 0.33, isImplied: true },
     ],
     maxGrams: 1800,
     isClassic: true,
+    excludes: RAW_FISH,
     actions: [
       HEAT_PAN,
       BROWN_FOR_STEWING,
@@ -249,7 +250,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'patties',
     titles: ['<base> köfte[ with {extras}]'],
-    requires: [{ foods: RAW_MINCE, minShare: 0.2, maxCount: 1 }],
+    requires: [{ foods: RAW_MINCE, minShare: 0.33, maxCount: 1 }],
     maxGrams: 1500,
     actions: [
       {

@@ -118,7 +118,7 @@ export const MEXICAN_DISHES: Dish[] = [
       SEASON_RAW_PROTEIN,
       {
         ...HEAT_PAN,
-        text: 'Heat {oil+foods} in your heaviest frying pan on high.',
+        text: 'Heat {oil+foods} in your heaviest frying pan on medium-high.',
       },
       {
         ...STIR_FRY,
@@ -549,7 +549,7 @@ export const MEXICAN_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       {
         ...HEAT_PAN,
-        text: 'Heat {oil+foods} in your heaviest frying pan on high.',
+        text: 'Heat {oil+foods} in your heaviest frying pan on medium-high.',
       },
       {
         ...STIR_FRY,
