@@ -1,17 +1,14 @@
-import { get, set } from 'idb-keyval';
-import initSqlJs from 'sql.js';
-import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { SqlConnection, SqlValue } from '../../src/services/storage';
 import { getPreviewOption } from '../previewOptions';
 import { insertSampleData } from '../sampleData';
-import { createSqlJsConnection } from './sqlJsConnection';
+import { openPersistedSqlite, READ_PATTERN } from './persistedSqlite';
 
 const SLOW_READ_MS = 5000;
 
 /** Delays or rejects `sql` as the `database` option requires. */
 async function simulateFault(sql: string): Promise<void> {
   const option = getPreviewOption('database');
-  const isRead = /^\s*(SELECT|WITH)/.test(sql);
+  const isRead = READ_PATTERN.test(sql);
   if (option === 'slow' && isRead) {
     await new Promise(resolve => setTimeout(resolve, SLOW_READ_MS));
   }
@@ -23,45 +20,25 @@ async function simulateFault(sql: string): Promise<void> {
   }
 }
 
-/** Opens SQLite in memory and copies its file to IndexedDB after each commit. Sample data has its own file. */
+/** Opens the preview's database. Sample data has its own file. */
 export async function openPreviewConnection(): Promise<SqlConnection> {
   if (getPreviewOption('database') === 'unreadable') {
     throw new Error('unable to open database file');
   }
-  const fileKey = `database-${getPreviewOption('data')}`;
-  const [sqlJs, storedFile] = await Promise.all([
-    initSqlJs({ locateFile: () => wasmUrl }),
-    get<Uint8Array>(fileKey),
-  ]);
-  const database = new sqlJs.Database(storedFile);
-  const memoryConnection = createSqlJsConnection(database);
-  const connectionPragmas: string[] = [];
-
-  async function persistFile(): Promise<void> {
-    // export() reopens the connection, which resets its pragmas.
-    const file = database.export();
-    connectionPragmas.forEach(pragma => database.run(pragma));
-    await set(fileKey, file);
-  }
-
+  const sqlite = await openPersistedSqlite(
+    `database-${getPreviewOption('data')}`,
+  );
   const connection: SqlConnection = {
     async executeSql<Row>(
       sql: string,
       parameters?: SqlValue[],
     ): Promise<Row[]> {
       await simulateFault(sql);
-      const rows = await memoryConnection.executeSql<Row>(sql, parameters);
-      if (/^PRAGMA (foreign_keys|secure_delete) =/.test(sql)) {
-        connectionPragmas.push(sql);
-      }
-      if (sql === 'COMMIT' || sql === 'VACUUM') {
-        await persistFile();
-      }
-      return rows;
+      return sqlite.connection.executeSql<Row>(sql, parameters);
     },
   };
 
-  if (storedFile === undefined && getPreviewOption('data') === 'sample') {
+  if (sqlite.isNew && getPreviewOption('data') === 'sample') {
     await insertSampleData(connection);
   }
   return connection;
