@@ -29,8 +29,6 @@ module.exports = {
       // Loads the same library source files as Metro (the "react-native" field of package.json).
       moduleNameMapper: {
         '^(@gorhom/bottom-sheet|react-native-reanimated)$': '$1/src',
-        '^(react-native-gesture-handler)/(ReanimatedSwipeable)$':
-          '$1/src/components/$2',
       },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['./test/setup.js'],

@@ -14,8 +14,8 @@ import FavouriteRow from './FavouriteRow';
 const WINDOW_SIZE = 3;
 /** A keystroke can replace every rendered row. */
 const SEARCH_WINDOW_SIZE = 1.5;
-/** Fills a phone's screen. */
-const INITIAL_ROW_COUNT = 8;
+/** Fills a phone's screen with one-line names. */
+const INITIAL_ROW_COUNT = 9;
 /** Small batches keep each uninterruptible render short while the user types. */
 const ROWS_PER_BATCH = 4;
 

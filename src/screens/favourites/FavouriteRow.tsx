@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import DinnerCard from '../../components/DinnerCard';
 import { useMenuSheet } from '../../components/sheet/useMenuSheet';
 import { formatIdeaSummary } from '../../domain/planning/nightDetail';
@@ -22,7 +22,7 @@ function FavouriteRow({
   const pickNight = useNightPicker();
   const planMeal = usePlanMeal();
   const { removeFavourite } = useFavouriteActions();
-  const isSwipingRef = useRef(false);
+  const [isSwiping, setIsSwiping] = useState(false);
   const { name, idea } = favourite;
 
   async function planFavourite(): Promise<void> {
@@ -59,15 +59,15 @@ function FavouriteRow({
 
   return (
     <SwipeToDelete
-      onSwipingChange={isSwiping => {
-        isSwipingRef.current = isSwiping;
-      }}
+      testID={`swipe ${name}`}
+      isSwiping={isSwiping}
+      onSwipingChange={setIsSwiping}
       onDelete={() => removeFavourite(favourite)}
     >
       <DinnerCard
         meal={{ status: 'meal', mealName: name, idea }}
         detail={idea && formatIdeaSummary(idea)}
-        onPress={() => !isSwipingRef.current && planFavourite()}
+        onPress={() => !isSwiping && planFavourite()}
         menuButton={{
           label: `Options for ${name}`,
           onPress: openFavouriteMenu,

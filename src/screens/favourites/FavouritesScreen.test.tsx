@@ -1,4 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import { buildIdea } from '../../../test/builders/ideas';
 import { buildFavourite, buildNight } from '../../../test/builders/planning';
 import { renderApp } from '../../../test/renderApp';
@@ -33,9 +38,14 @@ function getListedNames() {
     .map(button => button.props.accessibilityLabel.replace('Options for ', ''));
 }
 
-/** The test renderer has no layout to measure a drag against, so this fires the event of a completed swipe. */
-async function swipeRow(name) {
-  fireEvent(screen.getByText(name), 'swipeableOpen');
+async function swipeRow(name, endEvent = {}) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(`swipe ${name}`), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.END, translationX: -200, velocityX: 0, ...endEvent },
+    ]),
+  );
   await advanceTime();
 }
 
@@ -81,6 +91,18 @@ describe('removal', () => {
     await swipeRow('Golden rice');
 
     expect(getListedNames()).toEqual(['Crème fraîche pasta', 'Tacos']);
+  });
+
+  it.each([
+    ['a short swipe', { translationX: -60 }],
+    ['a swipe to the right', { translationX: 200 }],
+    ['a cancelled swipe', { state: State.CANCELLED }],
+  ])('does not follow %s', async (_description, endEvent) => {
+    await openFavourites();
+
+    await swipeRow('Golden rice', endEvent);
+
+    expect(getListedNames()).toEqual(ALL_NAMES);
   });
 
   it('is available from the menu', async () => {

@@ -1,60 +1,99 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, type ReactNode, useRef } from 'react';
-import { View, type ViewStyle } from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import Icon from '../../components/Icon';
 import Typography from '../../components/Typography';
 
-const DELETE_THRESHOLD = 110;
-/** Swipeable clips by default, which would cut off the card's shadow. */
-const CONTAINER_STYLE: ViewStyle = { overflow: 'visible', marginBottom: 8 };
+const ACTIVATION_DISTANCE = 10;
+const DELETE_DISTANCE = 110;
+/** A release adds the distance that its velocity covers in this time. */
+const PROJECTION_SECONDS = 0.05;
+const RELEASE_SPRING = { duration: 200, dampingRatio: 1 };
 
 interface SwipeToDeleteProps {
+  testID: string;
+  /** True from the start of a drag until the row is back at rest. The delete action is mounted only then. */
+  isSwiping: boolean;
   onSwipingChange(isSwiping: boolean): void;
   onDelete(): Promise<void>;
   children: ReactNode;
 }
 
-function renderDeleteAction(): ReactElement {
-  return (
-    <View
-      aria-hidden
-      className="flex-1 flex-row items-center justify-end gap-2 rounded-card bg-dangerSurface pr-5"
-    >
-      <Icon icon={Trash} color="danger" />
-      <Typography variant="label" color="danger">
-        Remove
-      </Typography>
-    </View>
-  );
-}
-
+/** Uses one pan gesture, because a Swipeable in each row makes the list slow to mount. */
 export default function SwipeToDelete({
+  testID,
+  isSwiping,
   onSwipingChange,
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactElement {
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const { width } = useSafeAreaFrame();
+  const offset = useSharedValue(0);
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get() }],
+  }));
+
+  function closeRow(): void {
+    'worklet';
+    offset.set(
+      withSpring(0, RELEASE_SPRING, isFinished => {
+        if (isFinished) {
+          scheduleOnRN(onSwipingChange, false);
+        }
+      }),
+    );
+  }
 
   async function deleteRow(): Promise<void> {
     await onDelete();
     // The row is still mounted if the deletion failed.
-    swipeableRef.current?.close();
+    closeRow();
   }
 
+  const panGesture = Gesture.Pan()
+    .withTestId(testID)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(onSwipingChange, true))
+    .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
+    .onEnd(({ translationX, velocityX }, isReleased) => {
+      const distance = -(translationX + velocityX * PROJECTION_SECONDS);
+      if (!isReleased || distance <= DELETE_DISTANCE) {
+        closeRow();
+        return;
+      }
+      offset.set(
+        withSpring(-width, RELEASE_SPRING, isFinished => {
+          if (isFinished) {
+            scheduleOnRN(deleteRow);
+          }
+        }),
+      );
+    });
+
   return (
-    <Swipeable
-      ref={swipeableRef}
-      containerStyle={CONTAINER_STYLE}
-      rightThreshold={DELETE_THRESHOLD}
-      renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
-      onSwipeableClose={() => onSwipingChange(false)}
-      onSwipeableOpen={deleteRow}
-    >
-      {children}
-    </Swipeable>
+    <View className="mb-2">
+      {isSwiping && (
+        <View
+          aria-hidden
+          className="absolute inset-0 flex-row items-center justify-end gap-2 rounded-card bg-dangerSurface pr-5"
+        >
+          <Icon icon={Trash} color="danger" />
+          <Typography variant="label" color="danger">
+            Remove
+          </Typography>
+        </View>
+      )}
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <Animated.View style={rowStyle}>{children}</Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
