@@ -35,7 +35,7 @@
   overflow: clip;
 }
 
-.phone * {
+.phone :is(div, textarea) {
   scrollbar-width: none;
 }
 

@@ -18,12 +18,17 @@ export default function PathPicture({
         width={size}
         height={size}
         viewBox={VIEW_BOX}
+        fill="none"
         strokeLinecap="round"
         strokeLinejoin="round"
       >
-        {paths.map((path, index) => (
-          <Path key={index} {...path} />
-        ))}
+        {paths.map(({ d, fill, stroke, strokeWidth }, index) =>
+          strokeWidth > 0 ? (
+            <Path key={index} d={d} stroke={stroke} strokeWidth={strokeWidth} />
+          ) : (
+            <Path key={index} d={d} fill={fill} />
+          ),
+        )}
       </Svg>
     </View>
   );

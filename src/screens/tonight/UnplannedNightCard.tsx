@@ -10,10 +10,10 @@ import Typography from '../../components/Typography';
 import type { NightWithIdeas } from '../../domain/planning/types';
 import PlanningButtons from './PlanningButtons';
 
-const CORNER_ICONS: { name: EmojiName; classes: string }[] = [
+const CORNER_ICONS: { name: EmojiName; classes: string; rotate?: string }[] = [
   { name: 'carrot', classes: 'left-[7%] top-[11%]' },
-  { name: 'broccoli', classes: 'right-[7%] top-[10%] rotate-12' },
-  { name: 'egg', classes: 'bottom-[11%] left-[9%] -rotate-12' },
+  { name: 'broccoli', classes: 'right-[7%] top-[10%]', rotate: '12deg' },
+  { name: 'egg', classes: 'bottom-[11%] left-[9%]', rotate: '-12deg' },
   { name: 'tomato', classes: 'bottom-[11%] right-[8%]' },
 ];
 
@@ -26,8 +26,12 @@ export default function UnplannedNightCard({
   return (
     <Card variant="hero">
       <NightHero meal={night}>
-        {CORNER_ICONS.map(({ name, classes }) => (
-          <View key={name} className={clsx('absolute', classes)}>
+        {CORNER_ICONS.map(({ name, classes, rotate = '0deg' }) => (
+          <View
+            key={name}
+            className={clsx('absolute', classes)}
+            style={{ transform: [{ rotate }] }}
+          >
             <EmojiIcon name={name} size={iconSize} />
           </View>
         ))}
