@@ -1,14 +1,10 @@
 import { type ReactElement, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
-import { getMealTint } from '../../components/illustration/mealArtwork';
-import MealPicture from '../../components/illustration/MealPicture';
 import type { PressHandler } from '../../components/PressTarget';
 import Typography from '../../components/Typography';
 import type { FavouriteWithIdea, Meal } from '../../domain/planning/types';
-import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
+import FavouriteCard from './FavouriteCard';
 
 const MAX_CARD_COUNT = 8;
 /** Fills the widest phone. The other cards follow in a background render. */
@@ -26,7 +22,6 @@ export default function FavouriteCarousel({
   onSelect,
   onSeeAll,
 }: FavouriteCarouselProps): ReactElement {
-  const { colors } = useTheme();
   const cardCount = useDeferredValue(MAX_CARD_COUNT, INITIAL_CARD_COUNT);
   return (
     <View className="-my-2">
@@ -43,31 +38,13 @@ export default function FavouriteCarousel({
         className="-mx-gutter"
       >
         <View className="flex-row gap-2.5 px-gutter pb-3">
-          {favourites.slice(0, cardCount).map(({ id, name, idea }) => {
-            const meal = { status: 'meal', mealName: name, idea } as const;
-            return (
-              <Card
-                key={id}
-                className="w-36"
-                onPress={() => onSelect({ name, idea })}
-              >
-                <View
-                  className="items-center rounded-t-card py-1.5"
-                  style={{ backgroundColor: colors[getMealTint(meal)] }}
-                >
-                  <MealPicture {...meal} size={72} />
-                </View>
-                <Typography
-                  variant="captionBold"
-                  numberOfLines={3}
-                  maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.compactText}
-                  className="mx-2.5 my-2"
-                >
-                  {name}
-                </Typography>
-              </Card>
-            );
-          })}
+          {favourites.slice(0, cardCount).map(favourite => (
+            <FavouriteCard
+              key={favourite.id}
+              favourite={favourite}
+              onSelect={onSelect}
+            />
+          ))}
         </View>
       </ScrollView>
     </View>

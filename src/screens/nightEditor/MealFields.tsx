@@ -1,5 +1,5 @@
 import BookHeart from 'lucide-react-native/icons/book-heart';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import IconButton from '../../components/IconButton';
@@ -31,11 +31,17 @@ export default function MealFields({
   const openSheet = useSheet();
   const validName = mealNameSchema.safeParse(mealName.field.value).data;
 
-  function selectMeal(meal: Meal): void {
-    Keyboard.dismiss();
-    linkedMeal.onChange(meal);
-    mealName.field.onChange(meal.name);
-  }
+  const setLinkedMeal = linkedMeal.onChange;
+  const setMealName = mealName.field.onChange;
+  // Stable, so that a keystroke re-renders no favourite card.
+  const selectMeal = useCallback(
+    (meal: Meal) => {
+      Keyboard.dismiss();
+      setLinkedMeal(meal);
+      setMealName(meal.name);
+    },
+    [setLinkedMeal, setMealName],
+  );
 
   function selectBackup(meal: Meal): void {
     linkedBackup.onChange(meal);

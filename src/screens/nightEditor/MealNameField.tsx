@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 import type { UseControllerReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import TextField from '../../components/TextField';
@@ -6,6 +6,7 @@ import type { NightFormValues } from '../../domain/planning/nightForm';
 import type { Meal } from '../../domain/planning/types';
 import MealSuggestions from './MealSuggestions';
 import StepsLink from './StepsLink';
+import { useRecentMeals } from './useRecentMeals';
 
 const MIN_QUERY_LENGTH = 2;
 
@@ -32,8 +33,12 @@ export default function MealNameField({
   onSelect,
   ...textFieldProps
 }: MealNameFieldProps): ReactElement {
+  const [wasFocused, setWasFocused] = useState(false);
+  // Preloads the suggestions while the keyboard opens.
+  useRecentMeals({ isEnabled: wasFocused });
+
   return (
-    <View>
+    <View onFocus={() => setWasFocused(true)}>
       <TextField
         returnKeyType="done"
         value={field.value}

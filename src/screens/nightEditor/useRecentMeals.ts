@@ -11,7 +11,9 @@ import { useToday } from '../../hooks/useToday';
 const MIN_DATE = '0000-01-01';
 
 /** Queries the meals that have been planned. Past weeks are included only with Pro. */
-export function useRecentMeals(): UseQueryResult<Meal[]> {
+export function useRecentMeals({ isEnabled = true } = {}): UseQueryResult<
+  Meal[]
+> {
   const database = useDatabase();
   const today = useToday();
   const weekStart = useSetting('weekStart');
@@ -22,6 +24,7 @@ export function useRecentMeals(): UseQueryResult<Meal[]> {
       database.runExclusive(connection =>
         listRecentMeals(connection, firstDate),
       ),
+    enabled: isEnabled,
     gcTime: 0,
   });
 }

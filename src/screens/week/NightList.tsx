@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { LocalDate, NightInContext } from '../../domain/planning/types';
-import { useNightMenu } from '../../hooks/useNightMenu';
 import NightRow from './NightRow';
 
 interface NightListProps {
@@ -16,9 +14,6 @@ function NightList({
   today,
   onTodayLayout,
 }: NightListProps): ReactElement[] {
-  const navigation = useNavigation();
-  const openNightMenu = useNightMenu();
-
   return nights.map((night, dayIndex) => (
     <NightRow
       // A new key makes the row that becomes today report its layout.
@@ -26,8 +21,6 @@ function NightList({
       night={night}
       today={today}
       onLayout={night.date === today ? onTodayLayout : undefined}
-      onPress={() => navigation.navigate('NightEditor', { date: night.date })}
-      onOpenMenu={() => openNightMenu(night)}
     />
   ));
 }

@@ -1,9 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import DinnerCard from '../../components/DinnerCard';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
-import type { PressHandler } from '../../components/PressTarget';
 import Typography from '../../components/Typography';
 import {
   formatLocalDate,
@@ -11,27 +11,26 @@ import {
 } from '../../domain/planning/localDate';
 import { formatNightDetail } from '../../domain/planning/nightDetail';
 import type { LocalDate, NightInContext } from '../../domain/planning/types';
+import { useNightMenu } from '../../hooks/useNightMenu';
 import EmptyNightButton from './EmptyNightButton';
 
 interface NightRowProps extends Pick<ViewProps, 'onLayout'> {
   night: NightInContext;
   today: LocalDate;
-  onPress: PressHandler;
-  onOpenMenu: PressHandler;
 }
 
 /** One night of a week: its date, then its plan or a prompt to add one. */
-export default function NightRow({
-  night,
-  today,
-  onPress,
-  onOpenMenu,
-  onLayout,
-}: NightRowProps): ReactElement {
+function NightRow({ night, today, onLayout }: NightRowProps): ReactElement {
+  const navigation = useNavigation();
+  const openNightMenu = useNightMenu();
   const isCompact = useIsNarrowScreen();
   const isToday = night.date === today;
   const longDate = formatLongDate(night.date);
   const dateLabel = isToday ? `Today, ${longDate}` : longDate;
+
+  function openEditor(): void {
+    navigation.navigate('NightEditor', { date: night.date });
+  }
 
   return (
     <View className="flex-row items-center gap-2" onLayout={onLayout}>
@@ -61,7 +60,7 @@ export default function NightRow({
           <EmptyNightButton
             dateLabel={dateLabel}
             isPast={night.date < today}
-            onPress={onPress}
+            onPress={openEditor}
           />
         ) : (
           <DinnerCard
@@ -69,10 +68,10 @@ export default function NightRow({
             detail={formatNightDetail(night, { isCompact })}
             notes={night.notes}
             labelPrefix={dateLabel}
-            onPress={onPress}
+            onPress={openEditor}
             menuButton={{
               label: `Options for ${formatLocalDate(night.date, 'EEEE')}`,
-              onPress: onOpenMenu,
+              onPress: () => openNightMenu(night),
             }}
           />
         )}
@@ -80,3 +79,5 @@ export default function NightRow({
     </View>
   );
 }
+
+export default memo(NightRow);

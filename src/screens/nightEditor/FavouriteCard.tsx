@@ -1,0 +1,42 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Card from '../../components/Card';
+import { getMealTint } from '../../components/illustration/mealArtwork';
+import MealPicture from '../../components/illustration/MealPicture';
+import Typography from '../../components/Typography';
+import type { Meal } from '../../domain/planning/types';
+import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+
+interface FavouriteCardProps {
+  favourite: Meal;
+  onSelect(meal: Meal): void;
+}
+
+function FavouriteCard({
+  favourite: { name, idea },
+  onSelect,
+}: FavouriteCardProps): ReactElement {
+  const { colors } = useTheme();
+  const meal = { status: 'meal', mealName: name, idea } as const;
+  return (
+    <Card className="w-36" onPress={() => onSelect({ name, idea })}>
+      <View
+        className="items-center rounded-t-card py-1.5"
+        style={{ backgroundColor: colors[getMealTint(meal)] }}
+      >
+        <MealPicture {...meal} size={72} />
+      </View>
+      <Typography
+        variant="captionBold"
+        numberOfLines={3}
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.compactText}
+        className="mx-2.5 my-2"
+      >
+        {name}
+      </Typography>
+    </Card>
+  );
+}
+
+export default memo(FavouriteCard);
