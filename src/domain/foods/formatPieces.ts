@@ -1,8 +1,11 @@
 import pluralize from 'pluralize';
+import { memoize } from '../memoize';
 import { getItemFood } from './items';
 import type { ConfirmedItem, FoodRef } from './types';
 
-const ABBREVIATED_UNITS = ['tbsp', 'tsp'];
+export const ABBREVIATED_UNITS = ['tbsp', 'tsp'];
+
+export const pluralizeUnit = memoize(pluralize.plural);
 
 /** Returns the name of `food` inside a sentence: "carrot", "carrots", "peas", "Parmesan". */
 export function formatFoodName(food: FoodRef, pieces: number): string {
@@ -23,7 +26,7 @@ export function formatPieces(item: ConfirmedItem): string {
   if (food.unit === null) {
     return `${pieces} ${formatFoodName(food, pieces)}`;
   }
-  return ABBREVIATED_UNITS.includes(food.unit)
+  return pieces === 1 || ABBREVIATED_UNITS.includes(food.unit)
     ? `${pieces} ${food.unit}`
-    : pluralize(food.unit, pieces, true);
+    : `${pieces} ${pluralizeUnit(food.unit)}`;
 }

@@ -72,6 +72,11 @@ function fitsCookware(
   { method, maxGrams }: Dish,
   ingredients: Ingredient[],
 ): boolean {
+  const mainGrams = sumMainGrams(ingredients);
+  // The egg limit is the lowest, so a lighter dish meets them all.
+  if (mainGrams <= Math.min(maxGrams, MAX_EGG_GRAMS)) {
+    return true;
+  }
   const rawProteins = ingredients.filter(
     ingredient => ingredient.isRaw && isSelected(ingredient, PROTEINS),
   );
@@ -80,7 +85,7 @@ function fitsCookware(
     isSelected(ingredient, EGGS),
   );
   return (
-    sumMainGrams(ingredients) <= maxGrams &&
+    mainGrams <= maxGrams &&
     sumMainGrams(rawEggs) <= MAX_EGG_GRAMS &&
     !(
       method === 'stir_fry' &&
@@ -204,10 +209,10 @@ export function fitDish(
     return fitDish(dish, available, options, false);
   }
   if (
-    !fitsCookware(dish, ingredients) ||
     !dish.requires.every(requirement =>
       isRequirementMet(requirement, ingredients),
-    )
+    ) ||
+    !fitsCookware(dish, ingredients)
   ) {
     return undefined;
   }

@@ -21,7 +21,12 @@ import {
   VEGETABLES,
 } from './dishes/foodSets';
 import type { Ingredient } from './ingredients';
-import { combineSelectors, isSelected, selectGroups } from './selectors';
+import {
+  combineSelectors,
+  isSelected,
+  selectFoods,
+  selectGroups,
+} from './selectors';
 
 /** Foods that only ever accompany a dinner, so they do not count towards one. */
 const ACCOMPANIMENTS = selectGroups(
@@ -79,11 +84,9 @@ const FILLING_FOODS = combineSelectors(
   MELTING_CHEESES,
 );
 
-const GARNISHES = selectGroups(
-  'onion',
-  'spring_onion',
-  'salad_leaf',
-  'leafy_green',
+const GARNISHES = combineSelectors(
+  selectFoods('onion', 'red_onion', 'shallot', 'spinach'),
+  selectGroups('spring_onion', 'salad_leaf'),
 );
 const GARNISH_CARRIERS = combineSelectors(
   STARCHES,
@@ -103,6 +106,7 @@ const MAX_GARNISH_SHARE = 0.5;
 /** Foods that keep meat or a starch from being dry. */
 const MOIST_FOODS = combineSelectors(
   VEGETABLES,
+  POTATOES,
   TOMATO_BASES,
   SALAD_FRUIT,
   READY_MEALS,

@@ -66,11 +66,7 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
   ],
   ['incompatible', selectGroups('frying_cheese')],
   ['incompatible', INDIAN_MEALS, PASTA],
-  [
-    'incompatible',
-    NOODLES,
-    combineSelectors(PASTA, selectFoods('potato', 'new_potato')),
-  ],
+  ['incompatible', NOODLES, selectFoods('potato', 'new_potato')],
   [
     'incompatible',
     MASH,
@@ -90,7 +86,7 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
     selectGroups('sauced_bean'),
     selectGroups('lentil', 'bean', 'cream', 'stir_fry_sauce'),
   ],
-  ['incompatible', selectGroups('tinned_fish'), selectGroups('shellfish')],
+
   ['incompatible', selectGroups('frying_cheese'), selectGroups('cream')],
   [
     'incompatible',

@@ -57,12 +57,15 @@ function isFallback(
 
 function isRepeat(candidate: Candidate, chosen: Candidate[]): boolean {
   const family = getFamily(candidate);
-  return chosen.some(
-    other =>
-      getFamily(other) === family ||
-      (candidate.dish.fallbackFor?.includes(getFamily(other)) &&
-        other.mainCount >= candidate.mainCount),
-  );
+  // A cook who dislikes an unusual pair still needs the same dish without it.
+  return chosen
+    .filter(other => !other.hasUnusualPair)
+    .some(
+      other =>
+        getFamily(other) === family ||
+        (candidate.dish.fallbackFor?.includes(getFamily(other)) &&
+          other.mainCount >= candidate.mainCount),
+    );
 }
 
 /** Whether `candidate`, which uses less than `best`, is merely what would be served beside it. */

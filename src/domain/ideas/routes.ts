@@ -1,6 +1,6 @@
+import { memoize } from '../memoize';
 import type { Action, Dish, Heat } from './dishes/types';
 import type { Ingredient } from './ingredients';
-import { memoize } from './memoize';
 import { isSelected } from './selectors';
 
 /** For each ingredient, the actions of one dish that handle it, in order. */
@@ -28,6 +28,13 @@ function chooseRoute(
   ingredient: Ingredient,
   matchingActions: Action[],
 ): Action[] | undefined {
+  if (matchingActions.length === 1) {
+    const [{ mentions, heat }] = matchingActions;
+    if (!mentions) {
+      return isHeatSuitable(ingredient, heat) ? matchingActions : undefined;
+    }
+  }
+
   const ownActions = matchingActions.filter(({ foods }) =>
     isSelected(ingredient, foods),
   );
@@ -77,7 +84,7 @@ export function createRouter(
     const routes: Routes = new Map();
     matchingActions.forEach((actions, ingredient) => {
       const route = chooseRoute(ingredient, actions);
-      if (route && !isSelected(ingredient, dish.excludes)) {
+      if (route && !(dish.excludes && isSelected(ingredient, dish.excludes))) {
         routes.set(ingredient, route);
       }
     });

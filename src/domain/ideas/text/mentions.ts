@@ -1,8 +1,10 @@
-import pluralize from 'pluralize';
-import { formatFoodName } from '../../foods/formatPieces';
+import {
+  ABBREVIATED_UNITS,
+  formatFoodName,
+  pluralizeUnit,
+} from '../../foods/formatPieces';
 import type { FoodCategory } from '../../foods/types';
 import type { Ingredient } from '../ingredients';
-import { memoize } from '../memoize';
 
 /** Units that follow the food's name: `2 chicken breasts`. */
 const TRAILING_UNITS = [
@@ -14,7 +16,7 @@ const TRAILING_UNITS = [
   'tail',
   'pod',
 ];
-const ABBREVIATED_UNITS = ['tbsp', 'tsp'];
+
 const LEADING_COUNT = /^\d/;
 const COOKABLE_CATEGORIES: FoodCategory[] = [
   'meat',
@@ -24,8 +26,6 @@ const COOKABLE_CATEGORIES: FoodCategory[] = [
   'grain',
   'pasta',
 ];
-
-const pluralizeUnit = memoize(pluralize.plural);
 
 export interface Mentions {
   /** Returns the phrases of a list: `the 2 chicken breasts` at first mention, then `the chicken`. */

@@ -35,5 +35,6 @@ export function formatMenuName(ingredient: Ingredient): string {
   const pieces = PLURAL_GROUPS.includes(food.group) ? 2 : item.pieces;
   return formatFoodName(food, pieces)
     .replace(PACKAGING_PREFIX, '')
+    .replace(/^steaks$/, 'steak')
     .replace(/^tortilla(s?)$/, 'wrap$1');
 }

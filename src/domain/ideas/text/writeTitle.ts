@@ -1,4 +1,5 @@
 import { capitalizeText, formatList } from '../../formatText';
+import { memoize } from '../../memoize';
 import {
   BREAD,
   CHEESES,
@@ -13,7 +14,6 @@ import {
 } from '../dishes/foodSets';
 import type { Candidate } from '../fitDish';
 import type { Ingredient } from '../ingredients';
-import { memoize } from '../memoize';
 import { isSideDish } from '../routes';
 import {
   combineSelectors,

@@ -1,5 +1,16 @@
-import { combineSelectors, selectRaw, type Selector } from '../../selectors';
-import { DRY_LENTILS, DRY_STARCHES, RAW_POTATOES } from '../foodSets';
+import {
+  combineSelectors,
+  filterByState,
+  selectRaw,
+  type Selector,
+} from '../../selectors';
+import {
+  DRY_LENTILS,
+  DRY_STARCHES,
+  NOODLES,
+  PASTA,
+  RAW_POTATOES,
+} from '../foodSets';
 import type { Action } from '../types';
 
 export const BOIL: Action = {
@@ -13,8 +24,7 @@ export const BOIL: Action = {
 export const OVERLAPPED_BOILING = {
   startText:
     'While you cook the rest, boil {foods} in {water}[ until {done}, then drain].',
-  finishText:
-    'By now {foods} should need about {minutes} more, until tender, then drain.',
+  finishText: 'Give {foods} {minutes} more, until tender, then drain.',
 };
 
 /** Boils the raw `foods` that a later action uses. */
@@ -58,21 +68,21 @@ export const BOIL_DRY_SIDE: Action[] = [
   STEEP_COUSCOUS,
 ];
 
-/** As `BOIL_DRY_FOODS`, for a dish that later uses `LOOSEN_PASTA`. */
+/** As `BOIL_DRY_FOODS`, but undrained, for `TOSS_WET_PASTA`. */
 export const BOIL_PASTA: Action = {
   ...BOIL_STARCHES,
-  text: 'Boil {foods} in {water} for {minutes}[, until {done}. Drain, saving a ladleful of the water].',
+  text: 'Boil {foods} in {water} for {minutes}[, until {done}].',
+  laterText: 'Add {foods} and boil for {minutes}[, until {done}].',
   overlap: {
     startText:
-      'While you cook the rest, boil {foods} in {water}[ until {done}. Drain, saving a ladleful of the water].',
-    finishText:
-      'By now {foods} should need about {minutes} more, until tender. Drain, saving a ladleful of the water.',
+      'While you cook the rest, boil {foods} in {water}[ until {done}].',
+    finishText: 'Give {foods} {minutes} more, until tender.',
   },
-  laterText:
-    'Add {foods} and boil for {minutes}[, until {done}. Drain, saving a ladleful of the water].',
 };
 
-export const LOOSEN_PASTA: Action = {
-  mentions: DRY_STARCHES,
-  text: 'Stir the saved water through {foods}.',
+/** The water that clings to the pasta makes its sauce. */
+export const TOSS_WET_PASTA: Action = {
+  foods: filterByState(combineSelectors(PASTA, NOODLES), 'raw'),
+  text: 'Scoop in {foods}, still wet, and toss for {minutes}, until glossy and piping hot.',
+  heat: { method: 'pan_fry', minMinutes: 2 },
 };

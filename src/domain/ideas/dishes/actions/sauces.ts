@@ -23,6 +23,7 @@ import {
   TOMATOES,
 } from '../foodSets';
 import type { Action } from '../types';
+import { COOK_EGGS_IN_HOLLOWS } from './hob';
 
 const STURDY_FOODS = combineSelectors(
   RAW_MEAT,
@@ -114,5 +115,31 @@ export const FINISH_FILLING: Action[] = [
     foods: LATE_FOODS,
     text: 'Add {foods} and cook for {minutes}, until {done}.',
     heat: { method: 'pan_fry' },
+  },
+];
+
+export const POACH_EGGS_IN_SAUCE: Action = {
+  ...COOK_EGGS_IN_HOLLOWS,
+  heat: { method: 'pan_fry', addedMinutes: 2 },
+};
+
+/** As `STEW_IN_SAUCE`, for a dish whose sauce finishes cooking while its eggs poach. */
+export const STEW_WITH_EGGS: Action[] = [
+  {
+    ...ADD_SAUCE_BASE,
+    otherFoods: LATE_FOODS,
+    text: 'Tip in {foods} and bubble for {minutes}, until piping hot.',
+    heat: {
+      method: 'simmer',
+      phase: 'start',
+      minMinutes: 4,
+      maxCarriedMinutes: 5,
+    },
+    startsStep: true,
+  },
+  {
+    ...POACH_EGGS_IN_SAUCE,
+    text: 'Make hollows, crack in {foods} and cover for {minutes}, until set and everything is cooked through.',
+    heat: { method: 'pan_fry', phase: 'finish', minMinutes: 6 },
   },
 ];

@@ -387,7 +387,7 @@ export const BREAD_DISHES: Dish[] = [
     presentation: 'wrap',
     titles: ['[{style} ]<foods> {base}'],
     requires: [
-      { foods: FLATBREADS, minShare: 0.15, isImplied: true },
+      { foods: FLATBREADS, minShare: 0.13, isImplied: true },
       { foods: combineSelectors(FILLINGS, POTATOES), minShare: 0.25 },
     ],
     maxGrams: 1800,

@@ -24,6 +24,7 @@ import {
 } from '../actions/oven';
 import { HEAT_POT } from '../actions/pot';
 import { COLD_VEGETABLES, SALAD_BASES, TOP_SALAD } from '../actions/salad';
+import { POACH_EGGS_IN_SAUCE } from '../actions/sauces';
 import {
   GARNISH,
   MELT_CHEESE,
@@ -120,7 +121,7 @@ const REHEAT_SAUCY_DISH: Action[] = [
   {
     foods: combineSelectors(SAUCY_DISHES, COOKING_SAUCES),
     text: 'Add {foods}, cover and heat for {minutes}, stirring often, until {done}.',
-    heat: { method: 'pan_fry', minMinutes: 5 },
+    heat: { method: 'pan_fry', minMinutes: 4 },
   },
   FOLD_IN_DELICATES,
 ];
@@ -202,7 +203,7 @@ export const LEFTOVER_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       HEAT_DEEP_PAN,
       ...REHEAT_SAUCY_DISH,
-      COOK_EGGS_IN_HOLLOWS,
+      POACH_EGGS_IN_SAUCE,
       TOP_WITH_CHEESE,
       ...GARNISH,
       ...serveHotSide(GRAINS),
@@ -413,9 +414,9 @@ export const LEFTOVER_DISHES: Dish[] = [
       { ...SEASON, startsStep: false },
       {
         foods: PIZZAS,
-        text: 'Spoon on to {foods}, then heat in the wiped pan, covered, for {minutes}, until crisp underneath and piping hot.',
+        text: 'Spoon on to {foods}, then wipe the pan and heat the slices, covered, for {minutes}, until crisp underneath and piping hot.',
         emptyPanText:
-          'Brush the oil over the crust of {foods}, then heat in the wiped pan, covered, for {minutes}, until crisp underneath and piping hot.',
+          'Brush the oil over the crust of {foods}, then wipe the pan and heat the slices, covered, for {minutes}, until crisp underneath and piping hot.',
         heat: { method: 'reheat', minMinutes: 5 },
         cuts: [[PIZZAS, null]],
         startsStep: true,

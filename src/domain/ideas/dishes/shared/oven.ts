@@ -224,7 +224,7 @@ export const OVEN_DISHES: Dish[] = [
         foods: combineSelectors(GRILLED_FOODS, ONIONS),
         text: 'Brush {foods} with the oil and grill on a tray for {minutes}[, turning once, until {done}].',
         laterText:
-          'Add {foods}, baste and grill for {minutes}[, until {done}].',
+          'Turn everything, add {foods} and grill for {minutes}[, until {done}].',
         heat: {
           method: 'bake',
           minMinutes: 6,

@@ -29,6 +29,7 @@ import {
   ADD_READY_SAUCE,
   ADD_SAUCE_BASE,
   BROWN_FOR_STEWING,
+  POACH_EGGS_IN_SAUCE,
   STEW,
   STEW_IN_SAUCE,
 } from '../actions/sauces';
@@ -332,7 +333,7 @@ export const PAN_DISHES: Dish[] = [
       SEASON,
       ...STEW_IN_SAUCE,
       tossThrough(DRY_LENTILS),
-      COOK_EGGS_IN_HOLLOWS,
+      POACH_EGGS_IN_SAUCE,
       { ...ENRICH, text: 'Off the heat, spoon over {foods}.' },
       ...MELT_CHEESE,
       ...GARNISH,
@@ -401,7 +402,7 @@ export const PAN_DISHES: Dish[] = [
         heat: { method: 'pan_fry', minMinutes: 5 },
       },
       FOLD_IN_DELICATES,
-      COOK_EGGS_IN_HOLLOWS,
+      POACH_EGGS_IN_SAUCE,
       ...MELT_CHEESE,
       ...serveHotSide(MASH),
       ...SERVE_WITH_BREAD,
@@ -588,7 +589,10 @@ export const PAN_DISHES: Dish[] = [
     requires: [{ foods: SMOTHERED_VEGETABLES, minShare: 0.25 }],
     maxGrams: 1800,
     homeStyles: ['italian', 'british', 'mediterranean'],
-    excludes: selectGroups('avocado', 'sauced_bean', 'oily_fish'),
+    excludes: combineSelectors(
+      selectRaw('bacon'),
+      selectGroups('avocado', 'sauced_bean', 'oily_fish'),
+    ),
     actions: [
       ...BOIL_DRY_FOODS,
       {
@@ -680,7 +684,7 @@ export const PAN_DISHES: Dish[] = [
   },
   {
     key: 'dressed_vegetables',
-    family: 'seared',
+    family: 'boiled_vegetables',
     method: 'simmer',
     presentation: 'plate',
     titles: [
@@ -751,7 +755,6 @@ export const PAN_DISHES: Dish[] = [
   },
   {
     key: 'sharing_platter',
-    family: 'seared',
     method: 'pan_fry',
     presentation: 'plate',
     titles: ['<base> and <base> platter[ with {extra}]'],

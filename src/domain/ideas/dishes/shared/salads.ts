@@ -200,7 +200,7 @@ export const SALAD_DISHES: Dish[] = [
   },
   {
     key: 'boiled_salad',
-    family: 'warm_salad',
+    family: 'boiled_vegetables',
     method: 'simmer',
     presentation: 'salad',
     titles: [

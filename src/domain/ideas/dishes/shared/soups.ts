@@ -273,7 +273,7 @@ export const SOUP_DISHES: Dish[] = [
         ),
       },
       {
-        text: 'Ladle off half the liquid, blend, then thin with it to taste.',
+        text: 'Blend with half of the liquid, then add the rest to taste.',
         startsStep: true,
       },
       { ...ENRICH, text: 'Stir in {foods}.' },

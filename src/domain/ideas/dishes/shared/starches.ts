@@ -12,7 +12,7 @@ import {
   BOIL_DRY_SIDE,
   BOIL_PASTA,
   boilFirst,
-  LOOSEN_PASTA,
+  TOSS_WET_PASTA,
 } from '../actions/boiling';
 import {
   COOK_EGGS_IN_HOLLOWS,
@@ -190,11 +190,11 @@ export const STARCH_DISHES: Dish[] = [
       ADD_READY_SAUCE,
       FOLD_IN_DELICATES,
 
-      tossThrough(combineSelectors(PASTA, NOODLES)),
-      LOOSEN_PASTA,
+      tossThrough(filterByState(combineSelectors(PASTA, NOODLES), 'cooked')),
+      TOSS_WET_PASTA,
       {
         foods: EGGS,
-        text: 'On a low heat, pour in {foods} and stir for {minutes}, until set to a creamy coating.',
+        text: 'On low, add {foods} and stir for {minutes}, until softly set.',
         heat: { method: 'pan_fry' },
         cuts: [[EGGS, { verb: 'beat' }]],
       },
@@ -225,7 +225,7 @@ export const STARCH_DISHES: Dish[] = [
       FOLD_IN_DELICATES,
       {
         ...tossThrough(PASTA),
-        text: 'Add {foods} with the saved water and stir hard for {minutes}, until creamy and piping hot.',
+        text: 'Scoop in {foods}, still wet, and stir hard for {minutes}, until creamy and piping hot.',
       },
       ENRICH,
       TOP_WITH_CHEESE,

@@ -44,7 +44,7 @@ import {
   TOSS_SALAD,
   WHISK_DRESSING,
 } from '../actions/salad';
-import { ADD_READY_SAUCE } from '../actions/sauces';
+import { ADD_READY_SAUCE, POACH_EGGS_IN_SAUCE } from '../actions/sauces';
 import {
   GARNISH,
   MELT_CHEESE,
@@ -530,7 +530,7 @@ export const BRITISH_DISHES: Dish[] = [
         heat: { method: 'pan_fry', minMinutes: 4 },
       },
       FOLD_IN_DELICATES,
-      COOK_EGGS_IN_HOLLOWS,
+      POACH_EGGS_IN_SAUCE,
       {
         foods: BREAD,
         text: 'Toast {foods} and spoon everything on top.',

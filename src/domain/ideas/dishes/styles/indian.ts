@@ -594,6 +594,7 @@ export const INDIAN_DISHES: Dish[] = [
       },
     ],
     maxGrams: 1800,
+    excludes: combineSelectors(RAW_FISH, selectRaw('bacon', 'poultry')),
     actions: [
       ...BOIL_DRY_FOODS,
       ...TEMPER_SPICES,

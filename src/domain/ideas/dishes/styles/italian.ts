@@ -1,11 +1,12 @@
 import {
   combineSelectors,
+  filterByState,
   selectCooked,
   selectFoods,
   selectGroups,
   selectRaw,
 } from '../../selectors';
-import { BOIL_DRY_FOODS, BOIL_PASTA, LOOSEN_PASTA } from '../actions/boiling';
+import { BOIL_DRY_FOODS, BOIL_PASTA, TOSS_WET_PASTA } from '../actions/boiling';
 import { BEAT_EGGS } from '../actions/eggs';
 import {
   ADD_FLAVOURINGS,
@@ -212,11 +213,8 @@ export const ITALIAN_DISHES: Dish[] = [
       SEASON,
       ADD_READY_SAUCE,
       FOLD_IN_DELICATES,
-      {
-        ...tossThrough(PASTA),
-        text: 'Add {foods} and toss hard for {minutes}, until glossy and piping hot.',
-      },
-      LOOSEN_PASTA,
+      tossThrough(filterByState(PASTA, 'cooked')),
+      TOSS_WET_PASTA,
       { ...ENRICH, foods: selectFoods('mayonnaise') },
       TOP_WITH_CHEESE,
       ...SERVE,
@@ -317,7 +315,7 @@ export const ITALIAN_DISHES: Dish[] = [
     presentation: 'frittata',
     titles: ['<foods> frittata[ with {extra}]'],
     requires: [
-      { foods: EGGS, minShare: 0.28, isImplied: true },
+      { foods: EGGS, minShare: 0.22, isImplied: true },
       { foods: combineSelectors(PAN_FOODS_AND_POTATOES, GREENS, TOSSED_PASTA) },
     ],
     maxGrams: 1400,

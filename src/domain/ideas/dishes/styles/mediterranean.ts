@@ -9,7 +9,6 @@ import { BOIL_DRY_FOODS, BOIL_DRY_SIDE } from '../actions/boiling';
 import { BEAT_EGGS } from '../actions/eggs';
 import {
   ADD_FLAVOURINGS,
-  COOK_EGGS_IN_HOLLOWS,
   ENRICH,
   FOLD_IN_DELICATES,
   FRY,
@@ -39,6 +38,7 @@ import {
   BROWN_FOR_STEWING,
   FINISH_FILLING,
   STEW_IN_SAUCE,
+  STEW_WITH_EGGS,
 } from '../actions/sauces';
 import {
   GARNISH,
@@ -127,13 +127,12 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
     ],
     maxGrams: 1800,
     isClassic: true,
-    excludes: RAW_FISH,
+
     actions: [
       HEAT_PAN,
       BROWN_FOR_STEWING,
       SEASON,
-      ...STEW_IN_SAUCE,
-      COOK_EGGS_IN_HOLLOWS,
+      ...STEW_WITH_EGGS,
       TOP_WITH_CHEESE,
       ...SERVE_WITH_BREAD,
     ],
@@ -149,6 +148,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
       { foods: POTATOES, isImplied: true },
     ],
     maxGrams: 1500,
+    isClassic: true,
     actions: [
       BEAT_EGGS,
       {

@@ -39,6 +39,7 @@ import {
   ADD_READY_SAUCE,
   BROWN_FOR_STEWING,
   STEW_IN_SAUCE,
+  STEW_WITH_EGGS,
 } from '../actions/sauces';
 import {
   GARNISH,
@@ -264,8 +265,10 @@ export const MEXICAN_DISHES: Dish[] = [
     ],
     maxGrams: 1600,
     actions: [
-      ...STEW_FILLING,
-      COOK_EGGS_IN_HOLLOWS,
+      HEAT_PAN,
+      { ...BROWN_FOR_STEWING, cuts: FINE_CUTS },
+      SEASON,
+      ...STEW_WITH_EGGS,
       {
         foods: TORTILLAS,
         text: 'Crisp {foods} in a dry pan and spoon everything on top.',
