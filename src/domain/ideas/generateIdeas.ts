@@ -19,7 +19,7 @@ import type { Idea, IdeaFilters, OmissionReason } from './types';
 
 const MAX_IDEA_COUNT = 5;
 const MIN_REDUCIBLE_MAIN_COUNT = 3;
-const MAX_REDUCIBLE_MAIN_COUNT = 8;
+const MAX_REDUCIBLE_MAIN_COUNT = 10;
 
 function findExclusions(
   ingredients: Ingredient[],

@@ -42,6 +42,7 @@ const CONDIMENTS = selectGroups('table_sauce', 'cold_sauce');
 
 /** The first matching rule applies. A rule with one selector pairs it with itself. */
 const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
+  ['unusual', selectRaw('oily_fish'), selectGroups('poultry')],
   ['incompatible', READY_MEALS],
   ['incompatible', DOMINANT_SAUCES],
   ['incompatible', CONDIMENTS],
@@ -87,7 +88,11 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
     selectGroups('lentil', 'bean', 'cream', 'stir_fry_sauce'),
   ],
 
-  ['incompatible', selectGroups('frying_cheese'), selectGroups('cream')],
+  [
+    'incompatible',
+    selectGroups('frying_cheese', 'tofu'),
+    selectGroups('cream'),
+  ],
   [
     'incompatible',
     FISH,
@@ -132,7 +137,14 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
       GRAINS,
       NOODLES,
       READY_MEALS,
-      selectGroups('mince', 'soft_vegetable', 'tinned_tomato', 'lentil'),
+      selectGroups(
+        'mince',
+        'mushroom',
+        'soft_vegetable',
+        'tinned_tomato',
+        'lentil',
+        'tofu',
+      ),
     ),
   ],
   [

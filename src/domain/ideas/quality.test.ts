@@ -61,12 +61,12 @@ describe('ranking', () => {
     expect(listDishKeys('2 courgettes')).toEqual([]);
   });
 
-  it('cooks chicken and salmon in separate ideas', () => {
-    const omissions = generateFromBasket('2 chicken, 2 salmon, 2 broccoli').map(
+  it('cooks chicken and cod in separate ideas', () => {
+    const omissions = generateFromBasket('2 chicken, 2 cod, 2 broccoli').map(
       ({ omittedItems }) => omittedItems.map(({ foodKey }) => foodKey).join(),
     );
 
-    expect(new Set(omissions)).toEqual(new Set(['chicken', 'salmon']));
+    expect(new Set(omissions)).toEqual(new Set(['chicken', 'cod']));
   });
 });
 

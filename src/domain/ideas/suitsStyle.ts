@@ -19,6 +19,10 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
     ['italian', 'indian', 'mexican', 'british', 'mediterranean'],
   ],
 
+  [
+    selectFoods('mayonnaise'),
+    ['italian', 'mexican', 'british', 'mediterranean'],
+  ],
   [selectFoods('soy_sauce'), ['chinese', 'indian', 'mexican', 'british']],
   [
     combineSelectors(

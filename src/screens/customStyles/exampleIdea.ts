@@ -1,16 +1,23 @@
 import { createItems } from '../../domain/foods/items';
+import type { CookingMethod } from '../../domain/foods/types';
 import { generateIdeas } from '../../domain/ideas/generateIdeas';
 import type { CustomStyle, Idea } from '../../domain/ideas/types';
 
-/** Vegetarian foods that give a dinner with every cooking method. */
-const EXAMPLE_ITEMS = createItems(['rice', 'bell_pepper', 'carrot', 'spinach']);
+/** Vegetarian foods that suit each cooking method. */
+const EXAMPLE_FOOD_KEYS: Record<CookingMethod, string[]> = {
+  stir_fry: ['rice', 'bell_pepper', 'carrot', 'spinach'],
+  bake: ['potato', 'bell_pepper', 'red_onion'],
+  simmer: ['potato', 'leek', 'carrot'],
+  pan_fry: ['egg', 'mushroom', 'spinach'],
+  assemble: ['tomato', 'cucumber', 'feta'],
+};
 
-/** Returns the best idea that a style gives for EXAMPLE_ITEMS with its own method. */
+/** Returns the best idea that a style gives for the example foods with its own method. */
 export function generateExampleIdea({
   seasonings,
   method,
 }: Pick<CustomStyle, 'seasonings' | 'method'>): Idea | undefined {
-  const ideas = generateIdeas(EXAMPLE_ITEMS, {
+  const ideas = generateIdeas(createItems(EXAMPLE_FOOD_KEYS[method]), {
     style: { id: '', name: '', seasonings, method },
     maxMinutes: 60,
     vegetarian: false,

@@ -14,7 +14,7 @@ import type { IdeaFilters } from '../../domain/ideas/types';
 const CAUSE_EXPLANATIONS: Record<NoIdeasCause, (foodNames: string) => string> =
   {
     needs_soaking: foodNames =>
-      `Dried ${foodNames} must soak overnight. If yours are tinned, mark them as cooked.`,
+      `Raw ${foodNames} must soak overnight. Mark anything tinned as cooked.`,
     exceeds_time_limit: foodNames =>
       `Cooking the ${foodNames} would take over an hour. Add something quicker.`,
     too_much_food: foodNames =>

@@ -69,23 +69,25 @@ function getRequiredMinutes(
   );
 }
 
-/** Raw vegetables soften more slowly in a full pan or tray. */
+/** Raw vegetables soften more slowly in a full pan or tray, and raw meat cooks more slowly under other food. */
 function getCrowdingMinutes(
   ingredient: Ingredient,
   { method }: Heat,
   loadGrams: number,
 ): number {
-  if (
-    method === 'simmer' ||
-    !ingredient.isRaw ||
-    ingredient.food.category !== 'vegetable' ||
-    isSelected(ingredient, GREENS)
-  ) {
+  const { food, grams, isRaw } = ingredient;
+  const isInOven = method === 'bake';
+  const isVegetable =
+    food.category === 'vegetable' && !isSelected(ingredient, GREENS);
+  const isFriedMeat = food.category === 'meat' && !isInOven;
+  if (method === 'simmer' || !isRaw || !(isVegetable || isFriedMeat)) {
     return 0;
   }
-  const uncrowdedGrams =
-    method === 'bake' ? UNCROWDED_TRAY_GRAMS : UNCROWDED_PAN_GRAMS;
-  const excessGrams = Math.max(0, loadGrams - uncrowdedGrams);
+  const crowdingGrams = isVegetable ? loadGrams : loadGrams - grams;
+  const excessGrams = Math.max(
+    0,
+    crowdingGrams - (isInOven ? UNCROWDED_TRAY_GRAMS : UNCROWDED_PAN_GRAMS),
+  );
   return Math.min(
     Math.round(excessGrams / GRAMS_PER_CROWDING_MINUTE),
     MAX_CROWDING_MINUTES,

@@ -82,7 +82,7 @@ export const BOIL_PASTA: Action = {
 
 /** The water that clings to the pasta makes its sauce. */
 export const TOSS_WET_PASTA: Action = {
-  foods: filterByState(combineSelectors(PASTA, NOODLES), 'raw'),
+  foods: filterByState(combineSelectors(PASTA, NOODLES, DRY_LENTILS), 'raw'),
   text: 'Scoop in {foods}, still wet, and toss for {minutes}, until glossy and piping hot.',
   heat: { method: 'pan_fry', minMinutes: 2 },
 };

@@ -23,6 +23,7 @@ import {
   RAW_FISH,
   RAW_PORK_PRODUCTS,
   ROOTS,
+  SHELLFISH,
   VEGETABLES,
 } from '../foodSets';
 import type { Action, Requirement } from '../types';
@@ -35,7 +36,6 @@ const OVEN_FOODS = combineSelectors(
   RAW_PORK_PRODUCTS,
   selectCooked('sausage', 'cured_meat', 'bacon'),
   RAW_FISH,
-  selectRaw('shellfish'),
   MEAT_ALTERNATIVES,
   POTATOES,
   ROOTS,
@@ -77,6 +77,11 @@ export const ROAST: Action = {
   startsStep: true,
 };
 
+export const WARM_TINNED_FISH: Action = {
+  foods: selectCooked('tinned_fish'),
+  text: 'Turn {foods} through the hot juices.',
+};
+
 export const FINISH_IN_OVEN: Action[] = [
   // Open roasting would dry these out.
   {
@@ -84,10 +89,11 @@ export const FINISH_IN_OVEN: Action[] = [
       GREENS,
       SMALL_VEGETABLES,
       COLD_CUTS,
-      selectCooked('white_fish', 'oily_fish', 'smoked_fish', 'shellfish'),
+      SHELLFISH,
+      selectCooked('white_fish', 'oily_fish', 'smoked_fish'),
     ),
     text: 'Stir {foods} into the juices, cover with foil and bake for {minutes}, until {done}.',
-    heat: { method: 'bake', minMinutes: 5 },
+    heat: { method: 'bake', minMinutes: 5, addedMinutes: 3 },
   },
   {
     otherFoods: EGGS,
@@ -99,7 +105,8 @@ export const FINISH_IN_OVEN: Action[] = [
     otherFoods: MELTING_CHEESES,
     text: 'Scatter on {foods} and leave in the switched-off oven to melt.',
   },
-  { ...TOP_WITH_CHEESE, foods: selectCooked('tinned_fish') },
+  WARM_TINNED_FISH,
+  TOP_WITH_CHEESE,
 ];
 
 export const GRILL_WITH_CHEESE: Action = {

@@ -139,7 +139,7 @@ export const STEW_WITH_EGGS: Action[] = [
   },
   {
     ...POACH_EGGS_IN_SAUCE,
-    text: 'Make hollows, crack in {foods} and cover for {minutes}, until set and everything is cooked through.',
+    text: 'Make hollows, crack in {foods} and cover for {minutes}, until set, with everything cooked through.',
     heat: { method: 'pan_fry', phase: 'finish', minMinutes: 6 },
   },
 ];

@@ -22,7 +22,7 @@ export function serveHotSide(foods: Selector): Action[] {
   return [
     {
       otherFoods: filterByState(foods, 'cooked'),
-      text: 'Microwave {foods}, covered, for {minutes}, until piping hot, to go alongside.',
+      text: 'Microwave {foods}, covered, for {minutes}, until piping hot, and serve on the side.',
       heat: { method: 'reheat', isSeparate: true },
       cuts: [[foods, null]],
       isSide: true,

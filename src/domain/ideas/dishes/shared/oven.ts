@@ -24,6 +24,7 @@ import {
   MIX_SEASONED_OIL,
   ROAST,
   TRAYBAKE_BODY,
+  WARM_TINNED_FISH,
 } from '../actions/oven';
 import { FINISH_FILLING } from '../actions/sauces';
 import {
@@ -216,7 +217,7 @@ export const OVEN_DISHES: Dish[] = [
     ],
     maxGrams: 1200,
     preheatText: HEAT_GRILL,
-    excludes: selectFoods('leek', 'aubergine'),
+    excludes: selectFoods('leek', 'aubergine', 'egg'),
     actions: [
       ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
@@ -298,7 +299,8 @@ export const OVEN_DISHES: Dish[] = [
         text: 'Toss {foods} in the juices and grill for {minutes}, until {done}.',
         heat: { method: 'bake' },
       },
-      { ...TOP_WITH_CHEESE, foods: selectCooked('tinned_fish') },
+      WARM_TINNED_FISH,
+      TOP_WITH_CHEESE,
       ...serveHotSide(GRAINS),
       ...SERVE_WITH_BREAD,
     ],

@@ -784,6 +784,7 @@ export const PAN_DISHES: Dish[] = [
           'Lay {foods} alongside and fry for {minutes}[, until {done}].',
         heat: { method: 'pan_fry', isSeparate: true, appearance: 'golden' },
         cuts: [
+          [selectCooked('sausage'), { verb: 'thickly slice' }],
           [
             combineSelectors(
               FISH,

@@ -113,7 +113,7 @@ export const SALAD_DISHES: Dish[] = [
     ],
     maxGrams: 1600,
     allowsUnusualPairs: true,
-    excludes: selectGroups('mince'),
+    excludes: selectGroups('mince', 'white_fish'),
     actions: [
       SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,

@@ -25,10 +25,10 @@ import {
 import { PAN_CUTS } from '../cuts';
 import {
   BROTH_VEGETABLES,
-  CHEESES,
   DRY_LENTILS,
   EGGS,
   MASH,
+  MELTING_CHEESES,
   NOODLES,
   PULSES,
   SEAFOOD,
@@ -173,6 +173,8 @@ export const SOUP_DISHES: Dish[] = [
         ...SIMMER,
         otherFoods: combineSelectors(POT_FOODS, STARCHES),
       },
+      REMOVE_BONES,
+      THICKEN_SOUP,
       {
         foods: EGGS,
         text: 'Crack in {foods} and poach gently for {minutes}, until set.',
@@ -180,8 +182,7 @@ export const SOUP_DISHES: Dish[] = [
         cuts: [[EGGS, null]],
         isSide: true,
       },
-      REMOVE_BONES,
-      THICKEN_SOUP,
+
       ENRICH,
       { ...TOP_WITH_CHEESE, isSide: true },
       ...GARNISH,
@@ -230,7 +231,7 @@ export const SOUP_DISHES: Dish[] = [
       {
         foods: combineSelectors(
           subtractSelector(SOUP_FLAVOURS, TOMATO_BASES),
-          CHEESES,
+          MELTING_CHEESES,
           selectRaw('root', 'squash', 'stalk', 'pepper', 'tomato'),
         ),
       },
@@ -238,6 +239,7 @@ export const SOUP_DISHES: Dish[] = [
     maxGrams: 2600,
     excludes: combineSelectors(
       TOUGH_GREENS,
+      selectFoods('kidney_bean', 'black_bean'),
       selectGroups('pod', 'cabbage', 'shoot'),
     ),
     actions: [

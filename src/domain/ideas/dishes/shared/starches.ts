@@ -43,6 +43,7 @@ import {
 } from '../actions/sauces';
 import {
   GARNISH,
+  MELT_CHEESE,
   SERVE,
   SERVE_COLD_SIDES,
   SERVE_WITH_BREAD,
@@ -58,6 +59,7 @@ import {
   COLD_CUTS,
   COOKED_FISH,
   COOKED_VEGETABLES,
+  DRY_LENTILS,
   EGGS,
   FILLINGS,
   FISH,
@@ -217,6 +219,7 @@ export const STARCH_DISHES: Dish[] = [
     maxGrams: 2200,
     allowsUnusualPairs: true,
     suitsUnusualPairs: true,
+    excludes: FISH,
     actions: [
       BOIL_PASTA,
       HEAT_PAN,
@@ -318,7 +321,9 @@ export const STARCH_DISHES: Dish[] = [
       SEASON,
       FOLD_IN_DELICATES,
       SCRAMBLE_ASIDE,
-      tossThrough(combineSelectors(GRAINS, selectGroups('dried_fruit'))),
+      tossThrough(
+        combineSelectors(GRAINS, DRY_LENTILS, selectGroups('dried_fruit')),
+      ),
       GLAZE,
       TOP_WITH_CHEESE,
       ...SERVE_WITH_BREAD,
@@ -414,8 +419,8 @@ export const STARCH_DISHES: Dish[] = [
       SEASON,
       FOLD_IN_DELICATES,
       COOK_EGGS_IN_HOLLOWS,
+      ...MELT_CHEESE,
       { mentions: CHIPS, text: 'Slide everything from the pan on to {foods}.' },
-      TOP_WITH_CHEESE,
       ...serveHotSide(selectGroups('sauced_bean')),
       ...SERVE,
     ],

@@ -156,9 +156,11 @@ export const BRITISH_DISHES: Dish[] = [
     requires: [
       { foods: SAUSAGES, isImplied: true },
       { foods: MASHABLES, minShare: 0.2, isImplied: true },
+      { foods: VEGETABLES, minCount: 0, maxCount: 2, maxShare: 0.35 },
     ],
     maxGrams: 2200,
     isClassic: true,
+    excludes: selectGroups('avocado', 'soft_vegetable'),
     actions: [
       boilFirst(RAW_POTATOES),
       { text: 'Heat {oil} in a large frying pan on medium.', startsStep: true },

@@ -330,6 +330,7 @@ export const INDIAN_DISHES: Dish[] = [
       },
     ],
     maxGrams: 2000,
+    excludes: RAW_FISH,
     actions: [
       ...BOIL_DRY_FOODS,
       ...TEMPER_SPICES,
@@ -363,7 +364,7 @@ export const INDIAN_DISHES: Dish[] = [
       SCRAMBLE_ASIDE,
       {
         foods: combineSelectors(RICE, selectGroups('dried_fruit')),
-        text: 'Fold in {foods}, cover tightly and steam on low for {minutes}, until piping hot.',
+        text: 'Stir in {foods} until piping hot, then cover and leave on low for {minutes}.',
         heat: { method: 'pan_fry', minMinutes: 4 },
         startsStep: true,
       },

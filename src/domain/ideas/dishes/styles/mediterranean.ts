@@ -236,7 +236,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
           DRY_LENTILS,
           selectGroups('dried_fruit'),
         ),
-        text: 'Fold in {foods}, cover and steam on low for {minutes}, until piping hot. Fluff with a fork.',
+        text: 'Stir in {foods} until piping hot, then cover and leave on low for {minutes}. Fluff with a fork.',
         heat: { method: 'pan_fry', minMinutes: 4 },
         startsStep: true,
       },
@@ -300,7 +300,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
           selectRaw('mushroom'),
         ),
       ),
-      TOP_WITH_CHEESE,
+      { ...TOP_WITH_CHEESE, otherFoods: selectGroups('crumbly_cheese') },
 
       ...GARNISH,
       ...serveHotSide(GRAINS),

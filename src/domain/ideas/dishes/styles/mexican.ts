@@ -508,7 +508,7 @@ export const MEXICAN_DISHES: Dish[] = [
       },
     ],
     maxGrams: 1500,
-    excludes: SEAFOOD,
+    excludes: combineSelectors(SEAFOOD, POTATOES, selectGroups('tofu')),
     actions: [
       ...BOIL_DRY_FOODS,
       ...FRY_FILLING,
