@@ -94,7 +94,9 @@ describe('technique', () => {
   it('uses both halves of a divided seasoning', () => {
     const [idea] = generateFromBasket('1 pork, 1 salmon, 1 rice');
 
-    expect(idea.steps.join(' ')).toMatch(/sprinkle half .* the other half/);
+    expect(idea.steps.join(' ')).toMatch(
+      /sprinkle half .* the rest of the seasoned salt/,
+    );
   });
 
   it('gives vegetables longer on crowded trays', () => {
@@ -159,5 +161,48 @@ describe('titles', () => {
     expect(ideas.map(({ title }) => title)).toContain(
       'Salmon and new potato traybake',
     );
+  });
+});
+
+describe('texture', () => {
+  function getSteps(basket, dishKey, style) {
+    return generateFromBasket(basket, style)
+      .find(idea => idea.dishKey === dishKey)
+      .steps.join(' ');
+  }
+
+  it('starts a vegetable soup with half of the water', () => {
+    expect(getSteps('3 carrots, 1 onion, 2 potatoes', 'broth')).toMatch(
+      /half of the [\d,]+ ml water/,
+    );
+  });
+
+  it('browns mince before a vegetable that takes as long', () => {
+    expect(
+      getSteps(
+        '2 beef mince, 2 carrots, 1 onion, 1 cooked pasta',
+        'tossed_pasta',
+      ),
+    ).toContain('Fry the beef mince for');
+  });
+
+  it('crushes beans that go on toast', () => {
+    expect(getSteps('1 kidney beans, 3 bread', 'loaded_toast')).toContain(
+      'crush the kidney beans',
+    );
+  });
+
+  it('offers no hash that is mostly tomatoes', () => {
+    expect(
+      listDishKeys('2 cooked potatoes, 4 bacon, 5 tomatoes'),
+    ).not.toContain('hash');
+  });
+
+  it('names boned drumsticks as shredded chicken', () => {
+    const [idea] = generateFromBasket(
+      '2 cooked chicken drumsticks, 2 rice, 1 peas',
+    );
+
+    expect(idea.steps.slice(1).join(' ')).toContain('shredded chicken');
   });
 });

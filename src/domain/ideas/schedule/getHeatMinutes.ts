@@ -3,6 +3,7 @@ import {
   COOKED_POTATOES,
   GREENS,
   HARDY_FOODS,
+  RAW_MINCE,
 } from '../dishes/foodSets';
 import type { Heat } from '../dishes/types';
 import type { Ingredient } from '../ingredients';
@@ -18,6 +19,8 @@ const MAX_EXTRA_REHEAT_MINUTES = 5;
 const MAX_ADDED_REHEAT_MINUTES = 3;
 const GRAMS_PER_EXTRA_EGG_MINUTE = 200;
 const CRISPING_MINUTES = 3;
+/** Puts mince into the pan before vegetables that take as long, so that it browns. */
+const BROWNING_MINUTES = 3;
 const UNCROWDED_PAN_GRAMS = 250;
 const UNCROWDED_TRAY_GRAMS = 600;
 const GRAMS_PER_CROWDING_MINUTE = 150;
@@ -39,6 +42,9 @@ function getOptionalMinutes(
     isSelected(ingredient, CHIPS)
   ) {
     return method === 'pan_fry' || method === 'bake' ? CRISPING_MINUTES : 0;
+  }
+  if (method === 'pan_fry' && isSelected(ingredient, RAW_MINCE)) {
+    return Math.max(optionalMinutes, BROWNING_MINUTES);
   }
   return isSelected(ingredient, HARDY_FOODS) ? optionalMinutes : 0;
 }

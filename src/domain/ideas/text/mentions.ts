@@ -5,6 +5,7 @@ import {
 } from '../../foods/formatPieces';
 import type { FoodCategory } from '../../foods/types';
 import type { Ingredient } from '../ingredients';
+import { formatAttributiveName } from './menuNames';
 
 /** Units that follow the food's name: `2 chicken breasts`. */
 const TRAILING_UNITS = [
@@ -32,6 +33,8 @@ export interface Mentions {
   mentionFoods(ingredients: Ingredient[]): string[];
   /** The first mention of each ingredient so far, without its article. */
   introductions: Map<Ingredient, string>;
+  /** Meat that has left its bone, and so is no longer named after its cut. */
+  bonedIngredients: Set<Ingredient>;
 }
 
 /** Whether `ingredients` take a plural verb. `Couscous` and `watercress` are singular. */
@@ -74,6 +77,7 @@ function addCount(
 /** `allIngredients` includes omitted ones, so that a food confirmed in both states is never ambiguous. */
 export function createMentions(allIngredients: Ingredient[]): Mentions {
   const introductions = new Map<Ingredient, string>();
+  const bonedIngredients = new Set<Ingredient>();
 
   function formatMention(ingredient: Ingredient): string {
     const { food, item } = ingredient;
@@ -84,7 +88,10 @@ export function createMentions(allIngredients: Ingredient[]): Mentions {
     );
     const needsState =
       hasBothStates || (!isIntroduced && needsCookedAdjective(ingredient));
-    const name = `${needsState ? `${item.state} ` : ''}${formatFoodName(food, item.pieces)}`;
+    const foodName = bonedIngredients.has(ingredient)
+      ? `shredded ${formatAttributiveName(ingredient)}`
+      : formatFoodName(food, item.pieces);
+    const name = `${needsState ? `${item.state} ` : ''}${foodName}`;
     if (isIntroduced) {
       // The minutes would not cook a bird that is left whole.
       return ingredient.isRaw && food.rawPreparation?.verb === 'joint'
@@ -109,5 +116,6 @@ export function createMentions(allIngredients: Ingredient[]): Mentions {
   return {
     mentionFoods,
     introductions,
+    bonedIngredients,
   };
 }

@@ -45,7 +45,7 @@ function canShareSentence(clauses: string[]): boolean {
 /** Returns the sentences of knife work. Foods that are cut alike share a clause. */
 export function writePreparation(
   candidate: Candidate,
-  { mentionFoods }: Mentions,
+  { mentionFoods, bonedIngredients }: Mentions,
 ): string[] {
   const groups = new Map<string, [Preparation, Ingredient[]]>();
   for (const ingredient of candidate.ingredients) {
@@ -64,6 +64,9 @@ export function writePreparation(
     const clause = [verb, formatList(mentionFoods(ingredients)), suffix]
       .filter(Boolean)
       .join(' ');
+    if (verb === 'bone and shred') {
+      ingredients.forEach(ingredient => bonedIngredients.add(ingredient));
+    }
     const current: string[] | undefined = sentences[sentences.length - 1];
     if (current && canShareSentence([...current, clause])) {
       current.push(clause);

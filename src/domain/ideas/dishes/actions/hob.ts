@@ -16,9 +16,10 @@ import {
   POTATOES,
   RAW_FISH,
   RAW_MEAT,
+  TOMATOES,
   WOK_FOODS,
 } from '../foodSets';
-import type { Action } from '../types';
+import type { Action, Requirement } from '../types';
 
 export const HEAT_PAN: Action = {
   otherFoods: FATS,
@@ -161,3 +162,15 @@ export function rewordSeasoning(text: string): Action {
 export const SEASON_WITH_HALF_SALT = rewordSeasoning(
   'Stir in {foods+seasoning} with half of the {salt} for {minutes}.',
 );
+
+export const CRUSH_BEANS: Action = {
+  mentions: selectGroups('bean'),
+  text: 'Roughly crush {foods} with a fork, so that the topping holds together.',
+};
+
+/** More tomatoes would release too much juice for the other foods to brown. */
+export const TOMATO_LIMIT: Requirement = {
+  foods: TOMATOES,
+  minCount: 0,
+  maxShare: 0.25,
+};

@@ -80,6 +80,12 @@ export const ADD_WATER: Action = {
   isRequired: true,
 };
 
+/** For a soup without a dry starch, which all of the water would make thin. */
+export const ADD_HALF_OF_WATER: Action = {
+  ...ADD_WATER,
+  text: 'Add [{foods} and ]half of the {water}, keeping the rest to top up as needed. Bring to the boil.',
+};
+
 export const SIMMER: Action = {
   otherFoods: POT_FOODS,
   text: '[Add {foods} and ]simmer, half covered, for {minutes}[, until {done}].',

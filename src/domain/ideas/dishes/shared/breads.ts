@@ -7,6 +7,7 @@ import {
 import { BOIL_DRY_FOODS } from '../actions/boiling';
 import {
   COOK_EGGS_IN_HOLLOWS,
+  CRUSH_BEANS,
   ENRICH,
   FOLD_IN_DELICATES,
   FRY,
@@ -223,6 +224,7 @@ export const BREAD_DISHES: Dish[] = [
         ...tossThrough(selectGroups('sauced_bean')),
         text: 'Add {foods} and stir for {minutes}, until piping hot.',
       },
+      CRUSH_BEANS,
       SCRAMBLE_ASIDE,
       ENRICH,
       {

@@ -4,6 +4,7 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
+  subtractSelector,
 } from '../../selectors';
 import { BOIL_DRY_FOODS } from '../actions/boiling';
 import { BEAT_EGGS, SET_OMELETTE, SOFTLY_SCRAMBLE } from '../actions/eggs';
@@ -35,7 +36,7 @@ import {
   TOP_WITH_CHEESE,
 } from '../actions/serving';
 import { FINE_CUTS } from '../cuts';
-import { DRY_LENTILS, EGGS, GRAINS, RAW_FISH } from '../foodSets';
+import { DRY_LENTILS, EGGS, GRAINS, RAW_FISH, SALAD_FRUIT } from '../foodSets';
 import type { Dish } from '../types';
 
 /** Dishes built on raw eggs. */
@@ -109,7 +110,10 @@ export const EGG_DISHES: Dish[] = [
     method: 'simmer',
     presentation: 'salad',
     titles: ['Boiled <base> salad with {foods}'],
-    requires: [{ foods: EGGS, isImplied: true }, { foods: SALAD_BASES }],
+    requires: [
+      { foods: EGGS, isImplied: true },
+      { foods: subtractSelector(SALAD_BASES, SALAD_FRUIT) },
+    ],
     maxGrams: 2000,
     actions: [
       {

@@ -37,6 +37,7 @@ import {
 } from '../actions/serving';
 import { OVEN_CUTS, WHOLE_CHOPS } from '../cuts';
 import {
+  BOILED_EGGS,
   CHEESES,
   COLD_CUTS,
   COOKED_VEGETABLES,
@@ -187,7 +188,7 @@ export const OVEN_DISHES: Dish[] = [
     requires: [{ foods: SKEWERED_PROTEINS, minShare: 0.25 }],
     maxGrams: 1800,
     preheatText: HEAT_GRILL,
-    excludes: selectFoods('leek', 'aubergine'),
+    excludes: combineSelectors(selectFoods('leek', 'aubergine'), BOILED_EGGS),
     actions: [
       ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
@@ -325,6 +326,7 @@ export const OVEN_DISHES: Dish[] = [
     ],
     maxGrams: 1800,
     preheatText: HEAT_GRILL,
+    excludes: selectFoods('mayonnaise'),
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,

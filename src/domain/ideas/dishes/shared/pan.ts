@@ -1,5 +1,6 @@
 import {
   combineSelectors,
+  filterByState,
   selectCooked,
   selectFoods,
   selectGroups,
@@ -22,6 +23,7 @@ import {
   SEASON,
   SEASON_RAW_PROTEIN,
   STIR_FRY,
+  TOMATO_LIMIT,
   tossThrough,
 } from '../actions/hob';
 import { HEAT_POT } from '../actions/pot';
@@ -105,7 +107,7 @@ const BOILED_VEGETABLES = selectRaw(
   'lentil',
 );
 const BLANCHED_VEGETABLES = combineSelectors(
-  selectFoods('kale', 'spring_greens', 'carrot'),
+  filterByState(selectFoods('kale', 'spring_greens', 'carrot'), 'raw'),
   selectRaw('floret', 'cabbage', 'pod', 'pea', 'potato'),
 );
 const SIZZLED_TOPPINGS = combineSelectors(
@@ -560,7 +562,7 @@ export const PAN_DISHES: Dish[] = [
       '<food> and <food> stir-fry[ with {extra}]',
       'Stir-fried {food}[ with {extras}]',
     ],
-    requires: [{ foods: WOK_VEGETABLES, minShare: 0.12 }],
+    requires: [{ foods: WOK_VEGETABLES, minShare: 0.12 }, TOMATO_LIMIT],
     maxGrams: 1600,
     homeStyles: ['chinese'],
     excludes: FISH,
@@ -805,7 +807,9 @@ export const PAN_DISHES: Dish[] = [
       SCRAMBLE_ASIDE,
       tossThrough(combineSelectors(STARCHES, DRY_LENTILS)),
       {
-        text: 'Stir the other half of the seasoned salt into the pan for {minutes}, then tip on to the platter.',
+        text: 'Toss with the rest of the seasoned salt for {minutes}, then add to the platter.',
+        emptyPanText:
+          'Warm the rest of the seasoned salt in the pan juices for {minutes} and spoon them over the platter.',
         heat: { method: 'pan_fry' },
       },
       TOP_WITH_CHEESE,

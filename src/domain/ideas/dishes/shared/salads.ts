@@ -235,6 +235,7 @@ export const SALAD_DISHES: Dish[] = [
       },
     ],
     maxGrams: 3500,
+    excludes: selectFoods('apple', 'pear'),
     actions: [
       { ...BOIL, foods: BLANCHED_FOODS },
       DISCARD_CLOSED_SHELLS,

@@ -7,6 +7,7 @@ import {
 } from '../../selectors';
 import { ENRICH, SEASON } from '../actions/hob';
 import {
+  ADD_HALF_OF_WATER,
   ADD_WATER,
   FRY_BASE,
   HEAT_POT,
@@ -97,7 +98,7 @@ export const SOUP_DISHES: Dish[] = [
         },
       },
       SEASON,
-      ADD_WATER,
+      ADD_HALF_OF_WATER,
       {
         ...SIMMER,
         text: '[Add {foods} and ]simmer uncovered for {minutes}[, until {done}].',
@@ -142,7 +143,7 @@ export const SOUP_DISHES: Dish[] = [
       HEAT_POT,
       FRY_BASE,
       SEASON,
-      ADD_WATER,
+      ADD_HALF_OF_WATER,
       SIMMER,
       THICKEN_SOUP,
       {
@@ -168,7 +169,7 @@ export const SOUP_DISHES: Dish[] = [
       HEAT_POT,
       FRY_BASE,
       SEASON,
-      ADD_WATER,
+      ADD_HALF_OF_WATER,
       {
         ...SIMMER,
         otherFoods: combineSelectors(POT_FOODS, STARCHES),
@@ -263,7 +264,7 @@ export const SOUP_DISHES: Dish[] = [
         ),
       },
       SEASON,
-      ADD_WATER,
+      ADD_HALF_OF_WATER,
       {
         ...SIMMER,
         otherFoods: combineSelectors(
@@ -275,7 +276,7 @@ export const SOUP_DISHES: Dish[] = [
         ),
       },
       {
-        text: 'Blend with half of the liquid, then add the rest to taste.',
+        text: 'Blend until smooth and thin to taste.',
         startsStep: true,
       },
       { ...ENRICH, text: 'Stir in {foods}.' },

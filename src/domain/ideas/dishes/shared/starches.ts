@@ -16,6 +16,7 @@ import {
 } from '../actions/boiling';
 import {
   COOK_EGGS_IN_HOLLOWS,
+  CRUSH_BEANS,
   ENRICH,
   FOLD_IN_DELICATES,
   FRY,
@@ -325,7 +326,7 @@ export const STARCH_DISHES: Dish[] = [
         combineSelectors(GRAINS, DRY_LENTILS, selectGroups('dried_fruit')),
       ),
       GLAZE,
-      TOP_WITH_CHEESE,
+      ...MELT_CHEESE,
       ...SERVE_WITH_BREAD,
     ],
   },
@@ -417,6 +418,7 @@ export const STARCH_DISHES: Dish[] = [
         startsStep: true,
       },
       SEASON,
+      CRUSH_BEANS,
       FOLD_IN_DELICATES,
       COOK_EGGS_IN_HOLLOWS,
       ...MELT_CHEESE,
@@ -471,7 +473,13 @@ export const STARCH_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'patties',
     titles: ['<base> rösti with {extras}', 'Crisp <base> rösti'],
-    requires: [{ foods: RAW_POTATOES, minShare: 0.35 }],
+    // Sweet potato has too little starch to hold together alone.
+    requires: [
+      {
+        foods: subtractSelector(RAW_POTATOES, selectFoods('sweet_potato')),
+        minShare: 0.35,
+      },
+    ],
     maxGrams: 1300,
     fallbackFor: ['patties'],
     actions: [
@@ -549,7 +557,7 @@ export const STARCH_DISHES: Dish[] = [
       WHISK_DRESSING,
       {
         foods: selectRaw('rice', 'couscous'),
-        text: 'Fork through {foods} while hot, to soak up the dressing.',
+        text: 'Tip in {foods} while hot and fluff with a fork, to soak up the dressing.',
       },
       {
         ...TOP_SALAD,

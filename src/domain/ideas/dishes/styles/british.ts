@@ -20,6 +20,7 @@ import {
   rubWithSeasoning,
   SEASON,
   SEASON_WITH_HALF_SALT,
+  TOMATO_LIMIT,
   tossThrough,
 } from '../actions/hob';
 import {
@@ -30,7 +31,7 @@ import {
   ROAST,
 } from '../actions/oven';
 import {
-  ADD_WATER,
+  ADD_HALF_OF_WATER,
   FRY_BASE,
   HEAT_POT,
   REMOVE_BONES,
@@ -321,7 +322,11 @@ export const BRITISH_DISHES: Dish[] = [
       '<protein> and <base> hash[ with {extra}]',
       '<base>[ and <vegetable>] hash[ with {extra}]',
     ],
-    requires: [{ foods: POTATOES, minShare: 0.2 }, { foods: FILLINGS }],
+    requires: [
+      { foods: POTATOES, minShare: 0.2 },
+      { foods: FILLINGS },
+      TOMATO_LIMIT,
+    ],
     maxGrams: 1300,
     isClassic: true,
     actions: [
@@ -615,7 +620,7 @@ export const BRITISH_DISHES: Dish[] = [
       HEAT_POT,
       FRY_BASE,
       SEASON,
-      ADD_WATER,
+      ADD_HALF_OF_WATER,
       {
         ...SIMMER,
         foods: selectGroups('whole_grain', 'rice', 'mash'),

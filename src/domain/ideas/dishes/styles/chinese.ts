@@ -21,6 +21,7 @@ import {
   SEASON,
   SEASON_RAW_PROTEIN,
   STIR_FRY,
+  TOMATO_LIMIT,
   tossThrough,
 } from '../actions/hob';
 import { ADD_WATER, FRY_BASE, HEAT_POT, SIMMER } from '../actions/pot';
@@ -125,6 +126,7 @@ export const CHINESE_DISHES: Dish[] = [
         isImplied: true,
       },
       { foods: FILLINGS },
+      TOMATO_LIMIT,
     ],
     maxGrams: 1600,
     actions: [

@@ -26,7 +26,7 @@ import {
   TRAYBAKE_BODY,
 } from '../actions/oven';
 import {
-  ADD_WATER,
+  ADD_HALF_OF_WATER,
   FRY_BASE,
   HEAT_POT,
   SIMMER,
@@ -563,7 +563,7 @@ export const INDIAN_DISHES: Dish[] = [
         text: 'Add {foods} and fry for {minutes}, scraping the pan as the spices catch.',
         heat: { method: 'simmer', phase: 'start', minMinutes: 5 },
       },
-      ADD_WATER,
+      ADD_HALF_OF_WATER,
       SIMMER,
       THICKEN_SOUP,
       ENRICH,

@@ -26,7 +26,7 @@ import {
   ROAST,
 } from '../actions/oven';
 import {
-  ADD_WATER,
+  ADD_HALF_OF_WATER,
   FRY_BASE,
   HEAT_POT,
   SIMMER,
@@ -414,7 +414,7 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
       HEAT_POT,
       FRY_BASE,
       SEASON,
-      ADD_WATER,
+      ADD_HALF_OF_WATER,
       {
         ...SIMMER,
         foods: selectGroups('rice', 'whole_grain', 'short_pasta'),

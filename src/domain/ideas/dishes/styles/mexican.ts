@@ -26,6 +26,7 @@ import {
   HEAT_GRILL,
 } from '../actions/oven';
 import {
+  ADD_HALF_OF_WATER,
   ADD_WATER,
   FRY_BASE,
   HEAT_POT,
@@ -648,7 +649,7 @@ export const MEXICAN_DISHES: Dish[] = [
         text: 'Fry {foods} hard for {minutes}, letting the edges catch.',
       },
       SEASON,
-      ADD_WATER,
+      ADD_HALF_OF_WATER,
       { ...SIMMER, foods: RICE },
       REMOVE_BONES,
       THICKEN_SOUP,
