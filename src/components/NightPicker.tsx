@@ -7,7 +7,7 @@ import {
 import { getNightTitle } from '../domain/planning/nights';
 import type { LocalDate } from '../domain/planning/types';
 import { capitalizeText } from '../domain/formatText';
-import { useNights } from '../hooks/useNights';
+import { useNights } from '../hooks/planning/useNights';
 import { useToday } from '../hooks/useToday';
 import DatePickerButton from './DatePickerButton';
 import MealThumbnail from './illustration/MealThumbnail';

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useIsPro } from '../hooks/useIsPro';
+import { useIsPro } from '../hooks/billing/useIsPro';
 import Badge from './Badge';
 
 /** Marks a locked action. Renders nothing for a subscriber. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useIsPro } from '../hooks/useIsPro';
+import { useIsPro } from '../hooks/billing/useIsPro';
 import Button from './Button';
 import ScrollContent from './layout/ScrollContent';
 import StatusPanel from './StatusPanel';

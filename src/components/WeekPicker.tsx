@@ -9,8 +9,8 @@ import {
   formatWeekSpan,
   splitIntoWeeks,
 } from '../domain/planning/weeks';
-import { useNights } from '../hooks/useNights';
-import { useSetting } from '../hooks/useSetting';
+import { useNights } from '../hooks/planning/useNights';
+import { useSetting } from '../hooks/database/useSetting';
 import { useToday } from '../hooks/useToday';
 import DatePickerButton from './DatePickerButton';
 import FieldError from './FieldError';

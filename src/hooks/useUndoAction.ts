@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { type ToastOptions, useToast } from '../components/toast/ToastContext';
 import type { DatabaseTask } from '../database/Database';
-import type { QueryScope } from './queryScopes';
-import { useDatabaseWrite } from './useDatabaseWrite';
+import type { QueryScope } from './database/queryScopes';
+import { useDatabaseWrite } from './database/useDatabaseWrite';
 
 type CreateUndoAction = (task: DatabaseTask<void>) => ToastOptions['action'];
 

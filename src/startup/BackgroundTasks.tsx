@@ -1,8 +1,8 @@
-import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh';
+import { useEntitlementRefresh } from '../hooks/billing/useEntitlementRefresh';
 import { usePhotoExpiry } from '../hooks/usePhotoExpiry';
-import { usePreloadedLists } from '../hooks/usePreloadedLists';
-import { useStorageErrorToast } from '../hooks/useStorageErrorToast';
-import { useWidgetSync } from '../hooks/useWidgetSync';
+import { usePreloadedLists } from '../hooks/database/usePreloadedLists';
+import { useStorageErrorToast } from '../hooks/database/useStorageErrorToast';
+import { useWidgetSync } from '../hooks/widget/useWidgetSync';
 
 /** Runs the work that belongs to no screen. */
 export default function BackgroundTasks(): null {

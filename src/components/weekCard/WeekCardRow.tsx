@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatBackupLine, getNightTitle } from '../../domain/planning/nights';
 import type { NightWithIdeas } from '../../domain/planning/types';
-import { useOpenSteps } from '../../hooks/useOpenSteps';
+import { useOpenSteps } from '../../hooks/ideas/useOpenSteps';
 import Button from '../Button';
 import Icon from '../Icon';
 import MealThumbnail from '../illustration/MealThumbnail';

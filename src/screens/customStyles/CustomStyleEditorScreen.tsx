@@ -12,10 +12,10 @@ import {
   createCustomStyleFormSchema,
   type CustomStyleValues,
 } from '../../domain/ideas/customStyleSchema';
-import { useCustomStyleActions } from '../../hooks/useCustomStyleActions';
-import { useCustomStyles } from '../../hooks/useCustomStyles';
+import { useCustomStyleActions } from '../../hooks/ideas/useCustomStyleActions';
+import { useCustomStyles } from '../../hooks/ideas/useCustomStyles';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useIsPro } from '../../hooks/useIsPro';
+import { useIsPro } from '../../hooks/billing/useIsPro';
 import type { StackRouteProps } from '../../navigation/routes';
 import ExampleIdeaCard from './ExampleIdeaCard';
 import MethodChips from './MethodChips';

@@ -8,9 +8,9 @@ import ProBoundary from '../../components/ProBoundary';
 import QueryBoundary from '../../components/QueryBoundary';
 import StatusPanel from '../../components/StatusPanel';
 import Typography from '../../components/Typography';
-import { useCustomStyleActions } from '../../hooks/useCustomStyleActions';
-import { useCustomStyles } from '../../hooks/useCustomStyles';
-import { useIsPro } from '../../hooks/useIsPro';
+import { useCustomStyleActions } from '../../hooks/ideas/useCustomStyleActions';
+import { useCustomStyles } from '../../hooks/ideas/useCustomStyles';
+import { useIsPro } from '../../hooks/billing/useIsPro';
 import type { StackRouteProps } from '../../navigation/routes';
 import CustomStyleCard from './CustomStyleCard';
 

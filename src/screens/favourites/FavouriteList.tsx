@@ -7,7 +7,7 @@ import { capitalizeText } from '../../domain/formatText';
 import { searchMeals } from '../../domain/planning/favourites';
 import { mealNameSchema } from '../../domain/planning/nightSchema';
 import type { FavouriteWithIdea } from '../../domain/planning/types';
-import { useFavouriteActions } from '../../hooks/useFavouriteActions';
+import { useFavouriteActions } from '../../hooks/favourites/useFavouriteActions';
 import FavouriteRow from './FavouriteRow';
 
 /** The rendered part of the list, in screen heights. */

@@ -6,10 +6,10 @@ import DinnerCard from '../../components/DinnerCard';
 import { useMenuSheet } from '../../components/sheet/useMenuSheet';
 import { formatIdeaSummary } from '../../domain/planning/nightDetail';
 import type { FavouriteWithIdea } from '../../domain/planning/types';
-import { useFavouriteActions } from '../../hooks/useFavouriteActions';
-import { useNightPicker } from '../../hooks/useNightPicker';
-import { useOpenSteps } from '../../hooks/useOpenSteps';
-import { usePlanMeal } from '../../hooks/usePlanMeal';
+import { useFavouriteActions } from '../../hooks/favourites/useFavouriteActions';
+import { useNightPicker } from '../../hooks/planning/useNightPicker';
+import { useOpenSteps } from '../../hooks/ideas/useOpenSteps';
+import { usePlanMeal } from '../../hooks/planning/usePlanMeal';
 import SwipeToDelete from './SwipeToDelete';
 
 function FavouriteRow({

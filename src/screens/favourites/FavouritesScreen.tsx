@@ -9,7 +9,7 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import TabScreenLayout from '../../components/layout/TabScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
 import StatusPanel from '../../components/StatusPanel';
-import { useFavourites } from '../../hooks/useFavourites';
+import { useFavourites } from '../../hooks/favourites/useFavourites';
 import type { TabRouteProps } from '../../navigation/routes';
 import FavouriteList from './FavouriteList';
 import { useFavouriteForm } from './useFavouriteForm';

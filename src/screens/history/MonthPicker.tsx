@@ -5,7 +5,7 @@ import QueryBoundary from '../../components/QueryBoundary';
 import Typography from '../../components/Typography';
 import { formatLocalDate } from '../../domain/planning/localDate';
 import type { LocalDate } from '../../domain/planning/types';
-import { useHistoryMonths } from '../../hooks/useHistoryMonths';
+import { useHistoryMonths } from '../../hooks/planning/useHistoryMonths';
 
 interface MonthPickerProps {
   beforeDate: LocalDate;

@@ -7,7 +7,7 @@ import { formatLocalDate } from '../../domain/planning/localDate';
 import { formatPlannedCount } from '../../domain/planning/nights';
 import type { LocalDate, NightWithIdeas } from '../../domain/planning/types';
 import { formatWeekSpan } from '../../domain/planning/weeks';
-import { useWeekTools } from '../../hooks/useWeekTools';
+import { useWeekTools } from '../../hooks/planning/useWeekTools';
 
 interface PastWeekCardProps {
   nights: NightWithIdeas[];

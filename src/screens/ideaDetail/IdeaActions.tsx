@@ -5,9 +5,9 @@ import ActionBar from '../../components/layout/ActionBar';
 import { getConfirmedItems } from '../../domain/confirmation/rows';
 import { EMPTY_SCAN_SESSION } from '../../domain/confirmation/types';
 import type { Idea } from '../../domain/ideas/types';
-import { useNightPicker } from '../../hooks/useNightPicker';
-import { useNights } from '../../hooks/useNights';
-import { usePlanMeal } from '../../hooks/usePlanMeal';
+import { useNightPicker } from '../../hooks/planning/useNightPicker';
+import { useNights } from '../../hooks/planning/useNights';
+import { usePlanMeal } from '../../hooks/planning/usePlanMeal';
 import { useToday } from '../../hooks/useToday';
 import { useStores } from '../../stores/StoresContext';
 

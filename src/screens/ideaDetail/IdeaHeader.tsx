@@ -7,8 +7,8 @@ import BackButton from '../../components/layout/BackButton';
 import { useScreenInsets } from '../../components/layout/useScreenInsets';
 import Typography from '../../components/Typography';
 import type { Idea } from '../../domain/ideas/types';
-import { useFavouriteActions } from '../../hooks/useFavouriteActions';
-import { useFavourites } from '../../hooks/useFavourites';
+import { useFavouriteActions } from '../../hooks/favourites/useFavouriteActions';
+import { useFavourites } from '../../hooks/favourites/useFavourites';
 
 interface IdeaHeaderProps {
   idea: Idea;

@@ -10,8 +10,8 @@ import {
   type CustomStyle,
   type IdeaFilters,
 } from '../../domain/ideas/types';
-import { useIsPro } from '../../hooks/useIsPro';
-import { useProGate } from '../../hooks/useProGate';
+import { useIsPro } from '../../hooks/billing/useIsPro';
+import { useProGate } from '../../hooks/billing/useProGate';
 
 /** The distance from the screen's edge at which the remembered style's chip starts. */
 const SELECTED_CHIP_OFFSET = 120;

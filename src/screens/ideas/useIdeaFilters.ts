@@ -4,9 +4,9 @@ import {
   type CustomStyle,
   type IdeaFilters,
 } from '../../domain/ideas/types';
-import { useCustomStyles } from '../../hooks/useCustomStyles';
-import { useIsPro } from '../../hooks/useIsPro';
-import { useSetting } from '../../hooks/useSetting';
+import { useCustomStyles } from '../../hooks/ideas/useCustomStyles';
+import { useIsPro } from '../../hooks/billing/useIsPro';
+import { useSetting } from '../../hooks/database/useSetting';
 import { useStores } from '../../stores/StoresContext';
 
 interface IdeaFiltersState {

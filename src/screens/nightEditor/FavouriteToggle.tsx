@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import IconButton from '../../components/IconButton';
 import { findFavourite } from '../../domain/planning/favourites';
 import type { Meal } from '../../domain/planning/types';
-import { useFavouriteActions } from '../../hooks/useFavouriteActions';
-import { useFavourites } from '../../hooks/useFavourites';
+import { useFavouriteActions } from '../../hooks/favourites/useFavouriteActions';
+import { useFavourites } from '../../hooks/favourites/useFavourites';
 
 export default function FavouriteToggle({
   meal,

@@ -10,7 +10,7 @@ import {
 } from '../../domain/planning/nightForm';
 import { mealNameSchema } from '../../domain/planning/nightSchema';
 import type { Meal } from '../../domain/planning/types';
-import { useFavourites } from '../../hooks/useFavourites';
+import { useFavourites } from '../../hooks/favourites/useFavourites';
 import FavouriteCarousel from './FavouriteCarousel';
 import FavouritePicker from './FavouritePicker';
 import FavouriteToggle from './FavouriteToggle';

@@ -4,7 +4,7 @@ import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
 import { useToast } from '../../components/toast/ToastContext';
 import { formatLongDate } from '../../domain/planning/localDate';
-import { useNights } from '../../hooks/useNights';
+import { useNights } from '../../hooks/planning/useNights';
 import type { StackRouteProps } from '../../navigation/routes';
 import NightForm from './NightForm';
 

@@ -22,9 +22,9 @@ import {
 } from '../../domain/planning/nightForm';
 import type { NightWithIdeas } from '../../domain/planning/types';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useNightActions } from '../../hooks/useNightActions';
+import { useNightActions } from '../../hooks/planning/useNightActions';
 import { useToday } from '../../hooks/useToday';
-import { useUpdateNights } from '../../hooks/useUpdateNights';
+import { useUpdateNights } from '../../hooks/planning/useUpdateNights';
 import MealFields from './MealFields';
 import NotesField from './NotesField';
 import StatusCard from './StatusCard';

@@ -7,7 +7,7 @@ import Typography from '../../components/Typography';
 import { formatIdeaSummary } from '../../domain/planning/nightDetail';
 import { getLinkedIdea } from '../../domain/planning/nightForm';
 import type { Meal } from '../../domain/planning/types';
-import { useOpenSteps } from '../../hooks/useOpenSteps';
+import { useOpenSteps } from '../../hooks/ideas/useOpenSteps';
 
 interface StepsLinkProps {
   label: string;

@@ -3,9 +3,9 @@ import { useDatabase } from '../../database/DatabaseContext';
 import { listRecentMeals } from '../../database/historyRepository';
 import type { Meal } from '../../domain/planning/types';
 import { findWeekStartDate } from '../../domain/planning/weeks';
-import { QUERY_SCOPES } from '../../hooks/queryScopes';
-import { useIsPro } from '../../hooks/useIsPro';
-import { useSetting } from '../../hooks/useSetting';
+import { QUERY_SCOPES } from '../../hooks/database/queryScopes';
+import { useIsPro } from '../../hooks/billing/useIsPro';
+import { useSetting } from '../../hooks/database/useSetting';
 import { useToday } from '../../hooks/useToday';
 
 const MIN_DATE = '0000-01-01';

@@ -7,7 +7,7 @@ import IconButton from '../../components/IconButton';
 import { useScreenInsets } from '../../components/layout/useScreenInsets';
 import { useToast } from '../../components/toast/ToastContext';
 import Typography from '../../components/Typography';
-import { useIsPro } from '../../hooks/useIsPro';
+import { useIsPro } from '../../hooks/billing/useIsPro';
 import type { StackRouteProps } from '../../navigation/routes';
 import BenefitList from './BenefitList';
 import CheckoutCard from './CheckoutCard';

@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { StoreEntitlement } from '../../domain/billing/types';
-import { QUERY_SCOPES } from '../../hooks/queryScopes';
-import { useEntitlement } from '../../hooks/useEntitlement';
-import { useEntitlementCheck } from '../../hooks/useEntitlementCheck';
+import { QUERY_SCOPES } from '../../hooks/database/queryScopes';
+import { useEntitlement } from '../../hooks/billing/useEntitlement';
+import { useEntitlementCheck } from '../../hooks/billing/useEntitlementCheck';
 import { applyTimeout } from '../../services/applyTimeout';
 import {
   BillingError,

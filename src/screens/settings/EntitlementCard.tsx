@@ -8,7 +8,7 @@ import {
   getSubscriptionStatus,
   type SubscriptionStatus,
 } from '../../domain/billing/entitlement';
-import { useEntitlement } from '../../hooks/useEntitlement';
+import { useEntitlement } from '../../hooks/billing/useEntitlement';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../services/ServicesContext';
 import ThemeScope from '../../theme/ThemeScope';

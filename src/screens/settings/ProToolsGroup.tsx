@@ -5,8 +5,8 @@ import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 import ListGroup from '../../components/ListGroup';
 import ProBadge from '../../components/ProBadge';
-import { useIsPro } from '../../hooks/useIsPro';
-import { useProGate } from '../../hooks/useProGate';
+import { useIsPro } from '../../hooks/billing/useIsPro';
+import { useProGate } from '../../hooks/billing/useProGate';
 import LinkRow from './LinkRow';
 
 export default function ProToolsGroup(): ReactElement {

@@ -5,7 +5,7 @@ import QueryBoundary from '../../components/QueryBoundary';
 import Typography from '../../components/Typography';
 import { getWidgetContent } from '../../domain/planning/widgetSnapshot';
 import { useToday } from '../../hooks/useToday';
-import { useWidgetSnapshot } from '../../hooks/useWidgetSnapshot';
+import { useWidgetSnapshot } from '../../hooks/widget/useWidgetSnapshot';
 import { useServices } from '../../services/ServicesContext';
 import { SETUP_GUIDES } from './setupGuides';
 import SetupSteps from './SetupSteps';

@@ -2,7 +2,7 @@ import { readTables } from '../../database/allTables';
 import { useDatabase } from '../../database/DatabaseContext';
 import { serializeBackup } from '../../domain/exports/backup/serializeBackup';
 import { toLocalDate } from '../../domain/planning/localDate';
-import { useFileExport } from '../../hooks/useFileExport';
+import { useFileExport } from '../../hooks/exports/useFileExport';
 import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../../stores/StoresContext';
 

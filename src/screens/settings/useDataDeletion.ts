@@ -3,7 +3,7 @@ import { useToast } from '../../components/toast/ToastContext';
 import { clearTables, vacuumDatabase } from '../../database/allTables';
 import { useDatabase } from '../../database/DatabaseContext';
 import { EMPTY_WIDGET_SNAPSHOT } from '../../domain/planning/widgetSnapshot';
-import { useEntitlementCheck } from '../../hooks/useEntitlementCheck';
+import { useEntitlementCheck } from '../../hooks/billing/useEntitlementCheck';
 import { useServices } from '../../services/ServicesContext';
 import { clearStores } from '../../stores/createStores';
 import { useStores } from '../../stores/StoresContext';

@@ -4,7 +4,7 @@ import Button from '../../components/Button';
 import Typography from '../../components/Typography';
 import type { LocalDate } from '../../domain/planning/types';
 import { formatWeekSpan } from '../../domain/planning/weeks';
-import { useWeekPicker } from '../../hooks/useWeekPicker';
+import { useWeekPicker } from '../../hooks/planning/useWeekPicker';
 
 interface TargetWeekRowProps {
   weekStartDate: LocalDate;

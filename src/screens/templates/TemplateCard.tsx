@@ -12,8 +12,8 @@ import {
   type TemplateWithIdeas,
   WEEKDAY_NAMES,
 } from '../../domain/planning/templates';
-import { useSetting } from '../../hooks/useSetting';
-import { useTemplateActions } from '../../hooks/useTemplateActions';
+import { useSetting } from '../../hooks/database/useSetting';
+import { useTemplateActions } from '../../hooks/planning/useTemplateActions';
 
 interface TemplateCardProps extends TemplateWithIdeas {
   onApply: PressHandler;

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import Button from '../../components/Button';
 import Typography from '../../components/Typography';
 import type { NightWithIdeas } from '../../domain/planning/types';
-import { useNightActions } from '../../hooks/useNightActions';
-import { useOpenSteps } from '../../hooks/useOpenSteps';
+import { useNightActions } from '../../hooks/planning/useNightActions';
+import { useOpenSteps } from '../../hooks/ideas/useOpenSteps';
 
 export default function BackupRow({
   night,

@@ -21,8 +21,8 @@ import {
 } from '../../domain/planning/nightDetail';
 import { getNightTitle, STATUS_MESSAGES } from '../../domain/planning/nights';
 import type { NightInContext } from '../../domain/planning/types';
-import { useNightMenu } from '../../hooks/useNightMenu';
-import { useOpenSteps } from '../../hooks/useOpenSteps';
+import { useNightMenu } from '../../hooks/planning/useNightMenu';
+import { useOpenSteps } from '../../hooks/ideas/useOpenSteps';
 import BackupRow from './BackupRow';
 
 function formatOverline({ status, idea }: NightInContext): string {

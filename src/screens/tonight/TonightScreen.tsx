@@ -3,7 +3,7 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import TabScreenLayout from '../../components/layout/TabScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
 import { formatLongDate } from '../../domain/planning/localDate';
-import { useNightsInContext } from '../../hooks/useNights';
+import { useNightsInContext } from '../../hooks/planning/useNights';
 import { useToday } from '../../hooks/useToday';
 import TomorrowCard from './TomorrowCard';
 import TonightPlan from './TonightPlan';

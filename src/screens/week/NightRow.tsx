@@ -11,7 +11,7 @@ import {
 } from '../../domain/planning/localDate';
 import { formatNightDetail } from '../../domain/planning/nightDetail';
 import type { LocalDate, NightInContext } from '../../domain/planning/types';
-import { useNightMenu } from '../../hooks/useNightMenu';
+import { useNightMenu } from '../../hooks/planning/useNightMenu';
 import EmptyNightButton from './EmptyNightButton';
 
 interface NightRowProps extends Pick<ViewProps, 'onLayout'> {

@@ -16,11 +16,11 @@ import {
   formatRelativeWeek,
   formatWeekSpan,
 } from '../../domain/planning/weeks';
-import { useNightsInContext } from '../../hooks/useNights';
-import { useProGate } from '../../hooks/useProGate';
-import { useSetting } from '../../hooks/useSetting';
+import { useNightsInContext } from '../../hooks/planning/useNights';
+import { useProGate } from '../../hooks/billing/useProGate';
+import { useSetting } from '../../hooks/database/useSetting';
 import { useToday } from '../../hooks/useToday';
-import { useWeekPicker } from '../../hooks/useWeekPicker';
+import { useWeekPicker } from '../../hooks/planning/useWeekPicker';
 import type { TabRouteProps } from '../../navigation/routes';
 import NightList from './NightList';
 import { useScrollToToday } from './useScrollToToday';

@@ -15,9 +15,9 @@ import {
 } from '../../components/sheet/useMenuSheet';
 import type { LocalDate } from '../../domain/planning/types';
 import { formatWeekSpan } from '../../domain/planning/weeks';
-import { useProGate } from '../../hooks/useProGate';
-import { useWeekExport } from '../../hooks/useWeekExport';
-import { useWeekTools } from '../../hooks/useWeekTools';
+import { useProGate } from '../../hooks/billing/useProGate';
+import { useWeekExport } from '../../hooks/exports/useWeekExport';
+import { useWeekTools } from '../../hooks/planning/useWeekTools';
 
 /** Returns a function that opens the menu of the week that starts on `weekStartDate`. */
 export function useWeekMenu(weekStartDate: LocalDate): () => Promise<void> {

@@ -1,0 +1,35 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useToast } from '../../components/toast/ToastContext';
+import type { DatabaseTask } from '../../database/Database';
+import { useDatabase } from '../../database/DatabaseContext';
+import type { QueryScope } from './queryScopes';
+
+/** Resolves with whether the transaction was committed. */
+type WriteDatabase = (task: DatabaseTask<void>) => Promise<boolean>;
+
+/** Returns a function that runs a transaction, then reloads the queries of `scope` or reports the failure. */
+export function useDatabaseWrite(scope: QueryScope): WriteDatabase {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+
+  return useCallback(
+    async task => {
+      try {
+        await database.runTransaction(task);
+      } catch {
+        showToast({
+          kind: 'error',
+          message: 'We couldn’t save that',
+          detail:
+            'Nothing has been lost. Check your phone has free space, then try again.',
+        });
+        return false;
+      }
+      await queryClient.invalidateQueries({ queryKey: [scope] });
+      return true;
+    },
+    [database, queryClient, scope, showToast],
+  );
+}

@@ -1,0 +1,56 @@
+import { useCallback } from 'react';
+import { useToast } from '../../components/toast/ToastContext';
+import { saveIdea } from '../../database/ideaRepository';
+import { getNights, saveNights } from '../../database/nightRepository';
+import type { Idea } from '../../domain/ideas/types';
+import type { Night } from '../../domain/planning/types';
+import { QUERY_SCOPES } from '../database/queryScopes';
+import { useDatabaseWrite } from '../database/useDatabaseWrite';
+import { useUndoAction } from '../useUndoAction';
+
+interface NightsUpdate {
+  nights: Night[];
+  /** An idea that `nights` refers to and that may not be stored yet. */
+  idea?: Idea | null;
+  /** The toast's text. */
+  message: string;
+  detail?: string;
+}
+
+/** Resolves with whether the update was saved. */
+type UpdateNights = (update: NightsUpdate) => Promise<boolean>;
+
+/** Returns the function through which every plan change is saved: one transaction, then a toast with Undo. */
+export function useUpdateNights(): UpdateNights {
+  const writeDatabase = useDatabaseWrite(QUERY_SCOPES.nights);
+  const createUndoAction = useUndoAction(QUERY_SCOPES.nights);
+  const showToast = useToast();
+
+  return useCallback(
+    async ({ nights, idea, message, detail }) => {
+      let previousNights: Night[] = [];
+      const isSaved = await writeDatabase(async connection => {
+        previousNights = await getNights(
+          connection,
+          nights.map(night => night.date),
+        );
+        if (idea) {
+          await saveIdea(connection, idea);
+        }
+        await saveNights(connection, nights);
+      });
+
+      if (isSaved) {
+        showToast({
+          message,
+          detail,
+          action: createUndoAction(connection =>
+            saveNights(connection, previousNights),
+          ),
+        });
+      }
+      return isSaved;
+    },
+    [createUndoAction, showToast, writeDatabase],
+  );
+}
