@@ -186,6 +186,18 @@ describe('texture', () => {
     ).toContain('Fry the beef mince for');
   });
 
+  it('swaps the shelves after raw chicken joins three trays', () => {
+    expect(getSteps('20 chicken, 2 onions', 'traybake')).toMatch(
+      /Add the chicken.+swapping shelves/,
+    );
+  });
+
+  it('drains pasta before it waits for its sauce', () => {
+    expect(
+      getSteps('2 raw spaghetti, 4 bacon, 2 courgettes', 'tossed_pasta'),
+    ).toContain('then drain');
+  });
+
   it('crushes beans that go on toast', () => {
     expect(getSteps('1 kidney beans, 3 bread', 'loaded_toast')).toContain(
       'crush the kidney beans',

@@ -68,21 +68,23 @@ export const BOIL_DRY_SIDE: Action[] = [
   STEEP_COUSCOUS,
 ];
 
-/** As `BOIL_DRY_FOODS`, but undrained, for `TOSS_WET_PASTA`. */
+/** As `BOIL_DRY_FOODS`, but leaves the foods wet for `TOSS_WET_PASTA`. */
 export const BOIL_PASTA: Action = {
   ...BOIL_STARCHES,
-  text: 'Boil {foods} in {water} for {minutes}[, until {done}].',
-  laterText: 'Add {foods} and boil for {minutes}[, until {done}].',
+  text: 'Boil {foods} in {water} for {minutes}[, until {done}, then drain lightly].',
+  laterText:
+    'Add {foods} and boil for {minutes}[, until {done}, then drain lightly].',
   overlap: {
     startText:
-      'While you cook the rest, boil {foods} in {water}[ until {done}].',
-    finishText: 'Give {foods} {minutes} more, until tender.',
+      'While you cook the rest, boil {foods} in {water}[ until {done}, then drain lightly].',
+    finishText:
+      'Give {foods} {minutes} more, until tender, then drain lightly.',
   },
 };
 
 /** The water that clings to the pasta makes its sauce. */
 export const TOSS_WET_PASTA: Action = {
   foods: filterByState(combineSelectors(PASTA, NOODLES, DRY_LENTILS), 'raw'),
-  text: 'Scoop in {foods}, still wet, and toss for {minutes}, until glossy and piping hot.',
+  text: 'Add {foods}, still wet, and toss for {minutes}, until glossy and piping hot.',
   heat: { method: 'pan_fry', minMinutes: 2 },
 };

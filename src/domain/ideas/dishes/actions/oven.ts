@@ -65,7 +65,7 @@ export const ROAST: Action = {
   otherFoods: OVEN_FOODS,
   text: 'Coat {foods} in the oil and roast on {trays} for {minutes}[, {swap}][, until {done}].',
   laterText:
-    'Add {foods}, turn in the oil and roast for {minutes} more[, until {done}].',
+    'Add {foods}, turn in the oil and roast for {minutes} more[, {swap}][, until {done}].',
   heat: {
     method: 'bake',
     minMinutes: 12,

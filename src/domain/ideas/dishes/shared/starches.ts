@@ -229,7 +229,7 @@ export const STARCH_DISHES: Dish[] = [
       FOLD_IN_DELICATES,
       {
         ...tossThrough(PASTA),
-        text: 'Scoop in {foods}, still wet, and stir hard for {minutes}, until creamy and piping hot.',
+        text: 'Add {foods}, still wet, and stir hard for {minutes}, until creamy and piping hot.',
       },
       ENRICH,
       TOP_WITH_CHEESE,

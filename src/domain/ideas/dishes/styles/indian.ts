@@ -21,6 +21,7 @@ import {
 } from '../actions/hob';
 import {
   FINISH_IN_OVEN,
+  HEAT_OVEN,
   MIX_SEASONED_OIL,
   ROAST,
   TRAYBAKE_BODY,
@@ -380,7 +381,7 @@ export const INDIAN_DISHES: Dish[] = [
     titles: ['Tikka-style <base> traybake[ with {extras}]'],
     requires: [{ foods: TIKKA_FOODS }, TRAYBAKE_BODY],
     maxGrams: 6000,
-    preheatText: 'Heat the oven to 240°C (220°C fan).',
+    preheatText: HEAT_OVEN,
     excludes: CURED_MEATS,
     actions: [
       {
