@@ -54,7 +54,11 @@ const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
   [
     'incompatible',
     selectGroups('stir_fry_sauce'),
-    combineSelectors(CHEESES, selectGroups('cold_sauce')),
+    combineSelectors(
+      CHEESES,
+      selectGroups('cold_sauce'),
+      selectFoods('pesto', 'red_pesto', 'veggie_pesto'),
+    ),
   ],
   [
     'incompatible',

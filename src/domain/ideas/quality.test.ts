@@ -198,6 +198,12 @@ describe('texture', () => {
     ).toContain('then drain');
   });
 
+  it('offers no rösti of sweet potato alone', () => {
+    expect(listDishKeys('2 sweet potatoes, 2 salmon', 'italian')).not.toContain(
+      'rosti',
+    );
+  });
+
   it('crushes beans that go on toast', () => {
     expect(getSteps('1 kidney beans, 3 bread', 'loaded_toast')).toContain(
       'crush the kidney beans',

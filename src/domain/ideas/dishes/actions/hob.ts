@@ -160,7 +160,7 @@ export function rewordSeasoning(text: string): Action {
 }
 
 export const SEASON_WITH_HALF_SALT = rewordSeasoning(
-  'Stir in {foods+seasoning} with half of the {salt} for {minutes}.',
+  'Stir in {foods+seasoning} with half of the {salt} and fry for {minutes}.',
 );
 
 export const CRUSH_BEANS: Action = {

@@ -57,6 +57,8 @@ export const MIX_SEASONED_OIL: Action = {
     selectGroups('stir_fry_sauce', 'sweetener'),
   ),
   text: 'Mix {oil} with {foods+seasoning+salt}.',
+  // Chopped garlic burns in dry heat.
+  cuts: [[selectFoods('garlic'), { verb: 'lightly crush' }]],
   isRequired: true,
   startsStep: true,
 };

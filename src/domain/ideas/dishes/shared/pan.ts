@@ -1,6 +1,5 @@
 import {
   combineSelectors,
-  filterByState,
   selectCooked,
   selectFoods,
   selectGroups,
@@ -107,7 +106,7 @@ const BOILED_VEGETABLES = selectRaw(
   'lentil',
 );
 const BLANCHED_VEGETABLES = combineSelectors(
-  filterByState(selectFoods('kale', 'spring_greens', 'carrot'), 'raw'),
+  selectFoods('kale', 'spring_greens', 'carrot'),
   selectRaw('floret', 'cabbage', 'pod', 'pea', 'potato'),
 );
 const SIZZLED_TOPPINGS = combineSelectors(
@@ -473,7 +472,7 @@ export const PAN_DISHES: Dish[] = [
       HEAT_PAN,
       {
         foods: RAW_MINCE,
-        text: 'Fry the patties for {minutes}, turning once, until {foods} is browned and cooked through. Keep warm.',
+        text: 'Fry the patties for {minutes}, turning once, until browned and cooked through. Keep warm.',
         heat: { method: 'pan_fry', isSeparate: true },
       },
       {
@@ -550,7 +549,7 @@ export const PAN_DISHES: Dish[] = [
       FOLD_IN_DELICATES,
       {
         mentions: BOILED_VEGETABLES,
-        text: 'Empty the frying pan on to a warm plate. Fry {foods} in its juices with the rest of the seasoned salt for {minutes}, then plate up.',
+        text: 'Lift out and keep warm. Fry {foods} in the pan juices with the rest of the seasoned salt for {minutes}, then plate up.',
         heat: { method: 'pan_fry', minMinutes: 2 },
         startsStep: true,
       },
@@ -704,7 +703,7 @@ export const PAN_DISHES: Dish[] = [
       { foods: SIZZLED_TOPPINGS },
     ],
     maxGrams: 1600,
-    excludes: FISH,
+    excludes: combineSelectors(FISH, selectCooked('root')),
     actions: [
       { ...BOIL, foods: BLANCHED_VEGETABLES, overlap: OVERLAPPED_BOILING },
       HEAT_PAN,
@@ -815,7 +814,7 @@ export const PAN_DISHES: Dish[] = [
       {
         text: 'Toss with the rest of the seasoned salt for {minutes}, then add to the platter.',
         emptyPanText:
-          'Warm the rest of the seasoned salt in the pan juices for {minutes} and spoon them over the platter.',
+          'Warm the rest of the seasoned salt in the pan juices for {minutes} and drizzle over the platter.',
         heat: { method: 'pan_fry' },
       },
       TOP_WITH_CHEESE,

@@ -276,7 +276,7 @@ export const SOUP_DISHES: Dish[] = [
         ),
       },
       {
-        text: 'Blend until smooth and thin to taste.',
+        text: 'Blend until smooth, then loosen to taste.',
         startsStep: true,
       },
       { ...ENRICH, text: 'Stir in {foods}.' },

@@ -473,12 +473,10 @@ export const STARCH_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'patties',
     titles: ['<base> rösti with {extras}', 'Crisp <base> rösti'],
-    // Sweet potato has too little starch to hold together alone.
     requires: [
-      {
-        foods: subtractSelector(RAW_POTATOES, selectFoods('sweet_potato')),
-        minShare: 0.35,
-      },
+      { foods: RAW_POTATOES, minShare: 0.35 },
+      // Sweet potato has too little starch to hold together alone.
+      { foods: selectFoods('sweet_potato'), minCount: 0, maxShare: 0.3 },
     ],
     maxGrams: 1300,
     fallbackFor: ['patties'],
