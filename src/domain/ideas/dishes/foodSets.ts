@@ -354,3 +354,14 @@ export const HOT_SIDES = combineSelectors(
   MASH,
   selectGroups('sauced_bean'),
 );
+
+export const SEARED_FOODS = combineSelectors(
+  RAW_MEAT,
+  RAW_FISH,
+  selectRaw('patty', 'offal', 'tofu'),
+);
+export const PLATED_PROTEINS = combineSelectors(
+  SEARED_FOODS,
+  selectRaw('shellfish', 'sausage', 'meat_substitute'),
+  selectFoods('gammon'),
+);

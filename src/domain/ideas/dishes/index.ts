@@ -1,12 +1,14 @@
 import type { BuiltInStyle } from '../types';
 import { BREAD_DISHES } from './shared/breads';
 import { EGG_DISHES } from './shared/eggs';
+import { FALLBACK_DISHES } from './shared/fallbacks';
 import { LEFTOVER_DISHES } from './shared/leftovers';
 import { OVEN_DISHES } from './shared/oven';
 import { PAN_DISHES } from './shared/pan';
 import { SALAD_DISHES } from './shared/salads';
 import { SOUP_DISHES } from './shared/soups';
 import { STARCH_DISHES } from './shared/starches';
+import { VEGETABLE_DISHES } from './shared/vegetables';
 import { BRITISH_DISHES } from './styles/british';
 import { CHINESE_DISHES } from './styles/chinese';
 import { INDIAN_DISHES } from './styles/indian';
@@ -33,6 +35,8 @@ export const SHARED_DISHES: Dish[] = [
   ...BREAD_DISHES,
   ...OVEN_DISHES,
   ...PAN_DISHES,
+  ...VEGETABLE_DISHES,
+  ...FALLBACK_DISHES,
   ...SALAD_DISHES,
   ...SOUP_DISHES,
 ];

@@ -55,6 +55,13 @@ export const FRY: Action = {
 
 export const FRY_FINELY_CUT: Action = { ...FRY, cuts: FINE_CUTS };
 
+/** Follows an action that has lifted its foods out of the pan. */
+export const FRY_IN_SAME_PAN: Action = {
+  ...FRY,
+  emptyPanText: 'In the same pan, fry {foods} for {minutes}[, until {done}].',
+  startsStep: true,
+};
+
 export const FRY_WITH_POTATOES: Action = {
   ...FRY,
   otherFoods: combineSelectors(FRIED_FOODS, POTATOES),

@@ -108,6 +108,16 @@ export const SERVE_WITH_BREAD: Action[] = [
   SERVE_COLD_SIDES,
 ];
 
+/** As `SERVE_WITH_BREAD`, and heats `hotSideFoods` as a side. */
+export function serveWithSides(hotSideFoods: Selector): Action[] {
+  return [
+    ...GARNISH,
+    ...serveHotSide(hotSideFoods),
+    ...SERVE_BREAD,
+    SERVE_COLD_SIDES,
+  ];
+}
+
 export const MELT_CHEESE: Action[] = [
   {
     otherFoods: MELTING_CHEESES,

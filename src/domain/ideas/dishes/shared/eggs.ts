@@ -26,12 +26,11 @@ import {
   WHISK_DRESSING,
 } from '../actions/salad';
 import {
-  GARNISH,
   MELT_CHEESE,
   SERVE_BREAD,
-  SERVE_COLD_SIDES,
   SERVE_WITH_BREAD,
   serveHotSide,
+  serveWithSides,
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
@@ -161,10 +160,7 @@ export const EGG_DISHES: Dish[] = [
       tossThrough(DRY_LENTILS),
       COOK_EGGS_IN_HOLLOWS,
       TOP_WITH_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(combineSelectors(GRAINS, selectGroups('sauced_bean'))),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
+      ...serveWithSides(combineSelectors(GRAINS, selectGroups('sauced_bean'))),
     ],
   },
 ];

@@ -26,13 +26,13 @@ import { HEAT_POT } from '../actions/pot';
 import { COLD_VEGETABLES, SALAD_BASES, TOP_SALAD } from '../actions/salad';
 import { POACH_EGGS_IN_SAUCE } from '../actions/sauces';
 import {
-  GARNISH,
   MELT_CHEESE,
   SERVE,
   SERVE_BREAD,
   SERVE_COLD_SIDES,
   SERVE_WITH_BREAD,
   serveHotSide,
+  serveWithSides,
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
@@ -186,10 +186,7 @@ export const LEFTOVER_DISHES: Dish[] = [
       ...REHEAT_SAUCY_DISH,
       ENRICH,
       TOP_WITH_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(combineSelectors(STARCHES, MASH)),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
+      ...serveWithSides(combineSelectors(STARCHES, MASH)),
     ],
   },
   {
@@ -205,10 +202,7 @@ export const LEFTOVER_DISHES: Dish[] = [
       ...REHEAT_SAUCY_DISH,
       POACH_EGGS_IN_SAUCE,
       TOP_WITH_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(GRAINS),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
+      ...serveWithSides(GRAINS),
     ],
   },
   {

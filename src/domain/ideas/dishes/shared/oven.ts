@@ -33,6 +33,7 @@ import {
   SERVE_COLD_SIDES,
   SERVE_WITH_BREAD,
   serveHotSide,
+  serveWithSides,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
 import { OVEN_CUTS, WHOLE_CHOPS } from '../cuts';
@@ -173,10 +174,7 @@ export const OVEN_DISHES: Dish[] = [
       },
 
       TOP_WITH_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(HOT_SIDES),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
+      ...serveWithSides(HOT_SIDES),
     ],
   },
   {

@@ -1,10 +1,8 @@
 import {
   combineSelectors,
-  selectCooked,
   selectFoods,
   selectGroups,
   selectRaw,
-  subtractSelector,
 } from '../../selectors';
 import { BOIL, BOIL_DRY_FOODS, OVERLAPPED_BOILING } from '../actions/boiling';
 import {
@@ -14,6 +12,7 @@ import {
   FOLD_IN_DELICATES,
   FRY,
   FRY_FINELY_CUT,
+  FRY_IN_SAME_PAN,
   GLAZE,
   HEAT_PAN,
   HEAT_WOK,
@@ -27,7 +26,6 @@ import {
 } from '../actions/hob';
 import { HEAT_POT } from '../actions/pot';
 import {
-  ADD_READY_SAUCE,
   ADD_SAUCE_BASE,
   BROWN_FOR_STEWING,
   POACH_EGGS_IN_SAUCE,
@@ -37,18 +35,15 @@ import {
 import {
   GARNISH,
   MELT_CHEESE,
-  SERVE_BREAD,
   SERVE_COLD_SIDES,
   SERVE_WITH_BREAD,
   serveHotSide,
+  serveWithSides,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
-import { PAN_CUTS, WHOLE_CHOPS } from '../cuts';
+import { WHOLE_CHOPS } from '../cuts';
 import {
   CHIPS,
-  COLD_CUTS,
-  COOKED_FISH,
-  COOKED_MEAT,
   COOKED_POTATOES,
   COOKED_VEGETABLES,
   COOKING_CREAMS,
@@ -63,10 +58,7 @@ import {
   MASH,
   MEAT_ALTERNATIVES,
   NOODLES,
-  PAN_FOODS_AND_POTATOES,
-  PASTA,
-  POTATOES,
-  PROTEINS,
+  PLATED_PROTEINS,
   PULSES,
   QUICK_VEGETABLES,
   RAW_FISH,
@@ -74,26 +66,15 @@ import {
   RAW_MINCE,
   RAW_POTATOES,
   ROOTS,
-  SEAFOOD,
+  SEARED_FOODS,
   SHELLFISH,
   STARCHES,
   TOMATO_BASES,
   VEGETABLES,
-  WOK_FOODS,
   WOK_VEGETABLES,
 } from '../foodSets';
-import type { Action, Dish } from '../types';
+import type { Dish } from '../types';
 
-const SEARED_FOODS = combineSelectors(
-  RAW_MEAT,
-  RAW_FISH,
-  selectRaw('patty', 'offal', 'tofu'),
-);
-const PLATED_PROTEINS = combineSelectors(
-  SEARED_FOODS,
-  selectRaw('shellfish', 'sausage', 'meat_substitute'),
-  selectFoods('gammon'),
-);
 const BOILED_VEGETABLES = selectRaw(
   'potato',
   'root',
@@ -104,26 +85,6 @@ const BOILED_VEGETABLES = selectRaw(
   'pea',
   'sweetcorn',
   'lentil',
-);
-const BLANCHED_VEGETABLES = combineSelectors(
-  selectFoods('kale', 'spring_greens', 'carrot'),
-  selectRaw('floret', 'cabbage', 'pod', 'pea', 'potato'),
-);
-const SIZZLED_TOPPINGS = combineSelectors(
-  CURED_MEATS,
-  COOKED_MEAT,
-  SHELLFISH,
-  PULSES,
-  RAW_MINCE,
-  selectGroups('mushroom', 'onion', 'tomato', 'pepper', 'sweetcorn'),
-);
-const CRISPED_TOPPINGS = combineSelectors(
-  COOKED_MEAT,
-  selectGroups('frying_cheese', 'tofu', 'bacon', 'cured_meat', 'mince'),
-);
-const SMOTHERED_VEGETABLES = combineSelectors(
-  selectFoods('leek', 'fennel'),
-  selectRaw('cabbage', 'pepper', 'soft_vegetable'),
 );
 const BRAISED_FOODS = combineSelectors(
   RAW_MEAT,
@@ -147,36 +108,6 @@ const BRAISED_FOODS = combineSelectors(
     'stalk',
   ),
 );
-const UNSALTED_PROTEINS = subtractSelector(
-  PROTEINS,
-  combineSelectors(CURED_MEATS, selectGroups('frying_cheese')),
-);
-const SAUTEED_FOODS = combineSelectors(
-  PAN_FOODS_AND_POTATOES,
-  selectRaw('patty', 'offal'),
-);
-
-const SAUTE: Action[] = [
-  SEASON_RAW_PROTEIN,
-  ...BOIL_DRY_FOODS,
-  HEAT_PAN,
-  {
-    ...FRY,
-    otherFoods: SAUTEED_FOODS,
-  },
-  SEASON,
-  ADD_READY_SAUCE,
-  FOLD_IN_DELICATES,
-  tossThrough(combineSelectors(PASTA, NOODLES, DRY_LENTILS)),
-  GLAZE,
-  ENRICH,
-  COOK_EGGS_IN_HOLLOWS,
-  ...MELT_CHEESE,
-  ...GARNISH,
-  ...serveHotSide(HOT_SIDES),
-  ...SERVE_BREAD,
-  SERVE_COLD_SIDES,
-];
 
 /** Dishes from a frying pan or wok. */
 export const PAN_DISHES: Dish[] = [
@@ -285,7 +216,7 @@ export const PAN_DISHES: Dish[] = [
         cuts: [[RAW_FISH, null], WHOLE_CHOPS],
       },
       {
-        ...FRY,
+        ...FRY_IN_SAME_PAN,
         otherFoods: combineSelectors(
           QUICK_VEGETABLES,
           COOKED_VEGETABLES,
@@ -295,9 +226,6 @@ export const PAN_DISHES: Dish[] = [
           CURED_MEATS,
           selectFoods('carrot'),
         ),
-        emptyPanText:
-          'In the same pan, fry {foods} for {minutes}[, until {done}].',
-        startsStep: true,
       },
       { ...SEASON, startsStep: false },
       {
@@ -343,10 +271,7 @@ export const PAN_DISHES: Dish[] = [
       POACH_EGGS_IN_SAUCE,
       { ...ENRICH, text: 'Off the heat, spoon over {foods}.' },
       ...MELT_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(combineSelectors(GRAINS, MASH)),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
+      ...serveWithSides(combineSelectors(GRAINS, MASH)),
     ],
   },
   {
@@ -367,10 +292,7 @@ export const PAN_DISHES: Dish[] = [
       SEASON,
       ...STEW_IN_SAUCE,
       TOP_WITH_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(combineSelectors(STARCHES, MASH)),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
+      ...serveWithSides(combineSelectors(STARCHES, MASH)),
     ],
   },
   {
@@ -444,10 +366,7 @@ export const PAN_DISHES: Dish[] = [
         heat: { method: 'pan_fry', minMinutes: 2 },
       },
       ...MELT_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(combineSelectors(GRAINS, MASH)),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
+      ...serveWithSides(combineSelectors(GRAINS, MASH)),
     ],
   },
   {
@@ -476,16 +395,13 @@ export const PAN_DISHES: Dish[] = [
         heat: { method: 'pan_fry', isSeparate: true },
       },
       {
-        ...FRY,
+        ...FRY_IN_SAME_PAN,
         otherFoods: combineSelectors(
           VEGETABLES,
           PULSES,
           COOKED_POTATOES,
           selectGroups('bacon', 'frying_cheese'),
         ),
-        emptyPanText:
-          'In the same pan, fry {foods} for {minutes}[, until {done}].',
-        startsStep: true,
       },
       COOK_EGGS_IN_HOLLOWS,
       {
@@ -493,10 +409,7 @@ export const PAN_DISHES: Dish[] = [
         emptyPanText: 'Spoon the pan juices over.',
       },
       TOP_WITH_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(HOT_SIDES),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
+      ...serveWithSides(HOT_SIDES),
     ],
   },
   {
@@ -586,267 +499,5 @@ export const PAN_DISHES: Dish[] = [
       ...serveHotSide(GRAINS),
       SERVE_COLD_SIDES,
     ],
-  },
-  {
-    key: 'smothered_vegetables',
-    family: 'one_pan',
-    method: 'pan_fry',
-    presentation: 'stew',
-    titles: ['Melting {bases}[ with {extras}]'],
-    requires: [{ foods: SMOTHERED_VEGETABLES, minShare: 0.25 }],
-    maxGrams: 1800,
-    homeStyles: ['italian', 'british', 'mediterranean'],
-    excludes: combineSelectors(
-      selectRaw('bacon'),
-      selectGroups('avocado', 'sauced_bean', 'oily_fish'),
-    ),
-    actions: [
-      ...BOIL_DRY_FOODS,
-      {
-        ...HEAT_PAN,
-        text: 'Warm {oil+foods} in a heavy, lidded pan on medium-low.',
-      },
-      {
-        otherFoods: FLAVOURINGS,
-        text: 'Stir in {foods+seasoning+salt}.',
-        isRequired: true,
-      },
-      {
-        ...FRY,
-        otherFoods: combineSelectors(
-          VEGETABLES,
-          PULSES,
-          COOKED_MEAT,
-          COOKED_FISH,
-          selectGroups('potato', 'bacon', 'cured_meat'),
-        ),
-        emptyPanText:
-          'Add {foods}, cover and sweat for {minutes}, stirring now and then[, until {done}].',
-        heat: {
-          method: 'pan_fry',
-          minMinutes: 15,
-          addedMinutes: 4,
-          optionalMinutes: 3,
-        },
-      },
-      tossThrough(DRY_LENTILS),
-      ENRICH,
-      ...MELT_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(HOT_SIDES),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
-    ],
-  },
-  {
-    key: 'crispy_topping',
-    method: 'pan_fry',
-    presentation: 'bowl',
-    titles: ['Crispy {base} with [{style} ]{hotFood}[ and {extra}]'],
-    requires: [
-      { foods: CRISPED_TOPPINGS, maxCount: 1 },
-      {
-        foods: combineSelectors(VEGETABLES, POTATOES, PULSES, DRY_LENTILS),
-        minShare: 0.4,
-      },
-      { foods: combineSelectors(VEGETABLES, DRY_LENTILS) },
-    ],
-    maxGrams: 1100,
-    actions: [
-      ...BOIL_DRY_FOODS,
-      HEAT_PAN,
-      {
-        foods: CRISPED_TOPPINGS,
-        text: 'Fry {foods} for {minutes}, turning once or twice, until crisp at the edges and {done}. Keep warm.',
-        heat: { method: 'pan_fry', minMinutes: 4, isSeparate: true },
-        cuts: PAN_CUTS,
-      },
-      {
-        ...FRY,
-        otherFoods: combineSelectors(
-          ROOTS,
-          QUICK_VEGETABLES,
-          COOKED_VEGETABLES,
-          COOKED_POTATOES,
-          PULSES,
-        ),
-        emptyPanText:
-          'In the same pan, fry {foods} for {minutes}[, until {done}].',
-        startsStep: true,
-      },
-      { ...SEASON, startsStep: false },
-      FOLD_IN_DELICATES,
-      tossThrough(DRY_LENTILS),
-      {
-        mentions: CRISPED_TOPPINGS,
-        text: 'Dish up and pile {foods} on top.',
-        startsStep: true,
-      },
-      TOP_WITH_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(GRAINS),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
-    ],
-  },
-  {
-    key: 'dressed_vegetables',
-    family: 'boiled_vegetables',
-    method: 'simmer',
-    presentation: 'plate',
-    titles: [
-      '{bases} with sizzled {protein}',
-      '{bases} with sizzled {hotFood}',
-    ],
-    requires: [
-      { foods: BLANCHED_VEGETABLES, minShare: 0.3 },
-      { foods: SIZZLED_TOPPINGS },
-    ],
-    maxGrams: 1600,
-    excludes: combineSelectors(FISH, selectCooked('root')),
-    actions: [
-      { ...BOIL, foods: BLANCHED_VEGETABLES, overlap: OVERLAPPED_BOILING },
-      HEAT_PAN,
-      { ...FRY_FINELY_CUT, otherFoods: SIZZLED_TOPPINGS },
-      SEASON,
-      FOLD_IN_DELICATES,
-      GLAZE,
-      {
-        mentions: BLANCHED_VEGETABLES,
-        text: 'Spoon over {foods}, with all of the hot oil.',
-      },
-      TOP_WITH_CHEESE,
-      ...serveHotSide(selectCooked('rice', 'whole_grain', 'couscous')),
-      ...SERVE_WITH_BREAD,
-    ],
-  },
-  {
-    key: 'smashed_beans',
-    family: 'refried_beans',
-    method: 'pan_fry',
-    presentation: 'plate',
-    titles: ['[{style} ]{hotFoods} on smashed {base}'],
-    requires: [
-      { foods: selectCooked('bean'), minShare: 0.3, isImplied: true },
-      { foods: WOK_FOODS },
-    ],
-    maxGrams: 1500,
-    actions: [
-      HEAT_PAN,
-      {
-        ...FRY,
-        otherFoods: combineSelectors(WOK_FOODS, GREENS),
-        heat: { method: 'pan_fry', isSeparate: true, appearance: 'browned' },
-      },
-      { text: 'Lift out and keep warm.' },
-      SEASON,
-      {
-        foods: selectCooked('bean'),
-        text: 'Add {foods} with a little of the liquid and crush for {minutes}, until piping hot.',
-        heat: { method: 'pan_fry' },
-        cuts: [
-          [
-            selectCooked('bean'),
-            { verb: 'drain', suffix: '(keep the liquid)' },
-          ],
-        ],
-      },
-      {
-        mentions: combineSelectors(WOK_FOODS, GREENS),
-        text: 'Dish up and pile {foods} on top.',
-        startsStep: true,
-      },
-      TOP_WITH_CHEESE,
-      ...SERVE_WITH_BREAD,
-    ],
-  },
-  {
-    key: 'sharing_platter',
-    method: 'pan_fry',
-    presentation: 'plate',
-    titles: ['<base> and <base> platter[ with {extra}]'],
-    requires: [{ foods: UNSALTED_PROTEINS, minCount: 2 }],
-    maxGrams: 2200,
-    allowsUnusualPairs: true,
-    suitsUnusualPairs: true,
-    excludes: selectGroups('mince', 'tinned_fish'),
-    fallbackFor: ['grilled'],
-    actions: [
-      {
-        mentions: UNSALTED_PROTEINS,
-        text: 'Mix {seasoning} with {salt} and sprinkle half over {foods}.',
-      },
-      ...BOIL_DRY_FOODS,
-      HEAT_PAN,
-      {
-        ...FRY,
-        otherFoods: combineSelectors(
-          PLATED_PROTEINS,
-          COLD_CUTS,
-          CURED_MEATS,
-          SEAFOOD,
-          MEAT_ALTERNATIVES,
-        ),
-        laterText:
-          'Lay {foods} alongside and fry for {minutes}[, until {done}].',
-        heat: { method: 'pan_fry', isSeparate: true, appearance: 'golden' },
-        cuts: [
-          [selectCooked('sausage'), { verb: 'thickly slice' }],
-          [
-            combineSelectors(
-              FISH,
-              selectGroups('sausage', 'bacon', 'cured_meat'),
-            ),
-            null,
-          ],
-          WHOLE_CHOPS,
-        ],
-      },
-      { text: 'Keep warm in separate piles on a platter.' },
-      {
-        ...FRY,
-        otherFoods: combineSelectors(VEGETABLES, POTATOES, PULSES),
-        startsStep: true,
-      },
-      ADD_FLAVOURINGS,
-      SCRAMBLE_ASIDE,
-      tossThrough(combineSelectors(STARCHES, DRY_LENTILS)),
-      {
-        text: 'Toss with the rest of the seasoned salt for {minutes}, then add to the platter.',
-        emptyPanText:
-          'Warm the rest of the seasoned salt in the pan juices for {minutes} and drizzle over the platter.',
-        heat: { method: 'pan_fry' },
-      },
-      TOP_WITH_CHEESE,
-      ...serveHotSide(combineSelectors(MASH, selectGroups('sauced_bean'))),
-      ...SERVE_WITH_BREAD,
-    ],
-  },
-  {
-    key: 'saute',
-    family: 'one_pan',
-    method: 'pan_fry',
-    presentation: 'frying_pan',
-    titles: ['[{style} ]<base> and <base> sauté[ with {extra}]'],
-    requires: [{ foods: combineSelectors(SAUTEED_FOODS, GREENS), minCount: 2 }],
-    maxGrams: 2200,
-    allowsUnusualPairs: true,
-    fallbackFor: ['pasta', 'stir_fry'],
-    excludes: selectRaw('white_fish'),
-    actions: SAUTE,
-  },
-  {
-    key: 'single_saute',
-    family: 'one_pan',
-    method: 'pan_fry',
-    presentation: 'frying_pan',
-    titles: ['[{style} ]sautéed {base}[ with {extras}]'],
-    requires: [
-      { foods: combineSelectors(SAUTEED_FOODS, GREENS), minShare: 0.25 },
-    ],
-    maxGrams: 2200,
-    allowsUnusualPairs: true,
-    fallbackFor: ['pasta', 'stir_fry', 'warm_salad', 'seared', 'toast', 'wrap'],
-    actions: SAUTE,
   },
 ];

@@ -32,10 +32,9 @@ import {
 } from '../actions/salad';
 import {
   DISCARD_CLOSED_SHELLS,
-  GARNISH,
   SERVE_BREAD,
   SERVE_COLD_SIDES,
-  serveHotSide,
+  serveWithSides,
   SQUEEZE_CITRUS,
 } from '../actions/serving';
 import { SALAD_CUTS } from '../cuts';
@@ -192,10 +191,7 @@ export const SALAD_DISHES: Dish[] = [
         text: 'Season to taste with the remaining salt, and plate up with the salad.',
         startsStep: true,
       },
-      ...GARNISH,
-      ...serveHotSide(GRAINS),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
+      ...serveWithSides(GRAINS),
     ],
   },
   {

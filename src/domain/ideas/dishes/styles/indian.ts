@@ -49,6 +49,7 @@ import {
   SERVE_COLD_SIDES,
   SERVE_WITH_BREAD,
   serveHotSide,
+  serveWithSides,
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
@@ -107,12 +108,7 @@ const TIKKI_FOODS = combineSelectors(
   PULSES,
   selectGroups('pea', 'spring_onion', 'aromatic', 'dry_spice', 'flour'),
 );
-const SERVE_WITH_RICE_OR_BREAD = [
-  ...GARNISH,
-  ...serveHotSide(GRAINS),
-  ...SERVE_BREAD,
-  SERVE_COLD_SIDES,
-];
+const SERVE_WITH_RICE_OR_BREAD = [...serveWithSides(GRAINS)];
 const FRY_IN_SPICES: Action = { ...FRY_WITH_POTATOES, emptyPanText: undefined };
 
 const CRUMBLE_CHEESE: Action = {

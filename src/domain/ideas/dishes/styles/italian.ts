@@ -46,9 +46,8 @@ import {
   MELT_CHEESE,
   SERVE,
   SERVE_BREAD,
-  SERVE_COLD_SIDES,
   SERVE_WITH_BREAD,
-  serveHotSide,
+  serveWithSides,
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
@@ -433,10 +432,7 @@ export const ITALIAN_DISHES: Dish[] = [
       SEASON,
       ...STEW_IN_SAUCE,
       TOP_WITH_CHEESE,
-      ...GARNISH,
-      ...serveHotSide(combineSelectors(GRAINS, MASH)),
-      ...SERVE_BREAD,
-      SERVE_COLD_SIDES,
+      ...serveWithSides(combineSelectors(GRAINS, MASH)),
     ],
   },
   {

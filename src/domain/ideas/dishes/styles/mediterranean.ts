@@ -13,6 +13,7 @@ import {
   FOLD_IN_DELICATES,
   FRY,
   FRY_FINELY_CUT,
+  FRY_IN_SAME_PAN,
   FRY_WITH_POTATOES,
   HEAT_PAN,
   SEASON,
@@ -47,6 +48,7 @@ import {
   SERVE_COLD_SIDES,
   SERVE_WITH_BREAD,
   serveHotSide,
+  serveWithSides,
   SQUEEZE_CITRUS,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
@@ -96,12 +98,7 @@ const ROASTING_VEGETABLES = selectRaw(
 );
 const SKEWERED_FOODS = combineSelectors(RAW_MEAT, selectRaw('frying_cheese'));
 const CHOPPED_VEGETABLES = selectRaw('tomato', 'salad_vegetable', 'pepper');
-const SERVE_WITH_GRAINS = [
-  ...GARNISH,
-  ...serveHotSide(GRAINS),
-  ...SERVE_BREAD,
-  SERVE_COLD_SIDES,
-];
+const SERVE_WITH_GRAINS = [...serveWithSides(GRAINS)];
 
 const TOSS_CHOPPED_SALAD: Action = {
   ...TOSS_SALAD,
@@ -266,11 +263,8 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
         heat: { method: 'pan_fry', minMinutes: 10, isSeparate: true },
       },
       {
-        ...FRY,
+        ...FRY_IN_SAME_PAN,
         otherFoods: combineSelectors(VEGETABLES, PULSES, COOKED_POTATOES),
-        emptyPanText:
-          'In the same pan, fry {foods} for {minutes}[, until {done}].',
-        startsStep: true,
       },
       {
         text: 'Put the köfte back on top.',

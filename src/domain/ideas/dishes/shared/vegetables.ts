@@ -1,0 +1,238 @@
+import {
+  combineSelectors,
+  selectCooked,
+  selectFoods,
+  selectGroups,
+  selectRaw,
+} from '../../selectors';
+import { BOIL, BOIL_DRY_FOODS, OVERLAPPED_BOILING } from '../actions/boiling';
+import {
+  ENRICH,
+  FOLD_IN_DELICATES,
+  FRY,
+  FRY_FINELY_CUT,
+  FRY_IN_SAME_PAN,
+  GLAZE,
+  HEAT_PAN,
+  SEASON,
+  tossThrough,
+} from '../actions/hob';
+import {
+  MELT_CHEESE,
+  SERVE_WITH_BREAD,
+  serveHotSide,
+  serveWithSides,
+  TOP_WITH_CHEESE,
+} from '../actions/serving';
+import { PAN_CUTS } from '../cuts';
+import {
+  COOKED_FISH,
+  COOKED_MEAT,
+  COOKED_POTATOES,
+  COOKED_VEGETABLES,
+  CURED_MEATS,
+  DRY_LENTILS,
+  FISH,
+  FLAVOURINGS,
+  GRAINS,
+  GREENS,
+  HOT_SIDES,
+  POTATOES,
+  PULSES,
+  QUICK_VEGETABLES,
+  RAW_MINCE,
+  ROOTS,
+  SHELLFISH,
+  VEGETABLES,
+  WOK_FOODS,
+} from '../foodSets';
+import type { Dish } from '../types';
+
+const BLANCHED_VEGETABLES = combineSelectors(
+  selectFoods('kale', 'spring_greens', 'carrot'),
+  selectRaw('floret', 'cabbage', 'pod', 'pea', 'potato'),
+);
+const SIZZLED_TOPPINGS = combineSelectors(
+  CURED_MEATS,
+  COOKED_MEAT,
+  SHELLFISH,
+  PULSES,
+  RAW_MINCE,
+  selectGroups('mushroom', 'onion', 'tomato', 'pepper', 'sweetcorn'),
+);
+const CRISPED_TOPPINGS = combineSelectors(
+  COOKED_MEAT,
+  selectGroups('frying_cheese', 'tofu', 'bacon', 'cured_meat', 'mince'),
+);
+const SMOTHERED_VEGETABLES = combineSelectors(
+  selectFoods('leek', 'fennel'),
+  selectRaw('cabbage', 'pepper', 'soft_vegetable'),
+);
+
+/** Hob dishes on a base of vegetables or pulses. */
+export const VEGETABLE_DISHES: Dish[] = [
+  {
+    key: 'smothered_vegetables',
+    family: 'one_pan',
+    method: 'pan_fry',
+    presentation: 'stew',
+    titles: ['Melting {bases}[ with {extras}]'],
+    requires: [{ foods: SMOTHERED_VEGETABLES, minShare: 0.25 }],
+    maxGrams: 1800,
+    homeStyles: ['italian', 'british', 'mediterranean'],
+    excludes: combineSelectors(
+      selectRaw('bacon'),
+      selectGroups('avocado', 'sauced_bean', 'oily_fish'),
+    ),
+    actions: [
+      ...BOIL_DRY_FOODS,
+      {
+        ...HEAT_PAN,
+        text: 'Warm {oil+foods} in a heavy, lidded pan on medium-low.',
+      },
+      {
+        otherFoods: FLAVOURINGS,
+        text: 'Stir in {foods+seasoning+salt}.',
+        isRequired: true,
+      },
+      {
+        ...FRY,
+        otherFoods: combineSelectors(
+          VEGETABLES,
+          PULSES,
+          COOKED_MEAT,
+          COOKED_FISH,
+          selectGroups('potato', 'bacon', 'cured_meat'),
+        ),
+        emptyPanText:
+          'Add {foods}, cover and sweat for {minutes}, stirring now and then[, until {done}].',
+        heat: {
+          method: 'pan_fry',
+          minMinutes: 15,
+          addedMinutes: 4,
+          optionalMinutes: 3,
+        },
+      },
+      tossThrough(DRY_LENTILS),
+      ENRICH,
+      ...MELT_CHEESE,
+      ...serveWithSides(HOT_SIDES),
+    ],
+  },
+  {
+    key: 'crispy_topping',
+    method: 'pan_fry',
+    presentation: 'bowl',
+    titles: ['Crispy {base} with [{style} ]{hotFood}[ and {extra}]'],
+    requires: [
+      { foods: CRISPED_TOPPINGS, maxCount: 1 },
+      {
+        foods: combineSelectors(VEGETABLES, POTATOES, PULSES, DRY_LENTILS),
+        minShare: 0.4,
+      },
+      { foods: combineSelectors(VEGETABLES, DRY_LENTILS) },
+    ],
+    maxGrams: 1100,
+    actions: [
+      ...BOIL_DRY_FOODS,
+      HEAT_PAN,
+      {
+        foods: CRISPED_TOPPINGS,
+        text: 'Fry {foods} for {minutes}, turning once or twice, until crisp at the edges and {done}. Keep warm.',
+        heat: { method: 'pan_fry', minMinutes: 4, isSeparate: true },
+        cuts: PAN_CUTS,
+      },
+      {
+        ...FRY_IN_SAME_PAN,
+        otherFoods: combineSelectors(
+          ROOTS,
+          QUICK_VEGETABLES,
+          COOKED_VEGETABLES,
+          COOKED_POTATOES,
+          PULSES,
+        ),
+      },
+      { ...SEASON, startsStep: false },
+      FOLD_IN_DELICATES,
+      tossThrough(DRY_LENTILS),
+      {
+        mentions: CRISPED_TOPPINGS,
+        text: 'Dish up and pile {foods} on top.',
+        startsStep: true,
+      },
+      TOP_WITH_CHEESE,
+      ...serveWithSides(GRAINS),
+    ],
+  },
+  {
+    key: 'dressed_vegetables',
+    family: 'boiled_vegetables',
+    method: 'simmer',
+    presentation: 'plate',
+    titles: [
+      '{bases} with sizzled {protein}',
+      '{bases} with sizzled {hotFood}',
+    ],
+    requires: [
+      { foods: BLANCHED_VEGETABLES, minShare: 0.3 },
+      { foods: SIZZLED_TOPPINGS },
+    ],
+    maxGrams: 1600,
+    excludes: combineSelectors(FISH, selectCooked('root')),
+    actions: [
+      { ...BOIL, foods: BLANCHED_VEGETABLES, overlap: OVERLAPPED_BOILING },
+      HEAT_PAN,
+      { ...FRY_FINELY_CUT, otherFoods: SIZZLED_TOPPINGS },
+      SEASON,
+      FOLD_IN_DELICATES,
+      GLAZE,
+      {
+        mentions: BLANCHED_VEGETABLES,
+        text: 'Spoon over {foods}, with all of the hot oil.',
+      },
+      TOP_WITH_CHEESE,
+      ...serveHotSide(selectCooked('rice', 'whole_grain', 'couscous')),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'smashed_beans',
+    family: 'refried_beans',
+    method: 'pan_fry',
+    presentation: 'plate',
+    titles: ['[{style} ]{hotFoods} on smashed {base}'],
+    requires: [
+      { foods: selectCooked('bean'), minShare: 0.3, isImplied: true },
+      { foods: WOK_FOODS },
+    ],
+    maxGrams: 1500,
+    actions: [
+      HEAT_PAN,
+      {
+        ...FRY,
+        otherFoods: combineSelectors(WOK_FOODS, GREENS),
+        heat: { method: 'pan_fry', isSeparate: true, appearance: 'browned' },
+      },
+      { text: 'Lift out and keep warm.' },
+      SEASON,
+      {
+        foods: selectCooked('bean'),
+        text: 'Add {foods} with a little of the liquid and crush for {minutes}, until piping hot.',
+        heat: { method: 'pan_fry' },
+        cuts: [
+          [
+            selectCooked('bean'),
+            { verb: 'drain', suffix: '(keep the liquid)' },
+          ],
+        ],
+      },
+      {
+        mentions: combineSelectors(WOK_FOODS, GREENS),
+        text: 'Dish up and pile {foods} on top.',
+        startsStep: true,
+      },
+      TOP_WITH_CHEESE,
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+];
