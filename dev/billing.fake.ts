@@ -72,7 +72,7 @@ export function createFakeBillingService(
     restore: getEntitlement,
     async getAnnualProduct() {
       await connectToStore();
-      return { productId: 'app.secondsupper.pro.annual', price: '£9.99' };
+      return { price: '£9.99' };
     },
     async purchase() {
       await connectToStore();

@@ -19,7 +19,7 @@ import { getNights } from './nightRepository';
 const PAGE_NIGHT_COUNT = 28;
 const MAX_RECENT_MEAL_COUNT = 300;
 
-interface HistoryPage {
+export interface HistoryPage {
   /** Newest first. Each week has seven nights, at least one of which is stored. */
   weeks: NightWithIdeas[][];
   /** The `beforeDate` of the next page, or null on the last page. */

@@ -9,3 +9,7 @@ export function formatList(phrases: string[]): string {
   }
   return `${phrases.slice(0, -1).join(', ')} and ${phrases[phrases.length - 1]}`;
 }
+
+export function uncapitalizeText(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}

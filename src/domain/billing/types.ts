@@ -13,7 +13,6 @@ export interface Entitlement extends StoreEntitlement {
 }
 
 export interface AnnualProduct {
-  productId: string;
   /** Formatted by the store, such as `£9.99`. */
   price: string;
 }

@@ -81,17 +81,18 @@ interface CustomItemInput {
   state?: FoodState;
 }
 
+function hasMeatToken(name: string): boolean {
+  return tokenize(name).some(token => isMeatOrFish(findFoodByTokens([token])));
+}
+
 /** Returns whether `category` leaves it open, or is vegetarian while `name` mentions meat or fish. */
 export function isVegetarianAmbiguous(
   category: FoodCategory,
   name: string,
 ): boolean {
-  const hasMeatToken = tokenize(name).some(token =>
-    isMeatOrFish(findFoodByTokens([token])),
-  );
   return (
     VEGETARIAN_AMBIGUOUS_CATEGORIES.includes(category) ||
-    (CATEGORY_DEFAULTS[category].vegetarian && hasMeatToken)
+    (CATEGORY_DEFAULTS[category].vegetarian && hasMeatToken(name))
   );
 }
 

@@ -1,4 +1,5 @@
 import pluralize from 'pluralize';
+import { uncapitalizeText } from '../formatText';
 import { memoize } from '../memoize';
 import { getItemFood } from './items';
 import type { ConfirmedItem, FoodRef } from './types';
@@ -11,9 +12,7 @@ export const pluralizeUnit = memoize(pluralize.plural);
 export function formatFoodName(food: FoodRef, pieces: number): string {
   const name =
     food.unit === null && pieces === 1 ? food.label : food.pluralLabel;
-  return food.isProperNoun
-    ? name
-    : name.charAt(0).toLowerCase() + name.slice(1);
+  return food.isProperNoun ? name : uncapitalizeText(name);
 }
 
 /** Returns the amount of `item`: "2 breasts", "3 carrots", "1 portion (60 g dry)". */

@@ -1,4 +1,4 @@
-import { isMainCategory } from '../foods/categoryDefaults';
+import { isMainCategory, isMeatOrFish } from '../foods/categoryDefaults';
 import { getItemFood } from '../foods/items';
 import {
   MAX_ITEM_COUNT,
@@ -78,9 +78,7 @@ function createIngredient(item: ConfirmedItem): Ingredient {
   }
   const food = getItemFood(item);
   const isMain = isMainCategory(food.category);
-  const isReadyToEat =
-    (food.category === 'meat' || food.category === 'fish') &&
-    food.heat !== 'required';
+  const isReadyToEat = isMeatOrFish(food) && food.heat !== 'required';
   const isRaw = item.state === 'raw' && !isReadyToEat;
   return {
     item,

@@ -1,6 +1,6 @@
 import type { CookingMethod } from '../foods/types';
 import {
-  BUILT_IN_STYLES,
+  findBuiltInStyle,
   type Basic,
   type BuiltInStyle,
   type Idea,
@@ -40,7 +40,7 @@ function formatQuarters(value: number): string {
 
 /** Formats `Idea.style`, which is a `BuiltInStyle` or the name of a custom style. */
 export function formatIdeaStyle(style: string): string {
-  const builtInStyle = BUILT_IN_STYLES.find(name => name === style);
+  const builtInStyle = findBuiltInStyle(style);
   return builtInStyle ? `${STYLE_LABELS[builtInStyle]}-inspired` : style;
 }
 

@@ -1,5 +1,7 @@
 import type { ConfirmedItem, CookingMethod } from '../foods/types';
 
+export const MAX_STEP_COUNT = 5;
+
 export const BUILT_IN_STYLES = [
   'chinese',
   'italian',
@@ -103,4 +105,8 @@ export interface Idea {
   kcalApprox: number;
   servingCount: number;
   vegetarian: boolean;
+}
+
+export function findBuiltInStyle(style: string): BuiltInStyle | undefined {
+  return BUILT_IN_STYLES.find(name => name === style);
 }

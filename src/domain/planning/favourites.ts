@@ -7,7 +7,7 @@ type NamedMeal = Pick<Meal, 'name'>;
 /** Names are compared on every keystroke, so each is normalized once. */
 const normalizedNameCache = new WeakMap<NamedMeal, string>();
 
-function getNormalizedName(meal: NamedMeal): string {
+export function getNormalizedName(meal: NamedMeal): string {
   let normalizedName = normalizedNameCache.get(meal);
   if (normalizedName === undefined) {
     normalizedName = normalizeText(meal.name);

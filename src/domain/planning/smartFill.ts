@@ -1,4 +1,5 @@
 import { normalizeText } from '../normalizeText';
+import { getNormalizedName } from './favourites';
 import { assignMeal } from './nights';
 import type {
   FavouriteWithIdea,
@@ -55,10 +56,10 @@ function listCandidates({
   );
 
   return favourites
-    .filter(favourite => !usedNames.has(normalizeText(favourite.name)))
+    .filter(favourite => !usedNames.has(getNormalizedName(favourite)))
     .map(favourite => ({
       ...favourite,
-      lastPlannedDate: datesByName.get(normalizeText(favourite.name)) ?? '',
+      lastPlannedDate: datesByName.get(getNormalizedName(favourite)) ?? '',
     }))
     .sort((first, second) =>
       first.lastPlannedDate.localeCompare(second.lastPlannedDate),

@@ -1,5 +1,5 @@
-import { collapseWhitespace, normalizeText } from '../normalizeText';
-import { searchMeals } from './favourites';
+import { collapseWhitespace } from '../normalizeText';
+import { getNormalizedName, searchMeals } from './favourites';
 import type { Meal } from './types';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -8,7 +8,7 @@ const MAX_SUGGESTION_COUNT = 3;
 export function suggestMeals(meals: Meal[], query: string): Meal[] {
   const mealsByName = new Map<string, Meal>();
   for (const meal of searchMeals(meals, query)) {
-    const normalizedName = normalizeText(meal.name);
+    const normalizedName = getNormalizedName(meal);
     if (!mealsByName.has(normalizedName)) {
       mealsByName.set(normalizedName, meal);
     }

@@ -10,7 +10,7 @@ import { saveIdea } from '../../database/ideaRepository';
 import type { Favourite, Meal } from '../../domain/planning/types';
 import { QUERY_SCOPES } from '../database/queryScopes';
 import { useDatabaseWrite } from '../database/useDatabaseWrite';
-import { useUndoAction } from '../useUndoAction';
+import { useUndoToast } from '../useUndoToast';
 
 interface FavouriteActions {
   /** Resolves with whether `meal` was saved. A favourite of the same name takes the idea of `meal`, with Undo. */
@@ -21,17 +21,14 @@ interface FavouriteActions {
 
 export function useFavouriteActions(): FavouriteActions {
   const writeDatabase = useDatabaseWrite(QUERY_SCOPES.favourites);
-  const createUndoAction = useUndoAction(QUERY_SCOPES.favourites);
+  const showUndoToast = useUndoToast(QUERY_SCOPES.favourites);
   const showToast = useToast();
 
   return useMemo(() => {
     function offerUndo(message: string, previousFavourite: Favourite): void {
-      showToast({
-        message,
-        action: createUndoAction(connection =>
-          saveFavourite(connection, previousFavourite),
-        ),
-      });
+      showUndoToast({ message }, connection =>
+        saveFavourite(connection, previousFavourite),
+      );
     }
 
     async function addFavourite({ name, idea }: Meal): Promise<boolean> {
@@ -68,5 +65,5 @@ export function useFavouriteActions(): FavouriteActions {
     }
 
     return { addFavourite, removeFavourite };
-  }, [createUndoAction, showToast, writeDatabase]);
+  }, [showUndoToast, showToast, writeDatabase]);
 }

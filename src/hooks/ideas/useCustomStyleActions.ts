@@ -10,7 +10,7 @@ import { useStores } from '../../stores/StoresContext';
 import { QUERY_SCOPES } from '../database/queryScopes';
 import { useDatabaseWrite } from '../database/useDatabaseWrite';
 import { useDeletionGuard } from '../useDeletionGuard';
-import { useUndoAction } from '../useUndoAction';
+import { useUndoToast } from '../useUndoToast';
 
 /** Each action resolves with whether it was saved. */
 interface CustomStyleActions {
@@ -25,19 +25,16 @@ export function useCustomStyleActions(): CustomStyleActions {
   const showToast = useToast();
   const writeDatabase = useDatabaseWrite(QUERY_SCOPES.customStyles);
   const tryStartDeletion = useDeletionGuard();
-  const createUndoAction = useUndoAction(QUERY_SCOPES.customStyles);
+  const showUndoToast = useUndoToast(QUERY_SCOPES.customStyles);
 
   function writeStyle(style: CustomStyle): Promise<boolean> {
     return writeDatabase(connection => saveCustomStyle(connection, style));
   }
 
   function offerUndo(message: string, previousStyle: CustomStyle): void {
-    showToast({
-      message,
-      action: createUndoAction(connection =>
-        saveCustomStyle(connection, previousStyle),
-      ),
-    });
+    showUndoToast({ message }, connection =>
+      saveCustomStyle(connection, previousStyle),
+    );
   }
 
   return {

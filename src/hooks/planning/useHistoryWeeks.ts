@@ -3,10 +3,18 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useDatabase } from '../../database/DatabaseContext';
-import { getHistoryPage } from '../../database/historyRepository';
+import {
+  getHistoryPage,
+  type HistoryPage,
+} from '../../database/historyRepository';
 import type { LocalDate, NightWithIdeas } from '../../domain/planning/types';
 import { QUERY_SCOPES } from '../database/queryScopes';
 import { useSetting } from '../database/useSetting';
+
+/** Declared here because TanStack Query reruns a `select` whose identity changes. */
+function selectWeeks({ pages }: { pages: HistoryPage[] }): NightWithIdeas[][] {
+  return pages.flatMap(page => page.weeks);
+}
 
 /** Queries the non-empty weeks before `beforeDate`, newest first, one page at a time. */
 export function useHistoryWeeks(
@@ -22,7 +30,7 @@ export function useHistoryWeeks(
       ),
     initialPageParam: beforeDate,
     getNextPageParam: page => page.nextBeforeDate,
-    select: ({ pages }) => pages.flatMap(page => page.weeks),
+    select: selectWeeks,
     // A cached query would reload all of its pages on the next visit.
     gcTime: 0,
   });

@@ -14,7 +14,7 @@ import { QUERY_SCOPES } from '../database/queryScopes';
 import { useDatabaseRead } from '../database/useDatabaseRead';
 import { useDatabaseWrite } from '../database/useDatabaseWrite';
 import { useDeletionGuard } from '../useDeletionGuard';
-import { useUndoAction } from '../useUndoAction';
+import { useUndoToast } from '../useUndoToast';
 
 interface TemplateActions {
   /** `sourceLabel` names the week that `nights` come from. */
@@ -30,7 +30,7 @@ export function useTemplateActions(): TemplateActions {
   const readDatabase = useDatabaseRead();
   const writeDatabase = useDatabaseWrite(QUERY_SCOPES.templates);
   const tryStartDeletion = useDeletionGuard();
-  const createUndoAction = useUndoAction(QUERY_SCOPES.templates);
+  const showUndoToast = useUndoToast(QUERY_SCOPES.templates);
 
   function writeTemplate(template: Template): Promise<boolean> {
     return writeDatabase(connection => saveTemplate(connection, template));
@@ -98,12 +98,9 @@ export function useTemplateActions(): TemplateActions {
         deleteTemplate(connection, template.id),
       ))
     ) {
-      showToast({
-        message: `Deleted “${template.name}”`,
-        action: createUndoAction(connection =>
-          saveTemplate(connection, template),
-        ),
-      });
+      showUndoToast({ message: `Deleted “${template.name}”` }, connection =>
+        saveTemplate(connection, template),
+      );
     }
   }
 

@@ -1,12 +1,11 @@
 import { useCallback } from 'react';
-import { useToast } from '../../components/toast/ToastContext';
 import { saveIdea } from '../../database/ideaRepository';
 import { getNights, saveNights } from '../../database/nightRepository';
 import type { Idea } from '../../domain/ideas/types';
 import type { Night } from '../../domain/planning/types';
 import { QUERY_SCOPES } from '../database/queryScopes';
 import { useDatabaseWrite } from '../database/useDatabaseWrite';
-import { useUndoAction } from '../useUndoAction';
+import { useUndoToast } from '../useUndoToast';
 
 interface NightsUpdate {
   nights: Night[];
@@ -23,8 +22,7 @@ type UpdateNights = (update: NightsUpdate) => Promise<boolean>;
 /** Returns the function through which every plan change is saved: one transaction, then a toast with Undo. */
 export function useUpdateNights(): UpdateNights {
   const writeDatabase = useDatabaseWrite(QUERY_SCOPES.nights);
-  const createUndoAction = useUndoAction(QUERY_SCOPES.nights);
-  const showToast = useToast();
+  const showUndoToast = useUndoToast(QUERY_SCOPES.nights);
 
   return useCallback(
     async ({ nights, idea, message, detail }) => {
@@ -41,16 +39,12 @@ export function useUpdateNights(): UpdateNights {
       });
 
       if (isSaved) {
-        showToast({
-          message,
-          detail,
-          action: createUndoAction(connection =>
-            saveNights(connection, previousNights),
-          ),
-        });
+        showUndoToast({ message, detail }, connection =>
+          saveNights(connection, previousNights),
+        );
       }
       return isSaved;
     },
-    [createUndoAction, showToast, writeDatabase],
+    [showUndoToast, writeDatabase],
   );
 }

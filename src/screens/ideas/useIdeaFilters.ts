@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import {
   BUILT_IN_STYLES,
+  findBuiltInStyle,
   type CustomStyle,
   type IdeaFilters,
 } from '../../domain/ideas/types';
@@ -29,7 +30,7 @@ export function useIdeaFilters(): IdeaFiltersState {
   const { maxMinutes } = lastFilters;
   const style =
     customStyles.find(({ id }) => id === lastFilters.style) ??
-    BUILT_IN_STYLES.find(name => name === lastFilters.style) ??
+    findBuiltInStyle(lastFilters.style) ??
     BUILT_IN_STYLES[0];
   const filters = useMemo(
     () => ({ style, maxMinutes, vegetarian }),

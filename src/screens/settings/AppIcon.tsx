@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { drawDish } from '../../components/illustration/drawDish';
 import { LOGO_DISH } from '../../components/illustration/logoDish';
@@ -8,7 +8,7 @@ import ThemeScope from '../../theme/ThemeScope';
 /** The size at which the dish has as many pieces as on the launcher icon. */
 const DRAWING_SIZE = 100;
 
-export default function AppIcon(): ReactElement {
+function AppIcon(): ReactElement {
   return (
     <ThemeScope colorScheme="light">
       <View className="h-[52px] w-[52px] items-center justify-center rounded-control bg-accent">
@@ -20,3 +20,5 @@ export default function AppIcon(): ReactElement {
     </ThemeScope>
   );
 }
+
+export default memo(AppIcon);

@@ -55,7 +55,7 @@ export function createBillingService(
     getAnnualProduct: () =>
       nativeBilling
         .getPrice(PRODUCT_ID)
-        .then(price => ({ productId: PRODUCT_ID, price }), throwBillingError),
+        .then(price => ({ price }), throwBillingError),
     purchase: () =>
       nativeBilling
         .purchaseSubscription(PRODUCT_ID)

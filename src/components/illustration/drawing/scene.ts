@@ -1,6 +1,6 @@
 import type { FoodGroup, FoodRef } from '../../../domain/foods/types';
 import {
-  BUILT_IN_STYLES,
+  findBuiltInStyle,
   type BuiltInStyle,
 } from '../../../domain/ideas/types';
 import type { ColorScheme } from '../../../theme/tokens';
@@ -35,7 +35,7 @@ const STYLE_COLORS: Record<BuiltInStyle | 'custom', StyleColors> = {
 };
 
 export function getStyleColors(style: string): StyleColors {
-  return STYLE_COLORS[BUILT_IN_STYLES.find(name => name === style) ?? 'custom'];
+  return STYLE_COLORS[findBuiltInStyle(style) ?? 'custom'];
 }
 
 /** Returns the food of the earliest of `groups` that `scene` has, and the scene without it. */

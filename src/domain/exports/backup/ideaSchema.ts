@@ -7,11 +7,14 @@ import {
   MAX_PIECES,
   MIN_PIECES,
 } from '../../foods/types';
-import { DISH_PRESENTATIONS, OMISSION_REASONS } from '../../ideas/types';
+import {
+  DISH_PRESENTATIONS,
+  MAX_STEP_COUNT,
+  OMISSION_REASONS,
+} from '../../ideas/types';
 import { mealNameSchema } from '../../planning/nightSchema';
 import { createListSchema } from './listSchema';
 
-const MAX_STEP_COUNT = 5;
 const MAX_PHRASE_COUNT = 100;
 
 const labelSchema = z.string().min(1).max(1000);

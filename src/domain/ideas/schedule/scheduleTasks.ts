@@ -1,3 +1,4 @@
+import { uncapitalizeText } from '../../formatText';
 import { PREPARATION_MINUTES } from '../amounts';
 import { HEAT_GRILL } from '../dishes/actions/oven';
 import type { Candidate } from '../fitDish';
@@ -60,7 +61,7 @@ function markConcurrentTask(tasks: Task[]): Task[] {
     return isConcurrent
       ? {
           ...task,
-          pattern: `Meanwhile, ${task.pattern[0].toLowerCase()}${task.pattern.slice(1)}`,
+          pattern: `Meanwhile, ${uncapitalizeText(task.pattern)}`,
         }
       : task;
   });

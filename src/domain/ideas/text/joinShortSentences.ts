@@ -1,3 +1,4 @@
+import { uncapitalizeText } from '../../formatText';
 import type { Sentence } from './packSteps';
 
 const MAX_SHORT_LENGTH = 48;
@@ -20,7 +21,7 @@ export function joinShortSentences(sentences: Sentence[]): Sentence[] {
       isShort(sentence)
     ) {
       const { text } = sentence;
-      previous.text = `${previous.text.slice(0, -1)}, then ${text[0].toLowerCase()}${text.slice(1)}`;
+      previous.text = `${previous.text.slice(0, -1)}, then ${uncapitalizeText(text)}`;
     } else {
       joined.push({ ...sentence });
     }

@@ -1,3 +1,5 @@
+import { MAX_STEP_COUNT } from '../types';
+
 export interface Sentence {
   text: string;
   /** Whether a cook would naturally begin a new step here. */
@@ -10,7 +12,6 @@ interface Layout {
 }
 
 const MIN_STEP_COUNT = 3;
-const MAX_STEP_COUNT = 5;
 const UNNATURAL_BREAK_COST = 1;
 const MISSED_BREAK_COST = 1;
 

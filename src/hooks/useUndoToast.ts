@@ -4,15 +4,18 @@ import type { DatabaseTask } from '../database/Database';
 import type { QueryScope } from './database/queryScopes';
 import { useDatabaseWrite } from './database/useDatabaseWrite';
 
-type CreateUndoAction = (task: DatabaseTask<void>) => ToastOptions['action'];
+type ShowUndoToast = (
+  text: Pick<ToastOptions, 'message' | 'detail'>,
+  task: DatabaseTask<void>,
+) => void;
 
-/** Returns a function that creates a toast's Undo. Only `task` holds the previous data, so a failure offers a retry. */
-export function useUndoAction(scope: QueryScope): CreateUndoAction {
+/** Returns a function that shows a toast whose Undo runs `task`. Only `task` holds the previous data, so a failure offers a retry. */
+export function useUndoToast(scope: QueryScope): ShowUndoToast {
   const writeDatabase = useDatabaseWrite(scope);
   const showToast = useToast();
 
   return useCallback(
-    task => {
+    (text, task) => {
       async function runUndo(): Promise<void> {
         if (!(await writeDatabase(task))) {
           showToast({
@@ -23,7 +26,7 @@ export function useUndoAction(scope: QueryScope): CreateUndoAction {
           });
         }
       }
-      return { label: 'Undo', onPress: runUndo };
+      showToast({ ...text, action: { label: 'Undo', onPress: runUndo } });
     },
     [showToast, writeDatabase],
   );
