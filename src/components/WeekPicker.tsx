@@ -10,7 +10,7 @@ import {
   splitIntoWeeks,
 } from '../domain/planning/weeks';
 import { useNights } from '../hooks/planning/useNights';
-import { useSetting } from '../hooks/database/useSetting';
+import { useSetting } from '../hooks/useSetting';
 import { useToday } from '../hooks/useToday';
 import DatePickerButton from './DatePickerButton';
 import FieldError from './FieldError';

@@ -40,7 +40,7 @@ export interface Candidate {
   kcal: number;
   hasUnusualPair: boolean;
   /** Whether the steps may take the minutes that heating the oven or grill needs. */
-  isRushed: boolean;
+  ignoresPreheatTime: boolean;
 }
 
 function isRequirementMet(
@@ -228,6 +228,6 @@ export function fitDish(
     mainCount,
     kcal: calculateKcal(ingredients),
     hasUnusualPair,
-    isRushed: false,
+    ignoresPreheatTime: false,
   };
 }

@@ -119,8 +119,10 @@ function composeBestIdeas(
   return ideas;
 }
 
-/** Adds a rushed copy of each fullest candidate, so that a lack of preheating time never omits a food. */
-function addRushedCandidates(candidates: Candidate[]): Candidate[] {
+/** Copies each candidate that has the most main foods, so that a lack of preheating time never omits a food. */
+function addCandidatesIgnoringPreheatTime(
+  candidates: Candidate[],
+): Candidate[] {
   const maxMainCount = Math.max(
     ...candidates.map(({ mainCount }) => mainCount),
   );
@@ -129,7 +131,7 @@ function addRushedCandidates(candidates: Candidate[]): Candidate[] {
       .filter(
         ({ mainCount, dish }) => mainCount === maxMainCount && dish.preheatText,
       )
-      .map(candidate => ({ ...candidate, isRushed: true })),
+      .map(candidate => ({ ...candidate, ignoresPreheatTime: true })),
   );
 }
 
@@ -197,11 +199,16 @@ export function generateIdeas(
       ({ ingredients, mainCount }) =>
         isDinner(ingredients) && (mainCount > 1 || !isFiltered),
     );
-    return composeBestIdeas(addRushedCandidates(dinners), available, options, {
-      style,
-      allIngredients,
-      exclusions,
-    }).sort((a, b) => countMainItems(b) - countMainItems(a));
+    return composeBestIdeas(
+      addCandidatesIgnoringPreheatTime(dinners),
+      available,
+      options,
+      {
+        style,
+        allIngredients,
+        exclusions,
+      },
+    ).sort((a, b) => countMainItems(b) - countMainItems(a));
   }
 
   const candidates = dishes.flatMap(

@@ -89,7 +89,7 @@ function isSideDishOf(
   );
 }
 
-function isWorthOffering(
+function isEligibleCandidate(
   candidate: Candidate,
   chosen: Candidate[],
   unusedFoods: Ingredient[],
@@ -101,7 +101,7 @@ function isWorthOffering(
   const [best] = chosen;
   const isPartial = candidate.mainCount < best.mainCount;
   if (
-    (candidate.isRushed &&
+    (candidate.ignoresPreheatTime &&
       chosen.length >= SUFFICIENT_IDEA_COUNT &&
       countUsableFoods(candidate, unusedFoods) < candidate.mainCount) ||
     (candidate.kcal < MIN_DINNER_KCAL &&
@@ -150,7 +150,7 @@ function listCriteria(
     ({ hasUnusualPair }) => Number(!hasUnusualPair),
     ({ hasUnusualPair, dish }) =>
       Number(hasUnusualPair && dish.suitsUnusualPairs === true),
-    ({ isRushed }) => Number(!isRushed),
+    ({ ignoresPreheatTime }) => Number(!ignoresPreheatTime),
     candidate => Number(!isFallback(candidate, style)),
     ({ ingredients }) => ingredients.length,
     ({ dish }) => Number(style.dishes.includes(dish)),
@@ -188,7 +188,7 @@ export function rankCandidates(
 ): Iterable<Candidate> {
   return orderByCriteria(
     candidates.filter(candidate =>
-      isWorthOffering(candidate, chosen, unusedFoods, style),
+      isEligibleCandidate(candidate, chosen, unusedFoods, style),
     ),
     listCriteria(chosen, unusedFoods, style),
   );

@@ -3,7 +3,7 @@ import { DAYS_PER_WEEK, findWeekStartDate } from '../../domain/planning/weeks';
 import { useCustomStyles } from '../ideas/useCustomStyles';
 import { useFavourites } from '../favourites/useFavourites';
 import { useNightsInContext } from '../planning/useNights';
-import { useSetting } from './useSetting';
+import { useSetting } from '../useSetting';
 import { useToday } from '../useToday';
 
 /** Lets Tonight load and render first. */

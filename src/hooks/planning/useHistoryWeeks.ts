@@ -9,7 +9,7 @@ import {
 } from '../../database/historyRepository';
 import type { LocalDate, NightWithIdeas } from '../../domain/planning/types';
 import { QUERY_SCOPES } from '../database/queryScopes';
-import { useSetting } from '../database/useSetting';
+import { useSetting } from '../useSetting';
 
 /** Declared here because TanStack Query reruns a `select` whose identity changes. */
 function selectWeeks({ pages }: { pages: HistoryPage[] }): NightWithIdeas[][] {

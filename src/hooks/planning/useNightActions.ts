@@ -13,7 +13,7 @@ import type { Night } from '../../domain/planning/types';
 import { findWeekStartDate } from '../../domain/planning/weeks';
 import { useDatabaseRead } from '../database/useDatabaseRead';
 import { useNightPicker } from './useNightPicker';
-import { useSetting } from '../database/useSetting';
+import { useSetting } from '../useSetting';
 import { useUpdateNights } from './useUpdateNights';
 
 /** Each action offers Undo, and resolves with whether the plan changed. */

@@ -37,7 +37,7 @@ export function useTemplateActions(): TemplateActions {
   }
 
   /** Resolves with the saved name. The sheet stays open after a failed write, keeping the typed name. */
-  async function saveWithName(
+  async function promptAndSaveTemplate(
     template: Template,
     sheetText: { title: string; message?: string },
   ): Promise<string | undefined> {
@@ -70,7 +70,7 @@ export function useTemplateActions(): TemplateActions {
     nights: TemplateNight[],
     sourceLabel: string,
   ): Promise<void> {
-    const name = await saveWithName(
+    const name = await promptAndSaveTemplate(
       { id: createUuid(), name: '', nights },
       {
         title: 'Save as template',
@@ -86,7 +86,7 @@ export function useTemplateActions(): TemplateActions {
   }
 
   async function renameTemplate(template: Template): Promise<void> {
-    if (await saveWithName(template, { title: 'Rename template' })) {
+    if (await promptAndSaveTemplate(template, { title: 'Rename template' })) {
       showToast({ message: 'Template renamed' });
     }
   }

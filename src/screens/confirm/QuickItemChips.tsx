@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { listQuickItems } from '../../domain/confirmation/quickItems';
-import { useSetting } from '../../hooks/database/useSetting';
+import { useSetting } from '../../hooks/useSetting';
 import QuickItemChip from './QuickItemChip';
 
 /** Fills the widest phone. The other chips follow in a background render. */

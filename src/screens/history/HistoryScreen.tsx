@@ -11,7 +11,7 @@ import type { LocalDate } from '../../domain/planning/types';
 import { DAYS_PER_WEEK, findWeekStartDate } from '../../domain/planning/weeks';
 import { useHistoryWeeks } from '../../hooks/planning/useHistoryWeeks';
 import { useIsPro } from '../../hooks/billing/useIsPro';
-import { useSetting } from '../../hooks/database/useSetting';
+import { useSetting } from '../../hooks/useSetting';
 import { useToday } from '../../hooks/useToday';
 import MonthPicker from './MonthPicker';
 import PastWeekList from './PastWeekList';

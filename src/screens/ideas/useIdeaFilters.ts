@@ -7,7 +7,7 @@ import {
 } from '../../domain/ideas/types';
 import { useCustomStyles } from '../../hooks/ideas/useCustomStyles';
 import { useIsPro } from '../../hooks/billing/useIsPro';
-import { useSetting } from '../../hooks/database/useSetting';
+import { useSetting } from '../../hooks/useSetting';
 import { useStores } from '../../stores/StoresContext';
 
 interface IdeaFiltersState {

@@ -5,7 +5,7 @@ import type { Meal } from '../../domain/planning/types';
 import { findWeekStartDate } from '../../domain/planning/weeks';
 import { QUERY_SCOPES } from '../../hooks/database/queryScopes';
 import { useIsPro } from '../../hooks/billing/useIsPro';
-import { useSetting } from '../../hooks/database/useSetting';
+import { useSetting } from '../../hooks/useSetting';
 import { useToday } from '../../hooks/useToday';
 
 const MIN_DATE = '0000-01-01';

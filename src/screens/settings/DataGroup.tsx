@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import ListGroup from '../../components/ListGroup';
 import ListItem from '../../components/ListItem';
 import { useChoiceSheet } from '../../components/sheet/useChoiceSheet';
-import { useSetting } from '../../hooks/database/useSetting';
+import { useSetting } from '../../hooks/useSetting';
 import LinkRow from './LinkRow';
 import { useBackupExport } from './useBackupExport';
 import { useBackupRestore } from './useBackupRestore';

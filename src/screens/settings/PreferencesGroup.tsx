@@ -10,7 +10,7 @@ import SegmentedControl, {
   type Segment,
 } from '../../components/SegmentedControl';
 import type { WeekStart } from '../../domain/planning/types';
-import { useSetting } from '../../hooks/database/useSetting';
+import { useSetting } from '../../hooks/useSetting';
 import { applyVegetarianDefault } from '../../stores/settings';
 import { useStores } from '../../stores/StoresContext';
 import LinkRow from './LinkRow';

@@ -12,7 +12,7 @@ import {
   type TemplateWithIdeas,
   WEEKDAY_NAMES,
 } from '../../domain/planning/templates';
-import { useSetting } from '../../hooks/database/useSetting';
+import { useSetting } from '../../hooks/useSetting';
 import { useTemplateActions } from '../../hooks/planning/useTemplateActions';
 
 interface TemplateCardProps extends TemplateWithIdeas {

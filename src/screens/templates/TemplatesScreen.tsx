@@ -12,7 +12,7 @@ import { clampToToday } from '../../domain/planning/localDate';
 import { findWeekStartDate } from '../../domain/planning/weeks';
 import { useApplyTemplate } from '../../hooks/planning/useApplyTemplate';
 import { useIsPro } from '../../hooks/billing/useIsPro';
-import { useSetting } from '../../hooks/database/useSetting';
+import { useSetting } from '../../hooks/useSetting';
 import { useTemplates } from '../../hooks/planning/useTemplates';
 import { useToday } from '../../hooks/useToday';
 import { useWeekTools } from '../../hooks/planning/useWeekTools';

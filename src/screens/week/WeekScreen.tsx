@@ -18,7 +18,7 @@ import {
 } from '../../domain/planning/weeks';
 import { useNightsInContext } from '../../hooks/planning/useNights';
 import { useProGate } from '../../hooks/billing/useProGate';
-import { useSetting } from '../../hooks/database/useSetting';
+import { useSetting } from '../../hooks/useSetting';
 import { useToday } from '../../hooks/useToday';
 import { useWeekPicker } from '../../hooks/planning/useWeekPicker';
 import type { TabRouteProps } from '../../navigation/routes';

@@ -69,13 +69,13 @@ function markConcurrentTask(tasks: Task[]): Task[] {
 
 /** Returns the wait for the oven or grill. There is none if it heats while the hob is in use. */
 function getPreheatMinutes(
-  { dish, isRushed }: Candidate,
+  { dish, ignoresPreheatTime }: Candidate,
   tasks: Task[],
 ): number {
   const firstHeat = tasks.find(
     ({ action }) => action.heat && !action.heat.isSeparate,
   )?.action.heat;
-  if (isRushed || firstHeat?.method !== 'bake') {
+  if (ignoresPreheatTime || firstHeat?.method !== 'bake') {
     return 0;
   }
   return dish.preheatText === HEAT_GRILL

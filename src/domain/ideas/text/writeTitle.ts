@@ -149,10 +149,10 @@ function fillTitle(
     const role = placeholder.slice(1, isList ? -2 : -1);
     const names: string[] = [];
     for (const ingredient of getRoleIngredients(role)) {
-      const hasRoom =
+      const isBelowNameLimit =
         names.length < (isList ? MAX_LIST_LENGTH : 1) &&
         usedNames.length + impliedCount < maxFoodCount;
-      if (!hasRoom) {
+      if (!isBelowNameLimit) {
         break;
       }
       const attributiveName = formatAttributiveName(ingredient);

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import type { Settings } from '../../stores/settings';
-import { useStores } from '../../stores/StoresContext';
+import type { Settings } from '../stores/settings';
+import { useStores } from '../stores/StoresContext';
 
 export function useSetting<Key extends keyof Settings>(
   key: Key,

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useToast } from '../../components/toast/ToastContext';
-import { useStores } from '../../stores/StoresContext';
+import { useToast } from '../components/toast/ToastContext';
+import { useStores } from '../stores/StoresContext';
 
 /** Reports each failure to persist a store. */
 export function useStorageErrorToast(): void {
