@@ -19,7 +19,7 @@ const IOS_MODULE_DIRECTORY = 'ios/SecondSupper/Modules';
 
 /** `NativeBilling` is implemented by `BillingModule` in both Swift and Kotlin. */
 function getClassName(moduleName: string): string {
-  return `${moduleName.replace(/^Native|IOS$/g, '')}Module`;
+  return `${moduleName.replace(/^Native|(IOS|Android)$/g, '')}Module`;
 }
 
 function checkIosModule(moduleName: string): void {
@@ -70,7 +70,9 @@ export function checkModules(): void {
   for (const fileName of readdirSync(codegenConfig.jsSrcsDir)) {
     const moduleName = basename(fileName, '.ts');
     assertContains(`${codegenConfig.jsSrcsDir}/${fileName}`, `'${moduleName}'`);
-    checkIosModule(moduleName);
+    if (!moduleName.endsWith('Android')) {
+      checkIosModule(moduleName);
+    }
     if (!moduleName.endsWith('IOS')) {
       checkAndroidModule(moduleName);
     }

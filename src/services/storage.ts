@@ -9,5 +9,6 @@ export interface SqlConnection {
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
+  /** Leaves no earlier value of `key` readable in the storage's files. */
   removeItem(key: string): Promise<void>;
 }

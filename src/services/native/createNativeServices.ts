@@ -5,8 +5,10 @@ import { camera } from './camera';
 import { detector } from './detector';
 import { device } from './device';
 import { files } from './files';
+import { createKeyValueStorage } from './keyValueStorage';
 import { photos } from './photos';
 import NativeBilling from './specs/NativeBilling';
+import NativeStorageVacuumAndroid from './specs/NativeStorageVacuumAndroid';
 import NativeWidgetSnapshot from './specs/NativeWidgetSnapshot';
 import { openSqlConnection } from './sqlConnection';
 
@@ -16,7 +18,10 @@ export function createNativeServices(): Services {
     writeWidgetSnapshot: snapshot =>
       NativeWidgetSnapshot.writeSnapshot(JSON.stringify(snapshot)),
     // Unlike `createAsyncStorage`, the default instance excludes itself from iCloud Backup.
-    keyValueStorage: AsyncStorage,
+    keyValueStorage: createKeyValueStorage(
+      AsyncStorage,
+      NativeStorageVacuumAndroid,
+    ),
     billing: createBillingService(NativeBilling, device.platform),
     camera,
     detector,
