@@ -35,6 +35,11 @@
   overflow: clip;
 }
 
+/* As in Yoga, a picture does not shrink. */
+.phone svg {
+  flex-shrink: 0;
+}
+
 .phone :is(div, textarea) {
   scrollbar-width: none;
 }

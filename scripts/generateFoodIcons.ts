@@ -35,7 +35,8 @@ function getIconBody(name: string): string {
   if (!(name in iconSet.icons)) {
     throw new RangeError(`Fluent Emoji Flat has no icon named "${name}"`);
   }
-  return iconSet.icons[name].body;
+  // The root element supplies the fill of this group.
+  return iconSet.icons[name].body.replace(/^<g fill="none">(.*)<\/g>$/, '$1');
 }
 
 const iconNames = [

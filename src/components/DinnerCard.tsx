@@ -46,7 +46,7 @@ export default function DinnerCard({
         onPress={onPress}
         className="flex-1 flex-row items-center gap-1 py-2 pl-2"
       >
-        {hasThumbnail && <MealThumbnail {...meal} size={thumbnailSize} />}
+        {hasThumbnail && <MealThumbnail meal={meal} size={thumbnailSize} />}
         <View className="flex-1 pl-1.5">
           <Typography variant="subheading">{title}</Typography>
           {detail !== null && (

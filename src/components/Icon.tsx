@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { ColorToken } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
@@ -19,13 +18,12 @@ function Icon({
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Glyph
-        size={size}
-        color={colors[color]}
-        fill={isFilled ? colors[color] : 'none'}
-      />
-    </View>
+    <Glyph
+      aria-hidden
+      size={size}
+      color={colors[color]}
+      fill={isFilled ? colors[color] : 'none'}
+    />
   );
 }
 

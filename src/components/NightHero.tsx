@@ -37,7 +37,7 @@ export default function NightHero({
       className="items-center py-2"
       style={{ backgroundColor: colors[getMealTint(meal)] }}
     >
-      <MealPicture {...meal} size={pictureSize} />
+      <MealPicture meal={meal} size={pictureSize} />
       {children}
     </View>
   );

@@ -47,7 +47,7 @@ export default function NightPicker({
                   key={night.date}
                   title={capitalizeText(formatRelativeNight(night.date, today))}
                   detail={getNightTitle(night)}
-                  leading={<MealThumbnail {...night} size={44} />}
+                  leading={<MealThumbnail meal={night} size={44} />}
                   onPress={() => onSelect(night.date)}
                 />
               ))}

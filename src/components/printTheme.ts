@@ -1,6 +1,7 @@
 import type { PrintPicture, PrintTheme } from '../domain/exports/pdf/types';
 import { FONT_FAMILIES, PALETTES } from '../theme/tokens';
 import {
+  createPicturedIdea,
   getMealTint,
   type PicturedMeal,
   renderMealSvg,
@@ -17,6 +18,5 @@ export const PRINT_THEME: PrintTheme = {
   colors: PALETTES.light,
   fontFamilies: FONT_FAMILIES,
   drawNight: drawMeal,
-  drawIdea: (idea, sizePx) =>
-    drawMeal({ status: 'meal', mealName: idea.title, idea }, sizePx),
+  drawIdea: (idea, sizePx) => drawMeal(createPicturedIdea(idea), sizePx),
 };

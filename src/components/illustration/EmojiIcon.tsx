@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { type JsxAST, parse, SvgAst } from 'react-native-svg';
 import { type EmojiName, renderEmojiSvg } from './emoji';
 
@@ -16,9 +15,10 @@ function EmojiIcon({ name, size }: EmojiIconProps): ReactElement {
   ));
 
   return (
-    <View aria-hidden>
-      <SvgAst ast={syntaxTree} override={{ width: size, height: size }} />
-    </View>
+    <SvgAst
+      ast={syntaxTree}
+      override={{ width: size, height: size, 'aria-hidden': true }}
+    />
   );
 }
 

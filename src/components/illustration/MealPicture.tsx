@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import DishIllustration from './DishIllustration';
 import { drawTableSetting } from './drawTableSetting';
@@ -6,27 +6,30 @@ import EmojiIcon from './EmojiIcon';
 import { getMealArtwork, type PicturedMeal } from './mealArtwork';
 import PathPicture from './PathPicture';
 
-export interface MealPictureProps extends PicturedMeal {
+interface MealPictureProps {
+  meal: PicturedMeal;
   size: number;
 }
 
 /** The picture of a night: its idea's dish, or an icon for its meal name or status. */
-function MealPicture({ size, ...meal }: MealPictureProps): ReactElement {
+export default function MealPicture({
+  meal,
+  size,
+}: MealPictureProps): ReactNode {
   const { dish, hasTableSetting, icon } = getMealArtwork(meal, size);
+  if (dish) {
+    return <DishIllustration dish={dish} size={size} />;
+  }
 
-  return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      {dish && <DishIllustration dish={dish} size={size} />}
-      {hasTableSetting && (
-        <PathPicture paths={drawTableSetting()} size={size} />
-      )}
-      {icon && (
-        <View className="absolute inset-0 items-center justify-center">
-          <EmojiIcon name={icon.name} size={icon.size} />
-        </View>
-      )}
+  const emoji = icon && <EmojiIcon {...icon} />;
+  return hasTableSetting ? (
+    <View>
+      <PathPicture paths={drawTableSetting()} size={size} />
+      <View className="absolute inset-0 items-center justify-center">
+        {emoji}
+      </View>
     </View>
+  ) : (
+    emoji
   );
 }
-
-export default memo(MealPicture);

@@ -1,21 +1,25 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
-import { getMealTint } from './mealArtwork';
-import MealPicture, { type MealPictureProps } from './MealPicture';
+import { getMealTint, type PicturedMeal } from './mealArtwork';
+import MealPicture from './MealPicture';
 
 const PICTURE_SCALE = 0.92;
 
+interface MealThumbnailProps {
+  meal: PicturedMeal;
+  size: number;
+}
+
 /** A `MealPicture` on a tinted, rounded square with sides of `size`. */
 export default function MealThumbnail({
+  meal,
   size,
-  ...meal
-}: MealPictureProps): ReactElement {
+}: MealThumbnailProps): ReactElement {
   const { colors } = useTheme();
 
   return (
     <View
-      aria-hidden
       className="items-center justify-center rounded-control"
       style={{
         width: size,
@@ -23,7 +27,7 @@ export default function MealThumbnail({
         backgroundColor: colors[getMealTint(meal)],
       }}
     >
-      <MealPicture {...meal} size={Math.round(size * PICTURE_SCALE)} />
+      <MealPicture meal={meal} size={Math.round(size * PICTURE_SCALE)} />
     </View>
   );
 }

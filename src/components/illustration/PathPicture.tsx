@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { type PathAttributes, VIEW_BOX } from './drawing/layers';
 
@@ -13,23 +12,22 @@ export default function PathPicture({
   size,
 }: PathPictureProps): ReactElement {
   return (
-    <View aria-hidden>
-      <Svg
-        width={size}
-        height={size}
-        viewBox={VIEW_BOX}
-        fill="none"
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
-        {paths.map(({ d, fill, stroke, strokeWidth }, index) =>
-          strokeWidth > 0 ? (
-            <Path key={index} d={d} stroke={stroke} strokeWidth={strokeWidth} />
-          ) : (
-            <Path key={index} d={d} fill={fill} />
-          ),
-        )}
-      </Svg>
-    </View>
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox={VIEW_BOX}
+      fill="none"
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      {paths.map(({ d, fill, stroke, strokeWidth }, index) =>
+        strokeWidth > 0 ? (
+          <Path key={index} d={d} stroke={stroke} strokeWidth={strokeWidth} />
+        ) : (
+          <Path key={index} d={d} fill={fill} />
+        ),
+      )}
+    </Svg>
   );
 }

@@ -90,6 +90,13 @@ describe('renderDishSvg', () => {
     expect(countSubpaths(48)).toBeLessThan(countSubpaths(230));
   });
 
+  it('draws a thumbnail with at most two thirds of the paths', () => {
+    const dish = buildDish('wok', ['chicken', 'carrot']);
+    const countPaths = size => renderDishSvg(dish, size).match(/<path/g).length;
+
+    expect(countPaths(48)).toBeLessThanOrEqual((countPaths(230) * 2) / 3);
+  });
+
   it('gives each style its own broth', () => {
     const styles = [...BUILT_IN_STYLES, 'Smoky Sunday'];
 

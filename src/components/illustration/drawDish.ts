@@ -4,6 +4,7 @@ import type { DishPresentation, Idea } from '../../domain/ideas/types';
 import type { ColorScheme } from '../../theme/tokens';
 import { drawFlatbread, drawSandwich, drawToast } from './drawing/breadDishes';
 import { addSideBread } from './drawing/breads';
+import { applyDetailLevel, getDetailLevel } from './drawing/detailLevel';
 import {
   drawEggsInSauce,
   drawFriedEggs,
@@ -71,26 +72,20 @@ const PRESENTATION_DRAWERS: Record<DishPresentation, DishDrawer> = {
   lettuce_cups: drawLettuceCups,
 };
 
-function getPieceScale(size: number): number {
-  if (size < 72) {
-    return 1.65;
-  }
-  return size < 150 ? 1.35 : 1.12;
-}
-
 /** Returns the paths of `dish`, bottom first. A smaller `size` in points gets fewer, larger pieces. */
 export function drawDish(
   { presentation, style, items }: PicturedDish,
   size: number,
   colorScheme: ColorScheme,
 ): PathAttributes[] {
+  const detailLevel = getDetailLevel(size);
   const layers = PRESENTATION_DRAWERS[presentation]({
     foods: [...new Set(items.map(getItemFood))],
-    pieceScale: getPieceScale(size),
+    pieceScale: detailLevel.pieceScale,
     styleColors: getStyleColors(style),
     colorScheme,
   });
-  return layers.map(getPathAttributes);
+  return applyDetailLevel(layers, detailLevel).map(getPathAttributes);
 }
 
 /** Returns `dish` as an SVG document in the light colour scheme. */

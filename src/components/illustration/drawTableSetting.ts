@@ -1,3 +1,4 @@
+import { applyDetailLevel, FULL_DETAIL } from './drawing/detailLevel';
 import { createRoundedRect, parseShape, repeatShape } from './drawing/geometry';
 import {
   addShadow,
@@ -24,8 +25,9 @@ const KNIFE_BLADE = parseShape(
 );
 const HANDLES = parseShape('M-89,12 L-89,56 M88.5,12 L88.5,56');
 
-/** Returns the paths of an empty plate on a gingham napkin, between a fork and a knife. */
-export function drawTableSetting(): PathAttributes[] {
+let cachedPaths: PathAttributes[] | undefined;
+
+function createPaths(): PathAttributes[] {
   const stripes = repeatShape(
     createRoundedRect(8, 72, 1),
     STRIPE_OFFSETS.map(x => ({ x, y: 0 })),
@@ -48,5 +50,10 @@ export function drawTableSetting(): PathAttributes[] {
     strokeShape(FORK_TINES, STEEL_COLOR, 3.6),
     ...addShadow([strokeShape(HANDLES, GLAZE_COLORS.blue, 11)]),
   ];
-  return layers.map(getPathAttributes);
+  return applyDetailLevel(layers, FULL_DETAIL).map(getPathAttributes);
+}
+
+/** Returns the paths of an empty plate on a gingham napkin, between a fork and a knife. */
+export function drawTableSetting(): PathAttributes[] {
+  return (cachedPaths ??= createPaths());
 }

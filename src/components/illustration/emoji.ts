@@ -8,5 +8,5 @@ export function isEmojiName(name: string | undefined): name is EmojiName {
 
 /** Returns the Fluent Emoji Flat icon `name` as an SVG document. */
 export function renderEmojiSvg(name: EmojiName, size: number): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 32 32">${EMOJI_BODIES[name]}</svg>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 32 32" fill="none">${EMOJI_BODIES[name]}</svg>`;
 }

@@ -1,6 +1,6 @@
 import type { CookingMethod } from '../../domain/foods/types';
 import type { Idea } from '../../domain/ideas/types';
-import type { NightStatus } from '../../domain/planning/types';
+import type { Meal, NightStatus } from '../../domain/planning/types';
 import type { ColorToken } from '../../theme/tokens';
 import { type PicturedDish, EMPTY_PLATE, renderDishSvg } from './drawDish';
 import { renderPathsSvg } from './drawing/layers';
@@ -42,6 +42,14 @@ const METHOD_TINTS: Record<CookingMethod, ColorToken> = {
   bake: 'successSurface',
   assemble: 'successSurface',
 };
+
+export function createPicturedMeal({ name, idea }: Meal): PicturedMeal {
+  return { status: 'meal', mealName: name, idea };
+}
+
+export function createPicturedIdea(idea: Idea): PicturedMeal {
+  return createPicturedMeal({ name: idea.title, idea });
+}
 
 /** Returns the background colour for the picture of a meal. */
 export function getMealTint({ status, idea }: PicturedMeal): ColorToken {

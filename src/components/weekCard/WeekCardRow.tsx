@@ -30,7 +30,7 @@ export default function WeekCardRow({
   const { dayLabel, status, idea, backupName, backupIdea, notes } = night;
   const content = (
     <>
-      <MealThumbnail {...night} size={44} />
+      <MealThumbnail meal={night} size={44} />
       <View className="flex-1">
         <Typography variant="captionBold" color="textSecondary">
           {dayLabel}

@@ -28,7 +28,7 @@ export default function WeekStrip({
                 style={{ width: size, height: size }}
               />
             ) : (
-              <MealThumbnail {...night} size={size} />
+              <MealThumbnail meal={night} size={size} />
             )}
           </View>
         ))}

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
+import { createPicturedMeal } from '../../components/illustration/mealArtwork';
+import { createPicturedMeal } from '../../components/illustration/mealArtwork';
 import MealThumbnail from '../../components/illustration/MealThumbnail';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import PressTarget, { type PressHandler } from '../../components/PressTarget';
@@ -39,9 +41,7 @@ export default function CustomStyleCard({
         onPress={onEdit}
       >
         <MealThumbnail
-          status="meal"
-          mealName={name}
-          idea={idea}
+          meal={createPicturedMeal({ name, idea })}
           size={thumbnailSize}
         />
         <View className="flex-1 gap-1">

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
+import { createPicturedIdea } from '../../components/illustration/mealArtwork';
 import MealThumbnail from '../../components/illustration/MealThumbnail';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import Typography from '../../components/Typography';
@@ -29,12 +30,7 @@ function ExampleIdeaCard({
     seasonings.length > 0 ? idea.seasoningLabel : 'Your seasonings';
   return (
     <Card className="flex-row items-center gap-3.5 p-2.5">
-      <MealThumbnail
-        status="meal"
-        mealName={idea.title}
-        idea={idea}
-        size={thumbnailSize}
-      />
+      <MealThumbnail meal={createPicturedIdea(idea)} size={thumbnailSize} />
       <View className="flex-1 items-start gap-1">
         <Typography variant="overline" color="accent">
           For example

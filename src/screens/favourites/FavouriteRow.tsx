@@ -3,6 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement, useState } from 'react';
 import DinnerCard from '../../components/DinnerCard';
+import { createPicturedMeal } from '../../components/illustration/mealArtwork';
 import { useMenuSheet } from '../../components/sheet/useMenuSheet';
 import { formatIdeaSummary } from '../../domain/planning/nightDetail';
 import type { FavouriteWithIdea } from '../../domain/planning/types';
@@ -65,7 +66,7 @@ function FavouriteRow({
       onDelete={() => removeFavourite(favourite)}
     >
       <DinnerCard
-        meal={{ status: 'meal', mealName: name, idea }}
+        meal={createPicturedMeal({ name, idea })}
         detail={idea && formatIdeaSummary(idea)}
         onPress={() => !isSwiping && planFavourite()}
         menuButton={{

@@ -8,7 +8,10 @@ import {
 } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import DishIllustration from '../../components/illustration/DishIllustration';
-import { getMealTint } from '../../components/illustration/mealArtwork';
+import {
+  createPicturedIdea,
+  getMealTint,
+} from '../../components/illustration/mealArtwork';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import { useScreenInsets } from '../../components/layout/useScreenInsets';
 import type { StackRouteProps } from '../../navigation/routes';
@@ -29,7 +32,7 @@ export default function IdeaDetailScreen({
   const { top } = useScreenInsets();
   const pictureSize = useIsNarrowScreen() ? 168 : 232;
   const [isPictureHidden, setIsPictureHidden] = useState(false);
-  const tint = getMealTint({ status: 'meal', mealName: idea.title, idea });
+  const tint = getMealTint(createPicturedIdea(idea));
 
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
+import { createPicturedIdea } from '../../components/illustration/mealArtwork';
 import MealThumbnail from '../../components/illustration/MealThumbnail';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import Typography from '../../components/Typography';
@@ -36,9 +37,7 @@ export default function IdeaCard({
   return (
     <Card onPress={onPress} className="flex-row items-center gap-3.5 p-2.5">
       <MealThumbnail
-        status="meal"
-        mealName={idea.title}
-        idea={idea}
+        meal={createPicturedIdea(idea)}
         size={isNarrowScreen ? 88 : 112}
       />
       <View className="flex-1 gap-1">

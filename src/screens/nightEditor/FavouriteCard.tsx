@@ -1,7 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Card from '../../components/Card';
-import { getMealTint } from '../../components/illustration/mealArtwork';
+import {
+  createPicturedMeal,
+  getMealTint,
+} from '../../components/illustration/mealArtwork';
 import MealPicture from '../../components/illustration/MealPicture';
 import Typography from '../../components/Typography';
 import type { Meal } from '../../domain/planning/types';
@@ -18,14 +21,14 @@ function FavouriteCard({
   onSelect,
 }: FavouriteCardProps): ReactElement {
   const { colors } = useTheme();
-  const meal = { status: 'meal', mealName: name, idea } as const;
+  const meal = createPicturedMeal({ name, idea });
   return (
     <Card className="w-36" onPress={() => onSelect({ name, idea })}>
       <View
         className="items-center rounded-t-card py-1.5"
         style={{ backgroundColor: colors[getMealTint(meal)] }}
       >
-        <MealPicture {...meal} size={72} />
+        <MealPicture meal={meal} size={72} />
       </View>
       <Typography
         variant="captionBold"

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import DinnerCard from '../../components/DinnerCard';
 import FavouriteSearchField from '../../components/FavouriteSearchField';
+import { createPicturedMeal } from '../../components/illustration/mealArtwork';
 import Typography from '../../components/Typography';
 import { searchMeals } from '../../domain/planning/favourites';
 import { formatIdeaSummary } from '../../domain/planning/nightDetail';
@@ -28,7 +29,7 @@ export default function FavouritePicker({
       {matches.slice(0, MAX_LISTED_COUNT).map(({ id, name, idea }) => (
         <DinnerCard
           key={id}
-          meal={{ status: 'meal', mealName: name, idea }}
+          meal={createPicturedMeal({ name, idea })}
           detail={idea && formatIdeaSummary(idea)}
           onPress={() => onSelect({ name, idea })}
         />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { createPicturedMeal } from '../../components/illustration/mealArtwork';
 import MealThumbnail from '../../components/illustration/MealThumbnail';
 import ListGroup from '../../components/ListGroup';
 import ListItem from '../../components/ListItem';
@@ -36,9 +37,7 @@ export default function MealSuggestions({
             detail={idea ? formatIdeaSummary(idea) : undefined}
             leading={
               <MealThumbnail
-                status="meal"
-                mealName={name}
-                idea={idea}
+                meal={createPicturedMeal({ name, idea })}
                 size={36}
               />
             }

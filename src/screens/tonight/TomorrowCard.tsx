@@ -29,7 +29,7 @@ export default function TomorrowCard({
           <Icon icon={Plus} color="textSecondary" />
         </View>
       ) : (
-        <MealThumbnail {...night} size={48} />
+        <MealThumbnail meal={night} size={48} />
       )}
       <View className="flex-1">
         <Typography variant="overline" color="textSecondary">

@@ -5,6 +5,8 @@ export interface Layer {
   shape: Shape;
   color: string;
   strokeWidth: number;
+  /** How `applyDetailLevel` treats the layer. A `soft_shadow` is blurred; `shading` is omitted from thumbnails. */
+  role?: 'soft_shadow' | 'shading';
 }
 
 /** The attributes of an SVG path. Its line caps and joins must be round. */
@@ -41,10 +43,11 @@ export function repeatLayers(
   placements: Placement[],
   scale = 1,
 ): Layer[] {
-  return layers.map(({ shape, color, strokeWidth }) => ({
+  return layers.map(({ shape, color, strokeWidth, role }) => ({
     shape: repeatShape(shape, placements, scale),
     color,
     strokeWidth: strokeWidth * scale,
+    role,
   }));
 }
 
@@ -53,7 +56,12 @@ export function addShadow(layers: Layer[], distance = 2): Layer[] {
   const { shape, strokeWidth } = layers[0];
   const shadowShape = repeatShape(shape, [{ x: distance * 0.4, y: distance }]);
   return [
-    { shape: shadowShape, color: CONTACT_SHADOW_COLOR, strokeWidth },
+    {
+      shape: shadowShape,
+      color: CONTACT_SHADOW_COLOR,
+      strokeWidth,
+      role: 'shading',
+    },
     ...layers,
   ];
 }

@@ -29,6 +29,7 @@ const PORCELAIN_SHADE_COLOR = '#F1EADF';
 export const PARCHMENT_COLOR = '#FAF0DA';
 const WOOD_COLOR = '#A9703F';
 const GLINT_COLOR = '#FFFFFF47';
+const SHADOW_COLOR = '#2B1405';
 const PAN_FLOOR_COLOR = '#4A403A';
 
 /** Cast iron is lighter in the dark scheme, where it would otherwise match the background. */
@@ -37,12 +38,16 @@ const IRON_COLORS: Record<ColorScheme, string> = {
   dark: '#8F8279',
 };
 
-/** Approximates a blurred shadow with translucent copies of `outline`, as filters are not portable. */
 function drawBody(outline: Shape, color: string): Layer[] {
-  const shadows = [1.075, 1.06, 1.045, 1.03, 1.015, 1, 0.985, 0.97].map(scale =>
-    fillShape(repeatShape(outline, [{ x: 1, y: 5.5 }], scale), '#2B140506'),
-  );
-  return [...shadows, fillShape(outline, color)];
+  return [
+    { ...fillShape(outline, SHADOW_COLOR), role: 'soft_shadow' },
+    fillShape(outline, color),
+  ];
+}
+
+/** Draws the inner wall of a vessel, of which the floor leaves a thin crescent visible. */
+function drawWall(radius: number, color: string): Layer {
+  return { ...fillShape(createCircle(radius), color), role: 'shading' };
 }
 
 /** Returns `handle` and its copy on the opposite side of the origin. */
@@ -70,7 +75,7 @@ export function drawWok(colorScheme: ColorScheme): Layer[] {
       6,
     ),
     ...drawBody(createCircle(87), ironColor),
-    fillShape(createCircle(81), '#3A322D'),
+    drawWall(81, '#3A322D'),
     fillShape(createCircle(78, 1, 2.5), PAN_FLOOR_COLOR),
     drawGlint(84),
   ];
@@ -83,7 +88,7 @@ export function drawFryingPan(colorScheme: ColorScheme): Layer[] {
     ...addShadow([strokeShape(parseShape('M71,71 L91,91'), WOOD_COLOR, 18)]),
     strokeShape(createDots('90,90'), darkenColor(WOOD_COLOR, 0.7), 6),
     ...drawBody(createCircle(84), ironColor),
-    fillShape(createCircle(78), '#3A322D'),
+    drawWall(78, '#3A322D'),
     fillShape(createCircle(75, 1, 2), PAN_FLOOR_COLOR),
     drawGlint(81),
   ];
@@ -95,7 +100,7 @@ export function drawBowl(
 ): Layer[] {
   return [
     ...drawBody(createCircle(87), color),
-    fillShape(createCircle(80), darkenColor(liningColor, 0.12)),
+    drawWall(80, darkenColor(liningColor, 0.12)),
     fillShape(createCircle(78, 0.7, 1.8), liningColor),
     drawGlint(83.5),
   ];
