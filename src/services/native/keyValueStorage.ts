@@ -5,7 +5,7 @@ import type { Spec } from './specs/NativeStorageVacuumAndroid';
 /** `storageVacuum` is null on iOS, where AsyncStorage replaces or deletes whole files. */
 export function createKeyValueStorage(
   asyncStorage: KeyValueStorage,
-  storageVacuum: Spec | null,
+  storageVacuum: Spec | null | undefined,
 ): KeyValueStorage {
   // Android runs AsyncStorage calls concurrently, so an earlier write could commit after a removal.
   const mutex = new Mutex();
