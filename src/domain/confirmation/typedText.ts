@@ -20,11 +20,28 @@ export function parseTypedText(text: string): TypedText {
     };
   }
   const entries = parseFoodEntries(text);
+  const activeEntry =
+    entries.find(entry => !entry.food && !entry.isBasic) ?? entries.at(-1);
+  // A suggestion would replace all the foods of an ambiguous entry with one.
   return {
     entries,
-    activeEntry:
-      entries.find(entry => !entry.food && !entry.isBasic) ?? entries.at(-1),
+    activeEntry: activeEntry?.ambiguousCount ? undefined : activeEntry,
   };
+}
+
+/** Returns why `entry` matched no food, and what to do about it. */
+export function getUnmatchedMessage({
+  name,
+  ambiguousCount,
+}: FoodEntry): string {
+  if (ambiguousCount) {
+    const { text, foodNames } = ambiguousCount;
+    return `Does “${text}” go with ${foodNames.join(' or ')}? Add a comma before or after it.`;
+  }
+  const advice = name.includes(' ')
+    ? 'put commas between foods'
+    : 'check the spelling';
+  return `We don’t know “${name}”. Choose below, or ${advice}.`;
 }
 
 /** Returns the item that `entry` describes, or undefined if it matched no food. */

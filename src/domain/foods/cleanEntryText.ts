@@ -2,6 +2,14 @@ import { removeInvisibleCharacters } from '../normalizeText';
 import { COOKING_TOKENS } from './descriptors';
 
 const LIST_MARKER_PATTERN = /^\s*(\d+[.)]\s|[-–*](?!\d))/gm;
+/** The first marker of a list on one line, and the markers that follow it. */
+const INLINE_MARKER_PATTERNS = [
+  [/^1\. .*$/, / \d+\. /g],
+  [/^1\) .*$/, / \d+\) /g],
+  [/^[-–*] .*$/, / [-–*] /g],
+];
+/** A count in the first column of a pasted table, which must not join the row above. */
+const COUNT_COLUMN_PATTERN = /([\r\n] *\d+) *[\t,;|] *(?=[a-z])/gi;
 const EMOJI_PATTERN = /[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2190-\u2BFF]|\uFE0F/g;
 const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
 const PUNCTUATION_PATTERN = /["“”#$:<=>@[\\\]^_`{}~*–—…]|\s-+(?!\d)/g;
@@ -26,13 +34,23 @@ const COOKED_COUNT_PATTERN = new RegExp(
 const AGE_OR_SIZE_PATTERN =
   /\b(from )?(\d+|two|three|four)[ -](days?[ -](old|ago)|inch)\b/gi;
 
+/** A single-line field turns pasted line breaks into spaces: "1. eggs 2. rice" has no count. */
+function restoreLineBreaks(text: string): string {
+  const patterns = INLINE_MARKER_PATTERNS.find(([firstMarker]) =>
+    firstMarker.test(text.trim()),
+  );
+  return patterns ? text.replace(patterns[1], '\n') : text;
+}
+
 /** Returns typed `text` without list markers, emoji or filler words, and with state phrases as one word. */
 export function cleanEntryText(text: string): string {
-  return removeInvisibleCharacters(text)
+  return restoreLineBreaks(removeInvisibleCharacters(text))
     .replace(FULL_WIDTH_PATTERN, character => character.normalize('NFKC'))
     .replace(LIST_MARKER_PATTERN, '')
     .replace(EMOJI_PATTERN, ' ')
+    .replace(/(\d)(?:[–—]| [-–—] )(?=\d)/g, '$1-')
     .replace(PUNCTUATION_PATTERN, ' ')
+    .replace(COUNT_COLUMN_PATTERN, '$1 ')
     .replace(FILLER_PATTERN, ' ')
     .replace(PARTLY_COOKED_PATTERN, 'uncooked')
     .replace(COOKED_SHARE_PATTERN, 'uncooked')
@@ -42,6 +60,7 @@ export function cleanEntryText(text: string): string {
     .replace(/\band a half\b/gi, '½')
     .replace(/\b(lbs?|oz|tbsp|tsp)\./gi, '$1')
     .replace(/\bsalt[, ]+pepper\b/gi, 'salt and pepper')
+    .replace(/(?<!\d )\b(chicken) (?=eggs?\b)/gi, '$1, ')
     .replace(/([a-z]) -(?=\d)/gi, '$1 ')
     .replace(/×/g, ' x ')
     .replace(/[&+]/g, ' $& ')

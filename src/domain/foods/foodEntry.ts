@@ -3,6 +3,7 @@ import { isMeatOrFish } from './categoryDefaults';
 import { convertToPieces } from './convertToPieces';
 import { isDescriptor } from './descriptors';
 import { findFood } from './findFood';
+import { isOfKind } from './foodKind';
 import { inferState } from './inferState';
 import { findPartMeasure } from './measures';
 import { parseQuantity, type Quantity } from './parseQuantity';
@@ -24,6 +25,8 @@ export interface FoodEntry {
   food: FoodRef | undefined;
   /** Whether the entry is oil, salt or water, which ideas include without confirmation. */
   isBasic: boolean;
+  /** Set if `sourceText` is several foods with a count that could belong to either of two. */
+  ambiguousCount?: { text: string; foodNames: string[] };
 }
 
 const BASIC_NAME_PATTERNS = [
@@ -38,6 +41,10 @@ const STATE_WORD_PATTERN = /\b(left[ -]?overs?|(un)?cooked|raw|some)\b/gi;
 /** Letters and digits that `tokenize` discards, such as Cyrillic, Arabic and Chinese. */
 const NON_LATIN_PATTERN = /[\u0370-\u1DBF\u3040-\uD7FF]/;
 
+export function isRecognized(entry: FoodEntry): boolean {
+  return entry.food !== undefined || entry.isBasic;
+}
+
 /** Returns whether `name` is plain cooking oil, salt or water. */
 export function isBasicName(name: string): boolean {
   const baseName = tokenize(name)
@@ -48,8 +55,9 @@ export function isBasicName(name: string): boolean {
 
 /** Returns whether a plural food precedes another food: "eggs noodles" are not egg noodles. */
 function hasPluralModifier(name: string): boolean {
+  // "Pasta" is a descriptor in "penne pasta", but a food in "eggs pasta".
   const words = splitWords(name).filter(
-    word => !tokenize(word).every(isDescriptor),
+    word => word === 'pasta' || !tokenize(word).every(isDescriptor),
   );
   const foods = words.map(word => findFoodByTokens(tokenize(word)));
   return words.some((word, index) => {
@@ -61,6 +69,21 @@ function hasPluralModifier(name: string): boolean {
       ? isMeatOrFish(nextFood)
       : isPlural && nextFood !== undefined;
   });
+}
+
+/** Returns whether a quantity separates two foods: "chicken 2 eggs" are not two chicken eggs. */
+function isSplitByQuantity(nameParts: string[]): boolean {
+  if (nameParts.some(part => tokenize(part).every(isDescriptor))) {
+    return false;
+  }
+  const [firstFood, secondFood] = nameParts.map(findFood);
+  if (!firstFood || !secondFood) {
+    return false;
+  }
+  // "Salmon 2 steaks" names a cut of the first food.
+  return (
+    !isMeatOrFish(secondFood) || isOfKind(secondFood, ['sausage', 'mince'])
+  );
 }
 
 /** Returns `entry` as `food`, with the pieces and state that its text means for that food. */
@@ -87,20 +110,25 @@ export function parseFoodEntry(sourceText: string): FoodEntry {
   // The number in "five spice" or "half and half" is not a quantity.
   // NFKC expands "½" to digits, which `tokenize` keeps.
   const exactFood = findFoodByTokens(tokenize(sourceText.normalize('NFKC')));
-  const { name, quantity } = exactFood
-    ? { name: sourceText, quantity: undefined }
+  const { name, nameParts, quantity } = exactFood
+    ? { name: sourceText, nameParts: [], quantity: undefined }
     : parseQuantity(sourceText);
   // The measure can decide the food: a tin of tomatoes is not a tomato.
   const food =
     (quantity?.measure
       ? findFood(`${quantity.measure} of ${name}`)
       : undefined) ?? findFood(name);
+  const isOneFood =
+    food !== undefined &&
+    !NON_LATIN_PATTERN.test(name) &&
+    !hasPluralModifier(name) &&
+    !isSplitByQuantity(nameParts);
   return resolveFoodEntry(
     {
       sourceText,
       name: collapseWhitespace(name.replace(STATE_WORD_PATTERN, '')),
       quantity,
     },
-    NON_LATIN_PATTERN.test(name) || hasPluralModifier(name) ? undefined : food,
+    isOneFood ? food : undefined,
   );
 }

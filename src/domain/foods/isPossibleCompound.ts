@@ -1,3 +1,4 @@
+import { hasNaturalCount, hasTrailingCount } from './assignCounts';
 import type { FoodEntry } from './foodEntry';
 import { type FoodKind, isOfKind } from './foodKind';
 
@@ -34,8 +35,12 @@ export function isPossibleCompound(entries: FoodEntry[]): boolean {
     return false;
   }
   const [firstEntry, secondEntry] = entries;
+  const isCountedPlural =
+    firstEntry.quantity?.measure === undefined && hasNaturalCount(firstEntry);
   return (
     !firstEntry.sourceText.endsWith(')') &&
+    !hasTrailingCount(firstEntry) &&
+    !isCountedPlural &&
     !secondEntry.sourceText.includes(' ') &&
     (isBasicOrOfKind(firstEntry, COMPOUND_MODIFIERS) ||
       isBasicOrOfKind(secondEntry, COMPOUND_HEADS))

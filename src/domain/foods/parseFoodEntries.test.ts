@@ -39,6 +39,7 @@ describe('lists', () => {
     'ham rice peas',
     'ham n rice n peas',
     '1. ham\n2. rice\n- peas',
+    '1. ham 2. rice 3. peas',
     '🍖 ham!!! 🍚 "rice" / peas 😋',
     'I’ve got some ham, a bit of rice and peas',
   ])('splits %j', text => {
@@ -68,9 +69,27 @@ describe('lists', () => {
   it.each([
     '2 eggs 3 carrots',
     'eggs x2 carrots x3',
+    'x2 eggs x3 carrots',
+    '(2) eggs (3) carrots',
+    'eggs 2 3 carrots',
+    'eggs\t2\ncarrots\t3',
+    '2\teggs\n3\tcarrots',
+    '2, eggs, 3, carrots',
     'eggs (2, raw) and carrots (3, cooked)',
   ])('gives each food its own count in "%s"', text => {
     expect(parsePieces(text)).toEqual([2, 3]);
+  });
+
+  it.each([
+    '1. eggs 2. 4 chicken 3. carrots',
+    '1) eggs 2) 4 chicken 3) carrots',
+    '- eggs - 4 chicken - carrots',
+  ])('splits "%s" at its list markers', text => {
+    expect(parsePieces(text)).toEqual([1, 4, 1]);
+  });
+
+  it('does not give the first count of a table to its title', () => {
+    expect(parsePieces('Fridge\n2,eggs\n3,carrots')).toEqual([1, 2, 3]);
   });
 
   it('separates a misspelt food from the others in a list without commas', () => {
@@ -83,10 +102,25 @@ describe('lists', () => {
 
   it.each([
     ['eggs noodles', ['egg', 'noodle']],
+    ['eggs pasta', ['egg', 'pasta']],
+    ['chicken eggs', ['chicken', 'egg']],
+    ['chicken 2 sausages', ['chicken', 'sausage']],
+    ['beef 2 tomatoes', ['beef', 'tomato']],
+    ['lemon x2 chicken', ['lemon', 'chicken']],
+    ['2 eggs bread', ['egg', 'bread']],
     ['veg chicken', ['mixed_vegetable', 'chicken']],
     ['veggies chicken', ['mixed_vegetable', 'chicken']],
   ])('does not read "%s" as one food', (text, expectedKeys) => {
     expect(parseFoodKeys(text)).toEqual(expectedKeys);
+  });
+
+  it.each([
+    ['chicken 2 thighs', 'chicken_thigh'],
+    ['salmon 2 steaks', 'salmon'],
+    ['garlic 2 cloves', 'garlic'],
+    ['2 chicken eggs', 'egg'],
+  ])('reads "%s" as one food', (text, expectedKey) => {
+    expect(parseFoodKeys(text)).toEqual([expectedKey]);
   });
 
   it('keeps a misspelt name of two words whole', () => {
@@ -101,6 +135,12 @@ describe('lists', () => {
 
   it('applies states that follow their foods', () => {
     const entries = parseFoodEntries('chicken raw rice cooked');
+
+    expect(entries.map(entry => entry.state)).toEqual(['raw', 'cooked']);
+  });
+
+  it('applies a state heading to the food below it', () => {
+    const entries = parseFoodEntries('Raw:\nchicken\nCooked:\nrice');
 
     expect(entries.map(entry => entry.state)).toEqual(['raw', 'cooked']);
   });
@@ -128,6 +168,8 @@ describe('quantities', () => {
     ['3x eggs', 3],
     ['3 × eggs', 3],
     ['2-3 carrots', 3],
+    ['2–3 carrots', 3],
+    ['2 - 3 carrots', 3],
     ['2 tins of chickpeas', 2],
     ['2 x 400g tins of tomatoes', 2],
     ['4 slices of bread', 4],

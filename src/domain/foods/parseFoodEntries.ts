@@ -1,10 +1,12 @@
 import { collapseWhitespace } from '../normalizeText';
+import { assignCounts, getLeadingCount } from './assignCounts';
 import { cleanEntryText } from './cleanEntryText';
 import { correctSpelling } from './correctSpelling';
 import { isDescriptor } from './descriptors';
-import { parseFoodEntry, type FoodEntry } from './foodEntry';
+import { isRecognized, parseFoodEntry, type FoodEntry } from './foodEntry';
 import { inferState } from './inferState';
 import { isPossibleCompound } from './isPossibleCompound';
+import { parseQuantity } from './parseQuantity';
 import { tokenize } from './tokenize';
 
 export const MAX_ENTRY_LENGTH = 300;
@@ -15,10 +17,9 @@ const MAX_CONJUNCTIONS_PER_FOOD = 2;
 /** Excludes the punctuation of "1,5", "1.5" and "1/2". */
 const SEPARATOR_PATTERN = /[;\n\r\t|•!?，、]|[,./](?!\d)/;
 const CONJUNCTION_PATTERN = /(?:^| )(?:and|n|with|plus|&|\+)(?= |$)/i;
-
-function isRecognized(entry: FoodEntry): boolean {
-  return entry.food !== undefined || entry.isBasic;
-}
+const MARKED_COUNT_PATTERN = /^[x(]\d/i;
+/** Quantity words that end with a separate number: "500g 2", but not "2 packs of 6". */
+const TWO_COUNTS_PATTERN = /(^| )(?!of |\d*x )\S+ \d+$/i;
 
 /** Returns whether `text` has only a quantity or descriptors, such as "2" or "cooked". */
 function isModifier(text: string): boolean {
@@ -37,31 +38,54 @@ function splitText(text: string, separator: RegExp): string[] {
     .filter(part => /[^\s()'’%-]/.test(part));
 }
 
-/** Splits at punctuation. A modifier stays with the food before it: "chicken (2, raw)". */
-function splitAtSeparators(text: string): string[] {
-  const segments: string[] = [];
-  for (const part of splitText(text, SEPARATOR_PATTERN)) {
-    const [firstPhrase] = part.split(CONJUNCTION_PATTERN);
-    const isContinuation =
-      segments.length > 0 &&
-      (isModifier(part) ||
-        (firstPhrase.endsWith(')') && isModifier(firstPhrase)));
-    segments.push(isContinuation ? `${segments.pop()} ${part}` : part);
-  }
-  return segments;
-}
-
 function isStateWord(part: string): boolean {
   return !part.includes(' ') && inferState(part, undefined) !== undefined;
 }
 
+function isBareCount(part: string): boolean {
+  return parseQuantity(part).name === '';
+}
+
+/** Returns whether the part at `index` is a count or state in a list that starts with one: "2, eggs, 3, carrots". */
+function isLeadingModifier(parts: string[], index: number): boolean {
+  return (
+    index < parts.length - 1 &&
+    [isBareCount, isStateWord].some(
+      isOfType => isOfType(parts[0]) && isOfType(parts[index]),
+    )
+  );
+}
+
+/** Splits at punctuation. Unless it leads, a modifier stays with the food before it: "chicken (2, raw)". */
+function splitAtSeparators(text: string): string[] {
+  const segments: string[] = [];
+  splitText(text, SEPARATOR_PATTERN).forEach((part, index, parts) => {
+    const [firstPhrase] = part.split(CONJUNCTION_PATTERN);
+    const isContinuation =
+      index > 0 &&
+      !isLeadingModifier(parts, index) &&
+      (isLeadingModifier(parts, index - 1) ||
+        isModifier(part) ||
+        (firstPhrase.endsWith(')') && isModifier(firstPhrase)));
+    segments.push(isContinuation ? `${segments.pop()} ${part}` : part);
+  });
+  return segments;
+}
+
 /** Returns whether the part at `index` ends an earlier entry: "eggs x3 rice", "ham raw rice cooked". */
 function isTrailingModifier(parts: string[], index: number): boolean {
+  // In "x2 eggs x3 carrots", the first count shows that the marked counts lead.
+  if (
+    index === 0 ||
+    [parts[0], parts[index]].every(part => MARKED_COUNT_PATTERN.test(part))
+  ) {
+    return false;
+  }
   return (
-    index > 0 &&
-    (/^(x\d*$|\()/i.test(parts[index]) ||
-      /^x$/i.test(parts[index - 1]) ||
-      (isStateWord(parts[index]) && isStateWord(parts[parts.length - 1])))
+    /^(x\d*$|\()/i.test(parts[index]) ||
+    /^x$/i.test(parts[index - 1]) ||
+    TWO_COUNTS_PATTERN.test(getLeadingCount(parts.slice(index).join(' '))) ||
+    (isStateWord(parts[index]) && isStateWord(parts[parts.length - 1]))
   );
 }
 
@@ -104,9 +128,10 @@ function parseUnseparatedText(text: string): FoodEntry[] {
     return [parseFoodEntry(text)];
   }
   // Corrections only locate the boundaries. A misspelt food stays unmatched, so the user chooses it.
-  return entries.map(({ sourceText }) =>
-    parseFoodEntry(words.splice(0, sourceText.split(' ').length).join(' ')),
-  );
+  return assignCounts(entries).map(({ sourceText, ambiguousCount }) => ({
+    ...parseFoodEntry(words.splice(0, sourceText.split(' ').length).join(' ')),
+    ambiguousCount,
+  }));
 }
 
 /** Parses the phrases between conjunctions, rejoining those of one name: "mac and cheese". */

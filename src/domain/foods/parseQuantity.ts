@@ -11,6 +11,8 @@ export interface Quantity {
 
 interface QuantifiedName {
   name: string;
+  /** The parts of `name` before and after the quantity. */
+  nameParts: string[];
   quantity: Quantity | undefined;
 }
 
@@ -169,15 +171,17 @@ export function parseQuantity(text: string): QuantifiedName {
   const words = typedWords.map(word => word.toLowerCase());
   const startIndex = findQuantityIndex(words);
   if (startIndex === -1) {
-    return { name: typedWords.join(' '), quantity: undefined };
+    return { name: typedWords.join(' '), nameParts: [], quantity: undefined };
   }
   const endIndex =
     startIndex + countLeadingQuantityWords(words.slice(startIndex));
+  const nameParts = [
+    typedWords.slice(0, startIndex).join(' '),
+    typedWords.slice(endIndex).join(' '),
+  ];
   return {
-    name: [
-      ...typedWords.slice(0, startIndex),
-      ...typedWords.slice(endIndex),
-    ].join(' '),
+    name: nameParts.join(' ').trim(),
+    nameParts,
     quantity: buildQuantity(words.slice(startIndex, endIndex)),
   };
 }

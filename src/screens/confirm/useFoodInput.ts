@@ -3,6 +3,7 @@ import { useToast } from '../../components/toast/ToastContext';
 import { LIMIT_MESSAGES } from '../../domain/confirmation/limitMessages';
 import {
   createEntryItem,
+  getUnmatchedMessage,
   parseTypedText,
 } from '../../domain/confirmation/typedText';
 import type { FoodEntry } from '../../domain/foods/foodEntry';
@@ -60,10 +61,7 @@ export function useFoodInput(): FoodInput {
       });
       return undefined;
     }
-    const advice = entry.name.includes(' ')
-      ? 'put commas between foods'
-      : 'check the spelling';
-    return `We don’t know “${entry.name}”. Choose below, or ${advice}.`;
+    return getUnmatchedMessage(entry);
   }
 
   function submitText(activeItem?: ConfirmedItem): boolean {
