@@ -1,9 +1,10 @@
 /**
- * Writes the licence notices of the packages in a release bundle.
+ * Writes the licence notices of the packages in a release bundle and of the native libraries.
  * Usage, after `npm run check:native`: npm run generate:licences
  */
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dependencies } from '../package.json';
+import { type Library, NATIVE_LIBRARIES } from './licences/nativeLibraries';
 
 const OUTPUT_PATH = 'src/screens/settings/licences.json';
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
@@ -16,10 +17,8 @@ const TERMS_SOURCES: Record<string, [path: string, pattern: RegExp]> = {
     'node_modules/lucide-react-native/LICENSE',
     /Permission to.*?SOFTWARE\./s,
   ],
-  'BSD-3-Clause': [
-    'node_modules/hoist-non-react-statics/LICENSE.md',
-    /Redistribution and.*/s,
-  ],
+  'BSD-3-Clause': ['node_modules/ieee754/LICENSE', /Redistribution and.*/s],
+  'BSD-2-Clause': ['scripts/licences/BSD-2-Clause.txt', /.*/s],
   'MPL-2.0': [
     'node_modules/ical.js/LICENSE',
     /This Source Code Form is subject.*?2\.0\/\./s,
@@ -29,13 +28,18 @@ const TERMS_SOURCES: Record<string, [path: string, pattern: RegExp]> = {
     /Apache License.*END OF TERMS AND CONDITIONS/s,
   ],
   'OFL-1.1': ['assets/fonts/Fraunces-OFL.txt', /PREAMBLE.*/s],
+  'BSL-1.0': ['scripts/licences/BSL-1.0.txt', /.*/s],
+  dtoa: ['scripts/licences/dtoa.txt', /.*/s],
 };
 
-interface Library {
-  name: string;
-  licence: string;
-  notice: string;
-}
+/** What Settings displays for terms that have no text to reproduce. */
+const TERMS_STATEMENTS = {
+  'Public domain': 'Its authors have dedicated this code to the public domain.',
+  'ML Kit Terms of Service':
+    'Used under Google’s ML Kit Terms of Service: https://developers.google.com/ml-kit/terms',
+  'Android SDK License Agreement':
+    'Used under Google’s Android Software Development Kit License Agreement: https://developer.android.com/studio/terms',
+};
 
 /** Without a copyright line, the notice says where the package's source is. */
 function readLibrary(directory: string): Library {
@@ -88,8 +92,16 @@ const librariesByName = new Map(
     .map(readLibrary)
     .map(library => [library.name, library]),
 );
-const libraries = [...librariesByName.values()].sort((first, second) =>
-  first.name.localeCompare(second.name, 'en'),
+const nativeLibraries = NATIVE_LIBRARIES.map(
+  ({ name, licence, notice, platform }) => ({
+    name,
+    licence,
+    notice,
+    platform,
+  }),
+);
+const libraries = [...librariesByName.values(), ...nativeLibraries].sort(
+  (first, second) => first.name.localeCompare(second.name, 'en'),
 );
 const terms = Object.fromEntries(
   Object.entries(TERMS_SOURCES).map(([licence, source]) => [
@@ -99,5 +111,5 @@ const terms = Object.fromEntries(
 );
 writeFileSync(
   OUTPUT_PATH,
-  `${JSON.stringify({ terms, libraries }, null, 2)}\n`,
+  `${JSON.stringify({ terms: { ...terms, ...TERMS_STATEMENTS }, libraries }, null, 2)}\n`,
 );

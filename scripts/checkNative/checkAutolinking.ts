@@ -1,13 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { dependencies } from '../../package.json';
-import { runReactNative } from './project';
-
-interface CliConfig {
-  dependencies: Partial<
-    Record<string, { platforms: Record<'android' | 'ios', object | null> }>
-  >;
-}
+import { readLinkedLibraries } from './project';
 
 function isNativeLibrary(packageName: string): boolean {
   return (
@@ -20,9 +14,9 @@ function isNativeLibrary(packageName: string): boolean {
 
 /** Asserts that every native library links on both platforms, and ML Kit on Android only. */
 export function checkAutolinking(): void {
-  const config: CliConfig = JSON.parse(runReactNative('config'));
+  const linkedLibraries = readLinkedLibraries();
   for (const name of Object.keys(dependencies).filter(isNativeLibrary)) {
-    const platforms = config.dependencies[name]?.platforms;
+    const platforms = linkedLibraries[name]?.platforms;
     assert(platforms?.android, `${name} is not linked on Android`);
     if (name.startsWith('@react-native-ml-kit/')) {
       assert(!platforms.ios, `${name} must not be linked on iOS`);

@@ -4,6 +4,7 @@ import { checkAndroidProject } from './checkAndroidProject';
 import { checkAutolinking } from './checkAutolinking';
 import { checkBundles } from './checkBundles';
 import { checkIdentifiers } from './checkIdentifiers';
+import { checkLicences } from './checkLicences';
 import { checkModules } from './checkModules';
 import { checkPrivacy } from './checkPrivacy';
 import { checkSyntax } from './checkSyntax';
@@ -18,6 +19,7 @@ const CHECKS: Record<string, () => void | Promise<void>> = {
   android: checkAndroidProject,
   identifiers: checkIdentifiers,
   privacy: checkPrivacy,
+  licences: checkLicences,
   bundles: checkBundles,
 };
 

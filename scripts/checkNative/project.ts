@@ -54,3 +54,15 @@ export function runReactNative(...commandArguments: string[]): string {
     stdio: 'pipe',
   });
 }
+
+interface LinkedLibrary {
+  platforms: {
+    android: { sourceDir: string } | null;
+    ios: { podspecPath: string } | null;
+  };
+}
+
+/** Returns the autolinked libraries by package name. */
+export function readLinkedLibraries(): Partial<Record<string, LinkedLibrary>> {
+  return JSON.parse(runReactNative('config')).dependencies;
+}

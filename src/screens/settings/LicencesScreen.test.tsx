@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { dependencies } from '../../../package.json';
 import { openSettingsPage } from '../../../test/settingsActions';
 import { pressButton } from '../../../test/userActions';
-import { LIBRARY_CREDITS } from './credits';
+import { listLibraryCredits } from './credits';
 
 const ROW_NAME = 'Licences and credits';
 
 it('credits every dependency of package.json', () => {
-  const creditedNames = LIBRARY_CREDITS.flatMap(credit =>
+  const creditedNames = listLibraryCredits('android').flatMap(credit =>
     credit.notices.map(notice => notice.name),
   );
 
@@ -38,3 +38,19 @@ it.each([
     );
   },
 );
+
+it('opens the terms of a native library', async () => {
+  await openSettingsPage(ROW_NAME, { platform: 'android' });
+
+  await pressButton(/^Android SDK License Agreement/);
+
+  expect(screen.getByText('Google Play Billing Library')).toBeOnTheScreen();
+  expect(screen.getByText(/developer\.android\.com/)).toBeOnTheScreen();
+});
+
+it('omits the native libraries of the other platform', async () => {
+  await openSettingsPage(ROW_NAME, { platform: 'ios' });
+
+  expect(screen.getByText('SQLite')).toBeOnTheScreen();
+  expect(screen.queryByText(/ML Kit/)).not.toBeOnTheScreen();
+});

@@ -8,15 +8,12 @@ import { useSheet } from '../../components/sheet/SheetContext';
 import Typography from '../../components/Typography';
 import { useServices } from '../../services/ServicesContext';
 import CreditDetails from './CreditDetails';
-import { ASSET_CREDITS, type Credit, LIBRARY_CREDITS } from './credits';
+import { type Credit, listAssetCredits, listLibraryCredits } from './credits';
 import LinkRow from './LinkRow';
 
 export default function LicencesScreen(): ReactElement {
   const { platform } = useServices().device;
   const openSheet = useSheet();
-  const assetCredits = ASSET_CREDITS.filter(
-    credit => credit.platform === undefined || credit.platform === platform,
-  );
 
   function renderCredit(credit: Credit, leading?: ReactElement): ReactElement {
     return (
@@ -44,15 +41,15 @@ export default function LicencesScreen(): ReactElement {
             who shared them.
           </Typography>
           <ListGroup title="Credits">
-            {assetCredits.map(credit =>
+            {listAssetCredits(platform).map(credit =>
               renderCredit(
                 credit,
                 <EmojiIcon name={credit.emojiName} size={32} />,
               ),
             )}
           </ListGroup>
-          <ListGroup title="Open-source libraries">
-            {LIBRARY_CREDITS.map(credit => renderCredit(credit))}
+          <ListGroup title="Libraries">
+            {listLibraryCredits(platform).map(credit => renderCredit(credit))}
           </ListGroup>
         </View>
       </ScrollContent>

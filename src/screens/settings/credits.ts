@@ -2,6 +2,8 @@ import type { EmojiName } from '../../components/illustration/emoji';
 import type { DeviceService } from '../../services/device';
 import LICENCES from './licences.json';
 
+type Platform = DeviceService['platform'];
+
 export interface Credit {
   title: string;
   detail: string;
@@ -12,10 +14,10 @@ export interface Credit {
 interface AssetCredit extends Credit {
   emojiName: EmojiName;
   /** Set if only one platform's app contains the asset. */
-  platform?: DeviceService['platform'];
+  platform?: Platform;
 }
 
-export const ASSET_CREDITS: AssetCredit[] = [
+const ASSET_CREDITS: AssetCredit[] = [
   {
     emojiName: 'bookmark-tabs',
     title: 'Typefaces',
@@ -83,28 +85,38 @@ export const ASSET_CREDITS: AssetCredit[] = [
         name: 'Mobile Object Labeler',
         notice: 'A model by Google, under the licence below.',
       },
-      {
-        name: 'ML Kit',
-        notice:
-          'Runs the model and reads labels, under Google’s ML Kit Terms of Service.',
-      },
     ],
     terms: LICENCES.terms['Apache-2.0'],
   },
 ];
 
-/** The libraries of licences.json, which scripts/generateLicences.ts writes, grouped by licence. */
-export const LIBRARY_CREDITS: Credit[] = Object.entries(LICENCES.terms)
-  .map(([licence, terms]) => {
-    const notices = LICENCES.libraries.filter(
-      library => library.licence === licence,
-    );
-    return {
-      title: `${licence} licence`,
-      detail:
-        notices.length === 1 ? notices[0].name : `${notices.length} libraries`,
-      notices,
-      terms,
-    };
-  })
-  .filter(credit => credit.notices.length > 0);
+function filterByPlatform<Entry extends { platform?: string }>(
+  entries: Entry[],
+  platform: Platform,
+): Entry[] {
+  return entries.filter(entry => (entry.platform ?? platform) === platform);
+}
+
+export function listAssetCredits(platform: Platform): AssetCredit[] {
+  return filterByPlatform(ASSET_CREDITS, platform);
+}
+
+/** Returns the libraries of licences.json, which scripts/generateLicences.ts writes, grouped by licence. */
+export function listLibraryCredits(platform: Platform): Credit[] {
+  const libraries = filterByPlatform(LICENCES.libraries, platform);
+  return Object.entries(LICENCES.terms)
+    .map(([licence, terms]) => {
+      const notices = libraries.filter(library => library.licence === licence);
+      const isSpdxIdentifier = !licence.includes(' ');
+      return {
+        title: isSpdxIdentifier ? `${licence} licence` : licence,
+        detail:
+          notices.length === 1
+            ? notices[0].name
+            : `${notices.length} libraries`,
+        notices,
+        terms,
+      };
+    })
+    .filter(credit => credit.notices.length > 0);
+}
