@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import Button, { type ButtonVariant } from '../Button';
 import { useSheet } from './SheetContext';
@@ -12,6 +12,8 @@ export interface Choice<Value> {
 interface ChoiceOptions<Value> {
   title: string;
   message: string;
+  /** Displayed between the message and the buttons. */
+  content?: ReactNode;
   choices: Choice<Value>[];
   cancelLabel?: string;
 }
@@ -24,26 +26,29 @@ type AskChoice = <const Value>(
 export function useChoiceSheet(): AskChoice {
   const openSheet = useSheet();
   return useCallback<AskChoice>(
-    ({ title, message, choices, cancelLabel = 'Cancel' }) =>
+    ({ title, message, content, choices, cancelLabel = 'Cancel' }) =>
       openSheet({
         title,
         message,
         renderContent: close => (
-          <View className="gap-2 pt-1">
-            {choices.map(({ value, label, variant }) => (
+          <>
+            {content}
+            <View className="gap-2 pt-1">
+              {choices.map(({ value, label, variant }) => (
+                <Button
+                  key={label}
+                  label={label}
+                  variant={variant}
+                  onPress={() => close(value)}
+                />
+              ))}
               <Button
-                key={label}
-                label={label}
-                variant={variant}
-                onPress={() => close(value)}
+                label={cancelLabel}
+                variant="text"
+                onPress={() => close()}
               />
-            ))}
-            <Button
-              label={cancelLabel}
-              variant="text"
-              onPress={() => close()}
-            />
-          </View>
+            </View>
+          </>
         ),
       }),
     [openSheet],

@@ -1,9 +1,13 @@
 import { useStore } from 'zustand';
+import type { Entitlement } from '../../domain/billing/types';
 import { useStores } from '../../stores/StoresContext';
 
+export function selectIsPro(state: {
+  entitlement: Entitlement | null;
+}): boolean {
+  return state.entitlement?.pro ?? false;
+}
+
 export function useIsPro(): boolean {
-  return useStore(
-    useStores().billing,
-    state => state.entitlement?.pro ?? false,
-  );
+  return useStore(useStores().billing, selectIsPro);
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useStores } from '../../stores/StoresContext';
+import { selectIsPro } from './useIsPro';
 
 type RequirePro = (action: () => unknown) => void;
 
@@ -18,7 +19,7 @@ export function useProGate(): RequirePro {
       if (!navigation.isFocused()) {
         return;
       }
-      if (billing.getState().entitlement?.pro) {
+      if (selectIsPro(billing.getState())) {
         action();
         return;
       }
@@ -32,7 +33,7 @@ export function useProGate(): RequirePro {
         }
         unsubscribe();
         // A widget link closes the Paywall too, but leads to another screen.
-        if (billing.getState().entitlement?.pro && navigation.isFocused()) {
+        if (selectIsPro(billing.getState()) && navigation.isFocused()) {
           action();
         }
       });

@@ -4,21 +4,19 @@ import {
   useChoiceSheet,
 } from '../../components/sheet/useChoiceSheet';
 import { useToast } from '../../components/toast/ToastContext';
-import { getNights } from '../../database/nightRepository';
 import {
   describeTemplateResult,
   formatNightCount,
   formatWeekdays,
 } from '../../domain/planning/changeSummaries';
-import { getToday, listDates } from '../../domain/planning/localDate';
+import { getToday } from '../../domain/planning/localDate';
 import {
   applyTemplate,
   type TemplateResult,
 } from '../../domain/planning/templates';
 import type { LocalDate, TemplateNight } from '../../domain/planning/types';
-import { DAYS_PER_WEEK } from '../../domain/planning/weeks';
-import { useDatabaseRead } from '../database/useDatabaseRead';
 import { useUpdateNights } from './useUpdateNights';
+import { useWeekRead } from './useWeekRead';
 
 const FILL_CHOICE: Choice<boolean> = {
   value: false,
@@ -42,7 +40,7 @@ export function useApplyTemplate(): (options: ApplyOptions) => Promise<void> {
   const navigation = useNavigation();
   const askChoice = useChoiceSheet();
   const showToast = useToast();
-  const readDatabase = useDatabaseRead();
+  const readWeek = useWeekRead();
   const updateNights = useUpdateNights();
 
   async function chooseReplaceAll(
@@ -69,9 +67,7 @@ export function useApplyTemplate(): (options: ApplyOptions) => Promise<void> {
   }
 
   return async ({ templateNights, sourceLabel, weekStartDate }) => {
-    const weekNights = await readDatabase('that week', connection =>
-      getNights(connection, listDates(weekStartDate, DAYS_PER_WEEK)),
-    );
+    const weekNights = await readWeek(weekStartDate);
     if (weekNights === null) {
       return;
     }

@@ -1,20 +1,15 @@
 import { useChoiceSheet } from '../../components/sheet/useChoiceSheet';
 import { useToast } from '../../components/toast/ToastContext';
-import { getNights } from '../../database/nightRepository';
 import { formatNightCount } from '../../domain/planning/changeSummaries';
-import {
-  getToday,
-  listDates,
-  shiftDate,
-} from '../../domain/planning/localDate';
+import { getToday, shiftDate } from '../../domain/planning/localDate';
 import { createTemplateNights } from '../../domain/planning/templates';
 import type { LocalDate, TemplateNight } from '../../domain/planning/types';
 import { DAYS_PER_WEEK, formatWeekSpan } from '../../domain/planning/weeks';
 import { useApplyTemplate } from './useApplyTemplate';
-import { useDatabaseRead } from '../database/useDatabaseRead';
 import { useSmartFill } from './useSmartFill';
 import { useTemplateActions } from './useTemplateActions';
 import { useWeekPicker } from './useWeekPicker';
+import { useWeekRead } from './useWeekRead';
 
 /** Each tool opens its own sheets and reports its result. The caller applies `useProGate`. */
 interface WeekTools {
@@ -27,21 +22,17 @@ interface WeekTools {
 export function useWeekTools(): WeekTools {
   const askChoice = useChoiceSheet();
   const showToast = useToast();
-  const readDatabase = useDatabaseRead();
+  const readWeek = useWeekRead();
   const pickWeek = useWeekPicker();
   const smartFillWeek = useSmartFill();
   const applyTemplate = useApplyTemplate();
   const { createTemplate } = useTemplateActions();
 
-  /** Resolves with null after reporting an unreadable week. */
-  function readPlannedNights(
+  async function readPlannedNights(
     weekStartDate: LocalDate,
   ): Promise<TemplateNight[] | null> {
-    return readDatabase('that week', connection =>
-      getNights(connection, listDates(weekStartDate, DAYS_PER_WEEK)).then(
-        createTemplateNights,
-      ),
-    );
+    const nights = await readWeek(weekStartDate);
+    return nights && createTemplateNights(nights);
   }
 
   function reportEmptyWeek(message: string): void {

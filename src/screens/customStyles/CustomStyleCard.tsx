@@ -5,7 +5,6 @@ import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import { createPicturedMeal } from '../../components/illustration/mealArtwork';
-import { createPicturedMeal } from '../../components/illustration/mealArtwork';
 import MealThumbnail from '../../components/illustration/MealThumbnail';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import PressTarget, { type PressHandler } from '../../components/PressTarget';

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import Button from '../../components/Button';
@@ -44,6 +44,8 @@ export default function CustomStyleEditorScreen({
   const name = useController({ control, name: 'name' });
   const seasonings = useController({ control, name: 'seasonings' });
   const method = useController({ control, name: 'method' });
+  // A keystroke renders only the form. The example idea follows in an interruptible render.
+  const exampleSeasonings = useDeferredValue(seasonings.field.value);
   const goBack = useDiscardGuard(formState.isDirty);
 
   async function saveStyle(values: CustomStyleValues): Promise<void> {
@@ -95,7 +97,7 @@ export default function CustomStyleEditorScreen({
               onSelect={method.field.onChange}
             />
             <ExampleIdeaCard
-              seasonings={seasonings.field.value}
+              seasonings={exampleSeasonings}
               method={method.field.value}
             />
           </View>

@@ -5,31 +5,34 @@ import { View } from 'react-native';
 import Icon from '../../components/Icon';
 import PressTarget from '../../components/PressTarget';
 import Typography from '../../components/Typography';
+import type { Idea } from '../../domain/ideas/types';
+import type { LocalDate } from '../../domain/planning/types';
 import { splitByPhrases } from '../../domain/splitByPhrases';
 import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
+import { useStepProgress } from './useStepProgress';
 
 interface StepRowProps {
-  stepNumber: number;
-  text: string;
-  emphasizedPhrases: string[];
-  isChecked: boolean;
-  onToggle(): void;
+  idea: Idea;
+  stepIndex: number;
+  today: LocalDate;
 }
 
 export default function StepRow({
-  stepNumber,
-  text,
-  emphasizedPhrases,
-  isChecked,
-  onToggle,
+  idea: { id, steps, emphasizedPhrases },
+  stepIndex,
+  today,
 }: StepRowProps): ReactElement {
+  const { isChecked, toggleStep } = useStepProgress(
+    `${id}/${stepIndex}`,
+    today,
+  );
   const color = isChecked ? 'textSecondary' : 'textPrimary';
 
   return (
     <PressTarget
       role="checkbox"
       aria-checked={isChecked}
-      onPress={onToggle}
+      onPress={toggleStep}
       className="min-h-11 flex-row gap-3 py-1"
     >
       <View
@@ -46,7 +49,7 @@ export default function StepRow({
             color="accent"
             maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.stepNumber}
           >
-            {stepNumber}
+            {stepIndex + 1}
           </Typography>
         )}
       </View>
@@ -55,14 +58,15 @@ export default function StepRow({
         color={color}
         className={clsx('flex-1 pt-1', isChecked && 'line-through')}
       >
-        {splitByPhrases(text, emphasizedPhrases).map((segment, index) =>
-          segment.isMatch ? (
-            <Typography key={index} variant="bodyLargeBold" color={color}>
-              {segment.text}
-            </Typography>
-          ) : (
-            segment.text
-          ),
+        {splitByPhrases(steps[stepIndex], emphasizedPhrases).map(
+          (segment, index) =>
+            segment.isMatch ? (
+              <Typography key={index} variant="bodyLargeBold" color={color}>
+                {segment.text}
+              </Typography>
+            ) : (
+              segment.text
+            ),
         )}
       </Typography>
     </PressTarget>

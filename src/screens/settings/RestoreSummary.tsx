@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Button from '../../components/Button';
 import EmojiIcon from '../../components/illustration/EmojiIcon';
 import ListGroup from '../../components/ListGroup';
 import ListItem from '../../components/ListItem';
@@ -17,42 +15,32 @@ const ROWS = [
 interface RestoreSummaryProps {
   backup: Backup;
   currentCounts: RecordCounts;
-  onDecide(isConfirmed: boolean): void;
 }
 
 /** Compares the contents of `backup` with the records that it would replace. */
 export default function RestoreSummary({
   backup,
   currentCounts,
-  onDecide,
 }: RestoreSummaryProps): ReactElement {
   return (
-    <View className="gap-2">
-      <ListGroup title="In the backup">
-        {ROWS.map(({ tableName, title, emojiName }) => (
-          <ListItem
-            key={tableName}
-            title={title}
-            detail={
-              currentCounts[tableName] === 0
-                ? 'None on this phone'
-                : `Replaces ${currentCounts[tableName]} on this phone`
-            }
-            leading={<EmojiIcon name={emojiName} size={28} />}
-            trailing={
-              <Typography variant="heading">
-                {backup[tableName].length}
-              </Typography>
-            }
-          />
-        ))}
-      </ListGroup>
-      <Button
-        label="Replace and restore"
-        className="mt-2"
-        onPress={() => onDecide(true)}
-      />
-      <Button label="Cancel" variant="text" onPress={() => onDecide(false)} />
-    </View>
+    <ListGroup title="In the backup">
+      {ROWS.map(({ tableName, title, emojiName }) => (
+        <ListItem
+          key={tableName}
+          title={title}
+          detail={
+            currentCounts[tableName] === 0
+              ? 'None on this phone'
+              : `Replaces ${currentCounts[tableName]} on this phone`
+          }
+          leading={<EmojiIcon name={emojiName} size={28} />}
+          trailing={
+            <Typography variant="heading">
+              {backup[tableName].length}
+            </Typography>
+          }
+        />
+      ))}
+    </ListGroup>
   );
 }

@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
-import { useSheet } from '../../components/sheet/SheetContext';
 import { useChoiceSheet } from '../../components/sheet/useChoiceSheet';
 import { useToast } from '../../components/toast/ToastContext';
 import { countRecords, replaceTables } from '../../database/allTables';
@@ -25,7 +24,6 @@ export function useBackupRestore(): () => Promise<void> {
   const { files } = useServices();
   const { settings } = useStores();
   const askChoice = useChoiceSheet();
-  const openSheet = useSheet();
   const showToast = useToast();
 
   async function pickBackup(): Promise<PickResult> {
@@ -44,19 +42,14 @@ export function useBackupRestore(): () => Promise<void> {
     }
   }
 
-  async function confirmRestore(backup: Backup): Promise<boolean | undefined> {
+  async function confirmRestore(backup: Backup): Promise<true | undefined> {
     const currentCounts = await database.runExclusive(countRecords);
     const backupDate = format(new Date(backup.createdAt), 'd MMMM y');
-    return openSheet<boolean>({
+    return askChoice({
       title: 'Restore this backup?',
       message: `It was made on ${backupDate}. It replaces your settings and everything below, and that can’t be undone.`,
-      renderContent: close => (
-        <RestoreSummary
-          backup={backup}
-          currentCounts={currentCounts}
-          onDecide={close}
-        />
-      ),
+      content: <RestoreSummary backup={backup} currentCounts={currentCounts} />,
+      choices: [{ value: true, label: 'Replace and restore' }],
     });
   }
 
