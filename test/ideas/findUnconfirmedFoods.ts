@@ -37,6 +37,10 @@ const IMPLICATIONS: [RegExp, string[]][] = [
   ],
   [/keema|köfte|picadillo/g, ['mince']],
   [/bangers/g, ['sausage']],
+  [/shredded \w+/g, ['bone_in_meat']],
+  [/meatballs/g, ['mince', 'sausage']],
+  [/bacon-wrapped/g, ['bacon']],
+  [/salsa/g, ['salad_fruit', 'avocado']],
   [/lettuce cups/g, ['salad_leaf']],
   [
     /fishcakes|the fish/g,

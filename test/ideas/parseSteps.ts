@@ -8,8 +8,7 @@ interface ParsedSentence {
   items: IdeaItem[];
 }
 
-const UNTIMED_HEAT =
-  /to the boil|to a bubble|while you cook the rest|while that cooks/;
+const UNTIMED_HEAT = /to the boil|to a bubble|while you cook the rest/;
 
 export function escapeRegExp(text: string): string {
   return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
@@ -45,7 +44,7 @@ export function maskItemNames(
       text
         .toLowerCase()
         .replace(`tsp ${seasoningLabel.toLowerCase()}`, 'tsp blend')
-        .replace('your seasoning', 'blend')
+        .replace(/(your|remaining) seasoning/g, 'blend')
         .replaceAll('garlic cloves', 'garlic'),
     );
 }
@@ -91,7 +90,7 @@ export function measureCookingMinutes(
     heatIndex === -1
       ? sentences.findLastIndex(({ items }) => items.includes(item))
       : heatIndex;
-  const isOverlapped = /while (you|that) cook/.test(sentences[startIndex].text);
+  const isOverlapped = sentences[startIndex].text.includes('while you cook');
   const endIndex = sentences.findIndex(
     ({ text, items }, index) =>
       index >= startIndex &&

@@ -1,4 +1,5 @@
 import type { Ingredient } from './ingredients';
+import { isSelected, type Selector } from './selectors';
 import type { Basic } from './types';
 
 export const PREPARATION_MINUTES = 5;
@@ -22,6 +23,18 @@ export function sumMainGrams(ingredients: Ingredient[]): number {
   return ingredients.reduce(
     (total, { isMain, grams }) => (isMain ? total + grams : total),
     0,
+  );
+}
+
+/** Returns the fraction of the main weight of `ingredients` that `foods` selects. */
+export function calculateShare(
+  ingredients: Ingredient[],
+  foods: Selector,
+): number {
+  return (
+    sumMainGrams(
+      ingredients.filter(ingredient => isSelected(ingredient, foods)),
+    ) / sumMainGrams(ingredients)
   );
 }
 

@@ -9,6 +9,7 @@ import type { Candidate } from './fitDish';
 import type { Ingredient } from './ingredients';
 import { formatBasicAmount } from './labels';
 import { scheduleTasks } from './schedule/scheduleTasks';
+import { separateFoods } from './schedule/separateFoods';
 import type { StyleProfile } from './styles';
 import { writeSteps } from './text/writeSteps';
 import { writeTitle } from './text/writeTitle';
@@ -56,8 +57,7 @@ function createIdeaItem({ item }: Ingredient): IdeaItem {
   return ideaItem;
 }
 
-/** Returns undefined if the technique does not fit the idea's minutes or the text does not fit its steps. */
-export function composeIdea(
+function composeVariant(
   candidate: Candidate,
   { style, allIngredients, exclusions }: IdeaContext,
   earlierTitles: string[],
@@ -120,4 +120,22 @@ export function composeIdea(
       style.isVegetarian && ingredients.every(({ food }) => food.vegetarian),
   };
   return { id: createIdeaId(content), ...content };
+}
+
+/** Returns undefined if no technique fits the idea's minutes with a text that fits its steps. */
+export function composeIdea(
+  candidate: Candidate,
+  context: IdeaContext,
+  earlierTitles: string[],
+): Idea | undefined {
+  const { preferred, shortcuts } = separateFoods(candidate);
+  for (const variant of candidate.allowsShortcuts
+    ? [...preferred, ...shortcuts]
+    : preferred) {
+    const idea = composeVariant(variant, context, earlierTitles);
+    if (idea) {
+      return idea;
+    }
+  }
+  return undefined;
 }

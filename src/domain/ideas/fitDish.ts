@@ -7,7 +7,7 @@ import {
   countMainFoods,
   type Ingredient,
 } from './ingredients';
-import { ratePairing, type PairingTable } from './pairings';
+import { countLoosePairs, ratePairing, type PairingTable } from './pairings';
 import type { Routes } from './routes';
 import { isSelected } from './selectors';
 import type { OmissionReason } from './types';
@@ -39,8 +39,9 @@ export interface Candidate {
   mainCount: number;
   kcal: number;
   hasUnusualPair: boolean;
-  /** Whether the steps may take the minutes that heating the oven or grill needs. */
-  ignoresPreheatTime: boolean;
+  loosePairCount: number;
+  /** Whether the steps may take the oven's preheating minutes, or keep a delicate food in the pan. */
+  allowsShortcuts: boolean;
 }
 
 function isRequirementMet(
@@ -51,6 +52,7 @@ function isRequirementMet(
     minShare = 0,
     maxShare = 1,
     minGrams = 0,
+    maxGrams = Infinity,
   }: Requirement,
   ingredients: Ingredient[],
 ): boolean {
@@ -63,6 +65,7 @@ function isRequirementMet(
     matches.length >= minCount &&
     matches.length <= maxCount &&
     grams >= minGrams &&
+    grams <= maxGrams &&
     share >= minShare &&
     share <= maxShare
   );
@@ -161,7 +164,7 @@ export function fitDish(
     essentials.push(essential);
   }
 
-  // An unusual pair or a second protein is worthwhile only if one dish could use everything.
+  // A loose or unusual pair or a second protein is worthwhile only if one dish could use everything.
   const availableMainCount = countMainFoods(available);
   const isShortList = availableMainCount <= MAX_MAIN_COUNT;
   const usualProteinCount = isShortList ? 2 : 1;
@@ -177,6 +180,8 @@ export function fitDish(
     if (
       actions &&
       (pairing === 'good' ||
+        (pairing === 'loose' &&
+          (isShortList || essentials.includes(ingredient))) ||
         (pairing === 'unusual' && allowsUnusualPairs && isShortList))
     ) {
       routes.set(ingredient, actions);
@@ -228,6 +233,7 @@ export function fitDish(
     mainCount,
     kcal: calculateKcal(ingredients),
     hasUnusualPair,
-    ignoresPreheatTime: false,
+    loosePairCount: countLoosePairs(ingredients, pairingTable),
+    allowsShortcuts: false,
   };
 }

@@ -178,7 +178,7 @@ describe('technique', () => {
     );
 
     expect(idea.steps.join(' ')).toMatch(
-      /While you cook the rest, boil the rice .* Give the rice 2 minutes more, until tender/,
+      /While you cook the rest, boil the rice .* By now the rice should need about 2 minutes more/,
     );
   });
 });

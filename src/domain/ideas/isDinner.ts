@@ -1,4 +1,4 @@
-import { sumMainGrams } from './amounts';
+import { calculateShare } from './amounts';
 import {
   BOILED_EGGS,
   BREAD,
@@ -23,6 +23,7 @@ import {
 import type { Ingredient } from './ingredients';
 import {
   combineSelectors,
+  includesFood,
   isSelected,
   selectFoods,
   selectGroups,
@@ -139,30 +140,25 @@ export function isDinner(ingredients: Ingredient[]): boolean {
 
 /** Whether `ingredients` include a protein or a starch. */
 export function isSubstantial(ingredients: Ingredient[]): boolean {
-  return ingredients.some(ingredient =>
-    isSelected(ingredient, SUBSTANTIAL_FOODS),
-  );
+  return includesFood(ingredients, SUBSTANTIAL_FOODS);
 }
 
 /** Whether `ingredients` include a vegetable, cheese, egg or sauce. */
 export function isBalanced(ingredients: Ingredient[]): boolean {
-  return ingredients.some(ingredient => isSelected(ingredient, MOIST_FOODS));
+  return includesFood(ingredients, MOIST_FOODS);
 }
 
 /** Whether `ingredients` are mainly onions or leaves, with no starch or egg to carry them. */
 export function isMostlyGarnish(ingredients: Ingredient[]): boolean {
   return (
-    !ingredients.some(ingredient => isSelected(ingredient, GARNISH_CARRIERS)) &&
-    sumMainGrams(
-      ingredients.filter(ingredient => isSelected(ingredient, GARNISHES)),
-    ) >
-      MAX_GARNISH_SHARE * sumMainGrams(ingredients)
+    !includesFood(ingredients, GARNISH_CARRIERS) &&
+    calculateShare(ingredients, GARNISHES) > MAX_GARNISH_SHARE
   );
 }
 
 /** Whether `ingredients` would fill a plate without their bread or crumbled cheese. */
 export function isFilling(ingredients: Ingredient[]): boolean {
-  return ingredients.some(ingredient => isSelected(ingredient, FILLING_FOODS));
+  return includesFood(ingredients, FILLING_FOODS);
 }
 
 /** Whether `ingredients` are only cheese, cured meat and their garnishes. */

@@ -1,18 +1,9 @@
-import { parseBasket } from '../../../test/ideas/parseBasket';
-import { generateIdeas } from './generateIdeas';
+import {
+  generateFromBasket,
+  getDishSteps,
+  listDishKeys,
+} from '../../../test/ideas/generateFromBasket';
 import { BUILT_IN_STYLES } from './types';
-
-function generateFromBasket(basket, style = 'british') {
-  return generateIdeas(parseBasket(basket), {
-    style,
-    maxMinutes: 60,
-    vegetarian: false,
-  });
-}
-
-function listDishKeys(basket, style) {
-  return generateFromBasket(basket, style).map(({ dishKey }) => dishKey);
-}
 
 describe('ranking', () => {
   it.each([
@@ -92,7 +83,7 @@ describe('seasoning', () => {
 
 describe('technique', () => {
   it('uses both halves of a divided seasoning', () => {
-    const [idea] = generateFromBasket('1 pork, 1 salmon, 1 rice');
+    const [idea] = generateFromBasket('1 pork, 1 salmon, 3 green beans');
 
     expect(idea.steps.join(' ')).toMatch(
       /sprinkle half .* the rest of the seasoned salt/,
@@ -112,7 +103,7 @@ describe('technique', () => {
   });
 
   it('keeps an unusual pair of proteins apart', () => {
-    const [idea] = generateFromBasket('1 pork, 1 salmon, 1 rice');
+    const [idea] = generateFromBasket('1 pork, 1 salmon, 3 green beans');
 
     expect(idea.dishKey).toBe('sharing_platter');
   });
@@ -165,21 +156,15 @@ describe('titles', () => {
 });
 
 describe('texture', () => {
-  function getSteps(basket, dishKey, style) {
-    return generateFromBasket(basket, style)
-      .find(idea => idea.dishKey === dishKey)
-      .steps.join(' ');
-  }
-
   it('starts a vegetable soup with half of the water', () => {
-    expect(getSteps('3 carrots, 1 onion, 2 potatoes', 'broth')).toMatch(
+    expect(getDishSteps('3 carrots, 1 onion, 2 potatoes', 'broth')).toMatch(
       /half of the [\d,]+ ml water/,
     );
   });
 
   it('browns mince before a vegetable that takes as long', () => {
     expect(
-      getSteps(
+      getDishSteps(
         '2 beef mince, 2 carrots, 1 onion, 1 cooked pasta',
         'tossed_pasta',
       ),
@@ -187,15 +172,15 @@ describe('texture', () => {
   });
 
   it('swaps the shelves after raw chicken joins three trays', () => {
-    expect(getSteps('20 chicken, 2 onions', 'traybake')).toMatch(
+    expect(getDishSteps('20 chicken, 2 onions', 'traybake')).toMatch(
       /Add the chicken.+swapping shelves/,
     );
   });
 
   it('drains pasta before it waits for its sauce', () => {
     expect(
-      getSteps('2 raw spaghetti, 4 bacon, 2 courgettes', 'tossed_pasta'),
-    ).toContain('then drain');
+      getDishSteps('2 raw spaghetti, 4 bacon, 2 courgettes', 'tossed_pasta'),
+    ).toContain('Drain, saving a mugful');
   });
 
   it('offers no rösti of sweet potato alone', () => {
@@ -205,7 +190,7 @@ describe('texture', () => {
   });
 
   it('crushes beans that go on toast', () => {
-    expect(getSteps('1 kidney beans, 3 bread', 'loaded_toast')).toContain(
+    expect(getDishSteps('1 kidney beans, 3 bread', 'loaded_toast')).toContain(
       'crush the kidney beans',
     );
   });

@@ -19,6 +19,20 @@ export const SUFFICIENT_IDEA_COUNT = 3;
 /** Below this, an idea that omits food or has only vegetables is a side dish. */
 const MIN_DINNER_KCAL = 250;
 
+/** From this on, an idea is a dinner however much of the list it omits. */
+const FULL_DINNER_KCAL = 420;
+
+export interface Ranking {
+  /** The ideas so far, best first. */
+  chosen: Candidate[];
+  /** The main foods that none of `chosen` uses. */
+  unusedFoods: Ingredient[];
+  style: StyleProfile;
+  hasFlaw: (candidate: Candidate) => boolean;
+  /** Whether a later idea may have a flaw in order to reach SUFFICIENT_IDEA_COUNT. */
+  allowsFlawedIdeas: boolean;
+}
+
 /** Scores a candidate. Higher is better. */
 type Criterion = (candidate: Candidate) => number;
 
@@ -78,6 +92,7 @@ function isSideDishOf(
     isSelected(leadFood, READY_MEALS) && !ingredients.includes(leadFood);
   return (
     kcal < MIN_DINNER_KCAL ||
+    kcal < Math.min(FULL_DINNER_KCAL, best.kcal / 2) ||
     !isFilling(ingredients) ||
     !isBalanced(ingredients) ||
     (omitsReadyMeal &&
@@ -89,28 +104,24 @@ function isSideDishOf(
   );
 }
 
-function isEligibleCandidate(
+function isEligibleAsLaterIdea(
   candidate: Candidate,
-  chosen: Candidate[],
-  unusedFoods: Ingredient[],
-  style: StyleProfile,
+  ranking: Ranking,
 ): boolean {
-  if (chosen.length === 0) {
-    return true;
-  }
+  const { chosen, unusedFoods, style, hasFlaw, allowsFlawedIdeas } = ranking;
   const [best] = chosen;
   const isPartial = candidate.mainCount < best.mainCount;
+  const isNeeded = chosen.length < SUFFICIENT_IDEA_COUNT;
   if (
-    (candidate.ignoresPreheatTime &&
-      chosen.length >= SUFFICIENT_IDEA_COUNT &&
-      countUsableFoods(candidate, unusedFoods) < candidate.mainCount) ||
-    (candidate.kcal < MIN_DINNER_KCAL &&
-      !isSubstantial(candidate.ingredients)) ||
     candidate.hasUnusualPair ||
-    (isTooRich(candidate.ingredients) &&
-      candidate.dish.presentation !== 'salad') ||
+    candidate.mainCount > best.mainCount ||
     candidate.mainCount < best.mainCount * MIN_MAIN_FRACTION ||
     isRepeat(candidate, chosen) ||
+    (!(isNeeded && allowsFlawedIdeas) && hasFlaw(candidate)) ||
+    (candidate.kcal < MIN_DINNER_KCAL &&
+      !isSubstantial(candidate.ingredients)) ||
+    (isTooRich(candidate.ingredients) &&
+      candidate.dish.presentation !== 'salad') ||
     (isPartial && isSideDishOf(best, candidate)) ||
     isMostlyGarnish(
       candidate.ingredients.filter(
@@ -123,7 +134,7 @@ function isEligibleCandidate(
     return false;
   }
   return (
-    chosen.length < SUFFICIENT_IDEA_COUNT ||
+    isNeeded ||
     countUsableFoods(candidate, unusedFoods) > 0 ||
     (!isPartial &&
       !isFallback(candidate, style) &&
@@ -134,24 +145,42 @@ function isEligibleCandidate(
 
 /** Returns the ranking criteria, most significant first. */
 function listCriteria(
-  chosen: Candidate[],
-  unusedFoods: Ingredient[],
-  style: StyleProfile,
+  candidates: Candidate[],
+  { chosen, unusedFoods, style, hasFlaw }: Ranking,
 ): Criterion[] {
+  const maxMainCount = Math.max(
+    ...candidates.map(({ mainCount }) => mainCount),
+  );
   return [
+    // The first idea uses every main food if any dish can, even with a flaw.
+    ({ mainCount }) =>
+      Number(chosen.length === 0 && mainCount === unusedFoods.length),
+    ({ mainCount, ingredients: [lead] }) =>
+      Number(
+        mainCount === maxMainCount &&
+          isSelected(lead, READY_MEALS) &&
+          unusedFoods.includes(lead),
+      ),
     // Once there are enough ideas, food that none of them uses comes first.
     candidate =>
       chosen.length >= SUFFICIENT_IDEA_COUNT
         ? countUsableFoods(candidate, unusedFoods)
         : 0,
+    candidate =>
+      Number(
+        candidate.mainCount >= maxMainCount * MIN_MAIN_FRACTION &&
+          !hasFlaw(candidate),
+      ),
     ({ mainCount }) => mainCount,
     ({ method }) => Number(method === style.preferredMethod),
     ({ ingredients }) => Number(isSelected(ingredients[0], READY_MEALS)),
     ({ hasUnusualPair }) => Number(!hasUnusualPair),
     ({ hasUnusualPair, dish }) =>
       Number(hasUnusualPair && dish.suitsUnusualPairs === true),
-    ({ ignoresPreheatTime }) => Number(!ignoresPreheatTime),
     candidate => Number(!isFallback(candidate, style)),
+    // An oven that is not quite hot harms a dish less than an overcooked food does.
+    ({ allowsShortcuts, dish }) =>
+      Number(!allowsShortcuts || dish.method === 'bake'),
     ({ ingredients }) => ingredients.length,
     ({ dish }) => Number(style.dishes.includes(dish)),
     candidate =>
@@ -179,17 +208,17 @@ function* orderByCriteria(
   }
 }
 
-/** Returns the candidates that are worth offering after `chosen`, which leave `unusedFoods`, best first. */
+/** Returns the candidates that are worth offering next, best first. */
 export function rankCandidates(
   candidates: Candidate[],
-  chosen: Candidate[],
-  unusedFoods: Ingredient[],
-  style: StyleProfile,
+  ranking: Ranking,
 ): Iterable<Candidate> {
+  const eligibleCandidates = candidates.filter(
+    candidate =>
+      ranking.chosen.length === 0 || isEligibleAsLaterIdea(candidate, ranking),
+  );
   return orderByCriteria(
-    candidates.filter(candidate =>
-      isEligibleCandidate(candidate, chosen, unusedFoods, style),
-    ),
-    listCriteria(chosen, unusedFoods, style),
+    eligibleCandidates,
+    listCriteria(eligibleCandidates, ranking),
   );
 }

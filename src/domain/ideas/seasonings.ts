@@ -4,6 +4,7 @@ import {
   CHEESES,
   CHIPS,
   INDIAN_MEALS,
+  NOODLES,
   PASTA,
   PIZZAS,
   POTATOES,
@@ -67,6 +68,8 @@ interface Substitution {
   seasoning: Seasoning;
 }
 
+const HERB_STYLES: BuiltInStyle[] = ['italian', 'british', 'mediterranean'];
+
 /** The first matching substitution applies. */
 const SUBSTITUTIONS: Substitution[] = [
   {
@@ -110,6 +113,10 @@ const SUBSTITUTIONS: Substitution[] = [
         'tinned_fish',
       ),
       selectFoods(
+        'yoghurt',
+        'greek_yoghurt',
+        'soured_cream',
+        'mayonnaise',
         'chorizo',
         'chilli_con_carne',
         'veggie_chilli',
@@ -141,6 +148,20 @@ const SUBSTITUTIONS: Substitution[] = [
   {
     foods: selectGroups('stir_fry_sauce'),
     styles: ['indian', 'mexican', 'british'],
+    seasoning: CHILLI_SEASONING,
+  },
+  {
+    foods: selectFoods('paneer'),
+    styles: HERB_STYLES,
+    seasoning: STYLE_SEASONINGS.indian,
+  },
+  {
+    foods: combineSelectors(
+      NOODLES,
+      selectGroups('tofu'),
+      selectFoods('mango', 'pineapple'),
+    ),
+    styles: HERB_STYLES,
     seasoning: CHILLI_SEASONING,
   },
 ];

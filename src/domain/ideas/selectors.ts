@@ -47,3 +47,14 @@ export function subtractSelector(
 ): Selector {
   return new Set([...selector].filter(entry => !excluded.has(entry)));
 }
+
+export function includesFood(
+  ingredients: Ingredient[],
+  foods: Selector,
+): boolean {
+  return ingredients.some(ingredient => isSelected(ingredient, foods));
+}
+
+export function countFoods(ingredients: Ingredient[], foods: Selector): number {
+  return ingredients.filter(ingredient => isSelected(ingredient, foods)).length;
+}

@@ -14,15 +14,7 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
     selectFoods('olive', 'green_olive'),
     ['italian', 'mexican', 'british', 'mediterranean'],
   ],
-  [
-    selectFoods('yoghurt', 'greek_yoghurt', 'soured_cream'),
-    ['italian', 'indian', 'mexican', 'british', 'mediterranean'],
-  ],
-
-  [
-    selectFoods('mayonnaise'),
-    ['italian', 'mexican', 'british', 'mediterranean'],
-  ],
+  [selectFoods('ginger'), ['chinese', 'indian', 'mexican']],
   [selectFoods('soy_sauce'), ['chinese', 'indian', 'mexican', 'british']],
   [
     combineSelectors(
@@ -52,7 +44,6 @@ const REGIONAL_FLAVOURS: [Selector, BuiltInStyle[]][] = [
       'thai_red_curry_paste',
       'thai_green_curry_paste',
       'tamarind_paste',
-      'ginger',
       'ginger_paste',
       'ginger_garlic_paste',
       'lemongrass',

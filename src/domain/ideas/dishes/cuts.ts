@@ -53,9 +53,26 @@ export const WHOLE_CHOPS: Cut = [
   null,
 ];
 
+export const THIN_FILLETS: Cut = [
+  selectFoods('chicken'),
+  { verb: 'slice', suffix: 'into 2 cm thick fillets' },
+];
+
+const TWO_TRAY_GRAMS = 1300;
+
+/** Several full trays heat slowly, so their food is cut thinner. */
+export const CROWDED_OVEN_CUTS: Cut[] = [
+  [RAW_POTATOES, { verb: 'cut', suffix: 'into 5 mm slices' }, TWO_TRAY_GRAMS],
+  [
+    selectRaw('poultry'),
+    { verb: 'cut', suffix: 'into 1 cm slices' },
+    TWO_TRAY_GRAMS,
+  ],
+];
+
 export const OVEN_CUTS: Cut[] = [
   [selectFoods('carrot'), { verb: 'thinly slice' }],
-  [selectFoods('kale'), { verb: 'tear', suffix: 'into large pieces' }],
+
   [RAW_POTATOES, { verb: 'cut', suffix: 'into 1 cm slices' }],
   [
     combineSelectors(ROOTS, selectFoods('aubergine')),
@@ -70,13 +87,23 @@ export const OVEN_CUTS: Cut[] = [
     ),
     { verb: 'cut', suffix: 'into 2 cm chunks' },
   ],
-  [selectRaw('onion', 'cabbage'), { verb: 'thickly slice' }],
+  [
+    selectFoods('onion', 'red_onion'),
+    { verb: 'cut', suffix: 'into thin wedges' },
+  ],
+  [selectRaw('onion'), { verb: 'thickly slice' }],
+  [selectFoods('brussels_sprout'), { verb: 'quarter' }],
+  [selectRaw('cabbage'), { verb: 'shred' }],
   [selectRaw('mushroom', 'tomato'), { verb: 'halve' }],
   [combineSelectors(RAW_FISH, selectRaw('sausage')), null],
 ];
 
 /** For vegetables eaten raw. */
 export const SALAD_CUTS: Cut[] = [
+  [
+    selectFoods('red_onion'),
+    { verb: 'finely slice', suffix: '(use half if it is strong)' },
+  ],
   [ROOTS, { verb: 'coarsely grate' }],
   [selectRaw('cabbage'), { verb: 'finely shred' }],
   [selectRaw('floret'), { verb: 'finely chop' }],

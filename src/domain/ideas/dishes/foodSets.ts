@@ -285,6 +285,7 @@ export const TIME_SENSITIVE_FOODS = combineSelectors(
   STARCHES,
   GREENS,
   RAW_MEAT,
+  RAW_MINCE,
   selectRaw('floret', 'pod', 'pea', 'shoot', 'finger_food'),
 );
 
@@ -365,3 +366,35 @@ export const PLATED_PROTEINS = combineSelectors(
   selectRaw('shellfish', 'sausage', 'meat_substitute'),
   selectFoods('gammon'),
 );
+
+export const MAYONNAISE = selectFoods('mayonnaise');
+
+export const TINNED_FISH = selectCooked('tinned_fish');
+
+export const ALL_BREADS = combineSelectors(BREAD, FLATBREADS);
+
+export const STAPLES = combineSelectors(STARCHES, POTATOES, MASH, CHIPS);
+
+export const SAUCES = combineSelectors(
+  READY_MEALS,
+  COOKING_SAUCES,
+  selectGroups(
+    'sauced_bean',
+    'stir_in_sauce',
+    'stir_fry_sauce',
+    'cold_sauce',
+    'table_sauce',
+    'cream',
+    'stock',
+    'soft_cheese',
+  ),
+);
+
+export const FATTY_FOODS = combineSelectors(
+  CHEESES,
+  CURED_MEATS,
+  selectGroups('mince', 'sausage', 'frying_cheese', 'avocado'),
+  selectFoods('bolognese'),
+);
+
+export const BEANS = selectGroups('bean');

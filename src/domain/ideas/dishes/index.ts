@@ -1,10 +1,14 @@
 import type { BuiltInStyle } from '../types';
+import { BRAISED_DISHES } from './shared/braises';
 import { BREAD_DISHES } from './shared/breads';
 import { EGG_DISHES } from './shared/eggs';
 import { FALLBACK_DISHES } from './shared/fallbacks';
+import { FISH_DISHES } from './shared/fish';
 import { LEFTOVER_DISHES } from './shared/leftovers';
 import { OVEN_DISHES } from './shared/oven';
 import { PAN_DISHES } from './shared/pan';
+import { PATTY_DISHES } from './shared/patties';
+import { POTATO_DISHES } from './shared/potatoes';
 import { SALAD_DISHES } from './shared/salads';
 import { SOUP_DISHES } from './shared/soups';
 import { STARCH_DISHES } from './shared/starches';
@@ -32,9 +36,13 @@ export const SHARED_DISHES: Dish[] = [
   ...LEFTOVER_DISHES,
   ...EGG_DISHES,
   ...STARCH_DISHES,
+  ...POTATO_DISHES,
   ...BREAD_DISHES,
   ...OVEN_DISHES,
+  ...FISH_DISHES,
+  ...PATTY_DISHES,
   ...PAN_DISHES,
+  ...BRAISED_DISHES,
   ...VEGETABLE_DISHES,
   ...FALLBACK_DISHES,
   ...SALAD_DISHES,

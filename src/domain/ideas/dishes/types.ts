@@ -23,8 +23,12 @@ export interface Heat {
   appearance?: string;
 }
 
-/** Replaces the catalog's preparation of the selected foods. Null leaves them as they are. */
-export type Cut = [Selector, Preparation | null];
+/** Replaces the catalog's preparation of each selected food of at least `minGrams`. Null leaves it as it is. */
+export type Cut = [
+  foods: Selector,
+  preparation: Preparation | null,
+  minGrams?: number,
+];
 
 /**
  * One instruction of a dish. Its texts may contain `{foods}`, `{it}`, `{minutes}`, `{done}`,
@@ -55,6 +59,16 @@ export interface Action {
   isRequired?: boolean;
   /** Whether its foods accompany the dish, so that the title must not name the dish after them. */
   isSide?: boolean;
+  /** Whether it stirs its foods together, so that `separateFoods` may take some out of it. */
+  isStirred?: boolean;
+  /** Whether foods that were lifted out must return before it, as before eggs are poured in. */
+  endsStirring?: boolean;
+  /** Whether it leaves part of the seasoning for a later action. */
+  sharesSeasoning?: boolean;
+  /** Whether it dresses food that is eaten cold, which makes the dish a salad. */
+  isColdDressing?: boolean;
+  /** The plural name of its main foods from here on: `meatballs`. */
+  resultName?: string;
   /** Whether a new step should begin here. */
   startsStep?: boolean;
   heat?: Heat;
@@ -69,8 +83,9 @@ export interface Requirement {
   /** Bounds of the foods' fraction of the dish's main weight. */
   minShare?: number;
   maxShare?: number;
-  /** The least weight of the foods, such as enough tomatoes to make a sauce. */
+  /** Bounds of the foods' weight, such as enough tomatoes to make a sauce. */
   minGrams?: number;
+  maxGrams?: number;
   /** Whether the title's fixed words already stand for these foods, as "frittata" does for eggs. */
   isImplied?: boolean;
 }
@@ -99,6 +114,8 @@ export interface Dish {
   suitsUnusualPairs?: boolean;
   /** Families that this plain dish resembles. It ranks last, and is offered only if it uses more food than theirs. */
   fallbackFor?: string[];
+  /** Whether the dish only fries its foods together, so that it needs moist ones and few of them. */
+  isPlain?: boolean;
   /** Opens the first step, so that the oven or grill heats during the knife work. */
   preheatText?: string;
   actions: Action[];

@@ -16,19 +16,29 @@ export interface Task {
   startsStep: boolean;
 }
 
+export function sumMinutes(tasks: Task[]): number {
+  return tasks.reduce((total, { minutes }) => total + minutes, 0);
+}
+
 function addsSeasoning({ text }: Action): boolean {
   return text.includes('seasoning');
 }
 
-function isSkippedWithoutFoods(action: Action, earlierTasks: Task[]): boolean {
-  if (
+function isSkipped(
+  action: Action,
+  ingredients: Ingredient[],
+  earlierTasks: Task[],
+): boolean {
+  const repeatsSeasoning =
     addsSeasoning(action) &&
-    earlierTasks.some(task => addsSeasoning(task.action))
-  ) {
-    return true;
+    earlierTasks.some(
+      task => addsSeasoning(task.action) && !task.action.sharesSeasoning,
+    );
+  if (ingredients.length > 0) {
+    return repeatsSeasoning && action.sharesSeasoning === true;
   }
   const selector = action.foods ?? action.otherFoods ?? action.mentions;
-  return selector !== undefined && !action.isRequired;
+  return repeatsSeasoning || (selector !== undefined && !action.isRequired);
 }
 
 function getLongestMinutes(batches: Batch[]): number {
@@ -79,7 +89,7 @@ export function createTasks(
     const ingredients = candidate.ingredients.filter(ingredient =>
       candidate.routes.get(ingredient)?.includes(action),
     );
-    if (ingredients.length === 0 && isSkippedWithoutFoods(action, tasks)) {
+    if (isSkipped(action, ingredients, tasks)) {
       continue;
     }
     if (

@@ -1,3 +1,4 @@
+import type { FoodGroup, FoodRef } from '../../foods/types';
 import {
   CHIPS,
   COOKED_POTATOES,
@@ -9,9 +10,8 @@ import type { Heat } from '../dishes/types';
 import type { Ingredient } from '../ingredients';
 import { isSelected } from '../selectors';
 
-import type { FoodGroup } from '../../foods/types';
-
 const REHEAT_MINUTES = 3;
+const SEAFOOD_REHEAT_MINUTES = 2;
 const ROAST_POTATO_REHEAT_MINUTES = 6;
 const GRAMS_PER_EXTRA_REHEAT_MINUTE = 400;
 const MAX_EXTRA_REHEAT_MINUTES = 5;
@@ -49,6 +49,13 @@ function getOptionalMinutes(
   return isSelected(ingredient, HARDY_FOODS) ? optionalMinutes : 0;
 }
 
+function getReheatMinutes({ foodKey, category }: FoodRef): number {
+  if (foodKey === 'roast_potato') {
+    return ROAST_POTATO_REHEAT_MINUTES;
+  }
+  return category === 'fish' ? SEAFOOD_REHEAT_MINUTES : REHEAT_MINUTES;
+}
+
 function getRequiredMinutes(
   { food, grams, isRaw }: Ingredient,
   { addedMinutes = 0, minFirmVegetableMinutes = 0 }: Heat,
@@ -67,9 +74,7 @@ function getRequiredMinutes(
     MAX_EXTRA_REHEAT_MINUTES,
   );
   return (
-    (food.foodKey === 'roast_potato'
-      ? ROAST_POTATO_REHEAT_MINUTES
-      : REHEAT_MINUTES) +
+    getReheatMinutes(food) +
     bulkMinutes +
     Math.min(addedMinutes, MAX_ADDED_REHEAT_MINUTES)
   );
@@ -84,7 +89,9 @@ function getCrowdingMinutes(
   const { food, grams, isRaw } = ingredient;
   const isInOven = method === 'bake';
   const isVegetable =
-    food.category === 'vegetable' && !isSelected(ingredient, GREENS);
+    food.category === 'vegetable' &&
+    !isSelected(ingredient, GREENS) &&
+    food.group !== 'tomato';
   const isFriedMeat = food.category === 'meat' && !isInOven;
   if (method === 'simmer' || !isRaw || !(isVegetable || isFriedMeat)) {
     return 0;

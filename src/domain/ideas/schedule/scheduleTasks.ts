@@ -2,13 +2,9 @@ import { uncapitalizeText } from '../../formatText';
 import { PREPARATION_MINUTES } from '../amounts';
 import { HEAT_GRILL } from '../dishes/actions/oven';
 import type { Candidate } from '../fitDish';
-import { createTasks, type Task } from './createTasks';
+import { createTasks, sumMinutes, type Task } from './createTasks';
 
 const GRILL_PREHEAT_MINUTES = 3;
-
-function sumMinutes(tasks: Task[]): number {
-  return tasks.reduce((total, { minutes }) => total + minutes, 0);
-}
 
 /**
  * Overlaps a task that can run unattended, such as boiling pasta, with the tasks before its food is
@@ -43,8 +39,15 @@ function overlapUnattendedTask(tasks: Task[]): Task[] {
     pattern: overlap.finishText,
     minutes: remainingMinutes,
   };
+  const otherTasks = earlierTasks.filter(task => task !== unattended);
+  // The start precedes every task whose minutes it overlaps.
+  const startIndex = earlierTasks.findIndex(
+    task => task === unattended || task.minutes > 0,
+  );
   return [
-    ...earlierTasks.map(task => (task === unattended ? start : task)),
+    ...otherTasks.slice(0, startIndex),
+    start,
+    ...otherTasks.slice(startIndex),
     ...(remainingMinutes > 0 ? [finish] : []),
     ...tasks.slice(useIndex),
   ];
@@ -69,13 +72,13 @@ function markConcurrentTask(tasks: Task[]): Task[] {
 
 /** Returns the wait for the oven or grill. There is none if it heats while the hob is in use. */
 function getPreheatMinutes(
-  { dish, ignoresPreheatTime }: Candidate,
+  { dish, allowsShortcuts }: Candidate,
   tasks: Task[],
 ): number {
   const firstHeat = tasks.find(
     ({ action }) => action.heat && !action.heat.isSeparate,
   )?.action.heat;
-  if (ignoresPreheatTime || firstHeat?.method !== 'bake') {
+  if (allowsShortcuts || firstHeat?.method !== 'bake') {
     return 0;
   }
   return dish.preheatText === HEAT_GRILL

@@ -9,6 +9,10 @@ function isShort({ text }: Sentence): boolean {
   return text.length <= MAX_SHORT_LENGTH && !COMPLEX_SENTENCE.test(text);
 }
 
+function getVerb({ text }: Sentence): string {
+  return text.slice(0, text.indexOf(' '));
+}
+
 /** Joins pairs of short sentences within a step: "Top with the feta, then serve with the lettuce." */
 export function joinShortSentences(sentences: Sentence[]): Sentence[] {
   const joined: Sentence[] = [];
@@ -18,7 +22,8 @@ export function joinShortSentences(sentences: Sentence[]): Sentence[] {
       previous &&
       !sentence.startsStep &&
       isShort(previous) &&
-      isShort(sentence)
+      isShort(sentence) &&
+      getVerb(previous) !== getVerb(sentence)
     ) {
       const { text } = sentence;
       previous.text = `${previous.text.slice(0, -1)}, then ${uncapitalizeText(text)}`;

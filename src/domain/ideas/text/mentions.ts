@@ -18,6 +18,8 @@ const TRAILING_UNITS = [
   'pod',
 ];
 
+/** `Couscous` and `watercress` are singular. */
+const PLURAL_ENDING = /[^su]s$/;
 const LEADING_COUNT = /^\d/;
 const COOKABLE_CATEGORIES: FoodCategory[] = [
   'meat',
@@ -35,16 +37,10 @@ export interface Mentions {
   introductions: Map<Ingredient, string>;
   /** Meat that has left its bone, and so is no longer named after its cut. */
   bonedIngredients: Set<Ingredient>;
-}
-
-/** Whether `ingredients` take a plural verb. `Couscous` and `watercress` are singular. */
-export function isPluralSubject(ingredients: Ingredient[]): boolean {
-  return (
-    ingredients.length > 1 ||
-    ingredients.some(({ food, item }) =>
-      /[^su]s$/.test(formatFoodName(food, item.pieces)),
-    )
-  );
+  /** The plural names of foods that an action has shaped: `meatballs`. */
+  resultNames: Map<Ingredient, string>;
+  /** Whether `ingredients` take a plural verb. */
+  isPluralSubject(ingredients: Ingredient[]): boolean;
 }
 
 /** Whether the name alone could be taken for the raw food, unlike `roast chicken` or `tuna`. */
@@ -78,6 +74,25 @@ function addCount(
 export function createMentions(allIngredients: Ingredient[]): Mentions {
   const introductions = new Map<Ingredient, string>();
   const bonedIngredients = new Set<Ingredient>();
+  const resultNames = new Map<Ingredient, string>();
+
+  function formatCurrentName(ingredient: Ingredient): string {
+    return (
+      resultNames.get(ingredient) ??
+      (bonedIngredients.has(ingredient)
+        ? `shredded ${formatAttributiveName(ingredient)}`
+        : formatFoodName(ingredient.food, ingredient.item.pieces))
+    );
+  }
+
+  function isPluralSubject(ingredients: Ingredient[]): boolean {
+    return (
+      ingredients.length > 1 ||
+      ingredients.some(ingredient =>
+        PLURAL_ENDING.test(formatCurrentName(ingredient)),
+      )
+    );
+  }
 
   function formatMention(ingredient: Ingredient): string {
     const { food, item } = ingredient;
@@ -88,9 +103,7 @@ export function createMentions(allIngredients: Ingredient[]): Mentions {
     );
     const needsState =
       hasBothStates || (!isIntroduced && needsCookedAdjective(ingredient));
-    const foodName = bonedIngredients.has(ingredient)
-      ? `shredded ${formatAttributiveName(ingredient)}`
-      : formatFoodName(food, item.pieces);
+    const foodName = formatCurrentName(ingredient);
     const name = `${needsState ? `${item.state} ` : ''}${foodName}`;
     if (isIntroduced) {
       // The minutes would not cook a bird that is left whole.
@@ -103,10 +116,32 @@ export function createMentions(allIngredients: Ingredient[]): Mentions {
     return introduction;
   }
 
+  /** Whether `ingredients` has another form of the same meat, as roast chicken is of cooked chicken. */
+  function repeatsMeat(
+    ingredient: Ingredient,
+    ingredients: Ingredient[],
+  ): boolean {
+    const sameMeats = ingredients.filter(
+      other =>
+        other.food.category === 'meat' &&
+        !other.isRaw &&
+        introductions.has(other) &&
+        formatAttributiveName(other) === formatAttributiveName(ingredient),
+    );
+    return sameMeats.length > 1 && sameMeats.includes(ingredient);
+  }
+
   function mentionFoods(ingredients: Ingredient[]): string[] {
+    const repeatedMeats = ingredients.filter(ingredient =>
+      repeatsMeat(ingredient, ingredients),
+    );
+    const phrases = ingredients.map(ingredient =>
+      repeatedMeats.includes(ingredient)
+        ? 'cooked meat'
+        : formatMention(ingredient),
+    );
     // Counted phrases go last, or "3 handfuls of peas and kale" would count the kale too.
-    return ingredients
-      .map(formatMention)
+    return [...new Set(phrases)]
       .sort(
         (a, b) => Number(LEADING_COUNT.test(a)) - Number(LEADING_COUNT.test(b)),
       )
@@ -117,5 +152,7 @@ export function createMentions(allIngredients: Ingredient[]): Mentions {
     mentionFoods,
     introductions,
     bonedIngredients,
+    resultNames,
+    isPluralSubject,
   };
 }

@@ -4,7 +4,7 @@ import type { Heat } from '../dishes/types';
 import type { Ingredient } from '../ingredients';
 import type { Task } from '../schedule/createTasks';
 import { isSelected } from '../selectors';
-import { isPluralSubject, type Mentions } from './mentions';
+import { type Mentions } from './mentions';
 
 const MIN_BROWNING_MINUTES = 6;
 /** A quicker vegetable is done as soon as it is hot. */
@@ -42,7 +42,7 @@ function describeOthers(others: Ingredient[], heat?: Heat): string {
 
 function writeSubject(
   ingredients: Ingredient[],
-  { mentionFoods }: Mentions,
+  { mentionFoods, isPluralSubject }: Mentions,
 ): string {
   return `${formatList(mentionFoods(ingredients))} ${isPluralSubject(ingredients) ? 'are' : 'is'}`;
 }
@@ -84,6 +84,10 @@ export function writeDoneness(task: Task, mentions: Mentions): string {
       heat,
     );
   const othersDoneness = others.length > 0 && describeOthers(others, heat);
+
+  if (namedDoneness === 'piping hot' && othersDoneness) {
+    return `everything is ${othersDoneness.includes('piping hot') ? othersDoneness : `${othersDoneness} and piping hot`}`;
+  }
 
   const isSubjectObvious =
     !(namedDoneness && othersDoneness) &&

@@ -15,7 +15,10 @@ function getPreparation(
   const cut = routes
     .get(ingredient)
     ?.flatMap(action => action.cuts ?? [])
-    .find(([foods]) => isSelected(ingredient, foods));
+    .find(
+      ([foods, , minGrams = 0]) =>
+        isSelected(ingredient, foods) && ingredient.grams >= minGrams,
+    );
   const { food, item } = ingredient;
   const catalogPreparation =
     item.state === 'raw' ? food.rawPreparation : food.cookedPreparation;

@@ -6,13 +6,16 @@ import type { Task } from '../schedule/createTasks';
 import type { Idea } from '../types';
 import { fillPattern } from './fillPattern';
 import { joinShortSentences } from './joinShortSentences';
-import { createMentions, isPluralSubject } from './mentions';
+import { createMentions } from './mentions';
 import { packSteps } from './packSteps';
 import { writeDoneness } from './writeDoneness';
 import { writePreparation } from './writePreparation';
 
 /** Saves waiting for the water. It is left out if the steps have no room for it. */
 const KETTLE_TEXT = 'Put the kettle on.';
+/** Also left out if the steps have no room. */
+const INESSENTIAL_WORDS =
+  / frying(?= pan)| to warm through| over the heat|, turning(?=[,.])| from the pan/g;
 const SHORT_LIST_ITEM_COUNT = 4;
 const SHORT_LIST_STEP_LENGTH = 160;
 const LONG_LIST_STEP_LENGTH = 240;
@@ -64,14 +67,25 @@ export function writeSteps({
     candidate.ingredients.length <= SHORT_LIST_ITEM_COUNT
       ? SHORT_LIST_STEP_LENGTH
       : LONG_LIST_STEP_LENGTH;
-  const unusedBasics = new Set(Object.keys(basicPhrases));
+  const unusedBasics = new Map(Object.entries(basicPhrases));
+
+  /** Only the first action that asks for a basic receives it, unless that action shares it. */
+  function takeBasic(name: string, { action }: Task): string | string[] {
+    const phrase = unusedBasics.get(name);
+    if (action.sharesSeasoning) {
+      unusedBasics.set(name, `the remaining ${name}`);
+    } else {
+      unusedBasics.delete(name);
+    }
+    return phrase ?? [];
+  }
 
   function resolveName(name: string, task: Task): string | string[] {
     switch (name) {
       case 'foods':
         return mentions.mentionFoods(task.ingredients);
       case 'it':
-        return isPluralSubject(task.ingredients) ? 'them' : 'it';
+        return mentions.isPluralSubject(task.ingredients) ? 'them' : 'it';
       case 'minutes':
         return task.minutes === 1 ? '1 minute' : `${task.minutes} minutes`;
       case 'done':
@@ -85,15 +99,19 @@ export function writeSteps({
       case 'pan':
         return formatPan(mainGrams);
       default:
-        // Only the first action that asks for a basic receives it.
-        return unusedBasics.delete(name) ? basicPhrases[name] : [];
+        return takeBasic(name, task);
     }
   }
 
   const { preheatText } = candidate.dish;
   const sentences = [
     ...(preheatText ? [preheatText] : []),
-    ...(candidate.method === 'simmer' ? [KETTLE_TEXT] : []),
+    ...(tasks.some(
+      ({ action }) =>
+        action.text.includes('{water}') && action.heat?.method !== 'pan_fry',
+    )
+      ? [KETTLE_TEXT]
+      : []),
     ...writePreparation(candidate, mentions),
   ].map(text => ({
     text,
@@ -110,6 +128,14 @@ export function writeSteps({
           .flatMap(name => resolveName(name, task)),
       ),
     );
+    const { resultName } = task.action;
+    if (resultName) {
+      task.ingredients
+        .filter(({ isMain }) => isMain)
+        .forEach(ingredient =>
+          mentions.resultNames.set(ingredient, resultName),
+        );
+    }
     splitLongSentence(text ?? '', maxLength).forEach((sentence, index) =>
       sentences.push({
         text: capitalizeText(sentence),
@@ -121,7 +147,12 @@ export function writeSteps({
   const steps =
     packSteps(joinShortSentences(sentences), maxLength) ??
     packSteps(
-      sentences.filter(({ text }) => text !== KETTLE_TEXT),
+      sentences
+        .filter(({ text }) => text !== KETTLE_TEXT)
+        .map(sentence => ({
+          ...sentence,
+          text: sentence.text.replace(INESSENTIAL_WORDS, ''),
+        })),
       maxLength,
     );
   return (

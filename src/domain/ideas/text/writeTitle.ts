@@ -1,5 +1,6 @@
 import { capitalizeText, formatList } from '../../formatText';
 import { memoize } from '../../memoize';
+import { sumMainGrams } from '../amounts';
 import {
   BREAD,
   CHEESES,
@@ -9,6 +10,9 @@ import {
   MASH,
   POTATOES,
   PROTEINS,
+  PULSES,
+  READY_MEALS,
+  SALAD,
   STARCHES,
   VEGETABLES,
 } from '../dishes/foodSets';
@@ -30,13 +34,24 @@ const MAX_TITLE_LENGTH = 80;
 const PREFERRED_TITLE_LENGTH = 44;
 const MAX_NAMED_FOOD_COUNT = 3;
 const MAX_LIST_LENGTH = 2;
+/** Matches the two methods of `pan-fried roast chicken`. */
+const SECOND_METHOD = /(fried|sautéed|roasted|grilled) roast\b/i;
 
 /** What a diner most wants to know about a dish beyond its name, in that order. */
 const EXTRA_PRIORITIES = [
   PROTEINS,
   combineSelectors(STARCHES, MASH, POTATOES, CHIPS),
-  selectGroups('egg'),
+  selectGroups('egg', 'bean', 'lentil'),
 ];
+
+/** With this share of the weight, eggs, onions or potatoes are named before lighter foods. */
+const MIN_BULK_SHARE = 0.25;
+const BULKY_FILLINGS = combineSelectors(
+  VEGETABLES,
+  POTATOES,
+  PULSES,
+  selectGroups('egg'),
+);
 
 const NAMEABLE_SAUCES = selectGroups(
   'cooking_sauce',
@@ -90,12 +105,25 @@ function listRoleIngredients(
   );
   const isSide = (ingredient: Ingredient): boolean =>
     isSideDish(ingredient, routes);
-  // Bacon beside another meat is a seasoning, so the vegetables are named first.
+  // Bacon beside another meat is a seasoning and salad in a hot dish a garnish, so both are named last.
   const isSecondary = (ingredient: Ingredient): boolean =>
-    ingredient !== ingredients[0] && isSelected(ingredient, CURED_MEATS);
+    (ingredient !== ingredients[0] && isSelected(ingredient, CURED_MEATS)) ||
+    (dish.method !== 'assemble' &&
+      dish.presentation !== 'plate' &&
+      isSelected(ingredient, SALAD));
+  const mainGrams = sumMainGrams(ingredients);
+  const isPrimary = (ingredient: Ingredient): boolean =>
+    isSelected(ingredient, PROTEINS) ||
+    isSelected(ingredient, READY_MEALS) ||
+    (isSelected(ingredient, BULKY_FILLINGS) &&
+      ingredient.grams > MIN_BULK_SHARE * mainGrams);
   const inDish = nameable
     .filter(ingredient => !isSide(ingredient))
-    .sort((a, b) => Number(isSecondary(a)) - Number(isSecondary(b)));
+    .sort(
+      (a, b) =>
+        Number(isSecondary(a)) - Number(isSecondary(b)) ||
+        Number(isPrimary(b)) - Number(isPrimary(a)),
+    );
   if (role === 'extra') {
     const sides = nameable.filter(
       ingredient =>
@@ -213,7 +241,7 @@ export function writeTitle(
         title = shorterTitle;
       }
     }
-    title = capitalizeText(title);
+    title = capitalizeText(title.replace(SECOND_METHOD, '$1'));
     if (
       title.length <= MAX_TITLE_LENGTH &&
       !earlierTitles.map(sortWords).includes(sortWords(title))

@@ -1,6 +1,7 @@
 import {
   combineSelectors,
   filterByState,
+  selectGroups,
   selectRaw,
   type Selector,
 } from '../../selectors';
@@ -24,7 +25,8 @@ export const BOIL: Action = {
 export const OVERLAPPED_BOILING = {
   startText:
     'While you cook the rest, boil {foods} in {water}[ until {done}, then drain].',
-  finishText: 'Give {foods} {minutes} more, until tender, then drain.',
+  finishText:
+    'By now {foods} should need about {minutes} more, until tender. Drain.',
 };
 
 /** Boils the raw `foods` that a later action uses. */
@@ -41,13 +43,13 @@ const BOIL_STARCHES: Action = {
   overlap: {
     ...OVERLAPPED_BOILING,
     startText:
-      'While you cook the rest, boil {foods} in {water}[ for the time on the packet, until {done}, then drain].',
+      'While you cook the rest, boil {foods} in {water} for the time on the packet[, until {done}, then drain].',
   },
 };
 
 const STEEP_COUSCOUS: Action = {
   mentions: selectRaw('couscous'),
-  text: 'Boil {water}, pour just enough over {foods} to cover and leave under a plate for {minutes}, until tender.',
+  text: 'Boil {water} and pour on enough to just cover {foods}, then leave under a plate for {minutes}, until tender.',
   heat: { method: 'simmer', isSeparate: true },
   startsStep: true,
 };
@@ -59,32 +61,39 @@ export const BOIL_DRY_SIDE: Action[] = [
   {
     ...BOIL_STARCHES,
     text: 'Meanwhile, boil {foods} in {water} for {minutes}[, until {done}, then drain].',
-    overlap: {
-      ...OVERLAPPED_BOILING,
-      startText:
-        'While that cooks, boil {foods} in {water}[ for the time on the packet, until {done}, then drain].',
-    },
   },
   STEEP_COUSCOUS,
 ];
 
-/** As `BOIL_DRY_FOODS`, but leaves the foods wet for `TOSS_WET_PASTA`. */
+/** As `BOIL_DRY_FOODS`, but saves some water for `TOSS_PASTA_IN_WATER`. */
 export const BOIL_PASTA: Action = {
   ...BOIL_STARCHES,
-  text: 'Boil {foods} in {water} for {minutes}[, until {done}, then drain lightly].',
+  text: 'Boil {foods} in {water} for {minutes}[, until {done}. Drain, saving a mugful].',
   laterText:
-    'Add {foods} and boil for {minutes}[, until {done}, then drain lightly].',
+    'Add {foods} and boil for {minutes}[, until {done}. Drain, saving a mugful].',
   overlap: {
     startText:
-      'While you cook the rest, boil {foods} in {water}[ until {done}, then drain lightly].',
+      'While you cook the rest, boil {foods} in {water}[ until {done}. Drain, saving a mugful].',
     finishText:
-      'Give {foods} {minutes} more, until tender, then drain lightly.',
+      'By now {foods} should need about {minutes} more, until tender. Drain, saving a mugful.',
   },
 };
 
-/** The water that clings to the pasta makes its sauce. */
-export const TOSS_WET_PASTA: Action = {
-  foods: filterByState(combineSelectors(PASTA, NOODLES, DRY_LENTILS), 'raw'),
-  text: 'Add {foods}, still wet, and toss for {minutes}, until glossy and piping hot.',
-  heat: { method: 'pan_fry', minMinutes: 2 },
-};
+/** Water, oil and whatever can be crushed or melted make the pasta's sauce. */
+export const TOSS_PASTA_IN_WATER: Action[] = [
+  {
+    mentions: selectGroups('bean', 'squash', 'potato'),
+    text: 'Crush half of {foods}.',
+    isStirred: true,
+  },
+  {
+    foods: filterByState(combineSelectors(PASTA, NOODLES), 'cooked'),
+    text: 'Add {foods}[ with a good splash of the {water}] and toss for {minutes}, until saucy and piping hot.',
+    heat: { method: 'pan_fry', minMinutes: 2 },
+  },
+  {
+    foods: filterByState(combineSelectors(PASTA, NOODLES, DRY_LENTILS), 'raw'),
+    text: 'Add {foods} and toss for {minutes} with enough saved water to make a sauce.',
+    heat: { method: 'pan_fry' },
+  },
+];

@@ -12,6 +12,7 @@ export const SET_OMELETTE: Action[] = [
   {
     foods: EGGS,
     text: 'Pour in {foods} and cook on medium for {minutes}, drawing in the edges, until set.',
+    endsStirring: true,
     heat: { method: 'pan_fry' },
     startsStep: true,
   },
@@ -26,6 +27,7 @@ export const SET_OMELETTE: Action[] = [
 export const SOFTLY_SCRAMBLE: Action = {
   foods: EGGS,
   text: 'Lower the heat, pour in {foods} and stir gently for {minutes}, until set in soft curds.',
+  endsStirring: true,
   heat: { method: 'pan_fry' },
   startsStep: true,
 };

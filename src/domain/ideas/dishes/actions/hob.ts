@@ -6,6 +6,8 @@ import {
 } from '../../selectors';
 import { FINE_CUTS, PAN_CUTS, WOK_CUTS } from '../cuts';
 import {
+  BOILED_EGGS,
+  CHIPS,
   COOKED_FISH,
   COOKING_CREAMS,
   EGGS,
@@ -13,6 +15,7 @@ import {
   FLAVOURINGS,
   FRIED_FOODS,
   GREENS,
+  MELTING_CHEESES,
   POTATOES,
   RAW_FISH,
   RAW_MEAT,
@@ -20,6 +23,7 @@ import {
   WOK_FOODS,
 } from '../foodSets';
 import type { Action, Requirement } from '../types';
+import { TOP_WITH_CHEESE } from './serving';
 
 export const HEAT_PAN: Action = {
   otherFoods: FATS,
@@ -50,6 +54,7 @@ export const FRY: Action = {
   emptyPanText: 'Fry {foods} for {minutes}[, until {done}].',
   laterText: 'Add {foods} and cook for {minutes}[, until {done}].',
   heat: { method: 'pan_fry', appearance: 'browned' },
+  isStirred: true,
   cuts: PAN_CUTS,
 };
 
@@ -73,12 +78,13 @@ export const STIR_FRY: Action = {
   emptyPanText: 'Stir-fry {foods} for {minutes}[, until {done}].',
   laterText: 'Add {foods} and toss for {minutes}[, until {done}].',
   heat: { method: 'stir_fry' },
+  isStirred: true,
   cuts: WOK_CUTS,
 };
 
 export const SEASON: Action = {
   otherFoods: FLAVOURINGS,
-  text: 'Stir in {foods+seasoning+salt} and fry for {minutes}, until fragrant.',
+  text: 'Stir in {foods+seasoning+salt} and fry for {minutes}.',
   finalText:
     'Add {foods+seasoning+salt} and toss over the heat for {minutes} more.',
   emptyPanText: 'Stir {foods+seasoning+salt} into the oil for {minutes}.',
@@ -88,7 +94,8 @@ export const SEASON: Action = {
 };
 
 export const FOLD_IN_DELICATES: Action = {
-  otherFoods: combineSelectors(GREENS, COOKED_FISH),
+  otherFoods: combineSelectors(GREENS, COOKED_FISH, BOILED_EGGS),
+  cuts: [[BOILED_EGGS, { verb: 'halve' }]],
   text: 'Fold in {foods} and cook for {minutes}, until {done}.',
   emptyPanText: 'Add {foods} and turn in the oil for {minutes}, until {done}.',
   heat: { method: 'pan_fry' },
@@ -96,7 +103,7 @@ export const FOLD_IN_DELICATES: Action = {
 
 export const GLAZE: Action = {
   otherFoods: selectGroups('stir_fry_sauce', 'sweetener', 'vinegar'),
-  text: 'Add {foods} and toss to coat.',
+  text: 'Add {foods}, to taste.',
 };
 
 export const ENRICH: Action = {
@@ -121,6 +128,7 @@ export const COOK_EGGS_IN_HOLLOWS: Action = {
   emptyPanText: 'Crack in {foods}, cover and fry for {minutes}, until set.',
   heat: { method: 'pan_fry', minMinutes: 4 },
   cuts: [[EGGS, null]],
+  endsStirring: true,
   startsStep: true,
 };
 
@@ -172,7 +180,7 @@ export const SEASON_WITH_HALF_SALT = rewordSeasoning(
 
 export const CRUSH_BEANS: Action = {
   mentions: selectGroups('bean'),
-  text: 'Roughly crush {foods} with a fork, so that the topping holds together.',
+  text: 'Roughly crush {foods} into the oil, to bind it all.',
 };
 
 /** More tomatoes would release too much juice for the other foods to brown. */
@@ -180,4 +188,21 @@ export const TOMATO_LIMIT: Requirement = {
   foods: TOMATOES,
   minCount: 0,
   maxShare: 0.25,
+};
+
+export const STIR_IN_CHEESE: Action[] = [
+  { otherFoods: MELTING_CHEESES, text: 'Stir in {foods} until melted.' },
+  TOP_WITH_CHEESE,
+];
+
+export const CRISP_CHIPS: Action = {
+  foods: CHIPS,
+  text: 'Fry {foods} for {minutes}, until crisp and piping hot. Keep warm, to serve alongside.',
+  heat: { method: 'reheat', minMinutes: 4, isSeparate: true },
+  isSide: true,
+};
+
+export const HEAT_HALF_OF_OIL: Action = {
+  text: 'Heat half of the {oil} in {pan} on medium-high.',
+  startsStep: true,
 };

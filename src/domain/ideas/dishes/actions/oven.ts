@@ -7,9 +7,15 @@ import {
   subtractSelector,
   type Selector,
 } from '../../selectors';
-import { OVEN_CUTS, WHOLE_CHOPS } from '../cuts';
+import {
+  CROWDED_OVEN_CUTS,
+  OVEN_CUTS,
+  THIN_FILLETS,
+  WHOLE_CHOPS,
+} from '../cuts';
 import {
   CHEESES,
+  CHIPS,
   COLD_CUTS,
   COOKED_VEGETABLES,
   EGGS,
@@ -29,7 +35,9 @@ import {
 import type { Action, Requirement } from '../types';
 import { TOP_WITH_CHEESE } from './serving';
 
-const SMALL_VEGETABLES = selectGroups('pea', 'sweetcorn', 'shoot');
+const SMALL_VEGETABLES = selectGroups('pea', 'shoot');
+/** Other beans split in dry heat. */
+export const ROASTING_BEANS = selectFoods('chickpea', 'butter_bean');
 const OVEN_FOODS = combineSelectors(
   selectRaw('poultry'),
   selectFoods('pork', 'pork_chop', 'pork_belly', 'lamb', 'lamb_chop'),
@@ -39,23 +47,20 @@ const OVEN_FOODS = combineSelectors(
   MEAT_ALTERNATIVES,
   POTATOES,
   ROOTS,
-  selectFoods('kale'),
   subtractSelector(
     combineSelectors(QUICK_VEGETABLES, COOKED_VEGETABLES),
     SMALL_VEGETABLES,
   ),
   selectRaw('bone_in_meat', 'patty', 'cooked_potato'),
-  selectCooked('bean'),
+  ROASTING_BEANS,
+  CHIPS,
 );
 
 export const HEAT_OVEN = 'Heat the oven to 220°C (200°C fan).';
 export const HEAT_GRILL = 'Heat the grill to high.';
 
 export const MIX_SEASONED_OIL: Action = {
-  otherFoods: combineSelectors(
-    FLAVOURINGS,
-    selectGroups('stir_fry_sauce', 'sweetener'),
-  ),
+  otherFoods: combineSelectors(FLAVOURINGS, selectGroups('sweetener')),
   text: 'Mix {oil} with {foods+seasoning+salt}.',
   // Chopped garlic burns in dry heat.
   cuts: [[selectFoods('garlic'), { verb: 'lightly crush' }]],
@@ -75,8 +80,14 @@ export const ROAST: Action = {
     minFirmVegetableMinutes: 18,
     optionalMinutes: 6,
   },
-  cuts: [WHOLE_CHOPS, ...OVEN_CUTS],
+  cuts: [...CROWDED_OVEN_CUTS, WHOLE_CHOPS, THIN_FILLETS, ...OVEN_CUTS],
   startsStep: true,
+};
+
+/** These sauces scorch in dry heat. */
+export const DRIZZLE_SAUCE: Action = {
+  otherFoods: selectGroups('stir_fry_sauce'),
+  text: 'Drizzle with {foods}, to taste.',
 };
 
 export const WARM_TINNED_FISH: Action = {
@@ -94,7 +105,7 @@ export const FINISH_IN_OVEN: Action[] = [
       SHELLFISH,
       selectCooked('white_fish', 'oily_fish', 'smoked_fish'),
     ),
-    text: 'Stir {foods} into the juices, cover with foil and bake for {minutes}, until {done}.',
+    text: 'Stir {foods} into the juices, then cover with foil and bake for {minutes}, until {done}.',
     heat: { method: 'bake', minMinutes: 5, addedMinutes: 3 },
   },
   {
@@ -108,6 +119,7 @@ export const FINISH_IN_OVEN: Action[] = [
     text: 'Scatter on {foods} and leave in the switched-off oven to melt.',
   },
   WARM_TINNED_FISH,
+  DRIZZLE_SAUCE,
   TOP_WITH_CHEESE,
 ];
 
@@ -147,7 +159,8 @@ export function grillWhileCooking(foods: Selector): Action {
     overlap: {
       startText:
         'While you cook the rest, grill {foods}, turning once[, until {done}].',
-      finishText: 'Give {foods} {minutes} more, until tender.',
+      finishText:
+        'By now {foods} should need about {minutes} more, until tender.',
     },
     heat: { method: 'bake', minMinutes: 8, isSeparate: true },
     startsStep: true,

@@ -38,6 +38,8 @@ export const SOUP_REQUIREMENTS: Requirement[] = [
   },
   { foods: SOUP_FLAVOURS },
   { foods: SOUP_BASES, minShare: 0.28 },
+  // More lentils would absorb a half measure of water.
+  { foods: DRY_LENTILS, minCount: 0, maxShare: 0.5 },
 ];
 
 export const HEAT_POT: Action = {
@@ -83,12 +85,12 @@ export const ADD_WATER: Action = {
 /** For a soup without a dry starch, which all of the water would make thin. */
 export const ADD_HALF_OF_WATER: Action = {
   ...ADD_WATER,
-  text: 'Add [{foods} and ]half of the {water}, keeping the rest to top up as needed. Bring to the boil.',
+  text: 'Add half of the {water}[ with {foods}] and bring to the boil. Keep the rest to top up.',
 };
 
 export const SIMMER: Action = {
   otherFoods: POT_FOODS,
-  text: '[Add {foods} and ]simmer, half covered, for {minutes}[, until {done}].',
+  text: '[Add {foods} and ]simmer, covered, for {minutes}[, until {done}].',
   laterText: 'Add {foods} and cook for {minutes} more[, until {done}].',
   heat: {
     method: 'simmer',
@@ -108,5 +110,5 @@ export const REMOVE_BONES: Action = {
 
 export const THICKEN_SOUP: Action = {
   mentions: selectGroups('potato', 'root', 'squash', 'bean', 'lentil'),
-  text: 'Mash half of {foods} into the broth to thicken it.',
+  text: 'Crush some of {foods} against the pan to thicken the broth.',
 };

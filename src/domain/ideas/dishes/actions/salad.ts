@@ -118,6 +118,7 @@ export const WHISK_DRESSING: Action = {
       'chaat_masala',
     ),
   ),
+  isColdDressing: true,
   text: 'Whisk {oil} with {foods+seasoning+salt} in a large bowl.',
   groundSpiceText:
     'Warm {oil} with {seasoning} until fragrant, then cool in a large bowl and stir in {foods+salt}.',
@@ -141,6 +142,7 @@ export const TOSS_SALAD: Action = {
 export const TOP_SALAD: Action = {
   otherFoods: COLD_TOPPINGS,
   text: 'Top with {foods}.',
+  cuts: [[selectFoods('cheddar'), { verb: 'cube' }]],
   startsStep: true,
 };
 
@@ -152,7 +154,7 @@ export const CUPPED_LETTUCES = selectFoods(
 
 export const FILL_LETTUCE_LEAVES: Action = {
   foods: CUPPED_LETTUCES,
-  text: 'Separate {foods} into whole leaves, spoon in the filling and eat with your fingers.',
+  text: 'Use {foods} as cups, and spoon in the filling.',
   cuts: [[CUPPED_LETTUCES, null]],
   startsStep: true,
 };

@@ -61,6 +61,7 @@ const LATE_FOODS = combineSelectors(
 export const BROWN_FOR_STEWING: Action = {
   otherFoods: STURDY_FOODS,
   text: 'Brown {foods} for {minutes}.',
+  isStirred: true,
   heat: {
     method: 'pan_fry',
     phase: 'start',
@@ -74,7 +75,7 @@ export const ADD_SAUCE_BASE: Action = {
   foods: combineSelectors(
     TOMATO_BASES,
     COOKING_SAUCES,
-    selectGroups('wine', 'stock', 'stir_fry_sauce'),
+    selectGroups('wine', 'stir_fry_sauce'),
   ),
   text: 'Tip in {foods} and bring to a bubble.',
   heat: { method: 'simmer', phase: 'start', minMinutes: 0, optionalMinutes: 5 },
@@ -128,7 +129,7 @@ export const STEW_WITH_EGGS: Action[] = [
   {
     ...ADD_SAUCE_BASE,
     otherFoods: LATE_FOODS,
-    text: 'Tip in {foods} and bubble for {minutes}, until piping hot.',
+    text: 'Tip in {foods} and bubble for {minutes}.',
     heat: {
       method: 'simmer',
       phase: 'start',
@@ -139,7 +140,7 @@ export const STEW_WITH_EGGS: Action[] = [
   },
   {
     ...POACH_EGGS_IN_SAUCE,
-    text: 'Make hollows, crack in {foods} and cover for {minutes}, until set, with everything cooked through.',
+    text: 'Make hollows, crack in {foods} and cover for {minutes}, until set, with everything cooked through and piping hot.',
     heat: { method: 'pan_fry', phase: 'finish', minMinutes: 6 },
   },
 ];

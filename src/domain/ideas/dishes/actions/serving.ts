@@ -22,7 +22,7 @@ export function serveHotSide(foods: Selector): Action[] {
   return [
     {
       otherFoods: filterByState(foods, 'cooked'),
-      text: 'Microwave {foods}, covered, for {minutes}, until piping hot, and serve on the side.',
+      text: 'Microwave {foods}, covered, for {minutes}, until piping hot, to go alongside.',
       heat: { method: 'reheat', isSeparate: true },
       cuts: [[foods, null]],
       isSide: true,
@@ -53,6 +53,12 @@ export const TOP_WITH_CHEESE: Action = {
   otherFoods: CHEESES,
   text: 'Finish with {foods}.',
 };
+
+/** For a hot dish that is already out of its pan. */
+export const FINISH_WITH_CHEESE: Action[] = [
+  { otherFoods: MELTING_CHEESES, text: 'Scatter on {foods} at once, to melt.' },
+  TOP_WITH_CHEESE,
+];
 
 export const SQUEEZE_CITRUS: Action = {
   otherFoods: selectGroups('sour_citrus'),
@@ -86,7 +92,7 @@ export const SERVE_BREAD: Action[] = [
   },
   {
     otherFoods: FLATBREADS,
-    text: 'Warm {foods} in a dry pan and serve alongside.',
+    text: 'Warm {foods} in a dry pan, to eat with it.',
     cuts: [[FLATBREADS, null]],
     isSide: true,
   },

@@ -32,11 +32,11 @@ import {
 } from '../actions/salad';
 import { FINISH_FILLING } from '../actions/sauces';
 import {
+  FINISH_WITH_CHEESE,
   MELT_CHEESE,
   SERVE,
   SERVE_COLD_SIDES,
   SQUEEZE_CITRUS,
-  TOP_WITH_CHEESE,
 } from '../actions/serving';
 import { BREAD_CUTS, FINE_CUTS, SALAD_CUTS } from '../cuts';
 import {
@@ -180,7 +180,7 @@ export const BREAD_DISHES: Dish[] = [
       COOK_EGGS_IN_HOLLOWS,
       {
         foods: selectGroups('sliced_bread'),
-        text: 'Toast {foods} and pile the filling on to half.',
+        text: 'Toast {foods} and pile the filling on to half of the toast.',
         cuts: BREAD_CUTS,
         startsStep: true,
       },
@@ -203,7 +203,7 @@ export const BREAD_DISHES: Dish[] = [
     presentation: 'toast',
     titles: ['[{style} ]{foods} on toast'],
     requires: [
-      { foods: BREAD, minShare: 0.12, isImplied: true },
+      { foods: BREAD, minShare: 0.1, isImplied: true },
       {
         foods: combineSelectors(
           FILLINGS,
@@ -213,7 +213,7 @@ export const BREAD_DISHES: Dish[] = [
       },
     ],
     maxGrams: 1400,
-    excludes: selectRaw('white_fish', 'root'),
+    excludes: combineSelectors(POTATOES, selectRaw('white_fish', 'root')),
     actions: [
       SEASON_RAW_PROTEIN,
       HEAT_PAN,
@@ -233,7 +233,7 @@ export const BREAD_DISHES: Dish[] = [
         cuts: BREAD_CUTS,
         startsStep: true,
       },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE,
     ],
   },
@@ -305,6 +305,7 @@ export const BREAD_DISHES: Dish[] = [
           selectGroups('vinegar'),
           selectFoods('mayonnaise', 'yoghurt'),
         ),
+        isColdDressing: true,
         text: 'Toss {foods} with {salt}, then tip in everything from the pan.',
       },
       TOP_SALAD,
@@ -323,6 +324,7 @@ export const BREAD_DISHES: Dish[] = [
       { foods: combineSelectors(VEGETABLES, PULSES), minShare: 0.25 },
     ],
     maxGrams: 1200,
+    isPlain: true,
     actions: [
       HEAT_PAN,
       {
@@ -336,7 +338,7 @@ export const BREAD_DISHES: Dish[] = [
       FOLD_IN_DELICATES,
       COOK_EGGS_IN_HOLLOWS,
       { mentions: BREAD, text: 'Scatter {foods} back over, for crunch.' },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE,
     ],
   },
@@ -346,7 +348,7 @@ export const BREAD_DISHES: Dish[] = [
     presentation: 'toast',
     titles: ['Open <foods> sandwich'],
     requires: [
-      { foods: BREAD, minShare: 0.15, isImplied: true },
+      { foods: BREAD, minShare: 0.22, isImplied: true },
       {
         foods: combineSelectors(
           COLD_PROTEINS,
@@ -387,9 +389,9 @@ export const BREAD_DISHES: Dish[] = [
     family: 'wrap',
     method: 'pan_fry',
     presentation: 'wrap',
-    titles: ['[{style} ]<foods> {base}'],
+    titles: ['[{style} ]<food> and <egg> {base}', '[{style} ]<foods> {base}'],
     requires: [
-      { foods: FLATBREADS, minShare: 0.13, isImplied: true },
+      { foods: FLATBREADS, minShare: 0.2, isImplied: true },
       { foods: combineSelectors(FILLINGS, POTATOES), minShare: 0.25 },
     ],
     maxGrams: 1800,
@@ -404,6 +406,8 @@ export const BREAD_DISHES: Dish[] = [
       SCRAMBLE_ASIDE,
       tossThrough(RICE),
       GLAZE,
+      CRUSH_BEANS,
+      ENRICH,
       {
         foods: FLATBREADS,
         text: 'Warm {foods} in a dry pan and pile on the filling.',
@@ -439,6 +443,7 @@ export const BREAD_DISHES: Dish[] = [
       SEASON,
       FOLD_IN_DELICATES,
       SCRAMBLE_ASIDE,
+      CRUSH_BEANS,
       { foods: TORTILLAS, text: 'Pile on to {foods}.', startsStep: true },
       { otherFoods: WRAP_TOPPINGS, text: 'Top with {foods}.' },
       ...SERVE,
@@ -451,7 +456,7 @@ export const BREAD_DISHES: Dish[] = [
     presentation: 'wrap',
     titles: ['<foods> salad {base}'],
     requires: [
-      { foods: FLATBREADS, minShare: 0.12, isImplied: true },
+      { foods: FLATBREADS, minShare: 0.2, isImplied: true },
       {
         foods: combineSelectors(COLD_PROTEINS, PULSES, selectGroups('avocado')),
       },

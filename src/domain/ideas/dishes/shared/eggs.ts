@@ -26,13 +26,13 @@ import {
   WHISK_DRESSING,
 } from '../actions/salad';
 import {
+  FINISH_WITH_CHEESE,
   MELT_CHEESE,
   SERVE_BREAD,
   SERVE_WITH_BREAD,
   serveHotSide,
   serveWithSides,
   SQUEEZE_CITRUS,
-  TOP_WITH_CHEESE,
 } from '../actions/serving';
 import { FINE_CUTS } from '../cuts';
 import { DRY_LENTILS, EGGS, GRAINS, RAW_FISH, SALAD_FRUIT } from '../foodSets';
@@ -77,6 +77,7 @@ export const EGG_DISHES: Dish[] = [
       {
         foods: EGGS,
         text: 'Pour in {foods}, cover and cook on low for {minutes}, until set in the middle.',
+        endsStirring: true,
         heat: { method: 'pan_fry', minMinutes: 7 },
         startsStep: true,
       },
@@ -99,7 +100,7 @@ export const EGG_DISHES: Dish[] = [
       ADD_FLAVOURINGS,
       FOLD_IN_DELICATES,
       SOFTLY_SCRAMBLE,
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...serveHotSide(selectGroups('sauced_bean')),
       ...SERVE_WITH_BREAD,
     ],
@@ -159,7 +160,7 @@ export const EGG_DISHES: Dish[] = [
       FOLD_IN_DELICATES,
       tossThrough(DRY_LENTILS),
       COOK_EGGS_IN_HOLLOWS,
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...serveWithSides(combineSelectors(GRAINS, selectGroups('sauced_bean'))),
     ],
   },

@@ -21,11 +21,11 @@ import {
 } from '../actions/hob';
 import { ADD_READY_SAUCE } from '../actions/sauces';
 import {
+  FINISH_WITH_CHEESE,
   MELT_CHEESE,
   SERVE_WITH_BREAD,
   serveHotSide,
   serveWithSides,
-  TOP_WITH_CHEESE,
 } from '../actions/serving';
 import { WHOLE_CHOPS } from '../cuts';
 import {
@@ -36,6 +36,7 @@ import {
   GREENS,
   HOT_SIDES,
   MASH,
+  MEAT,
   MEAT_ALTERNATIVES,
   NOODLES,
   PAN_FOODS_AND_POTATOES,
@@ -85,10 +86,14 @@ export const FALLBACK_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'plate',
     titles: ['<base> and <base> platter[ with {extra}]'],
-    requires: [{ foods: UNSALTED_PROTEINS, minCount: 2 }],
+    requires: [
+      { foods: UNSALTED_PROTEINS, minCount: 2 },
+      { foods: FISH },
+      { foods: subtractSelector(MEAT, CURED_MEATS) },
+    ],
     maxGrams: 2200,
     allowsUnusualPairs: true,
-    suitsUnusualPairs: true,
+
     excludes: selectGroups('mince', 'tinned_fish'),
     fallbackFor: ['grilled'],
     actions: [
@@ -137,7 +142,7 @@ export const FALLBACK_DISHES: Dish[] = [
           'Warm the rest of the seasoned salt in the pan juices for {minutes} and drizzle over the platter.',
         heat: { method: 'pan_fry' },
       },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...serveHotSide(combineSelectors(MASH, selectGroups('sauced_bean'))),
       ...SERVE_WITH_BREAD,
     ],
@@ -153,6 +158,7 @@ export const FALLBACK_DISHES: Dish[] = [
     allowsUnusualPairs: true,
     fallbackFor: ['pasta', 'stir_fry'],
     excludes: selectRaw('white_fish'),
+    isPlain: true,
     actions: SAUTE,
   },
   {
@@ -167,6 +173,7 @@ export const FALLBACK_DISHES: Dish[] = [
     maxGrams: 2200,
     allowsUnusualPairs: true,
     fallbackFor: ['pasta', 'stir_fry', 'warm_salad', 'seared', 'toast', 'wrap'],
+    isPlain: true,
     actions: SAUTE,
   },
 ];

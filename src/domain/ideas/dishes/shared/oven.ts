@@ -8,46 +8,52 @@ import {
 } from '../../selectors';
 import { BOIL_DRY_FOODS, BOIL_DRY_SIDE } from '../actions/boiling';
 import {
+  CRUSH_BEANS,
   ENRICH,
   FOLD_IN_DELICATES,
+  FRY_FINELY_CUT,
   FRY_WITH_POTATOES,
   HEAT_PAN,
   SEASON,
   tossThrough,
 } from '../actions/hob';
 import {
+  DRIZZLE_SAUCE,
   FINISH_IN_OVEN,
   GRILL_WITH_CHEESE,
   grillOnSkewers,
+  grillWhileCooking,
   HEAT_GRILL,
   HEAT_OVEN,
   MIX_SEASONED_OIL,
   ROAST,
+  ROASTING_BEANS,
   TRAYBAKE_BODY,
   WARM_TINNED_FISH,
 } from '../actions/oven';
 import { FINISH_FILLING } from '../actions/sauces';
 import {
+  FINISH_WITH_CHEESE,
   GARNISH,
+  MELT_CHEESE,
   SERVE_BREAD,
   SERVE_COLD_SIDES,
   SERVE_WITH_BREAD,
   serveHotSide,
   serveWithSides,
-  TOP_WITH_CHEESE,
 } from '../actions/serving';
-import { OVEN_CUTS, WHOLE_CHOPS } from '../cuts';
+import { OVEN_CUTS, THIN_FILLETS, WHOLE_CHOPS } from '../cuts';
 import {
   BOILED_EGGS,
   CHEESES,
   COLD_CUTS,
-  COOKED_VEGETABLES,
   CURED_MEATS,
   DRY_LENTILS,
   GRAINS,
   GREENS,
   HOT_SIDES,
   MASH,
+  MAYONNAISE,
   MELTING_CHEESES,
   ONIONS,
   PASTA,
@@ -58,6 +64,7 @@ import {
   RAW_MEAT,
   RICE,
   ROOTS,
+  TOMATOES,
   VEGETABLES,
 } from '../foodSets';
 import type { Dish } from '../types';
@@ -88,6 +95,7 @@ const CHARRED_VEGETABLES = combineSelectors(
   selectRaw('soft_vegetable', 'floret', 'pepper', 'mushroom', 'tomato'),
   selectCooked('floret', 'root', 'squash', 'potato'),
 );
+const SLICED_VEGETABLES = selectFoods('courgette', 'aubergine');
 const SKEWERED_PROTEINS = combineSelectors(
   RAW_MEAT,
   selectRaw('frying_cheese', 'tofu'),
@@ -173,7 +181,7 @@ export const OVEN_DISHES: Dish[] = [
         startsStep: true,
       },
 
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...serveWithSides(HOT_SIDES),
     ],
   },
@@ -183,10 +191,14 @@ export const OVEN_DISHES: Dish[] = [
     method: 'bake',
     presentation: 'plate',
     titles: ['[{style} ]<foods> skewers[ with {extra}]'],
-    requires: [{ foods: SKEWERED_PROTEINS, minShare: 0.25 }],
+    requires: [
+      { foods: SKEWERED_PROTEINS, minShare: 0.25 },
+      { foods: ONIONS, minCount: 0, maxShare: 0.35 },
+    ],
     maxGrams: 1800,
     preheatText: HEAT_GRILL,
     excludes: combineSelectors(selectFoods('leek', 'aubergine'), BOILED_EGGS),
+    allowsUnusualPairs: true,
     actions: [
       ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
@@ -198,8 +210,9 @@ export const OVEN_DISHES: Dish[] = [
         ),
       ),
 
+      DRIZZLE_SAUCE,
       ...GARNISH,
-      ...serveHotSide(combineSelectors(GRAINS, MASH, COOKED_VEGETABLES)),
+      ...serveHotSide(combineSelectors(GRAINS, MASH)),
       ...SERVE_BREAD,
       { ...SERVE_COLD_SIDES, foods: selectRaw('tomato', 'crumbly_cheese') },
     ],
@@ -209,7 +222,10 @@ export const OVEN_DISHES: Dish[] = [
     family: 'grilled',
     method: 'bake',
     presentation: 'traybake',
-    titles: ['[{style} ]grilled {bases}[ with {extras}]'],
+    titles: [
+      'Mixed grill of {rawProtein} and {rawProtein}[ with {extra}]',
+      '[{style} ]grilled {bases}[ with {extras}]',
+    ],
     requires: [
       { foods: subtractSelector(GRILLED_FOODS, CURED_MEATS), minShare: 0.35 },
       { foods: combineSelectors(PROTEINS, CHEESES) },
@@ -217,6 +233,7 @@ export const OVEN_DISHES: Dish[] = [
     maxGrams: 1200,
     preheatText: HEAT_GRILL,
     excludes: selectFoods('leek', 'aubergine', 'egg'),
+    allowsUnusualPairs: true,
     actions: [
       ...BOIL_DRY_FOODS,
       MIX_SEASONED_OIL,
@@ -224,7 +241,7 @@ export const OVEN_DISHES: Dish[] = [
         foods: combineSelectors(GRILLED_FOODS, ONIONS),
         text: 'Brush {foods} with the oil and grill on a tray for {minutes}[, turning once, until {done}].',
         laterText:
-          'Turn everything, add {foods} and grill for {minutes}[, until {done}].',
+          'Turn, add {foods}, brush with more oil and grill for {minutes}[, until {done}].',
         heat: {
           method: 'bake',
           minMinutes: 6,
@@ -232,6 +249,8 @@ export const OVEN_DISHES: Dish[] = [
         },
         cuts: [
           WHOLE_CHOPS,
+          THIN_FILLETS,
+          [ONIONS, { verb: 'slice' }],
           [selectRaw('bacon'), null],
           [RAW_MEAT, { verb: 'cut', suffix: 'into thick slices' }],
           ...OVEN_CUTS,
@@ -243,7 +262,8 @@ export const OVEN_DISHES: Dish[] = [
         text: 'Top with {foods} and grill for {minutes} more, until melted.',
         heat: { method: 'bake' },
       },
-      TOP_WITH_CHEESE,
+      DRIZZLE_SAUCE,
+      ...FINISH_WITH_CHEESE,
 
       ...serveHotSide(HOT_SIDES),
       ...SERVE_WITH_BREAD,
@@ -269,7 +289,7 @@ export const OVEN_DISHES: Dish[] = [
       {
         foods: combineSelectors(
           CHARRED_VEGETABLES,
-          selectCooked('bean'),
+          ROASTING_BEANS,
           selectGroups('sweetcorn', 'bacon', 'sausage', 'frying_cheese'),
         ),
         text: 'Coat {foods} in the oil and grill on a tray for {minutes}[, turning, until {done}].',
@@ -284,7 +304,7 @@ export const OVEN_DISHES: Dish[] = [
         },
         cuts: [
           [selectRaw('tomato', 'mushroom'), { verb: 'halve' }],
-          [ONIONS, { verb: 'cut', suffix: 'into wedges' }],
+          [ONIONS, { verb: 'slice' }],
         ],
         startsStep: true,
       },
@@ -299,8 +319,62 @@ export const OVEN_DISHES: Dish[] = [
         heat: { method: 'bake' },
       },
       WARM_TINNED_FISH,
-      TOP_WITH_CHEESE,
+      DRIZZLE_SAUCE,
+      ...FINISH_WITH_CHEESE,
       ...serveHotSide(GRAINS),
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'loaded_vegetable_slices',
+    family: 'stuffed_peppers',
+    method: 'bake',
+    presentation: 'stuffed',
+    titles: ['Grilled {base} topped with {hotFoods}'],
+    requires: [
+      {
+        foods: SLICED_VEGETABLES,
+        minShare: 0.3,
+        maxGrams: 600,
+        isImplied: true,
+      },
+      { foods: selectCooked('soft_vegetable'), minCount: 0, maxCount: 0 },
+      {
+        foods: combineSelectors(
+          PULSES,
+          CURED_MEATS,
+          TOMATOES,
+          selectGroups('mince', 'sausage', 'mushroom'),
+        ),
+      },
+    ],
+    maxGrams: 1400,
+    preheatText: HEAT_GRILL,
+    excludes: RAW_FISH,
+    actions: [
+      {
+        mentions: SLICED_VEGETABLES,
+        text: 'Brush {foods} with half of the {oil}.',
+      },
+      {
+        ...grillWhileCooking(SLICED_VEGETABLES),
+        cuts: [
+          [
+            SLICED_VEGETABLES,
+            { verb: 'cut', suffix: 'lengthways into 1 cm slices' },
+          ],
+        ],
+      },
+      {
+        text: 'Heat the remaining oil in {pan} on medium-high.',
+        startsStep: true,
+      },
+      FRY_FINELY_CUT,
+      SEASON,
+      FOLD_IN_DELICATES,
+      CRUSH_BEANS,
+      ...MELT_CHEESE,
+      { mentions: SLICED_VEGETABLES, text: 'Spoon on to {foods}.' },
       ...SERVE_WITH_BREAD,
     ],
   },
@@ -324,7 +398,7 @@ export const OVEN_DISHES: Dish[] = [
     ],
     maxGrams: 1800,
     preheatText: HEAT_GRILL,
-    excludes: selectFoods('mayonnaise'),
+    excludes: MAYONNAISE,
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,

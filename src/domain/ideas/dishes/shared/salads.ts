@@ -37,8 +37,9 @@ import {
   serveWithSides,
   SQUEEZE_CITRUS,
 } from '../actions/serving';
-import { SALAD_CUTS } from '../cuts';
+import { SALAD_CUTS, WHOLE_CHOPS } from '../cuts';
 import {
+  COLD_CUTS,
   COOKED_FISH,
   COOKED_MEAT,
   COOKED_VEGETABLES,
@@ -46,6 +47,7 @@ import {
   FRIED_FOODS,
   GRAINS,
   GREENS,
+  MAYONNAISE,
   MEAT,
   MEAT_ALTERNATIVES,
   ONIONS,
@@ -57,6 +59,7 @@ import {
   SALAD,
   SALAD_FRUIT,
   SHELLFISH,
+  STARCHES,
   TOMATOES,
   VEGETABLES,
 } from '../foodSets';
@@ -97,7 +100,12 @@ const CRUNCHY_VEGETABLES = combineSelectors(
     'salad_fruit',
   ),
 );
+const MARINATED_CHEESES = selectFoods('mozzarella', 'feta', 'goats_cheese');
 const COLD_SALAD_FOODS = combineSelectors(SALAD, SALAD_FRUIT);
+const TOSSED_PROTEINS = combineSelectors(
+  COLD_CUTS,
+  selectCooked('tinned_fish', 'shellfish'),
+);
 
 /** Dishes in which the oil is the dressing. */
 export const SALAD_DISHES: Dish[] = [
@@ -107,12 +115,14 @@ export const SALAD_DISHES: Dish[] = [
     presentation: 'salad',
     titles: ['Warm <hotFood> and <base> salad[ with {extra}]'],
     requires: [
-      { foods: selectGroups('salad_leaf', 'avocado', 'salad_fruit') },
+      { foods: COLD_SALAD_FOODS, minShare: 0.1 },
+      FRUIT_LIMIT,
+      { foods: STARCHES, minCount: 0, maxShare: 0.35 },
       { foods: combineSelectors(FRIED_FOODS, POTATOES) },
     ],
     maxGrams: 1600,
     allowsUnusualPairs: true,
-    excludes: selectGroups('mince', 'white_fish'),
+    excludes: selectGroups('mince', 'white_fish', 'cooking_fruit'),
     actions: [
       SEASON_RAW_PROTEIN,
       ...BOIL_DRY_FOODS,
@@ -154,6 +164,7 @@ export const SALAD_DISHES: Dish[] = [
         isImplied: true,
       },
       { foods: CRUNCHY_VEGETABLES, minShare: 0.15 },
+      { foods: combineSelectors(SALAD, TOMATOES) },
     ],
     maxGrams: 1800,
     excludes: selectGroups('mince'),
@@ -162,7 +173,7 @@ export const SALAD_DISHES: Dish[] = [
         foods: combineSelectors(
           CRUNCHY_VEGETABLES,
           PULSES,
-          selectCooked('pod', 'pea', 'sweetcorn', 'floret'),
+          selectCooked('pod', 'pea', 'sweetcorn', 'floret', 'tinned_fish'),
           selectGroups('crumbly_cheese', 'vinegar'),
           selectFoods('red_onion'),
         ),
@@ -184,6 +195,11 @@ export const SALAD_DISHES: Dish[] = [
           RAW_FISH,
           SHELLFISH,
         ),
+        cuts: [
+          [combineSelectors(RAW_FISH, selectRaw('sausage', 'bacon')), null],
+          WHOLE_CHOPS,
+        ],
+        isStirred: false,
         emptyPanText:
           'Fry {foods} in the rest of the oil on medium-high for {minutes}[, until {done}].',
       },
@@ -242,7 +258,11 @@ export const SALAD_DISHES: Dish[] = [
       },
       {
         ...TOSS_SALAD,
-        otherFoods: combineSelectors(COLD_VEGETABLES, SALAD_STARCHES),
+        otherFoods: combineSelectors(
+          COLD_VEGETABLES,
+          SALAD_STARCHES,
+          TOSSED_PROTEINS,
+        ),
         text: 'Leave to cool a little, then fold in {foods}.',
       },
       TOP_SALAD,
@@ -288,7 +308,7 @@ export const SALAD_DISHES: Dish[] = [
         otherFoods: combineSelectors(
           COLD_VEGETABLES,
           SALAD_STARCHES,
-          selectCooked('poultry', 'red_meat', 'tinned_fish', 'shellfish'),
+          TOSSED_PROTEINS,
         ),
       },
       TOP_SALAD,
@@ -298,13 +318,46 @@ export const SALAD_DISHES: Dish[] = [
     ],
   },
   {
+    key: 'marinated_cheese',
+    family: 'salad',
+    method: 'assemble',
+    presentation: 'plate',
+    titles: ['{base} in [{style} ]oil with {extras}'],
+    requires: [{ foods: MARINATED_CHEESES }],
+    maxGrams: 900,
+    fallbackFor: ['salad'],
+    excludes: combineSelectors(
+      selectGroups('sausage', 'hard_cheese', 'red_meat'),
+      selectFoods('cheddar'),
+      MAYONNAISE,
+    ),
+    actions: [
+      WHISK_DRESSING,
+      {
+        foods: combineSelectors(
+          MARINATED_CHEESES,
+          selectGroups('spring_onion', 'preserved_vegetable', 'soft_herb'),
+        ),
+        text: 'Stir in {foods} and leave while you lay the table.',
+        startsStep: true,
+      },
+      {
+        ...TOP_SALAD,
+        text: 'Spoon on to a plate[ beside {foods}], with all of the oil.',
+        isRequired: true,
+      },
+      SQUEEZE_CITRUS,
+      ...SERVE_BREAD,
+    ],
+  },
+  {
     key: 'lettuce_boats',
     family: 'lettuce_cups',
     method: 'assemble',
     presentation: 'lettuce_cups',
     titles: ['<foods> lettuce cups'],
     requires: [
-      { foods: CUPPED_LETTUCES, isImplied: true },
+      { foods: CUPPED_LETTUCES, minShare: 0.12, isImplied: true },
       {
         foods: combineSelectors(COLD_PROTEINS, PULSES, selectGroups('avocado')),
       },

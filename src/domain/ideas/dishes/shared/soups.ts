@@ -20,6 +20,7 @@ import {
 import {
   GARNISH,
   SERVE_BREAD,
+  SERVE_WITH_BREAD,
   serveHotSide,
   TOP_WITH_CHEESE,
 } from '../actions/serving';
@@ -43,8 +44,10 @@ import type { Dish } from '../types';
 
 const PUREED_FOODS = combineSelectors(
   MASH,
-  selectFoods('leek'),
+  selectFoods('leek', 'courgette'),
   selectGroups(
+    'tomato',
+    'pepper',
     'potato',
     'root',
     'squash',
@@ -158,13 +161,40 @@ export const SOUP_DISHES: Dish[] = [
     ],
   },
   {
+    key: 'starch_soup',
+    family: 'soup',
+    method: 'simmer',
+    presentation: 'soup',
+    titles: ['<base> and <starch> soup[ with {food}]'],
+    requires: [
+      { foods: selectRaw('poultry') },
+      { foods: SOUP_STARCHES, maxShare: 0.55 },
+      {
+        foods: combineSelectors(
+          VEGETABLES,
+          selectGroups('spring_onion', 'stock', 'aromatic'),
+        ),
+      },
+    ],
+    maxGrams: 2400,
+    actions: [
+      HEAT_POT,
+      FRY_BASE,
+      SEASON,
+      ADD_WATER,
+      { ...SIMMER, foods: SOUP_STARCHES },
+      ...GARNISH,
+      ...SERVE_BREAD,
+    ],
+  },
+  {
     key: 'soup',
     method: 'simmer',
     presentation: 'soup',
     titles: ['[{style} ]<foods> soup[ with {extra}]'],
     requires: SOUP_REQUIREMENTS,
     maxGrams: 2600,
-    excludes: SEAFOOD,
+    excludes: combineSelectors(SEAFOOD, selectGroups('tofu')),
     actions: [
       HEAT_POT,
       FRY_BASE,
@@ -191,30 +221,24 @@ export const SOUP_DISHES: Dish[] = [
     ],
   },
   {
-    key: 'starch_soup',
+    key: 'lentil_soup',
     family: 'soup',
     method: 'simmer',
     presentation: 'soup',
-    titles: ['<base> and <starch> soup[ with {food}]'],
-    requires: [
-      { foods: selectRaw('poultry') },
-      { foods: SOUP_STARCHES, maxShare: 0.55 },
-      {
-        foods: combineSelectors(
-          VEGETABLES,
-          selectGroups('spring_onion', 'stock', 'aromatic'),
-        ),
-      },
-    ],
+    titles: ['Thick <base>[ and <hotFood>] soup[ with {extra}]'],
+    requires: [{ foods: DRY_LENTILS, minShare: 0.5 }],
     maxGrams: 2400,
+    excludes: SEAFOOD,
     actions: [
       HEAT_POT,
       FRY_BASE,
       SEASON,
       ADD_WATER,
-      { ...SIMMER, foods: SOUP_STARCHES },
-      ...GARNISH,
-      ...SERVE_BREAD,
+      SIMMER,
+      THICKEN_SOUP,
+      ENRICH,
+      { ...TOP_WITH_CHEESE, isSide: true },
+      ...SERVE_WITH_BREAD,
     ],
   },
   {

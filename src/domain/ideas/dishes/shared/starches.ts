@@ -5,18 +5,15 @@ import {
   selectFoods,
   selectGroups,
   selectRaw,
-  subtractSelector,
 } from '../../selectors';
 import {
   BOIL_DRY_FOODS,
   BOIL_DRY_SIDE,
   BOIL_PASTA,
-  boilFirst,
-  TOSS_WET_PASTA,
+  TOSS_PASTA_IN_WATER,
 } from '../actions/boiling';
 import {
   COOK_EGGS_IN_HOLLOWS,
-  CRUSH_BEANS,
   ENRICH,
   FOLD_IN_DELICATES,
   FRY,
@@ -26,14 +23,16 @@ import {
   SCRAMBLE_ASIDE,
   SEASON,
   SEASON_RAW_PROTEIN,
-  SEASON_WITH_HALF_SALT,
+  STIR_IN_CHEESE,
   tossThrough,
 } from '../actions/hob';
 import { HEAT_OVEN, MIX_SEASONED_OIL, ROAST } from '../actions/oven';
+import { ADD_HALF_OF_WATER, FRY_BASE, HEAT_POT, SIMMER } from '../actions/pot';
 import {
   COLD_TOPPINGS,
   COLD_VEGETABLES,
   FRUIT_LIMIT,
+  SALAD_BASES,
   TOP_SALAD,
   WHISK_DRESSING,
 } from '../actions/salad';
@@ -43,41 +42,36 @@ import {
   STEW_IN_SAUCE,
 } from '../actions/sauces';
 import {
+  FINISH_WITH_CHEESE,
   GARNISH,
   MELT_CHEESE,
   SERVE,
   SERVE_COLD_SIDES,
   SERVE_WITH_BREAD,
-  serveHotSide,
   SQUEEZE_CITRUS,
-  TOP_WITH_CHEESE,
 } from '../actions/serving';
-import { FINE_CUTS, PAN_CUTS, SALAD_CUTS, WHOLE_CHOPS } from '../cuts';
+import { FINE_CUTS, SALAD_CUTS } from '../cuts';
 import {
   BREAD,
   CHEESES,
-  CHIPS,
   COLD_CUTS,
   COOKED_FISH,
-  COOKED_VEGETABLES,
   DRY_LENTILS,
   EGGS,
   FILLINGS,
   FISH,
-  FRIED_FOODS,
   GRAINS,
   GREENS,
-  MASH,
+  MAYONNAISE,
   MELTING_CHEESES,
   NOODLES,
   PASTA,
   POTATOES,
-  PROTEINS,
   PULSES,
   RAW_FISH,
-  RAW_POTATOES,
-  ROOTS,
+  RICE,
   TOMATO_BASES,
+  TORTILLAS,
   VEGETABLES,
   WOK_FOODS,
 } from '../foodSets';
@@ -88,35 +82,33 @@ const ROAST_TOSSED_FOODS = combineSelectors(
   NOODLES,
   selectGroups('lentil'),
 );
-const CRUSHED_VEGETABLES = selectRaw('potato', 'squash', 'pea');
-const MASH_TOPPINGS = selectGroups(
-  'poultry',
-  'red_meat',
-  'mince',
-  'bacon',
-  'frying_cheese',
-  'mushroom',
+
+const ONE_POT_PASTA = selectRaw('short_pasta', 'long_pasta');
+const ONE_POT_FLAVOURS = combineSelectors(
+  TOMATO_BASES,
+  selectRaw('poultry', 'sausage', 'bacon', 'mince', 'mushroom'),
+  selectFoods('chorizo', 'leek'),
 );
-const PATTY_FILLINGS = combineSelectors(
-  COLD_CUTS,
-  COOKED_FISH,
-  COOKED_VEGETABLES,
-  CHEESES,
-  selectGroups('spring_onion', 'aromatic', 'flour'),
+const ONE_POT_EXCLUSIONS = combineSelectors(
+  RAW_FISH,
+  DRY_LENTILS,
+  MAYONNAISE,
+  selectGroups('tofu', 'potato', 'avocado'),
+  selectRaw('bone_in_meat'),
 );
 
 /** Bread beside a starch is too heavy, but its crumbs add crunch. */
 const SERVE_WITH_CRUMBS: Action[] = [
   {
-    foods: BREAD,
-    text: 'Toast {foods} until very crisp, and crumble on top.',
+    foods: combineSelectors(BREAD, TORTILLAS),
+    text: 'Toast {foods} until very crisp, and crumble over to taste.',
     cuts: [[BREAD, null]],
     isSide: true,
   },
   ...SERVE_WITH_BREAD,
 ];
 
-/** Dishes built on pasta, noodles, grains or mash. */
+/** Dishes built on pasta, noodles or grains. */
 export const STARCH_DISHES: Dish[] = [
   {
     key: 'tomato_pasta',
@@ -129,6 +121,7 @@ export const STARCH_DISHES: Dish[] = [
       { foods: TOMATO_BASES, minShare: 0.2, isImplied: true },
     ],
     maxGrams: 2400,
+    excludes: selectRaw('white_fish'),
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
@@ -137,7 +130,7 @@ export const STARCH_DISHES: Dish[] = [
       ...STEW_IN_SAUCE,
       tossThrough(combineSelectors(PASTA, NOODLES)),
       ENRICH,
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE_WITH_CRUMBS,
     ],
   },
@@ -184,6 +177,7 @@ export const STARCH_DISHES: Dish[] = [
     requires: [{ foods: combineSelectors(PASTA, NOODLES), minShare: 0.12 }],
     maxGrams: 2200,
     allowsUnusualPairs: true,
+    excludes: MAYONNAISE,
     actions: [
       SEASON_RAW_PROTEIN,
       BOIL_PASTA,
@@ -193,8 +187,7 @@ export const STARCH_DISHES: Dish[] = [
       ADD_READY_SAUCE,
       FOLD_IN_DELICATES,
 
-      tossThrough(filterByState(combineSelectors(PASTA, NOODLES), 'cooked')),
-      TOSS_WET_PASTA,
+      ...TOSS_PASTA_IN_WATER,
       {
         foods: EGGS,
         text: 'On low, add {foods} and stir for {minutes}, until softly set.',
@@ -202,8 +195,8 @@ export const STARCH_DISHES: Dish[] = [
         cuts: [[EGGS, { verb: 'beat' }]],
       },
       GLAZE,
-      { ...ENRICH, foods: selectFoods('mayonnaise') },
-      TOP_WITH_CHEESE,
+      ENRICH,
+      ...STIR_IN_CHEESE,
       ...SERVE_WITH_CRUMBS,
     ],
   },
@@ -212,10 +205,10 @@ export const STARCH_DISHES: Dish[] = [
     family: 'pasta',
     method: 'pan_fry',
     presentation: 'bowl',
-    titles: ['Neapolitan {starch} and {base}[ with {food}]'],
+    titles: ['{starch} in crushed <base> sauce[ with {food}]'],
     requires: [
       { foods: selectGroups('potato'), minShare: 0.15, isImplied: true },
-      { foods: selectRaw('short_pasta', 'long_pasta') },
+      { foods: selectGroups('short_pasta', 'long_pasta') },
     ],
     maxGrams: 2200,
     allowsUnusualPairs: true,
@@ -227,12 +220,65 @@ export const STARCH_DISHES: Dish[] = [
       FRY_WITH_POTATOES,
       SEASON,
       FOLD_IN_DELICATES,
+      ...TOSS_PASTA_IN_WATER,
+      ENRICH,
+      ...STIR_IN_CHEESE,
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'one_pot_pasta',
+    family: 'soup',
+    method: 'simmer',
+    presentation: 'stew',
+    titles: ['One-pot {base} with {hotFoods}'],
+    requires: [
+      { foods: ONE_POT_PASTA, minShare: 0.35 },
+      { foods: ONE_POT_FLAVOURS },
+    ],
+    maxGrams: 2000,
+    excludes: ONE_POT_EXCLUSIONS,
+    actions: [
+      HEAT_POT,
+      FRY_BASE,
+      SEASON,
+      ADD_HALF_OF_WATER,
       {
-        ...tossThrough(PASTA),
-        text: 'Add {foods}, still wet, and stir hard for {minutes}, until creamy and piping hot.',
+        ...SIMMER,
+        foods: ONE_POT_PASTA,
+        text: '[Add {foods} and ]simmer uncovered for {minutes}, stirring often[, until {done}].',
+        heat: { method: 'simmer', phase: 'finish' },
       },
       ENRICH,
-      TOP_WITH_CHEESE,
+      ...STIR_IN_CHEESE,
+      ...SERVE,
+    ],
+  },
+  {
+    key: 'soupy_rice',
+    family: 'soup',
+    method: 'simmer',
+    presentation: 'stew',
+    titles: ['Soupy {base} with {hotFoods}'],
+    requires: [
+      { foods: RICE, minShare: 0.28 },
+      { foods: ONE_POT_FLAVOURS },
+      { foods: VEGETABLES },
+    ],
+    maxGrams: 2000,
+    excludes: ONE_POT_EXCLUSIONS,
+    actions: [
+      HEAT_POT,
+      FRY_BASE,
+      SEASON,
+      ADD_HALF_OF_WATER,
+      {
+        ...SIMMER,
+        foods: RICE,
+        heat: { method: 'simmer', phase: 'finish', minMinutes: 5 },
+      },
+      ENRICH,
+      ...STIR_IN_CHEESE,
       ...SERVE,
     ],
   },
@@ -247,6 +293,8 @@ export const STARCH_DISHES: Dish[] = [
     ],
     maxGrams: 1200,
     homeStyles: ['chinese'],
+    isPlain: true,
+    excludes: selectRaw('squash'),
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
@@ -274,6 +322,8 @@ export const STARCH_DISHES: Dish[] = [
       { foods: combineSelectors(VEGETABLES, CHEESES, EGGS) },
     ],
     maxGrams: 1200,
+    isPlain: true,
+    excludes: selectRaw('squash'),
     actions: [
       HEAT_PAN,
       {
@@ -289,7 +339,7 @@ export const STARCH_DISHES: Dish[] = [
         mentions: PASTA,
         text: 'Toss {foods} back through at the last moment, to keep the crunch.',
       },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE,
     ],
   },
@@ -308,7 +358,7 @@ export const STARCH_DISHES: Dish[] = [
         foods: combineSelectors(
           FILLINGS,
           POTATOES,
-
+          DRY_LENTILS,
           selectGroups('spring_onion', 'nut'),
         ),
       },
@@ -349,7 +399,7 @@ export const STARCH_DISHES: Dish[] = [
           'mushroom',
           'tomato',
         ),
-        minShare: 0.12,
+        minShare: 0.25,
       },
     ],
     maxGrams: 4500,
@@ -376,165 +426,8 @@ export const STARCH_DISHES: Dish[] = [
         isSide: true,
       },
       { ...ENRICH, text: 'Stir in {foods}.' },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE_WITH_CRUMBS,
-    ],
-  },
-  {
-    key: 'loaded_chips',
-    method: 'pan_fry',
-    presentation: 'plate',
-    titles: [
-      '{rawProtein} and {base}[ with {extra}]',
-      'Fried {egg} and {base}[ with {extra}]',
-      'Loaded {base} with {extras}',
-    ],
-    requires: [
-      { foods: CHIPS },
-      { foods: selectCooked('cooked_potato') },
-      {
-        foods: combineSelectors(
-          PROTEINS,
-          EGGS,
-          CHEESES,
-          PULSES,
-          selectGroups('onion', 'pepper', 'sauced_bean'),
-        ),
-      },
-    ],
-    maxGrams: 1500,
-    excludes: combineSelectors(FISH, ROOTS),
-    actions: [
-      SEASON_RAW_PROTEIN,
-      HEAT_PAN,
-      {
-        foods: CHIPS,
-        text: 'Fry {foods} for {minutes}, until crisp and {done}. Keep warm.',
-        heat: { method: 'pan_fry', minMinutes: 4, isSeparate: true },
-      },
-      {
-        ...FRY,
-        cuts: [WHOLE_CHOPS, ...PAN_CUTS],
-        startsStep: true,
-      },
-      SEASON,
-      CRUSH_BEANS,
-      FOLD_IN_DELICATES,
-      COOK_EGGS_IN_HOLLOWS,
-      ...MELT_CHEESE,
-      { mentions: CHIPS, text: 'Slide everything from the pan on to {foods}.' },
-      ...serveHotSide(selectGroups('sauced_bean')),
-      ...SERVE,
-    ],
-  },
-  {
-    key: 'crushed_potatoes',
-    family: 'patties',
-    method: 'pan_fry',
-    presentation: 'plate',
-    titles: ['Smashed {base} with {extras}', 'Crispy smashed {base}'],
-    requires: [{ foods: selectGroups('potato'), minShare: 0.35 }],
-    maxGrams: 1400,
-    actions: [
-      boilFirst(RAW_POTATOES),
-      HEAT_PAN,
-      {
-        ...FRY,
-        otherFoods: combineSelectors(
-          subtractSelector(FRIED_FOODS, RAW_FISH),
-          GREENS,
-        ),
-        heat: { method: 'pan_fry', isSeparate: true },
-      },
-      {
-        mentions: combineSelectors(FRIED_FOODS, GREENS),
-        text: 'Lift out and keep warm.',
-      },
-      {
-        foods: selectGroups('potato'),
-        text: 'Squash {foods} flat in the oil and fry for {minutes}, turning once, until crisp and piping hot.',
-        heat: { method: 'pan_fry', minMinutes: 7 },
-        cuts: [[selectCooked('potato'), { verb: 'halve' }]],
-        startsStep: true,
-      },
-      {
-        text: 'Sprinkle with {seasoning+salt} and turn once more in the hot oil.',
-      },
-      {
-        mentions: combineSelectors(FRIED_FOODS, GREENS),
-        text: 'Pile {foods} back on top.',
-      },
-      { ...TOP_WITH_CHEESE, foods: COOKED_FISH },
-      ...SERVE,
-    ],
-  },
-  {
-    key: 'rosti',
-    method: 'pan_fry',
-    presentation: 'patties',
-    titles: ['<base> rösti with {extras}', 'Crisp <base> rösti'],
-    requires: [
-      { foods: RAW_POTATOES, minShare: 0.35 },
-      // Sweet potato has too little starch to hold together alone.
-      { foods: selectFoods('sweet_potato'), minCount: 0, maxShare: 0.3 },
-    ],
-    maxGrams: 1300,
-    fallbackFor: ['patties'],
-    actions: [
-      {
-        foods: combineSelectors(RAW_POTATOES, selectRaw('root')),
-        text: 'Squeeze {foods} dry and toss with {seasoning+salt}.',
-        cuts: [
-          [
-            combineSelectors(RAW_POTATOES, selectRaw('root')),
-            { verb: 'coarsely grate' },
-          ],
-        ],
-      },
-      HEAT_PAN,
-      {
-        mentions: combineSelectors(RAW_POTATOES, selectRaw('root')),
-        text: 'Press {foods} into thin cakes in the pan and fry on medium for {minutes}, turning once, until crisp and tender. Keep warm.',
-        heat: { method: 'pan_fry', isSeparate: true },
-      },
-      { ...FRY, startsStep: true },
-      FOLD_IN_DELICATES,
-      COOK_EGGS_IN_HOLLOWS,
-      { mentions: FILLINGS, text: 'Pile on to the rösti.' },
-      TOP_WITH_CHEESE,
-      ...SERVE,
-    ],
-  },
-  {
-    key: 'vegetable_mash',
-    family: 'patties',
-    method: 'simmer',
-    presentation: 'plate',
-    titles: ['[{style} ]{hotFoods} on crushed {base}'],
-    requires: [
-      { foods: CRUSHED_VEGETABLES, minShare: 0.3, isImplied: true },
-      { foods: MASH_TOPPINGS },
-    ],
-    maxGrams: 1800,
-    actions: [
-      boilFirst(CRUSHED_VEGETABLES),
-      {
-        text: 'Heat half of the {oil} in {pan} on medium-high.',
-        startsStep: true,
-      },
-      FRY,
-      SEASON_WITH_HALF_SALT,
-      FOLD_IN_DELICATES,
-      {
-        foods: combineSelectors(
-          CRUSHED_VEGETABLES,
-          selectGroups('fat', 'cream'),
-        ),
-        text: 'Roughly mash {foods} with the remaining salt and oil. Spoon everything from the pan over it.',
-        startsStep: true,
-      },
-      TOP_WITH_CHEESE,
-      ...SERVE,
     ],
   },
   {
@@ -545,7 +438,7 @@ export const STARCH_DISHES: Dish[] = [
     titles: ['Warm <base> bowl with {foods}'],
     requires: [
       { foods: selectRaw('rice', 'couscous'), minShare: 0.2 },
-      { foods: combineSelectors(COLD_VEGETABLES, COOKED_FISH, CHEESES) },
+      { foods: combineSelectors(SALAD_BASES, PULSES, COOKED_FISH, CHEESES) },
       FRUIT_LIMIT,
     ],
     maxGrams: 2500,
@@ -591,34 +484,6 @@ export const STARCH_DISHES: Dish[] = [
         text: 'Pour {foods} into bowls and spoon everything from the pan on top.',
       },
       ...GARNISH,
-    ],
-  },
-  {
-    key: 'potato_cakes',
-    family: 'patties',
-    method: 'pan_fry',
-    presentation: 'patties',
-    titles: [
-      '<foods> potato cakes[ with {extra}]',
-      'Crisp potato cakes[ with {extras}]',
-    ],
-    requires: [{ foods: MASH, minShare: 0.5, isImplied: true }],
-    maxGrams: 1200,
-    actions: [
-      {
-        foods: combineSelectors(MASH, PATTY_FILLINGS),
-        text: 'Mix {foods} with {seasoning+salt}.',
-        startsStep: true,
-      },
-      { text: 'Press into small, flat cakes.' },
-      HEAT_PAN,
-      {
-        mentions: combineSelectors(MASH, PATTY_FILLINGS),
-        text: 'Fry the cakes for {minutes}, turning once, until crisp and piping hot.',
-        heat: { method: 'reheat', minMinutes: 7 },
-      },
-      { ...COOK_EGGS_IN_HOLLOWS, isSide: true },
-      ...SERVE,
     ],
   },
 ];

@@ -14,15 +14,16 @@ import {
   FRY_IN_SAME_PAN,
   GLAZE,
   HEAT_PAN,
+  SCRAMBLE_ASIDE,
   SEASON,
   tossThrough,
 } from '../actions/hob';
 import {
+  FINISH_WITH_CHEESE,
   MELT_CHEESE,
   SERVE_WITH_BREAD,
   serveHotSide,
   serveWithSides,
-  TOP_WITH_CHEESE,
 } from '../actions/serving';
 import { PAN_CUTS } from '../cuts';
 import {
@@ -33,15 +34,17 @@ import {
   CURED_MEATS,
   DRY_LENTILS,
   FISH,
-  FLAVOURINGS,
   GRAINS,
   GREENS,
   HOT_SIDES,
   POTATOES,
   PULSES,
   QUICK_VEGETABLES,
+  RAW_FISH,
+  RAW_MEAT,
   RAW_MINCE,
   ROOTS,
+  SEAFOOD,
   SHELLFISH,
   VEGETABLES,
   WOK_FOODS,
@@ -64,6 +67,7 @@ const CRISPED_TOPPINGS = combineSelectors(
   COOKED_MEAT,
   selectGroups('frying_cheese', 'tofu', 'bacon', 'cured_meat', 'mince'),
 );
+const RAW_TOFU = selectRaw('tofu');
 const SMOTHERED_VEGETABLES = combineSelectors(
   selectFoods('leek', 'fennel'),
   selectRaw('cabbage', 'pepper', 'soft_vegetable'),
@@ -76,25 +80,23 @@ export const VEGETABLE_DISHES: Dish[] = [
     family: 'one_pan',
     method: 'pan_fry',
     presentation: 'stew',
-    titles: ['Melting {bases}[ with {extras}]'],
+    titles: ['Caramelised {bases}[ with {extras}]'],
     requires: [{ foods: SMOTHERED_VEGETABLES, minShare: 0.25 }],
-    maxGrams: 1800,
+    maxGrams: 1200,
+    isPlain: true,
     homeStyles: ['italian', 'british', 'mediterranean'],
     excludes: combineSelectors(
       selectRaw('bacon'),
-      selectGroups('avocado', 'sauced_bean', 'oily_fish'),
+      selectGroups('avocado', 'sauced_bean', 'oily_fish', 'floret'),
+      selectCooked('root', 'cabbage'),
     ),
     actions: [
       ...BOIL_DRY_FOODS,
       {
         ...HEAT_PAN,
-        text: 'Warm {oil+foods} in a heavy, lidded pan on medium-low.',
+        text: 'Warm {oil+foods} in a wide, heavy pan on medium.',
       },
-      {
-        otherFoods: FLAVOURINGS,
-        text: 'Stir in {foods+seasoning+salt}.',
-        isRequired: true,
-      },
+
       {
         ...FRY,
         otherFoods: combineSelectors(
@@ -105,14 +107,15 @@ export const VEGETABLE_DISHES: Dish[] = [
           selectGroups('potato', 'bacon', 'cured_meat'),
         ),
         emptyPanText:
-          'Add {foods}, cover and sweat for {minutes}, stirring now and then[, until {done}].',
+          'Fry {foods} gently for {minutes}, letting the edges caramelise[, until {done}].',
         heat: {
           method: 'pan_fry',
-          minMinutes: 15,
-          addedMinutes: 4,
+          minMinutes: 12,
+          minFirmVegetableMinutes: 12,
           optionalMinutes: 3,
         },
       },
+      SEASON,
       tossThrough(DRY_LENTILS),
       ENRICH,
       ...MELT_CHEESE,
@@ -127,12 +130,20 @@ export const VEGETABLE_DISHES: Dish[] = [
     requires: [
       { foods: CRISPED_TOPPINGS, maxCount: 1 },
       {
-        foods: combineSelectors(VEGETABLES, POTATOES, PULSES, DRY_LENTILS),
+        foods: combineSelectors(
+          VEGETABLES,
+          POTATOES,
+          PULSES,
+          DRY_LENTILS,
+          GRAINS,
+        ),
         minShare: 0.4,
       },
       { foods: combineSelectors(VEGETABLES, DRY_LENTILS) },
     ],
     maxGrams: 1100,
+    // The topping would lose its crispness while these cook.
+    excludes: selectRaw('squash'),
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
@@ -154,14 +165,45 @@ export const VEGETABLE_DISHES: Dish[] = [
       },
       { ...SEASON, startsStep: false },
       FOLD_IN_DELICATES,
-      tossThrough(DRY_LENTILS),
+      tossThrough(combineSelectors(DRY_LENTILS, GRAINS)),
+      GLAZE,
       {
         mentions: CRISPED_TOPPINGS,
         text: 'Dish up and pile {foods} on top.',
         startsStep: true,
       },
-      TOP_WITH_CHEESE,
-      ...serveWithSides(GRAINS),
+      ...FINISH_WITH_CHEESE,
+      ...SERVE_WITH_BREAD,
+    ],
+  },
+  {
+    key: 'tofu_scramble',
+    family: 'scramble',
+    method: 'pan_fry',
+    presentation: 'scramble',
+    titles: ['[{style} ]scrambled {base} with {extras}'],
+    requires: [{ foods: RAW_TOFU, minShare: 0.28 }],
+    maxGrams: 1100,
+    excludes: combineSelectors(
+      SEAFOOD,
+      RAW_MEAT,
+      RAW_MINCE,
+      selectGroups('frying_cheese'),
+    ),
+    actions: [
+      HEAT_PAN,
+      FRY_FINELY_CUT,
+      SEASON,
+      {
+        foods: RAW_TOFU,
+        text: 'Add {foods} and fry for {minutes}, stirring, until golden in places.',
+        heat: { method: 'pan_fry' },
+        cuts: [[RAW_TOFU, { verb: 'drain and crumble' }]],
+      },
+      FOLD_IN_DELICATES,
+      SCRAMBLE_ASIDE,
+      GLAZE,
+      ...SERVE_WITH_BREAD,
     ],
   },
   {
@@ -170,8 +212,8 @@ export const VEGETABLE_DISHES: Dish[] = [
     method: 'simmer',
     presentation: 'plate',
     titles: [
-      '{bases} with sizzled {protein}',
-      '{bases} with sizzled {hotFood}',
+      'Twice-cooked {bases} with {protein}',
+      'Twice-cooked {bases} with {hotFood}',
     ],
     requires: [
       { foods: BLANCHED_VEGETABLES, minShare: 0.3 },
@@ -179,18 +221,21 @@ export const VEGETABLE_DISHES: Dish[] = [
     ],
     maxGrams: 1600,
     excludes: combineSelectors(FISH, selectCooked('root')),
+    isPlain: true,
+    fallbackFor: ['one_pan'],
     actions: [
       { ...BOIL, foods: BLANCHED_VEGETABLES, overlap: OVERLAPPED_BOILING },
       HEAT_PAN,
       { ...FRY_FINELY_CUT, otherFoods: SIZZLED_TOPPINGS },
       SEASON,
       FOLD_IN_DELICATES,
-      GLAZE,
       {
         mentions: BLANCHED_VEGETABLES,
-        text: 'Spoon over {foods}, with all of the hot oil.',
+        text: 'Add {foods} and fry on high for {minutes}, until catching at the edges.',
+        heat: { method: 'pan_fry', minMinutes: 3 },
       },
-      TOP_WITH_CHEESE,
+      GLAZE,
+      ...MELT_CHEESE,
       ...serveHotSide(selectCooked('rice', 'whole_grain', 'couscous')),
       ...SERVE_WITH_BREAD,
     ],
@@ -206,6 +251,7 @@ export const VEGETABLE_DISHES: Dish[] = [
       { foods: WOK_FOODS },
     ],
     maxGrams: 1500,
+    excludes: RAW_FISH,
     actions: [
       HEAT_PAN,
       {
@@ -231,7 +277,7 @@ export const VEGETABLE_DISHES: Dish[] = [
         text: 'Dish up and pile {foods} on top.',
         startsStep: true,
       },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE_WITH_BREAD,
     ],
   },

@@ -16,6 +16,7 @@ import {
   FRY_FINELY_CUT,
   FRY_WITH_POTATOES,
   GLAZE,
+  HEAT_HALF_OF_OIL,
   HEAT_PAN,
   rubWithSeasoning,
   SEASON,
@@ -47,6 +48,7 @@ import {
 } from '../actions/salad';
 import { ADD_READY_SAUCE, POACH_EGGS_IN_SAUCE } from '../actions/sauces';
 import {
+  FINISH_WITH_CHEESE,
   GARNISH,
   MELT_CHEESE,
   SERVE,
@@ -76,12 +78,14 @@ import {
   MASHABLES,
   MELTING_CHEESES,
   POTATOES,
+  PULSES,
   RAW_FISH,
   RAW_POTATOES,
   RICE,
   ROOTS,
   SEAFOOD,
   SHELLFISH,
+  TOMATOES,
   VEGETABLES,
 } from '../foodSets';
 import type { Action, Cut, Dish } from '../types';
@@ -103,9 +107,10 @@ const FISHCAKE_FOODS = combineSelectors(
   selectGroups('pea', 'spring_onion'),
 );
 const ROAST_MEATS = selectRaw('poultry', 'bone_in_meat', 'sausage');
-const PORK = combineSelectors(
+const APPLE_PARTNERS = combineSelectors(
   SAUSAGES,
-  selectFoods('pork', 'pork_chop', 'gammon'),
+  selectGroups('poultry', 'bacon'),
+  selectFoods('mackerel', 'pork', 'pork_chop', 'gammon', 'halloumi', 'chorizo'),
 );
 const ORCHARD_FRUIT = selectFoods('apple', 'pear');
 const FRY_UP_FOODS = combineSelectors(
@@ -134,9 +139,9 @@ const MAKE_MASH: Action[] = [
   },
   {
     foods: selectGroups('potato'),
-    text: 'Mash {foods} with the remaining salt.',
+    text: 'Mash {foods} with the remaining oil and salt.',
   },
-  { foods: MASH, text: 'Beat any remaining salt into {foods}.' },
+  { foods: MASH, text: 'Beat the remaining oil and salt into {foods}.' },
   { foods: selectGroups('fat', 'cream'), text: 'Stir in {foods}.' },
 ];
 
@@ -153,7 +158,7 @@ export const BRITISH_DISHES: Dish[] = [
     key: 'bangers_and_mash',
     method: 'pan_fry',
     presentation: 'plate',
-    titles: ['Bangers and mash[ with {extra}]'],
+    titles: ['[{style} ]bangers and mash[ with {extra}]'],
     requires: [
       { foods: SAUSAGES, isImplied: true },
       { foods: MASHABLES, minShare: 0.2, isImplied: true },
@@ -164,7 +169,10 @@ export const BRITISH_DISHES: Dish[] = [
     excludes: selectGroups('avocado', 'soft_vegetable'),
     actions: [
       boilFirst(RAW_POTATOES),
-      { text: 'Heat {oil} in a large frying pan on medium.', startsStep: true },
+      {
+        text: 'Heat half of the {oil} in a large frying pan on medium.',
+        startsStep: true,
+      },
       {
         ...FRY,
         otherFoods: combineSelectors(
@@ -213,7 +221,7 @@ export const BRITISH_DISHES: Dish[] = [
     isClassic: true,
     actions: [
       boilFirst(RAW_POTATOES),
-      HEAT_PAN,
+      HEAT_HALF_OF_OIL,
       FRY_FINELY_CUT,
       SEASON_WITH_HALF_SALT,
       ADD_READY_SAUCE,
@@ -263,12 +271,14 @@ export const BRITISH_DISHES: Dish[] = [
     family: 'one_pan',
     method: 'pan_fry',
     presentation: 'frittata',
-    titles: ['Bubble and squeak[ with {extra}]'],
+    titles: ['[{style} ]bubble and squeak[ with {extra}]'],
     requires: [
       { foods: CRUSHED_POTATOES, minShare: 0.38, isImplied: true },
       { foods: SQUEAK_GREENS, isImplied: true },
+      { foods: selectFoods('sweet_potato'), minCount: 0, maxShare: 0.25 },
     ],
     maxGrams: 1500,
+    excludes: combineSelectors(TOMATOES, PULSES),
     isClassic: true,
     actions: [
       boilFirst(RAW_POTATOES),
@@ -278,12 +288,14 @@ export const BRITISH_DISHES: Dish[] = [
       FOLD_IN_DELICATES,
       {
         foods: CRUSHED_POTATOES,
-        text: 'Add {foods}, squash into a cake and fry for {minutes}, turning once, until crusty and {done}.',
+        text: 'Add {foods}, squash into a cake and fry for {minutes}, turning once, until golden, crisp and {done}.',
+        endsStirring: true,
         heat: { method: 'pan_fry', minMinutes: 6 },
         startsStep: true,
       },
       COOK_EGGS_IN_HOLLOWS,
       ...MELT_CHEESE,
+      ...serveHotSide(BAKED_BEANS),
       ...SERVE,
     ],
   },
@@ -306,9 +318,9 @@ export const BRITISH_DISHES: Dish[] = [
           ...PAN_CUTS,
         ],
       },
+      SEASON,
       FOLD_IN_DELICATES,
       COOK_EGGS_IN_HOLLOWS,
-      { text: 'Sprinkle with {seasoning+salt}.' },
       ...serveHotSide(BAKED_BEANS),
       ...SERVE_WITH_BREAD,
     ],
@@ -352,7 +364,7 @@ export const BRITISH_DISHES: Dish[] = [
     family: 'fried_rice',
     method: 'pan_fry',
     presentation: 'bowl',
-    titles: ['<base> kedgeree[ with {food}]'],
+    titles: ['Kedgeree-style <base> rice[ with {food}]'],
     requires: [
       { foods: FISH },
       { foods: RICE, minShare: 0.2, isImplied: true },
@@ -378,7 +390,7 @@ export const BRITISH_DISHES: Dish[] = [
     method: 'pan_fry',
     presentation: 'frying_pan',
     titles: ['{protein} with caramelised {base}[ and {extra}]'],
-    requires: [{ foods: ORCHARD_FRUIT }, { foods: PORK }],
+    requires: [{ foods: ORCHARD_FRUIT }, { foods: APPLE_PARTNERS }],
     maxGrams: 1600,
     isClassic: true,
     actions: [
@@ -386,7 +398,7 @@ export const BRITISH_DISHES: Dish[] = [
       {
         ...FRY,
         otherFoods: combineSelectors(
-          PORK,
+          APPLE_PARTNERS,
           POTATOES,
           selectGroups(
             'bacon',
@@ -402,7 +414,7 @@ export const BRITISH_DISHES: Dish[] = [
       },
       {
         foods: ORCHARD_FRUIT,
-        text: 'Tuck in {foods} and fry for {minutes}, turning once, until caramelised and tender.',
+        text: 'Add {foods} and fry for {minutes}, turning once, until caramelised and tender.',
         heat: { method: 'pan_fry', minMinutes: 4 },
         cuts: [[ORCHARD_FRUIT, { verb: 'cut', suffix: 'into thin wedges' }]],
         startsStep: true,
@@ -544,7 +556,7 @@ export const BRITISH_DISHES: Dish[] = [
         cuts: BREAD_CUTS,
         startsStep: true,
       },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE,
     ],
   },
@@ -584,12 +596,13 @@ export const BRITISH_DISHES: Dish[] = [
       {
         foods: EGGS,
         text: 'Push everything aside and fry the soaked bread for {minutes}, turning once, until golden, with {foods} fully set.',
+        endsStirring: true,
         emptyPanText:
           'Fry the soaked bread for {minutes}, turning once, until golden, with {foods} fully set.',
         heat: { method: 'pan_fry', minMinutes: 5 },
         startsStep: true,
       },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE,
     ],
   },
@@ -624,7 +637,6 @@ export const BRITISH_DISHES: Dish[] = [
       {
         ...SIMMER,
         foods: selectGroups('whole_grain', 'rice', 'mash'),
-        text: '[Add {foods}, ]cover and simmer for {minutes}[, until {done}].',
       },
       THICKEN_SOUP,
       REMOVE_BONES,

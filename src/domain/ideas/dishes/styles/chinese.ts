@@ -24,7 +24,13 @@ import {
   TOMATO_LIMIT,
   tossThrough,
 } from '../actions/hob';
-import { ADD_WATER, FRY_BASE, HEAT_POT, SIMMER } from '../actions/pot';
+import {
+  ADD_HALF_OF_WATER,
+  ADD_WATER,
+  FRY_BASE,
+  HEAT_POT,
+  SIMMER,
+} from '../actions/pot';
 import {
   COLD_VEGETABLES,
   CUPPED_LETTUCES,
@@ -182,10 +188,13 @@ export const CHINESE_DISHES: Dish[] = [
     presentation: 'lettuce_cups',
     titles: ['Stir-fried <foods> lettuce cups'],
     requires: [
-      { foods: CUPPED_LETTUCES, isImplied: true },
+      { foods: CUPPED_LETTUCES, minShare: 0.08, isImplied: true },
       { foods: combineSelectors(PROTEINS, selectGroups('mushroom')) },
     ],
     maxGrams: 1200,
+    isClassic: true,
+    homeStyles: ['chinese', 'mexican', 'indian'],
+    excludes: selectGroups('tinned_fish', 'sausage'),
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_WOK,
@@ -217,6 +226,9 @@ export const CHINESE_DISHES: Dish[] = [
     ],
     maxGrams: 2000,
 
+    excludes: selectGroups('sausage'),
+    isClassic: true,
+    homeStyles: ['chinese'],
     actions: [
       HEAT_POT,
       FRY_BASE,
@@ -246,6 +258,7 @@ export const CHINESE_DISHES: Dish[] = [
       { foods: BROTH_FOODS },
     ],
     maxGrams: 2000,
+    excludes: selectGroups('sausage'),
     actions: [
       {
         foods: selectRaw('rice'),
@@ -281,11 +294,12 @@ export const CHINESE_DISHES: Dish[] = [
       { foods: combineSelectors(VEGETABLES, selectGroups('poultry')) },
     ],
     maxGrams: 1800,
+    excludes: combineSelectors(FISH, selectGroups('sausage')),
     actions: [
       HEAT_POT,
       FRY_BASE,
       SEASON,
-      ADD_WATER,
+      ADD_HALF_OF_WATER,
       { ...SIMMER, otherFoods: combineSelectors(BROTH_FOODS, NOODLES, RICE) },
       {
         foods: EGGS,
@@ -318,6 +332,7 @@ export const CHINESE_DISHES: Dish[] = [
       {
         foods: EGGS,
         text: 'Pour in {foods} and fry for {minutes}, flipping in large pieces, until puffed, browned and set.',
+        endsStirring: true,
         heat: { method: 'stir_fry', minMinutes: 4 },
         startsStep: true,
       },
@@ -518,6 +533,8 @@ export const CHINESE_DISHES: Dish[] = [
     titles: ['Hot-oil {base}[ with {extras}]'],
     requires: [{ foods: NOODLES, minShare: 0.3 }],
     maxGrams: 1400,
+    isClassic: true,
+    homeStyles: ['chinese'],
     actions: [
       { text: 'Bring {water} to the boil with {salt}.', startsStep: true },
       {

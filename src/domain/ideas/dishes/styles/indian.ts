@@ -43,6 +43,7 @@ import {
   STEW_IN_SAUCE,
 } from '../actions/sauces';
 import {
+  FINISH_WITH_CHEESE,
   GARNISH,
   SERVE,
   SERVE_BREAD,
@@ -55,6 +56,7 @@ import {
 } from '../actions/serving';
 import { BREAD_CUTS, FINE_CUTS, POT_CUTS } from '../cuts';
 import {
+  BEANS,
   COOKED_MEAT,
   COOKED_POTATOES,
   COOKED_VEGETABLES,
@@ -92,7 +94,7 @@ const TIKKA_FOODS = combineSelectors(
   RAW_FISH,
   selectRaw('bone_in_meat', 'frying_cheese', 'tofu'),
 );
-const BEANS = selectGroups('bean');
+
 const MINCE = selectGroups('mince');
 const CHAAT_BASES = combineSelectors(selectCooked('bean', 'potato'));
 const DAL_FOODS = combineSelectors(
@@ -189,8 +191,9 @@ export const INDIAN_DISHES: Dish[] = [
     maxGrams: 1800,
     actions: [
       boilFirst(DRY_LENTILS),
-      ...TEMPER_SPICES,
-      { ...FRY_IN_SPICES, cuts: FINE_CUTS },
+      HEAT_PAN,
+      { ...FRY_WITH_POTATOES, cuts: FINE_CUTS },
+      SEASON,
       {
         ...tossThrough(selectGroups('lentil')),
         text: 'Add {foods} and fry for {minutes}, mashing lightly, until piping hot.',
@@ -374,7 +377,7 @@ export const INDIAN_DISHES: Dish[] = [
     family: 'traybake',
     method: 'bake',
     presentation: 'traybake',
-    titles: ['Tikka-style <base> traybake[ with {extras}]'],
+    titles: ['Spiced <base> traybake with {extras}', 'Spiced baked {base}'],
     requires: [{ foods: TIKKA_FOODS }, TRAYBAKE_BODY],
     maxGrams: 6000,
     preheatText: HEAT_OVEN,
@@ -383,7 +386,6 @@ export const INDIAN_DISHES: Dish[] = [
       {
         ...MIX_SEASONED_OIL,
         foods: selectFoods('yoghurt', 'greek_yoghurt'),
-        text: 'Mix {oil} with {foods+seasoning+salt} for a marinade.',
       },
       {
         ...ROAST,
@@ -422,7 +424,7 @@ export const INDIAN_DISHES: Dish[] = [
         cuts: [[EGGS, null]],
         startsStep: true,
       },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE_WITH_RICE_OR_BREAD,
     ],
   },
@@ -438,15 +440,16 @@ export const INDIAN_DISHES: Dish[] = [
           TORTILLAS,
           selectFoods('chapati', 'paratha', 'flatbread'),
         ),
-        minShare: 0.12,
+        minShare: 0.2,
         isImplied: true,
       },
       { foods: combineSelectors(FILLINGS, POTATOES) },
     ],
     maxGrams: 1500,
     actions: [
-      ...TEMPER_SPICES,
-      FRY_IN_SPICES,
+      HEAT_PAN,
+      FRY_WITH_POTATOES,
+      SEASON,
       FOLD_IN_DELICATES,
       SCRAMBLE_ASIDE,
       {
@@ -506,10 +509,11 @@ export const INDIAN_DISHES: Dish[] = [
       {
         foods: EGGS,
         text: 'Pour in {foods}, tilt to spread thinly and fry for {minutes}, flipping once, until browned and set.',
+        endsStirring: true,
         heat: { method: 'pan_fry', minMinutes: 4 },
         startsStep: true,
       },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE_WITH_BREAD,
     ],
   },
@@ -592,7 +596,7 @@ export const INDIAN_DISHES: Dish[] = [
       },
     ],
     maxGrams: 1800,
-    excludes: combineSelectors(RAW_FISH, selectRaw('bacon', 'poultry')),
+    excludes: combineSelectors(RAW_FISH, CURED_MEATS, selectRaw('poultry')),
     actions: [
       ...BOIL_DRY_FOODS,
       ...TEMPER_SPICES,
@@ -602,7 +606,7 @@ export const INDIAN_DISHES: Dish[] = [
       },
       FOLD_IN_DELICATES,
       {
-        text: 'Fry uncovered for {minutes}, until dry and lightly browned.',
+        text: 'Fry uncovered for {minutes}, until dry.',
         heat: { method: 'pan_fry', minMinutes: 2 },
         startsStep: true,
       },

@@ -1,12 +1,14 @@
 import {
   combineSelectors,
-  filterByState,
   selectCooked,
-  selectFoods,
   selectGroups,
   selectRaw,
 } from '../../selectors';
-import { BOIL_DRY_FOODS, BOIL_PASTA, TOSS_WET_PASTA } from '../actions/boiling';
+import {
+  BOIL_DRY_FOODS,
+  BOIL_PASTA,
+  TOSS_PASTA_IN_WATER,
+} from '../actions/boiling';
 import { BEAT_EGGS } from '../actions/eggs';
 import {
   ADD_FLAVOURINGS,
@@ -19,6 +21,7 @@ import {
   HEAT_PAN,
   SEASON,
   SEASON_RAW_PROTEIN,
+  STIR_IN_CHEESE,
   tossThrough,
 } from '../actions/hob';
 import {
@@ -28,6 +31,7 @@ import {
   HEAT_GRILL,
 } from '../actions/oven';
 import {
+  ADD_HALF_OF_WATER,
   ADD_WATER,
   FRY_BASE,
   HEAT_POT,
@@ -42,6 +46,7 @@ import {
   STEW_IN_SAUCE,
 } from '../actions/sauces';
 import {
+  FINISH_WITH_CHEESE,
   GARNISH,
   MELT_CHEESE,
   SERVE,
@@ -49,7 +54,6 @@ import {
   SERVE_WITH_BREAD,
   serveWithSides,
   SQUEEZE_CITRUS,
-  TOP_WITH_CHEESE,
 } from '../actions/serving';
 import { BREAD_CUTS, FINE_CUTS, PAN_CUTS, SALAD_CUTS } from '../cuts';
 import {
@@ -63,6 +67,7 @@ import {
   GRAINS,
   GREENS,
   MASH,
+  MAYONNAISE,
   MELTING_CHEESES,
   ONIONS,
   PAN_FOODS,
@@ -89,7 +94,7 @@ const SUMMER_VEGETABLES = combineSelectors(
   GREENS,
   selectRaw('tomato', 'onion', 'pepper', 'stalk'),
 );
-const FINISH_PASTA = [ENRICH, TOP_WITH_CHEESE, ...SERVE];
+const FINISH_PASTA = [ENRICH, ...FINISH_WITH_CHEESE, ...SERVE];
 
 export const ITALIAN_DISHES: Dish[] = [
   {
@@ -115,10 +120,11 @@ export const ITALIAN_DISHES: Dish[] = [
       {
         foods: EGGS,
         text: 'On the lowest heat, pour in {foods} and toss for {minutes}, until set to a glossy coating.',
+        endsStirring: true,
         heat: { method: 'pan_fry' },
         startsStep: true,
       },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE,
     ],
   },
@@ -204,6 +210,7 @@ export const ITALIAN_DISHES: Dish[] = [
       { foods: combineSelectors(PAN_FOODS, GREENS, CHEESES) },
     ],
     maxGrams: 2000,
+    excludes: MAYONNAISE,
     actions: [
       SEASON_RAW_PROTEIN,
       BOIL_PASTA,
@@ -212,10 +219,9 @@ export const ITALIAN_DISHES: Dish[] = [
       SEASON,
       ADD_READY_SAUCE,
       FOLD_IN_DELICATES,
-      tossThrough(filterByState(PASTA, 'cooked')),
-      TOSS_WET_PASTA,
-      { ...ENRICH, foods: selectFoods('mayonnaise') },
-      TOP_WITH_CHEESE,
+      ...TOSS_PASTA_IN_WATER,
+      ENRICH,
+      ...STIR_IN_CHEESE,
       ...SERVE,
     ],
   },
@@ -232,12 +238,12 @@ export const ITALIAN_DISHES: Dish[] = [
     maxGrams: 2200,
     preheatText: HEAT_GRILL,
     actions: [
-      ...BOIL_DRY_FOODS,
+      BOIL_PASTA,
       HEAT_PAN,
       FRY,
       SEASON,
       ...FINISH_FILLING,
-      tossThrough(PASTA),
+      ...TOSS_PASTA_IN_WATER,
       ENRICH,
       GRILL_WITH_CHEESE,
       ...SERVE,
@@ -333,6 +339,7 @@ export const ITALIAN_DISHES: Dish[] = [
       {
         foods: EGGS,
         text: 'Pour in {foods} and leave on low for {minutes}, until the edges are firm.',
+        endsStirring: true,
         heat: { method: 'pan_fry', minMinutes: 4 },
         startsStep: true,
       },
@@ -362,7 +369,7 @@ export const ITALIAN_DISHES: Dish[] = [
       HEAT_POT,
       FRY_BASE,
       SEASON,
-      ADD_WATER,
+      ADD_HALF_OF_WATER,
       { ...SIMMER, foods: TOSSED_PASTA },
       {
         mentions: PULSES,
@@ -370,7 +377,7 @@ export const ITALIAN_DISHES: Dish[] = [
         startsStep: true,
       },
       ENRICH,
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...GARNISH,
       ...SERVE_BREAD,
     ],
@@ -403,10 +410,10 @@ export const ITALIAN_DISHES: Dish[] = [
         cuts: FINE_CUTS,
       },
       SEASON,
-      ADD_WATER,
+      ADD_HALF_OF_WATER,
       { ...SIMMER, foods: combineSelectors(TOSSED_PASTA, RICE) },
       ENRICH,
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...GARNISH,
       ...SERVE_BREAD,
     ],
@@ -431,7 +438,7 @@ export const ITALIAN_DISHES: Dish[] = [
       },
       SEASON,
       ...STEW_IN_SAUCE,
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...serveWithSides(combineSelectors(GRAINS, MASH)),
     ],
   },
@@ -476,7 +483,7 @@ export const ITALIAN_DISHES: Dish[] = [
     presentation: 'flatbread',
     titles: ['Pizza-style {base} with {foods}'],
     requires: [
-      { foods: FLATBREADS, minShare: 0.18 },
+      { foods: FLATBREADS, minShare: 0.2 },
       { foods: MELTING_CHEESES },
       { foods: combineSelectors(PIZZA_TOPPINGS, COOKING_SAUCES) },
     ],

@@ -35,7 +35,12 @@ import {
   SOUP_REQUIREMENTS,
   THICKEN_SOUP,
 } from '../actions/pot';
-import { SALAD_BASES, TOP_SALAD, TOSS_SALAD } from '../actions/salad';
+import {
+  FRUIT_LIMIT,
+  SALAD_BASES,
+  TOP_SALAD,
+  TOSS_SALAD,
+} from '../actions/salad';
 import {
   ADD_READY_SAUCE,
   BROWN_FOR_STEWING,
@@ -43,6 +48,7 @@ import {
   STEW_WITH_EGGS,
 } from '../actions/sauces';
 import {
+  FINISH_WITH_CHEESE,
   GARNISH,
   MELT_CHEESE,
   SERVE,
@@ -51,10 +57,10 @@ import {
   SERVE_WITH_BREAD,
   serveWithSides,
   SQUEEZE_CITRUS,
-  TOP_WITH_CHEESE,
 } from '../actions/serving';
 import { BREAD_CUTS, FINE_CUTS } from '../cuts';
 import {
+  BEANS,
   CHEESES,
   COOKING_SAUCES,
   CRUSHABLE_POTATOES,
@@ -80,7 +86,7 @@ import {
 import type { Action, Dish } from '../types';
 
 const PEPPERS = selectRaw('pepper');
-const BEANS = selectGroups('bean');
+
 const SWEETCORN = selectFoods('sweetcorn');
 const TORTILLA_CHIPS = selectFoods('tortilla_chip');
 const STUFFINGS = combineSelectors(GRAINS, PULSES, selectGroups('mince'));
@@ -112,7 +118,7 @@ export const MEXICAN_DISHES: Dish[] = [
     presentation: 'wrap',
     titles: ['<foods> fajitas'],
     requires: [
-      { foods: TORTILLAS, minShare: 0.13, isImplied: true },
+      { foods: TORTILLAS, minShare: 0.2, isImplied: true },
       { foods: PEPPERS },
     ],
     maxGrams: 1800,
@@ -150,8 +156,8 @@ export const MEXICAN_DISHES: Dish[] = [
     presentation: 'tacos',
     titles: ['<foods> tacos'],
     requires: [
-      { foods: TACO_SHELLS, minShare: 0.13, isImplied: true },
-      { foods: TORTILLA_FILLINGS },
+      { foods: TACO_SHELLS, minShare: 0.16, isImplied: true },
+      { foods: TORTILLA_FILLINGS, minShare: 0.3 },
     ],
     maxGrams: 1800,
     actions: [
@@ -206,8 +212,8 @@ export const MEXICAN_DISHES: Dish[] = [
     presentation: 'quesadilla',
     titles: ['[<protein> and ]<cheese> quesadillas[ with {extra}]'],
     requires: [
-      { foods: TORTILLAS, minShare: 0.15, isImplied: true },
-      { foods: MELTING_CHEESES },
+      { foods: TORTILLAS, minShare: 0.25, isImplied: true },
+      { foods: selectGroups('melting_cheese', 'crumbly_cheese') },
     ],
     maxGrams: 1200,
     isClassic: true,
@@ -222,7 +228,7 @@ export const MEXICAN_DISHES: Dish[] = [
       },
       {
         foods: CHEESES,
-        text: 'Add {foods}, fold and fry in the wiped pan for {minutes}, turning once, until crisp and molten.',
+        text: 'Add {foods}, fold and fry in the wiped pan for {minutes}, turning once, until crisp and hot through.',
         heat: { method: 'pan_fry', minMinutes: 4 },
       },
       ...SERVE,
@@ -306,7 +312,7 @@ export const MEXICAN_DISHES: Dish[] = [
       FOLD_IN_DELICATES,
       SOFTLY_SCRAMBLE,
       { mentions: TORTILLAS, text: 'Fold the crisp strips back in.' },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE_WITH_BREAD,
     ],
   },
@@ -382,7 +388,7 @@ export const MEXICAN_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       ...STEW_FILLING,
       { mentions: BEANS, text: 'Crush a few of {foods} to thicken it.' },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...serveWithSides(GRAINS),
     ],
   },
@@ -401,7 +407,7 @@ export const MEXICAN_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       ...STEW_FILLING,
       { foods: selectGroups('dried_fruit'), text: 'Stir in {foods}.' },
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...serveWithSides(RICE),
     ],
   },
@@ -410,7 +416,7 @@ export const MEXICAN_DISHES: Dish[] = [
     family: 'one_pan',
     method: 'pan_fry',
     presentation: 'frying_pan',
-    titles: ['Taquería-style {base} with {foods}'],
+    titles: ['Crushed [{style} ]{base} with {foods}'],
     requires: [
       { foods: CRUSHABLE_POTATOES, minShare: 0.25 },
       { foods: FILLINGS },
@@ -434,12 +440,14 @@ export const MEXICAN_DISHES: Dish[] = [
     family: 'fried_rice',
     method: 'pan_fry',
     presentation: 'frying_pan',
-    titles: ['Mexican red {base}[ with {food}]'],
+    titles: ['[{style} ]tomato {base}[ with {food}]'],
     requires: [
       { foods: RICE, minShare: 0.18 },
       { foods: TOMATO_BASES, minShare: 0.12, isImplied: true },
     ],
     maxGrams: 1800,
+    isClassic: true,
+    homeStyles: ['mexican', 'mediterranean', 'indian', 'italian'],
     actions: [
       ...BOIL_DRY_FOODS,
       ...STEW_FILLING,
@@ -449,7 +457,7 @@ export const MEXICAN_DISHES: Dish[] = [
         startsStep: true,
       },
       COOK_EGGS_IN_HOLLOWS,
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...SERVE,
     ],
   },
@@ -509,12 +517,13 @@ export const MEXICAN_DISHES: Dish[] = [
       ...FRY_FILLING,
       {
         foods: BEANS,
-        text: 'Add {foods} and fry for {minutes}, mashing as you go, until creamy and piping hot.',
+        text: 'Add {foods}, with the liquid from the tin, and cook for {minutes}, crushing as you go, until creamy and piping hot.',
+        cuts: [[BEANS, null]],
         heat: { method: 'pan_fry', minMinutes: 5 },
         startsStep: true,
       },
       COOK_EGGS_IN_HOLLOWS,
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...serveWithSides(RICE),
     ],
   },
@@ -557,7 +566,7 @@ export const MEXICAN_DISHES: Dish[] = [
         heat: { method: 'stir_fry' },
       },
       FOLD_IN_DELICATES,
-      TOP_WITH_CHEESE,
+      ...FINISH_WITH_CHEESE,
       ...serveWithSides(GRAINS),
     ],
   },
@@ -660,6 +669,7 @@ export const MEXICAN_DISHES: Dish[] = [
     requires: [
       { foods: SWEETCORN, minShare: 0.2 },
       { foods: combineSelectors(SALAD_BASES, CHEESES) },
+      FRUIT_LIMIT,
     ],
     maxGrams: 1400,
     actions: [

@@ -1,0 +1,218 @@
+import { SEASON, SEASON_RAW_PROTEIN } from '../dishes/actions/hob';
+import {
+  FLAKE_FILLETS_ON_TOP,
+  LAY_FILLETS_ON_TOP,
+  RETURN_PIECES,
+  SEAR_FILLETS,
+  SEAR_PIECES,
+  SEASON_LIGHTLY,
+  SOFTEN_TOMATOES,
+  WARM_SEAFOOD,
+} from '../dishes/actions/separately';
+import { RAW_FISH, RAW_MEAT, SEAFOOD, TOMATOES } from '../dishes/foodSets';
+import type { Action } from '../dishes/types';
+import type { Candidate } from '../fitDish';
+import type { Ingredient } from '../ingredients';
+import { combineSelectors, isSelected, selectRaw } from '../selectors';
+import type { DishPresentation } from '../types';
+import { createTasks, sumMinutes, type Task } from './createTasks';
+
+/** Foods that break up or cannot brown when they are stirred with others. */
+const UNMIXABLE_FOODS = combineSelectors(
+  RAW_FISH,
+  selectRaw('tofu', 'frying_cheese'),
+);
+const SEPARABLE_FOODS = combineSelectors(
+  UNMIXABLE_FOODS,
+  RAW_MEAT,
+  SEAFOOD,
+  TOMATOES,
+);
+const QUICK_PROTEINS = selectRaw('shellfish', 'red_meat');
+const WHOLE_FILLET_PRESENTATIONS: DishPresentation[] = [
+  'plate',
+  'frying_pan',
+  'stew',
+];
+
+const MAX_EXCESS_MINUTES = 2;
+const MAX_EXCESS_POULTRY_MINUTES = 7;
+
+export interface Techniques {
+  /** Variants that overcook nothing, best first. */
+  preferred: Candidate[];
+  /** Variants with fewer steps and minutes, best first. */
+  shortcuts: Candidate[];
+}
+
+function isOnMainPan({ heat }: Action): boolean {
+  return (
+    heat !== undefined &&
+    !heat.isSeparate &&
+    heat.method !== 'bake' &&
+    heat.method !== 'reheat'
+  );
+}
+
+function isStirredOnMainPan(action: Action): boolean {
+  return action.isStirred === true && isOnMainPan(action);
+}
+
+/** Returns the consecutive tasks from `stirredAction` on, during which the pan can take or give up a food. */
+function listPanTasks(candidate: Candidate, stirredAction: Action): Task[] {
+  const { actions } = candidate.dish;
+  const tasks = createTasks(candidate, false).filter(
+    ({ action }) => actions.indexOf(action) >= actions.indexOf(stirredAction),
+  );
+  const endIndex = tasks.findIndex(
+    ({ action }) =>
+      !(isOnMainPan(action) || action.isStirred) || action.endsStirring,
+  );
+  return endIndex === -1 ? tasks : tasks.slice(0, endIndex);
+}
+
+function needsSearing(ingredient: Ingredient, panTasks: Task[]): boolean {
+  const entryIndex = panTasks.findIndex(({ ingredients }) =>
+    ingredients.includes(ingredient),
+  );
+  const excessMinutes =
+    sumMinutes(panTasks.slice(entryIndex)) - ingredient.food.cookMinutesRaw;
+  const sharesPan = panTasks.some(({ ingredients }) =>
+    ingredients.some(other => other.isMain && other !== ingredient),
+  );
+  const isOvercooked =
+    excessMinutes >
+    (ingredient.food.group === 'poultry'
+      ? MAX_EXCESS_POULTRY_MINUTES
+      : MAX_EXCESS_MINUTES);
+  return sharesPan && (isOvercooked || isSelected(ingredient, UNMIXABLE_FOODS));
+}
+
+/** Moves `ingredients` out of `panTasks` into actions of their own, before and after those tasks. */
+function moveToOwnActions(
+  candidate: Candidate,
+  ingredients: Ingredient[],
+  stirredAction: Action,
+  panTasks: Task[],
+): Candidate {
+  if (ingredients.length === 0) {
+    return candidate;
+  }
+  const { dish } = candidate;
+  const seasoningActions =
+    dish.actions.indexOf(SEASON) > dish.actions.indexOf(stirredAction)
+      ? [SEASON_LIGHTLY]
+      : [];
+  const searingActions = [
+    { ...SEAR_PIECES, cuts: stirredAction.cuts },
+    SEAR_FILLETS,
+  ];
+  const finalActions = [
+    WARM_SEAFOOD,
+    RETURN_PIECES,
+    WHOLE_FILLET_PRESENTATIONS.includes(dish.presentation)
+      ? LAY_FILLETS_ON_TOP
+      : FLAKE_FILLETS_ON_TOP,
+  ];
+  const addedActions = [
+    ...seasoningActions,
+    ...searingActions,
+    SOFTEN_TOMATOES,
+    ...finalActions,
+  ];
+
+  const actions = [...dish.actions];
+  const stirredIndex = actions.indexOf(stirredAction);
+  // The insertions run from the last index to the first, so that none moves a later one's index.
+  actions.splice(
+    actions.indexOf(panTasks[panTasks.length - 1].action) + 1,
+    0,
+    ...finalActions,
+  );
+  actions.splice(
+    stirredIndex,
+    1,
+    ...searingActions,
+    stirredAction,
+    SOFTEN_TOMATOES,
+  );
+  actions.splice(
+    actions.indexOf(SEASON_RAW_PROTEIN) + 1,
+    0,
+    ...seasoningActions,
+  );
+
+  const routes = new Map(candidate.routes);
+  for (const ingredient of ingredients) {
+    routes.set(
+      ingredient,
+      actions.filter(action =>
+        addedActions.includes(action)
+          ? isSelected(ingredient, action.foods ?? action.mentions)
+          : candidate.routes.get(ingredient)?.includes(action) &&
+            !panTasks.some(task => task.action === action),
+      ),
+    );
+  }
+  return { ...candidate, dish: { ...dish, actions }, routes };
+}
+
+export function hasSeparableFoods({ dish, ingredients }: Candidate): boolean {
+  return (
+    ingredients.some(ingredient => isSelected(ingredient, SEPARABLE_FOODS)) &&
+    dish.actions.some(isStirredOnMainPan)
+  );
+}
+
+/**
+ * Returns the ways to cook `candidate`. Where its dish stirs everything in one pan, the preferred
+ * ones sear fish, tofu and quick meat first and return them last, add tomatoes after the other foods
+ * have browned, and warm cooked seafood at the end.
+ */
+export function separateFoods(candidate: Candidate): Techniques {
+  const stirredAction = candidate.dish.actions.find(isStirredOnMainPan);
+  if (!stirredAction || !hasSeparableFoods(candidate)) {
+    return { preferred: [candidate], shortcuts: [] };
+  }
+  const panTasks = listPanTasks(candidate, stirredAction);
+  const stirredFoods = panTasks.flatMap(({ action, ingredients }) =>
+    action === stirredAction ? ingredients : [],
+  );
+  const seared = stirredFoods.filter(
+    ingredient =>
+      (isSelected(ingredient, SEAR_PIECES.foods) ||
+        isSelected(ingredient, SEAR_FILLETS.foods)) &&
+      needsSearing(ingredient, panTasks),
+  );
+  const tomatoes = stirredFoods.filter(ingredient =>
+    isSelected(ingredient, TOMATOES),
+  );
+  // The tomatoes' minutes would overcook a quick food that stays in the pan.
+  const remainingFoods = stirredFoods.filter(
+    ingredient =>
+      !seared.includes(ingredient) && !tomatoes.includes(ingredient),
+  );
+  const hasFoodToBrown =
+    remainingFoods.length > 0 &&
+    !remainingFoods.some(ingredient => isSelected(ingredient, QUICK_PROTEINS));
+  const warmed = panTasks
+    .flatMap(({ ingredients }) => ingredients)
+    .filter(ingredient => isSelected(ingredient, WARM_SEAFOOD.foods));
+
+  const createVariant = (...groups: Ingredient[][]): Candidate =>
+    moveToOwnActions(candidate, groups.flat(), stirredAction, panTasks);
+  return {
+    preferred: [
+      ...(tomatoes.length > 0 && hasFoodToBrown
+        ? [createVariant(seared, warmed, tomatoes)]
+        : []),
+      createVariant(seared, warmed),
+    ],
+    shortcuts: [
+      ...(seared.length > 0 && warmed.length > 0
+        ? [createVariant(warmed)]
+        : []),
+      ...(seared.length + warmed.length > 0 ? [candidate] : []),
+    ],
+  };
+}
