@@ -15,7 +15,10 @@ function addShortcutCandidates(candidates: Candidate[]): Candidate[] {
   return candidates.concat(
     candidates
       .filter(
-        candidate => candidate.dish.preheatText || hasSeparableFoods(candidate),
+        candidate =>
+          candidate.dish.preheatText ||
+          candidate.method === 'simmer' ||
+          hasSeparableFoods(candidate),
       )
       .map(candidate => ({ ...candidate, allowsShortcuts: true })),
   );

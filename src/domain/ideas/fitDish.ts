@@ -40,7 +40,7 @@ export interface Candidate {
   kcal: number;
   hasUnusualPair: boolean;
   loosePairCount: number;
-  /** Whether the steps may take the oven's preheating minutes, or keep a delicate food in the pan. */
+  /** Whether the steps may take the oven's preheating minutes, keep a delicate food in the pan or let finished food wait. */
   allowsShortcuts: boolean;
 }
 

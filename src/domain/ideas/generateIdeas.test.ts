@@ -178,7 +178,7 @@ describe('technique', () => {
     );
 
     expect(idea.steps.join(' ')).toMatch(
-      /While you cook the rest, boil the rice .* By now the rice should need about 2 minutes more/,
+      /While you cook the rest, boil the rice .* Leave the rice boiling until tender, about 2 minutes/,
     );
   });
 });

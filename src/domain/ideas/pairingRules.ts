@@ -77,10 +77,14 @@ export const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
   [
     'incompatible',
     MASH,
-    combineSelectors(DRY_LENTILS, selectGroups('potato', 'avocado')),
+    combineSelectors(DRY_LENTILS, POTATOES, selectGroups('avocado')),
   ],
-  ['incompatible', FATS, READY_MEALS],
-  ['incompatible', BOILED_EGGS, selectFoods('bolognese', 'veggie_bolognese')],
+  ['incompatible', FATS, combineSelectors(READY_MEALS, PIZZAS)],
+  [
+    'incompatible',
+    BOILED_EGGS,
+    selectFoods('bolognese', 'veggie_bolognese', 'baked_bean'),
+  ],
   [
     'incompatible',
     selectGroups('white_fish'),
@@ -98,7 +102,11 @@ export const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
   ],
   ['incompatible', CHIPS, combineSelectors(POTATOES, MASH)],
   ['incompatible', selectFoods('yoghurt', 'greek_yoghurt'), NOODLES],
-  ['incompatible', selectFoods('ginger'), CURED_MEATS],
+  [
+    'incompatible',
+    selectFoods('ginger'),
+    combineSelectors(CURED_MEATS, CHEESES),
+  ],
   ['incompatible', selectGroups('tinned_fish'), selectFoods('beef')],
   [
     'incompatible',

@@ -126,6 +126,12 @@ describe('technique', () => {
     expect(listDishKeys('2 raw breaded chicken')).toEqual(['oven_ready']);
   });
 
+  it('microwaves a larger side for longer', () => {
+    expect(
+      getDishSteps('2 chicken curry, 4 rice', 'reheated_saucy_dish'),
+    ).toMatch(/microwave .* rice for 5 minutes/);
+  });
+
   it('says to discard closed mussels', () => {
     const [idea] = generateFromBasket('3 mussels, 1 tinned tomatoes');
 

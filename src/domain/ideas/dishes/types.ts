@@ -32,7 +32,7 @@ export type Cut = [
 
 /**
  * One instruction of a dish. Its texts may contain `{foods}`, `{it}`, `{minutes}`, `{done}`,
- * `{pan}`, `{trays}`, `{swap}` and the four basics. `{foods+salt}` makes one list, and `[a segment]` is dropped if a
+ * `{pan}`, `{saucepan}`, `{trays}`, `{swap}` and the four basics. `{foods+salt}` makes one list, and `[a segment]` is dropped if a
  * placeholder in it is empty.
  */
 export interface Action {

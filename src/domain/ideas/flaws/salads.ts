@@ -25,7 +25,7 @@ import {
 const POOR_SALAD_FOODS = combineSelectors(
   selectGroups('sausage', 'floret', 'noodle'),
   selectFoods('kale'),
-  selectCooked('root', 'cabbage'),
+  selectCooked('root', 'cabbage', 'pea'),
 );
 const FATTY_MEATS = combineSelectors(
   selectGroups('sausage', 'bacon'),

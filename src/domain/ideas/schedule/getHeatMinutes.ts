@@ -14,6 +14,7 @@ const REHEAT_MINUTES = 3;
 const SEAFOOD_REHEAT_MINUTES = 2;
 const ROAST_POTATO_REHEAT_MINUTES = 6;
 const GRAMS_PER_EXTRA_REHEAT_MINUTE = 400;
+const GRAMS_PER_EXTRA_MICROWAVE_MINUTE = 250;
 const MAX_EXTRA_REHEAT_MINUTES = 5;
 /** Cooked food dries out if it takes all of an oven's added minutes. */
 const MAX_ADDED_REHEAT_MINUTES = 3;
@@ -58,7 +59,8 @@ function getReheatMinutes({ foodKey, category }: FoodRef): number {
 
 function getRequiredMinutes(
   { food, grams, isRaw }: Ingredient,
-  { addedMinutes = 0, minFirmVegetableMinutes = 0 }: Heat,
+  { method, addedMinutes = 0, minFirmVegetableMinutes = 0 }: Heat,
+  loadGrams: number,
 ): number {
   if (isRaw) {
     const bulkMinutes =
@@ -69,8 +71,13 @@ function getRequiredMinutes(
       isFirm ? minFirmVegetableMinutes : 0,
     );
   }
+  // A microwave shares its power among everything in it.
   const bulkMinutes = Math.min(
-    Math.floor(grams / GRAMS_PER_EXTRA_REHEAT_MINUTE),
+    Math.floor(
+      method === 'reheat'
+        ? loadGrams / GRAMS_PER_EXTRA_MICROWAVE_MINUTE
+        : grams / GRAMS_PER_EXTRA_REHEAT_MINUTE,
+    ),
     MAX_EXTRA_REHEAT_MINUTES,
   );
   return (
@@ -118,7 +125,7 @@ export function getHeatMinutes(
     return 0;
   }
   return (
-    getRequiredMinutes(ingredient, heat) +
+    getRequiredMinutes(ingredient, heat, loadGrams) +
     getCrowdingMinutes(ingredient, heat, loadGrams) +
     (includesOptionalMinutes ? getOptionalMinutes(ingredient, heat) : 0)
   );

@@ -5,6 +5,8 @@ import type { Candidate } from '../fitDish';
 import { createTasks, sumMinutes, type Task } from './createTasks';
 
 const GRILL_PREHEAT_MINUTES = 3;
+/** Finished food spoils if it waits longer than this for an unattended task. */
+const MAX_WAIT_MINUTES = 9;
 
 /**
  * Overlaps a task that can run unattended, such as boiling pasta, with the tasks before its food is
@@ -111,7 +113,13 @@ export function scheduleTasks(
     if (sumMinutes(tasks) <= maxMinutes) {
       return markConcurrentTask(tasks);
     }
-    if (sumMinutes(overlappedTasks) <= maxMinutes) {
+    const hasLongWait = overlappedTasks.some(
+      ({ action, minutes }) => action.overlap && minutes > MAX_WAIT_MINUTES,
+    );
+    if (
+      sumMinutes(overlappedTasks) <= maxMinutes &&
+      (!hasLongWait || candidate.allowsShortcuts)
+    ) {
       overlappedSchedule ??= overlappedTasks;
     }
   }

@@ -30,6 +30,12 @@ it('divides the seasoning between a seared food and the pan', () => {
   ).toMatch(/salmon with a little of the .+ the remaining seasoning/);
 });
 
+it('sears after raw potatoes have fried', () => {
+  expect(getDishSteps('2 potatoes, 2 halloumi', 'hash')).toMatch(
+    /potatoes.+to one side\. Fry the halloumi/,
+  );
+});
+
 it('warms cooked prawns after the rice', () => {
   expect(
     getDishSteps('2 cooked prawns, 2 rice', 'fried_rice', 'chinese'),

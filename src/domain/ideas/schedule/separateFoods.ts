@@ -2,6 +2,7 @@ import { SEASON, SEASON_RAW_PROTEIN } from '../dishes/actions/hob';
 import {
   FLAKE_FILLETS_ON_TOP,
   LAY_FILLETS_ON_TOP,
+  PUSH_ASIDE,
   RETURN_PIECES,
   SEAR_FILLETS,
   SEAR_PIECES,
@@ -13,7 +14,12 @@ import { RAW_FISH, RAW_MEAT, SEAFOOD, TOMATOES } from '../dishes/foodSets';
 import type { Action } from '../dishes/types';
 import type { Candidate } from '../fitDish';
 import type { Ingredient } from '../ingredients';
-import { combineSelectors, isSelected, selectRaw } from '../selectors';
+import {
+  combineSelectors,
+  includesFood,
+  isSelected,
+  selectRaw,
+} from '../selectors';
 import type { DishPresentation } from '../types';
 import { createTasks, sumMinutes, type Task } from './createTasks';
 
@@ -22,12 +28,13 @@ const UNMIXABLE_FOODS = combineSelectors(
   RAW_FISH,
   selectRaw('tofu', 'frying_cheese'),
 );
-const SEPARABLE_FOODS = combineSelectors(
+const SEARABLE_FOODS = combineSelectors(
   UNMIXABLE_FOODS,
   RAW_MEAT,
-  SEAFOOD,
-  TOMATOES,
+  selectRaw('shellfish'),
 );
+const SEPARABLE_FOODS = combineSelectors(SEARABLE_FOODS, SEAFOOD, TOMATOES);
+const SLOW_VEGETABLES = selectRaw('potato', 'squash');
 const QUICK_PROTEINS = selectRaw('shellfish', 'red_meat');
 const WHOLE_FILLET_PRESENTATIONS: DishPresentation[] = [
   'plate',
@@ -121,6 +128,16 @@ function moveToOwnActions(
     ...finalActions,
   ];
 
+  // Seared food would go cold while raw potatoes fry.
+  const searsLast =
+    !stirredAction.heat?.phase &&
+    includesFood(ingredients, SEARABLE_FOODS) &&
+    panTasks.some(
+      task =>
+        task.action === stirredAction &&
+        includesFood(task.ingredients, SLOW_VEGETABLES),
+    );
+
   const actions = [...dish.actions];
   const stirredIndex = actions.indexOf(stirredAction);
   // The insertions run from the last index to the first, so that none moves a later one's index.
@@ -132,8 +149,9 @@ function moveToOwnActions(
   actions.splice(
     stirredIndex,
     1,
-    ...searingActions,
-    stirredAction,
+    ...(searsLast
+      ? [stirredAction, PUSH_ASIDE, ...searingActions]
+      : [...searingActions, stirredAction]),
     SOFTEN_TOMATOES,
   );
   actions.splice(
@@ -180,8 +198,7 @@ export function separateFoods(candidate: Candidate): Techniques {
   );
   const seared = stirredFoods.filter(
     ingredient =>
-      (isSelected(ingredient, SEAR_PIECES.foods) ||
-        isSelected(ingredient, SEAR_FILLETS.foods)) &&
+      isSelected(ingredient, SEARABLE_FOODS) &&
       needsSearing(ingredient, panTasks),
   );
   const tomatoes = stirredFoods.filter(ingredient =>

@@ -50,7 +50,9 @@ function formatTrays(mainGrams: number): string {
 function splitLongSentence(text: string, maxLength: number): string[] {
   const clauses =
     text.length > maxLength && CLAUSES_AROUND_COOKING_VERB.exec(text);
-  return clauses ? [`${clauses[1]}.`, clauses[2]] : [text].filter(Boolean);
+  return clauses
+    ? [`${clauses[1].replace(', turn ', ' and turn ')}.`, clauses[2]]
+    : [text].filter(Boolean);
 }
 
 /** Returns undefined if the text does not fit 3 to 5 steps. */
@@ -96,6 +98,10 @@ export function writeSteps({
         return mainGrams > GRAMS_PER_TRAY
           ? 'swapping shelves now and then'
           : '';
+      case 'saucepan':
+        return mainGrams > SMALL_PAN_GRAMS
+          ? 'a large saucepan'
+          : 'a small saucepan';
       case 'pan':
         return formatPan(mainGrams);
       default:

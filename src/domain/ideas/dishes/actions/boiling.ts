@@ -26,7 +26,7 @@ export const OVERLAPPED_BOILING = {
   startText:
     'While you cook the rest, boil {foods} in {water}[ until {done}, then drain].',
   finishText:
-    'By now {foods} should need about {minutes} more, until tender. Drain.',
+    'Leave {foods} boiling until tender, about {minutes} from now, then drain.',
 };
 
 /** Boils the raw `foods` that a later action uses. */
@@ -75,7 +75,7 @@ export const BOIL_PASTA: Action = {
     startText:
       'While you cook the rest, boil {foods} in {water}[ until {done}. Drain, saving a mugful].',
     finishText:
-      'By now {foods} should need about {minutes} more, until tender. Drain, saving a mugful.',
+      'Leave {foods} boiling until tender, about {minutes} from now. Drain, saving a mugful.',
   },
 };
 

@@ -180,7 +180,7 @@ export const SEASON_WITH_HALF_SALT = rewordSeasoning(
 
 export const CRUSH_BEANS: Action = {
   mentions: selectGroups('bean'),
-  text: 'Roughly crush {foods} into the oil, to bind it all.',
+  text: 'Roughly crush {foods} with a fork.',
 };
 
 /** More tomatoes would release too much juice for the other foods to brown. */

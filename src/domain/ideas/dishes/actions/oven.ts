@@ -160,7 +160,7 @@ export function grillWhileCooking(foods: Selector): Action {
       startText:
         'While you cook the rest, grill {foods}, turning once[, until {done}].',
       finishText:
-        'By now {foods} should need about {minutes} more, until tender.',
+        'Leave {foods} grilling until tender, about {minutes} from now.',
     },
     heat: { method: 'bake', minMinutes: 8, isSeparate: true },
     startsStep: true,

@@ -44,7 +44,7 @@ export const SOUP_REQUIREMENTS: Requirement[] = [
 
 export const HEAT_POT: Action = {
   otherFoods: FATS,
-  text: 'Heat {oil+foods} in a large saucepan on medium-high.',
+  text: 'Heat {oil+foods} in {saucepan} on medium-high.',
   isRequired: true,
   startsStep: true,
 };

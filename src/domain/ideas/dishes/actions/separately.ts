@@ -53,3 +53,5 @@ export const FLAKE_FILLETS_ON_TOP: Action = {
   foods: RAW_FISH,
   text: 'Flake {foods} over the top.',
 };
+
+export const PUSH_ASIDE: Action = { text: 'Push everything to one side.' };

@@ -22,7 +22,7 @@ export function serveHotSide(foods: Selector): Action[] {
   return [
     {
       otherFoods: filterByState(foods, 'cooked'),
-      text: 'Microwave {foods}, covered, for {minutes}, until piping hot, to go alongside.',
+      text: 'For the side, microwave {foods} for {minutes}, stirring once, until piping hot.',
       heat: { method: 'reheat', isSeparate: true },
       cuts: [[foods, null]],
       isSide: true,
@@ -92,7 +92,7 @@ export const SERVE_BREAD: Action[] = [
   },
   {
     otherFoods: FLATBREADS,
-    text: 'Warm {foods} in a dry pan, to eat with it.',
+    text: 'Warm {foods} in a dry pan and serve alongside.',
     cuts: [[FLATBREADS, null]],
     isSide: true,
   },

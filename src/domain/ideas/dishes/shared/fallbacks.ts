@@ -97,10 +97,6 @@ export const FALLBACK_DISHES: Dish[] = [
     excludes: selectGroups('mince', 'tinned_fish'),
     fallbackFor: ['grilled'],
     actions: [
-      {
-        mentions: UNSALTED_PROTEINS,
-        text: 'Mix {seasoning} with {salt} and sprinkle half over {foods}.',
-      },
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       {
@@ -127,7 +123,9 @@ export const FALLBACK_DISHES: Dish[] = [
           WHOLE_CHOPS,
         ],
       },
-      { text: 'Keep warm in separate piles on a platter.' },
+      {
+        text: 'Mix {seasoning} with {salt}, sprinkle half into the pan and keep everything warm on a platter.',
+      },
       {
         ...FRY,
         otherFoods: combineSelectors(VEGETABLES, POTATOES, PULSES),

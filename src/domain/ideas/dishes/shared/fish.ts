@@ -120,7 +120,7 @@ export const FISH_DISHES: Dish[] = [
       { foods: RAW_FISH, minShare: 0.15 },
       { foods: JUICY_VEGETABLES, minShare: 0.2 },
     ],
-    maxGrams: 1600,
+    maxGrams: 1100,
     excludes: combineSelectors(RAW_MEAT, MEAT_ALTERNATIVES),
     actions: [
       ...BOIL_DRY_FOODS,
@@ -143,8 +143,8 @@ export const FISH_DISHES: Dish[] = [
       },
       {
         foods: RAW_FISH,
-        text: 'Lay {foods} on top, baste, cover and cook on medium-low for {minutes}, until cooked through and piping hot.',
-        heat: { method: 'pan_fry', phase: 'finish' },
+        text: 'Lay {foods} on top, baste, cover and cook on medium for {minutes}, until cooked through and piping hot.',
+        heat: { method: 'pan_fry', phase: 'finish', addedMinutes: 2 },
         cuts: [[RAW_FISH, null]],
         startsStep: true,
       },

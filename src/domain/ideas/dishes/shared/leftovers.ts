@@ -46,6 +46,7 @@ import {
   CURED_MEATS,
   DRY_LENTILS,
   EGGS,
+  FILLINGS,
   FLATBREADS,
   GRAINS,
   GRAVIES,
@@ -472,6 +473,7 @@ export const LEFTOVER_DISHES: Dish[] = [
     maxGrams: 1600,
     excludes: combineSelectors(
       SEAFOOD,
+      PULSES,
       selectGroups('mince', 'tofu', 'root', 'red_meat'),
     ),
     actions: [
@@ -481,7 +483,7 @@ export const LEFTOVER_DISHES: Dish[] = [
       FOLD_IN_DELICATES,
       CRISP_PIZZA,
       ...MELT_CHEESE,
-      { mentions: PIZZAS, text: 'Serve {foods} with the rest alongside.' },
+      { mentions: FILLINGS, text: 'Serve with {foods}.' },
       ...SERVE,
     ],
   },

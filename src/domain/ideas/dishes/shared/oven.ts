@@ -311,7 +311,7 @@ export const OVEN_DISHES: Dish[] = [
       {
         otherFoods: combineSelectors(
           COLD_CUTS,
-          selectCooked('pod', 'pea', 'mushroom'),
+          selectCooked('pod', 'mushroom'),
           selectFoods('spinach'),
           selectCooked('shellfish', 'oily_fish', 'white_fish'),
         ),

@@ -221,7 +221,7 @@ export const PAN_DISHES: Dish[] = [
     requires: [{ foods: WOK_VEGETABLES, minShare: 0.12 }, TOMATO_LIMIT],
     maxGrams: 1600,
     homeStyles: ['chinese'],
-    excludes: combineSelectors(FISH, MAYONNAISE),
+    excludes: combineSelectors(FISH, MAYONNAISE, selectGroups('stir_in_sauce')),
 
     allowsUnusualPairs: true,
     suitsUnusualPairs: true,
@@ -299,7 +299,7 @@ export const PAN_DISHES: Dish[] = [
       HEAT_PAN,
       {
         foods: CRISPED_MEATS,
-        text: 'Press in {foods} and fry for {minutes}, turning only once, until crisp at the edges and piping hot.',
+        text: 'Spread out {foods} and fry for {minutes}, turning only once, until crisp at the edges and piping hot.',
         heat: { method: 'pan_fry', minMinutes: 4 },
         startsStep: true,
       },

@@ -188,7 +188,7 @@ export const POTATO_DISHES: Dish[] = [
       COOK_EGGS_IN_HOLLOWS,
       {
         mentions: CHIPS,
-        text: 'Return {foods} to the pan and spoon everything over.',
+        text: 'Toss {foods} back in.',
         emptyPanText: 'Toss {foods} in the seasoned oil.',
       },
       ...MELT_CHEESE,

@@ -52,7 +52,6 @@ import {
   MEAT_ALTERNATIVES,
   ONIONS,
   POTATOES,
-  PROTEINS,
   PULSES,
   RAW_FISH,
   RAW_POTATOES,
@@ -182,11 +181,7 @@ export const SALAD_DISHES: Dish[] = [
         startsStep: true,
       },
       ...BOIL_DRY_FOODS,
-      {
-        mentions: PROTEINS,
-        text: 'Dust {foods} with {seasoning}.',
-        startsStep: true,
-      },
+
       {
         ...FRY,
         otherFoods: combineSelectors(
@@ -200,11 +195,13 @@ export const SALAD_DISHES: Dish[] = [
           WHOLE_CHOPS,
         ],
         isStirred: false,
+        startsStep: true,
         emptyPanText:
           'Fry {foods} in the rest of the oil on medium-high for {minutes}[, until {done}].',
       },
       {
-        text: 'Season to taste with the remaining salt, and plate up with the salad.',
+        text: 'Add {seasoning} and the remaining salt, turn in the oil for {minutes} and plate up with the salad.',
+        heat: { method: 'pan_fry' },
         startsStep: true,
       },
       ...serveWithSides(GRAINS),

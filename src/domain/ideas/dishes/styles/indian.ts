@@ -389,7 +389,7 @@ export const INDIAN_DISHES: Dish[] = [
       },
       {
         ...ROAST,
-        text: 'Coat {foods} in it and roast, well spaced on {trays}, for {minutes}[, until {done}].',
+        text: 'Coat {foods} in the mixture and roast on {trays} for {minutes}[, {swap}][, until {done}].',
         heat: {
           method: 'bake',
           minMinutes: 12,

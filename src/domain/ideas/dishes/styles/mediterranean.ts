@@ -475,12 +475,12 @@ export const MEDITERRANEAN_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       FRY_WITH_POTATOES,
-      SEASON,
       {
         foods: SHELLFISH,
         text: 'Turn the heat to high, add {foods} and sizzle for {minutes}, until {done}.',
         heat: { method: 'pan_fry' },
       },
+      SEASON,
       FOLD_IN_DELICATES,
       ...SERVE_WITH_GRAINS,
     ],
