@@ -1,5 +1,6 @@
 import { BackHandler, Dimensions, TextInput } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { SWIPE_ACTIVATION_DISTANCE } from '../src/screens/favourites/SwipeToDelete';
 import { getPreviewOption } from './previewOptions';
 
 /** Makes the Escape key act as Android's back button. */
@@ -47,8 +48,31 @@ function preventClippedViewScrolling(): void {
   );
 }
 
+/** On a phone, a pan gesture cancels the press under it. A browser still dispatches the click. */
+function cancelClickAfterSwipe(): void {
+  let startX = 0;
+  addEventListener('pointerdown', ({ clientX }) => (startX = clientX), {
+    capture: true,
+  });
+  addEventListener(
+    'click',
+    event => {
+      const isPointerClick = event.detail > 0;
+      if (
+        isPointerClick &&
+        Math.abs(event.clientX - startX) > SWIPE_ACTIVATION_DISTANCE &&
+        (event.target as Element).closest('[style*="touch-action: pan-y"]')
+      ) {
+        event.stopPropagation();
+      }
+    },
+    { capture: true },
+  );
+}
+
 /** Supplies the phone behaviour that react-native-web lacks. */
 export function emulatePhoneBehaviour(): void {
+  cancelClickAfterSwipe();
   emulateBackButton();
   keepFocusOnSubmit();
   preventClippedViewScrolling();

@@ -43,7 +43,10 @@ function FavouriteList({
   return (
     <FlatList
       data={searchMeals(favourites, query)}
+      // A match reuses the row at its index in the full list, so a keystroke remounts no row.
+      keyExtractor={(_, index) => favourites[index].id}
       renderItem={renderRow}
+      strictMode
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={query === '' ? WINDOW_SIZE : SEARCH_WINDOW_SIZE}

@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import DinnerCard from '../../components/DinnerCard';
 import { createPicturedMeal } from '../../components/illustration/mealArtwork';
 import { useMenuSheet } from '../../components/sheet/useMenuSheet';
@@ -23,7 +23,6 @@ function FavouriteRow({
   const pickNight = useNightPicker();
   const planMeal = usePlanMeal();
   const { removeFavourite } = useFavouriteActions();
-  const [isSwiping, setIsSwiping] = useState(false);
   const { name, idea } = favourite;
 
   async function planFavourite(): Promise<void> {
@@ -59,16 +58,11 @@ function FavouriteRow({
   }
 
   return (
-    <SwipeToDelete
-      testID={`swipe ${name}`}
-      isSwiping={isSwiping}
-      onSwipingChange={setIsSwiping}
-      onDelete={() => removeFavourite(favourite)}
-    >
+    <SwipeToDelete itemName={name} onDelete={() => removeFavourite(favourite)}>
       <DinnerCard
         meal={createPicturedMeal({ name, idea })}
         detail={idea && formatIdeaSummary(idea)}
-        onPress={() => !isSwiping && planFavourite()}
+        onPress={planFavourite}
         menuButton={{
           label: `Options for ${name}`,
           onPress: openFavouriteMenu,

@@ -1,5 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -12,41 +17,44 @@ import { scheduleOnRN } from 'react-native-worklets';
 import Icon from '../../components/Icon';
 import Typography from '../../components/Typography';
 
-const ACTIVATION_DISTANCE = 10;
+export const SWIPE_ACTIVATION_DISTANCE = 10;
 const DELETE_DISTANCE = 110;
 /** A release adds the distance that its velocity covers in this time. */
 const PROJECTION_SECONDS = 0.05;
 const RELEASE_SPRING = { duration: 200, dampingRatio: 1 };
 
 interface SwipeToDeleteProps {
-  testID: string;
-  /** True from the start of a drag until the row is back at rest. The delete action is mounted only then. */
-  isSwiping: boolean;
-  onSwipingChange(isSwiping: boolean): void;
+  /** A change means that the list has reused the row for another item. */
+  itemName: string;
   onDelete(): Promise<void>;
   children: ReactNode;
 }
 
 /** Uses one pan gesture, because a Swipeable in each row makes the list slow to mount. */
 export default function SwipeToDelete({
-  testID,
-  isSwiping,
-  onSwipingChange,
+  itemName,
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactElement {
   const { width } = useSafeAreaFrame();
+  // True from the start of a drag until the row is back at rest. The delete action is mounted only then.
+  const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));
+
+  useLayoutEffect(() => {
+    offset.set(0);
+    setIsSwiping(false);
+  }, [itemName, offset]);
 
   function closeRow(): void {
     'worklet';
     offset.set(
       withSpring(0, RELEASE_SPRING, isFinished => {
         if (isFinished) {
-          scheduleOnRN(onSwipingChange, false);
+          scheduleOnRN(setIsSwiping, false);
         }
       }),
     );
@@ -59,9 +67,9 @@ export default function SwipeToDelete({
   }
 
   const panGesture = Gesture.Pan()
-    .withTestId(testID)
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(onSwipingChange, true))
+    .withTestId(`swipe ${itemName}`)
+    .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
     .onEnd(({ translationX, velocityX }, isReleased) => {
       const distance = -(translationX + velocityX * PROJECTION_SECONDS);
