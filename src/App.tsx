@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StatusBar, useColorScheme } from 'react-native';
@@ -11,6 +12,9 @@ import type { Services } from './services/types';
 import BackgroundTasks from './startup/BackgroundTasks';
 import DataProvider from './startup/DataProvider';
 import ThemeScope from './theme/ThemeScope';
+
+// The default scheduler is a timer, which lets a frame display outdated data after a write.
+notifyManager.setScheduler(callback => Promise.resolve().then(callback));
 
 function renderRecoveryScreen({
   resetErrorBoundary,

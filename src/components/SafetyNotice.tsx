@@ -1,13 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { SAFETY_NOTE } from '../domain/safetyNote';
 import Notice from './Notice';
 
-export default function SafetyNotice({
-  title,
-}: {
-  title: string;
-}): ReactElement {
+function SafetyNotice({ title }: { title: string }): ReactElement {
   return (
     <Notice
       tone="warning"
@@ -17,3 +13,5 @@ export default function SafetyNotice({
     />
   );
 }
+
+export default memo(SafetyNotice);

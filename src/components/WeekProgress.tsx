@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Night } from '../domain/planning/types';
 
@@ -10,10 +10,7 @@ interface WeekProgressProps {
 }
 
 /** One segment for each of `nights`, filled if it is planned. Display `formatPlannedCount` beside it. */
-export default function WeekProgress({
-  nights,
-  className,
-}: WeekProgressProps): ReactElement {
+function WeekProgress({ nights, className }: WeekProgressProps): ReactElement {
   return (
     <View aria-hidden className={clsx('flex-row gap-1', className)}>
       {nights.map((night, dayIndex) => (
@@ -28,3 +25,5 @@ export default function WeekProgress({
     </View>
   );
 }
+
+export default memo(WeekProgress);

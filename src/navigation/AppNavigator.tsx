@@ -20,6 +20,7 @@ import VoiceSetupScreen from '../screens/settings/VoiceSetupScreen';
 import TemplatesScreen from '../screens/templates/TemplatesScreen';
 import { useTheme } from '../theme/useTheme';
 import MainTabs from './MainTabs';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { StackRoutes } from './routes';
 import { useTonightLink } from './useTonightLink';
 
@@ -43,7 +44,10 @@ export default function AppNavigator(): ReactElement {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="Confirm" component={ConfirmScreen} />
         <Stack.Screen name="Ideas" component={IdeasScreen} />

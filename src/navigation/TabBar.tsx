@@ -37,8 +37,13 @@ export default function TabBar({
   }));
 
   const openTab = useCallback(
-    (routeName: string) => {
+    (routeName: string, routeKey: string) => {
       showToast(null);
+      navigation.emit({
+        type: 'tabPress',
+        target: routeKey,
+        canPreventDefault: true,
+      });
       navigation.navigate(routeName);
     },
     [navigation, showToast],
@@ -62,6 +67,7 @@ export default function TabBar({
             <TabButton
               key={route.key}
               routeName={route.name}
+              routeKey={route.key}
               isSelected={index === state.index}
               width={tabWidth}
               onSelect={openTab}

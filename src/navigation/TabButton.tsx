@@ -19,13 +19,15 @@ const ROUTE_ICONS: Record<string, LucideIcon> = {
 
 interface TabButtonProps {
   routeName: string;
+  routeKey: string;
   isSelected: boolean;
   width: number;
-  onSelect(routeName: string): void;
+  onSelect(routeName: string, routeKey: string): void;
 }
 
 function TabButton({
   routeName,
+  routeKey,
   isSelected,
   width,
   onSelect,
@@ -38,7 +40,7 @@ function TabButton({
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={routeName}
-      onPress={() => onSelect(routeName)}
+      onPress={() => onSelect(routeName, routeKey)}
       className="items-center justify-center gap-0.5"
       style={{ width }}
     >

@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FoodRow } from '../domain/confirmation/types';
 import type { CustomStyle, Idea } from '../domain/ideas/types';
 import type { LocalDate } from '../domain/planning/types';
 
@@ -20,7 +21,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Confirm: undefined;
-  Ideas: undefined;
+  Ideas: { rows: FoodRow[] };
   /** `shouldShowSteps` opens the screen scrolled to the steps. */
   IdeaDetail: { idea: Idea; shouldShowSteps?: boolean };
   NightEditor: { date: LocalDate };

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import IconButton from '../IconButton';
 
-export default function BackButton(): ReactElement {
+function BackButton(): ReactElement {
   const navigation = useNavigation();
   // The screen stays tappable during its exit transition.
   return (
@@ -14,3 +14,5 @@ export default function BackButton(): ReactElement {
     />
   );
 }
+
+export default memo(BackButton);

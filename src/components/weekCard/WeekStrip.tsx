@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import MealThumbnail from '../illustration/MealThumbnail';
 import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
@@ -6,11 +6,7 @@ import Typography from '../Typography';
 import type { WeekCardNight } from './WeekCardRow';
 
 /** A week as seven thumbnails, followed by its meal names. */
-export default function WeekStrip({
-  nights,
-}: {
-  nights: WeekCardNight[];
-}): ReactElement {
+function WeekStrip({ nights }: { nights: WeekCardNight[] }): ReactElement {
   const size = useIsNarrowScreen() ? 33 : 41;
   const mealNames = nights.flatMap(night => night.mealName ?? []);
 
@@ -41,3 +37,5 @@ export default function WeekStrip({
     </View>
   );
 }
+
+export default memo(WeekStrip);

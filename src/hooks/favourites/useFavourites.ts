@@ -4,13 +4,10 @@ import { listFavourites } from '../../database/favouriteRepository';
 import type { FavouriteWithIdea } from '../../domain/planning/types';
 import { QUERY_SCOPES } from '../database/queryScopes';
 
-export function useFavourites({ isEnabled = true } = {}): UseQueryResult<
-  FavouriteWithIdea[]
-> {
+export function useFavourites(): UseQueryResult<FavouriteWithIdea[]> {
   const database = useDatabase();
   return useQuery({
     queryKey: [QUERY_SCOPES.favourites],
     queryFn: () => database.runExclusive(listFavourites),
-    enabled: isEnabled,
   });
 }

@@ -4,13 +4,10 @@ import { useDatabase } from '../../database/DatabaseContext';
 import type { CustomStyle } from '../../domain/ideas/types';
 import { QUERY_SCOPES } from '../database/queryScopes';
 
-export function useCustomStyles({ isEnabled = true } = {}): UseQueryResult<
-  CustomStyle[]
-> {
+export function useCustomStyles(): UseQueryResult<CustomStyle[]> {
   const database = useDatabase();
   return useQuery({
     queryKey: [QUERY_SCOPES.customStyles],
     queryFn: () => database.runExclusive(listCustomStyles),
-    enabled: isEnabled,
   });
 }

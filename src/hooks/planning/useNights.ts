@@ -58,7 +58,6 @@ export function useNights(
 export function useNightsInContext(
   firstDate: LocalDate,
   dayCount: number,
-  { isEnabled = true } = {},
 ): UseQueryResult<NightInContext[]> {
   const database = useDatabase();
   return useQuery({
@@ -68,7 +67,6 @@ export function useNightsInContext(
         getNightsInContext(connection, firstDate, dayCount),
       ),
     gcTime: 0,
-    enabled: isEnabled,
     placeholderData: keepPreviousData,
   });
 }

@@ -1,7 +1,12 @@
 import clsx from 'clsx';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ComponentRef, type ReactElement, useRef } from 'react';
+import {
+  type ComponentRef,
+  type ReactElement,
+  useCallback,
+  useRef,
+} from 'react';
 import { Keyboard, type ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import Button from '../../components/Button';
@@ -16,6 +21,7 @@ import { getMissingFoodHint } from '../../domain/confirmation/missingFoodHint';
 import { updateRecentItems } from '../../domain/confirmation/quickItems';
 import { getConfirmedItems } from '../../domain/confirmation/rows';
 import type { FoodEntry } from '../../domain/foods/foodEntry';
+import { useScreenPreload } from '../../hooks/preloading/useScreenPreload';
 import type { StackRouteProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import FoodRowList from './FoodRowList';
@@ -34,7 +40,8 @@ export default function ConfirmScreen({
     scanSession,
     session => session.detectionOutcome,
   );
-  const hasRows = useStore(scanSession, ({ rows }) => rows.length > 0);
+  const rowCount = useStore(scanSession, ({ rows }) => rows.length);
+  const hasRows = rowCount > 0;
   const missingFoodHint = useStore(scanSession, ({ rows }) =>
     getMissingFoodHint(rows),
   );
@@ -45,6 +52,17 @@ export default function ConfirmScreen({
   const isNarrowScreen = useIsNarrowScreen();
   const showToast = useToast();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  // Repeats when a row is added or deleted. An edit renders only its row.
+  useScreenPreload(
+    useCallback(
+      () =>
+        rowCount > 0 && missingFoodHint === null
+          ? [{ name: 'Ideas', params: { rows: scanSession.getState().rows } }]
+          : [],
+      [missingFoodHint, rowCount, scanSession],
+    ),
+  );
 
   function showSuggestions(newText: string): void {
     changeText(newText);
@@ -63,13 +81,13 @@ export default function ConfirmScreen({
     if (errorMessage === undefined && !submitText()) {
       return;
     }
-    const items = getConfirmedItems(scanSession.getState().rows);
+    const { rows } = scanSession.getState();
     settings.setState(({ recentItems }) => ({
-      recentItems: updateRecentItems(recentItems, items),
+      recentItems: updateRecentItems(recentItems, getConfirmedItems(rows)),
     }));
     showToast(null);
     Keyboard.dismiss();
-    navigation.navigate('Ideas');
+    navigation.navigate('Ideas', { rows });
   }
 
   return (

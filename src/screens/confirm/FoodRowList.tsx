@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, {
   FadeIn,
-  FadeOut,
   LayoutAnimationConfig,
   LinearTransition,
 } from 'react-native-reanimated';
@@ -17,7 +16,6 @@ import { useRowActions } from './useRowActions';
 
 const ROW_ANIMATIONS = {
   entering: FadeIn.duration(180),
-  exiting: FadeOut.duration(120),
   layout: LinearTransition.duration(180),
 };
 
@@ -49,7 +47,7 @@ function FoodRowList(): ReactElement {
     );
   }
   return (
-    <LayoutAnimationConfig skipEntering skipExiting>
+    <LayoutAnimationConfig skipEntering>
       <View className="gap-3">
         {rowIds.map(rowId => (
           <Animated.View key={rowId} {...ROW_ANIMATIONS}>

@@ -1,22 +1,25 @@
 import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
+import OffscreenContent from '../../components/OffscreenContent';
 import { listQuickItems } from '../../domain/confirmation/quickItems';
+import type { ConfirmedItem } from '../../domain/foods/types';
 import { useSetting } from '../../hooks/useSetting';
 import QuickItemChip from './QuickItemChip';
 
-/** Fills the widest phone. The other chips follow in a background render. */
+/** Fills the widest phone. */
 const INITIAL_COLUMN_COUNT = 5;
+
+function renderChip(item: ConfirmedItem): ReactElement {
+  return <QuickItemChip key={`${item.foodKey} ${item.state}`} item={item} />;
+}
 
 /** Recent and common foods in `lineCount` scrolling lines, filled column by column. */
 function QuickItemChips({ lineCount }: { lineCount: number }): ReactElement {
-  const columnCount = useDeferredValue(Infinity, INITIAL_COLUMN_COUNT);
   // `recentItems` changes as Ideas opens, which must not wait for these chips.
   const recentItems = useDeferredValue(useSetting('recentItems'));
   const items = useMemo(() => listQuickItems(recentItems), [recentItems]);
   const lines = Array.from({ length: lineCount }, (_, lineIndex) =>
-    items
-      .filter((_item, index) => index % lineCount === lineIndex)
-      .slice(0, columnCount),
+    items.filter((_item, index) => index % lineCount === lineIndex),
   );
 
   return (
@@ -29,12 +32,10 @@ function QuickItemChips({ lineCount }: { lineCount: number }): ReactElement {
       <View className="gap-2 px-gutter">
         {lines.map((lineItems, lineIndex) => (
           <View key={lineIndex} className="flex-row gap-2">
-            {lineItems.map(item => (
-              <QuickItemChip
-                key={`${item.foodKey} ${item.state}`}
-                item={item}
-              />
-            ))}
+            {lineItems.slice(0, INITIAL_COLUMN_COUNT).map(renderChip)}
+            <OffscreenContent>
+              {lineItems.slice(INITIAL_COLUMN_COUNT).map(renderChip)}
+            </OffscreenContent>
           </View>
         ))}
       </View>

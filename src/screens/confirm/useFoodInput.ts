@@ -38,9 +38,12 @@ export function useFoodInput(): FoodInput {
     [text],
   );
 
-  // The first search builds the indexes, so it runs during the screen's transition and not on a keystroke.
+  // The first search builds the indexes, so it runs before the first keystroke.
   useEffect(() => {
-    const timer = setTimeout(() => suggestFoods('a', 1), INDEX_BUILD_DELAY_MS);
+    const timer = setTimeout(() => {
+      parseTypedText('e');
+      suggestFoods('e', 1);
+    }, INDEX_BUILD_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 

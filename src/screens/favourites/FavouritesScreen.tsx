@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import pluralize from 'pluralize';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
+import BackgroundMount from '../../components/BackgroundMount';
 import Button from '../../components/Button';
 import FavouriteSearchField from '../../components/FavouriteSearchField';
 import IconButton from '../../components/IconButton';
@@ -44,11 +45,13 @@ export default function FavouritesScreen({
         <View className="px-gutter pb-2 pt-1">
           <FavouriteSearchField query={query} onChange={setQuery} />
         </View>
-        <FavouriteList
-          favourites={favourites}
-          query={deferredQuery}
-          onChangeQuery={setQuery}
-        />
+        <BackgroundMount>
+          <FavouriteList
+            favourites={favourites}
+            query={deferredQuery}
+            onChangeQuery={setQuery}
+          />
+        </BackgroundMount>
       </TabScreenLayout>
     );
   }

@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import BackgroundMount from '../../components/BackgroundMount';
 import Button from '../../components/Button';
+import ScrollContent from '../../components/layout/ScrollContent';
 import { useContentStyle } from '../../components/layout/useContentStyle';
 import QueryBoundary from '../../components/QueryBoundary';
 import Spinner from '../../components/Spinner';
 import StatusPanel from '../../components/StatusPanel';
 import Typography from '../../components/Typography';
 import type { LocalDate, NightWithIdeas } from '../../domain/planning/types';
+import { useHasOpened } from '../../hooks/preloading/useHasOpened';
 import PastWeekCard from './PastWeekCard';
 
 interface PastWeekListProps {
@@ -22,6 +25,7 @@ export default function PastWeekList({
 }: PastWeekListProps): ReactElement {
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
+  const hasOpened = useHasOpened();
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -29,24 +33,33 @@ export default function PastWeekList({
     }
   }
 
-  const emptyPanel = (
-    <QueryBoundary query={query} subject="your history">
-      {() => (
-        <StatusPanel
-          emojiName="spiral-calendar"
-          title="No past weeks yet"
-          message="Each week you plan is kept here once it’s over, ready to use again."
-        >
-          <Button
-            label="Plan this week"
-            onPress={() =>
-              navigation.navigate('Tabs', { screen: 'Week' }, { pop: true })
-            }
-          />
-        </StatusPanel>
-      )}
-    </QueryBoundary>
-  );
+  if (!query.data?.length) {
+    return (
+      <ScrollContent>
+        <QueryBoundary query={query} subject="your history">
+          {() => (
+            <StatusPanel
+              emojiName="spiral-calendar"
+              title="No past weeks yet"
+              message="Each week you plan is kept here once it’s over, ready to use again."
+            >
+              <Button
+                label="Plan this week"
+                onPress={() =>
+                  navigation.navigate(
+                    'Tabs',
+                    { screen: 'Week', params: { date: currentWeekStartDate } },
+                    { pop: true },
+                  )
+                }
+              />
+            </StatusPanel>
+          )}
+        </QueryBoundary>
+      </ScrollContent>
+    );
+  }
+
   const footer = (
     <QueryBoundary query={query} subject="earlier weeks">
       {() => (
@@ -64,24 +77,25 @@ export default function PastWeekList({
   );
 
   return (
-    <FlatList
-      data={query.data}
-      keyExtractor={([firstNight]) => firstNight.date}
-      renderItem={({ item }) => (
-        <View className="pb-3">
-          <PastWeekCard
-            nights={item}
-            currentWeekStartDate={currentWeekStartDate}
-          />
-        </View>
-      )}
-      initialNumToRender={3}
-      maxToRenderPerBatch={3}
-      windowSize={9}
-      contentContainerStyle={contentStyle}
-      ListEmptyComponent={emptyPanel}
-      ListFooterComponent={query.data?.length ? footer : undefined}
-      onEndReached={loadNextPage}
-    />
+    <BackgroundMount>
+      <FlatList
+        data={query.data}
+        keyExtractor={([firstNight]) => firstNight.date}
+        renderItem={({ item }) => (
+          <View className="pb-3">
+            <PastWeekCard
+              nights={item}
+              currentWeekStartDate={currentWeekStartDate}
+            />
+          </View>
+        )}
+        initialNumToRender={3}
+        maxToRenderPerBatch={1}
+        windowSize={hasOpened ? 5 : 1}
+        contentContainerStyle={contentStyle}
+        ListFooterComponent={footer}
+        onEndReached={loadNextPage}
+      />
+    </BackgroundMount>
   );
 }

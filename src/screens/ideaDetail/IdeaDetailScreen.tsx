@@ -14,6 +14,7 @@ import {
 } from '../../components/illustration/mealArtwork';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import { useScreenInsets } from '../../components/layout/useScreenInsets';
+import { useDeferredWhilePreloaded } from '../../hooks/preloading/useDeferredWhilePreloaded';
 import type { StackRouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme/useTheme';
@@ -26,7 +27,8 @@ const HEADER_HEIGHT = 56;
 export default function IdeaDetailScreen({
   route,
 }: StackRouteProps<'IdeaDetail'>): ReactElement {
-  const { idea, shouldShowSteps } = route.params;
+  const idea = useDeferredWhilePreloaded(route.params.idea);
+  const { shouldShowSteps } = route.params;
   const { device } = useServices();
   const { colors } = useTheme();
   const { top } = useScreenInsets();

@@ -2,13 +2,14 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flame from 'lucide-react-native/icons/flame';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Users from 'lucide-react-native/icons/users';
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import FoodIcon from '../../components/illustration/FoodIcon';
 import ListGroup from '../../components/ListGroup';
 import ListItem from '../../components/ListItem';
+import OffscreenContent from '../../components/OffscreenContent';
 import SafetyNotice from '../../components/SafetyNotice';
 import Typography from '../../components/Typography';
 import { getItemFood } from '../../domain/foods/items';
@@ -35,6 +36,7 @@ const OMISSION_EXPLANATIONS: Record<OmissionReason, string> = {
 
 interface RecipeContentProps {
   idea: Idea;
+  /** Set if the screen opens at the steps. */
   onStepsLayout?(event: LayoutChangeEvent): void;
 }
 
@@ -42,8 +44,31 @@ function RecipeContent({
   idea,
   onStepsLayout,
 }: RecipeContentProps): ReactElement {
-  // Unless the screen opens at the steps, they start below the fold and follow in a background render.
-  const hasSteps = useDeferredValue(true, onStepsLayout !== undefined);
+  const stepsAndNotes = (
+    <>
+      <View onLayout={onStepsLayout}>
+        <RecipeSection title="Steps" hint="Tap one to tick it off">
+          <StepList idea={idea} />
+        </RecipeSection>
+      </View>
+
+      {idea.omittedItems.length > 0 && (
+        <RecipeSection title="Left out">
+          <ListGroup>
+            {idea.omittedItems.map(({ label, reason }, index) => (
+              <ListItem
+                key={index}
+                title={capitalizeText(label)}
+                detail={OMISSION_EXPLANATIONS[reason]}
+              />
+            ))}
+          </ListGroup>
+        </RecipeSection>
+      )}
+
+      <SafetyNotice title={THAWING_NOTE} />
+    </>
+  );
 
   return (
     <View className="gap-5 px-gutter pb-6 pt-4">
@@ -102,30 +127,10 @@ function RecipeContent({
         </View>
       </RecipeSection>
 
-      {hasSteps && (
-        <>
-          <View onLayout={onStepsLayout}>
-            <RecipeSection title="Steps" hint="Tap one to tick it off">
-              <StepList idea={idea} />
-            </RecipeSection>
-          </View>
-
-          {idea.omittedItems.length > 0 && (
-            <RecipeSection title="Left out">
-              <ListGroup>
-                {idea.omittedItems.map(({ label, reason }, index) => (
-                  <ListItem
-                    key={index}
-                    title={capitalizeText(label)}
-                    detail={OMISSION_EXPLANATIONS[reason]}
-                  />
-                ))}
-              </ListGroup>
-            </RecipeSection>
-          )}
-
-          <SafetyNotice title={THAWING_NOTE} />
-        </>
+      {onStepsLayout ? (
+        stepsAndNotes
+      ) : (
+        <OffscreenContent>{stepsAndNotes}</OffscreenContent>
       )}
     </View>
   );

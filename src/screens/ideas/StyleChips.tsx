@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ComponentRef, type ReactElement, useRef } from 'react';
+import {
+  type ComponentRef,
+  type ReactElement,
+  useCallback,
+  useRef,
+} from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import Chip from '../../components/Chip';
-import { STYLE_LABELS } from '../../domain/ideas/labels';
 import {
   BUILT_IN_STYLES,
   type CustomStyle,
@@ -12,6 +16,7 @@ import {
 } from '../../domain/ideas/types';
 import { useIsPro } from '../../hooks/billing/useIsPro';
 import { useProGate } from '../../hooks/billing/useProGate';
+import StyleChip from './StyleChip';
 
 /** The distance from the screen's edge at which the remembered style's chip starts. */
 const SELECTED_CHIP_OFFSET = 120;
@@ -19,25 +24,25 @@ const SELECTED_CHIP_OFFSET = 120;
 interface StyleChipsProps {
   selectedStyle: IdeaFilters['style'];
   customStyles: CustomStyle[];
-  onSelect(style: IdeaFilters['style']): void;
+  onChange(changes: Pick<IdeaFilters, 'style'>): void;
 }
 
 export default function StyleChips({
   selectedStyle,
   customStyles,
-  onSelect,
+  onChange,
 }: StyleChipsProps): ReactElement {
   const navigation = useNavigation();
   const isPro = useIsPro();
   const requirePro = useProGate();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
-  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
+  const scrollToChip = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
     scrollRef.current?.scrollTo({
       x: Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_OFFSET),
       animated: false,
     });
-  }
+  }, []);
 
   return (
     <ScrollView
@@ -48,24 +53,15 @@ export default function StyleChips({
     >
       <View className="flex-row gap-1.5 px-gutter">
         <View role="radiogroup" aria-label="Style" className="flex-row gap-1.5">
-          {[...BUILT_IN_STYLES, ...customStyles].map(style => {
-            const label =
-              typeof style === 'string' ? STYLE_LABELS[style] : style.name;
-            const isSelected = style === selectedStyle;
-            return (
-              <View
-                key={label}
-                onLayout={event => isSelected && scrollToChip(event)}
-              >
-                <Chip
-                  role="radio"
-                  label={label}
-                  isSelected={isSelected}
-                  onPress={() => onSelect(style)}
-                />
-              </View>
-            );
-          })}
+          {[...BUILT_IN_STYLES, ...customStyles].map(style => (
+            <StyleChip
+              key={typeof style === 'string' ? style : style.id}
+              ideaStyle={style}
+              isSelected={style === selectedStyle}
+              onChange={onChange}
+              onSelectedLayout={scrollToChip}
+            />
+          ))}
         </View>
         <Chip
           label="Your styles"

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import {
   BUILT_IN_STYLES,
   findBuiltInStyle,
@@ -14,16 +14,17 @@ interface IdeaFiltersState {
   filters: IdeaFilters;
   /** Empty without Pro, so a remembered custom style falls back to a built-in one. */
   customStyles: CustomStyle[];
-  setFilters(filters: IdeaFilters): void;
+  updateFilters(changes: Partial<IdeaFilters>): void;
 }
 
 /** Returns the remembered filters. With `vegetarianDefault`, each visit starts as vegetarian. */
 export function useIdeaFilters(): IdeaFiltersState {
   const { settings } = useStores();
   const lastFilters = useSetting('lastFilters');
-  const [vegetarian, setVegetarian] = useState(
-    useSetting('vegetarianDefault') || lastFilters.vegetarian,
-  );
+  const vegetarianDefault = useSetting('vegetarianDefault');
+  const [chosenVegetarian, setChosenVegetarian] = useState<boolean>();
+  const vegetarian =
+    chosenVegetarian ?? (vegetarianDefault || lastFilters.vegetarian);
   const { data: storedStyles = [] } = useCustomStyles();
   const customStyles = useIsPro() ? storedStyles : [];
 
@@ -37,14 +38,21 @@ export function useIdeaFilters(): IdeaFiltersState {
     [style, maxMinutes, vegetarian],
   );
 
-  function setFilters(newFilters: IdeaFilters): void {
-    const styleKey =
-      typeof newFilters.style === 'string'
-        ? newFilters.style
-        : newFilters.style.id;
-    setVegetarian(newFilters.vegetarian);
-    settings.setState({ lastFilters: { ...newFilters, style: styleKey } });
-  }
+  const updateFilters = useCallback(
+    ({ style: newStyle, ...changes }: Partial<IdeaFilters>) => {
+      const styleKey = typeof newStyle === 'object' ? newStyle.id : newStyle;
+      setChosenVegetarian(changes.vegetarian ?? vegetarian);
+      settings.setState(state => ({
+        lastFilters: {
+          ...state.lastFilters,
+          vegetarian,
+          ...changes,
+          style: styleKey ?? state.lastFilters.style,
+        },
+      }));
+    },
+    [settings, vegetarian],
+  );
 
-  return { filters, customStyles, setFilters };
+  return { filters, customStyles, updateFilters };
 }

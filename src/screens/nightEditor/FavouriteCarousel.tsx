@@ -1,35 +1,48 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/Button';
-import type { PressHandler } from '../../components/PressTarget';
+import OffscreenContent from '../../components/OffscreenContent';
 import Typography from '../../components/Typography';
 import type { FavouriteWithIdea, Meal } from '../../domain/planning/types';
 import FavouriteCard from './FavouriteCard';
+import { useFavouritePicker } from './useFavouritePicker';
 
 const MAX_CARD_COUNT = 8;
-/** Fills the widest phone. The other cards follow in a background render. */
+/** Fills the widest phone. */
 const INITIAL_CARD_COUNT = 3;
 
 interface FavouriteCarouselProps {
   favourites: FavouriteWithIdea[];
   onSelect(meal: Meal): void;
-  onSeeAll: PressHandler;
 }
 
 /** The newest favourites as a row of cards. */
-export default function FavouriteCarousel({
+function FavouriteCarousel({
   favourites,
   onSelect,
-  onSeeAll,
 }: FavouriteCarouselProps): ReactElement {
-  const cardCount = useDeferredValue(MAX_CARD_COUNT, INITIAL_CARD_COUNT);
+  const pickFavourite = useFavouritePicker(favourites);
+  const cards = favourites
+    .slice(0, MAX_CARD_COUNT)
+    .map(favourite => (
+      <FavouriteCard
+        key={favourite.id}
+        favourite={favourite}
+        onSelect={onSelect}
+      />
+    ));
+
   return (
     <View className="-my-2">
       <View className="flex-row items-center justify-between gap-3">
         <Typography role="heading" variant="label" className="shrink">
           Pick from favourites
         </Typography>
-        <Button label="See all" variant="text" onPress={onSeeAll} />
+        <Button
+          label="See all"
+          variant="text"
+          onPress={() => pickFavourite('Pick a meal', onSelect)}
+        />
       </View>
       <ScrollView
         horizontal
@@ -38,15 +51,12 @@ export default function FavouriteCarousel({
         className="-mx-gutter"
       >
         <View className="flex-row gap-2.5 px-gutter pb-3">
-          {favourites.slice(0, cardCount).map(favourite => (
-            <FavouriteCard
-              key={favourite.id}
-              favourite={favourite}
-              onSelect={onSelect}
-            />
-          ))}
+          {cards.slice(0, INITIAL_CARD_COUNT)}
+          <OffscreenContent>{cards.slice(INITIAL_CARD_COUNT)}</OffscreenContent>
         </View>
       </ScrollView>
     </View>
   );
 }
+
+export default memo(FavouriteCarousel);

@@ -3,7 +3,6 @@ import { type ReactElement, useCallback } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import IconButton from '../../components/IconButton';
-import { useSheet } from '../../components/sheet/SheetContext';
 import {
   getLinkedIdea,
   type NightFormValues,
@@ -12,9 +11,9 @@ import { mealNameSchema } from '../../domain/planning/nightSchema';
 import type { Meal } from '../../domain/planning/types';
 import { useFavourites } from '../../hooks/favourites/useFavourites';
 import FavouriteCarousel from './FavouriteCarousel';
-import FavouritePicker from './FavouritePicker';
 import FavouriteToggle from './FavouriteToggle';
 import MealNameField from './MealNameField';
+import { useFavouritePicker } from './useFavouritePicker';
 
 /** The fields that exist only while the status is `meal`. */
 export default function MealFields({
@@ -28,7 +27,7 @@ export default function MealFields({
   const linkedMeal = useController({ control, name: 'linkedMeal' }).field;
   const linkedBackup = useController({ control, name: 'linkedBackup' }).field;
   const { data: favourites = [] } = useFavourites();
-  const openSheet = useSheet();
+  const pickFavourite = useFavouritePicker(favourites);
   const validName = mealNameSchema.safeParse(mealName.field.value).data;
 
   const setLinkedMeal = linkedMeal.onChange;
@@ -48,24 +47,11 @@ export default function MealFields({
     backupName.field.onChange(meal.name);
   }
 
-  async function pickFavourite(
-    title: string,
-    onSelect: (meal: Meal) => void,
-  ): Promise<void> {
-    const meal = await openSheet<Meal>({
-      title,
-      renderContent: close => (
-        <FavouritePicker favourites={favourites} onSelect={close} />
-      ),
-    });
-    if (meal) {
-      onSelect(meal);
-    }
-  }
-
   return (
     <>
       <MealNameField
+        // `autoFocus` applies only on mount, and a preloaded field must not open the keyboard.
+        key={String(shouldAutoFocus)}
         label="Meal"
         placeholder="What’s for dinner?"
         autoFocus={shouldAutoFocus}
@@ -86,11 +72,7 @@ export default function MealFields({
         }
       />
       {favourites.length > 0 && (
-        <FavouriteCarousel
-          favourites={favourites}
-          onSelect={selectMeal}
-          onSeeAll={() => pickFavourite('Pick a meal', selectMeal)}
-        />
+        <FavouriteCarousel favourites={favourites} onSelect={selectMeal} />
       )}
       <MealNameField
         label="Backup"

@@ -30,9 +30,10 @@ export default function MealSuggestions({
   return (
     <View role="group" aria-label="Suggestions" className="pt-2">
       <ListGroup>
-        {meals.map(({ name, idea }) => (
+        {meals.map(({ name, idea }, rank) => (
+          // Keyed by rank, so that a keystroke updates the rows instead of remounting them.
           <ListItem
-            key={name}
+            key={rank}
             title={name}
             detail={idea ? formatIdeaSummary(idea) : undefined}
             leading={

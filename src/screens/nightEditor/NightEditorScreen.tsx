@@ -5,6 +5,8 @@ import QueryBoundary from '../../components/QueryBoundary';
 import { useToast } from '../../components/toast/ToastContext';
 import { formatLongDate } from '../../domain/planning/localDate';
 import { useNights } from '../../hooks/planning/useNights';
+import { useDeferredWhilePreloaded } from '../../hooks/preloading/useDeferredWhilePreloaded';
+import { useIsPreloaded } from '../../hooks/preloading/useIsPreloaded';
 import type { StackRouteProps } from '../../navigation/routes';
 import NightForm from './NightForm';
 
@@ -13,14 +15,20 @@ export default function NightEditorScreen({
 }: StackRouteProps<'NightEditor'>): ReactElement {
   const { date } = route.params;
   const nightsQuery = useNights(date, 1);
+  const night = useDeferredWhilePreloaded(nightsQuery.data?.[0]);
   const showToast = useToast();
+  const isOpen = !useIsPreloaded();
 
   // A toast from the previous screen would appear to describe this night.
-  useEffect(() => showToast(null), [showToast]);
+  useEffect(() => {
+    if (isOpen) {
+      showToast(null);
+    }
+  }, [isOpen, showToast]);
 
   // The form stays mounted if a later reload fails, so typed text is kept.
-  if (nightsQuery.data) {
-    return <NightForm key={date} night={nightsQuery.data[0]} />;
+  if (night) {
+    return <NightForm night={night} isOpen={isOpen} />;
   }
   return (
     <StackScreenLayout title={formatLongDate(date)}>

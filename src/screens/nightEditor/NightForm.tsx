@@ -1,5 +1,11 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { type ComponentRef, type ReactElement, useRef } from 'react';
+import {
+  type ComponentRef,
+  memo,
+  type ReactElement,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import {
   type FieldErrors,
   FormProvider,
@@ -30,18 +36,24 @@ import NotesField from './NotesField';
 import StatusCard from './StatusCard';
 import StatusPicker from './StatusPicker';
 
-export default function NightForm({
-  night,
-}: {
+interface NightFormProps {
   night: NightWithIdeas;
-}): ReactElement {
+  /** False while the screen is only preloaded. */
+  isOpen: boolean;
+}
+
+function NightForm({ night, isOpen }: NightFormProps): ReactElement {
   const form = useForm<NightFormValues>({
-    // Undo, or an idea opened from this form, can change `night` while the form is mounted.
-    values: createFormValues(night),
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: createFormValues(night),
     resolver: standardSchemaResolver(nightFormSchema),
     mode: 'onChange',
   });
+  const { reset } = form;
+  // Opening a preloaded form, Undo, or an idea opened from the form can change `night`.
+  // The `values` option would apply the change a frame late.
+  useLayoutEffect(() => {
+    reset(createFormValues(night), { keepDirtyValues: true });
+  }, [night, reset]);
   const status = useWatch({ control: form.control, name: 'status' });
   const goBack = useDiscardGuard(form.formState.isDirty);
   const today = useToday();
@@ -119,7 +131,7 @@ export default function NightForm({
           <View className="gap-4">
             <StatusPicker />
             {status === 'meal' ? (
-              <MealFields shouldAutoFocus={night.status !== 'meal'} />
+              <MealFields shouldAutoFocus={isOpen && night.status !== 'meal'} />
             ) : (
               <StatusCard status={status} />
             )}
@@ -135,3 +147,5 @@ export default function NightForm({
     </StackScreenLayout>
   );
 }
+
+export default memo(NightForm);

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { EmojiName } from '../../components/illustration/emoji';
 import EmojiIcon from '../../components/illustration/EmojiIcon';
@@ -22,7 +22,7 @@ const FOOD_PLACEMENTS: {
 const PICTURE_ASPECT_RATIO = 4 / 3;
 
 /** How to lay out a photo. The picture scales to the height that the text leaves free. */
-export default function CameraIntro(): ReactElement {
+function CameraIntro(): ReactElement {
   const [width, setWidth] = useState(0);
 
   return (
@@ -66,3 +66,5 @@ export default function CameraIntro(): ReactElement {
     </View>
   );
 }
+
+export default memo(CameraIntro);

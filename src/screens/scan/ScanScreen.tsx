@@ -1,10 +1,11 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import ScrollContent from '../../components/layout/ScrollContent';
 import TabScreenLayout from '../../components/layout/TabScreenLayout';
+import { useScreenPreload } from '../../hooks/preloading/useScreenPreload';
 import type { TabRouteProps } from '../../navigation/routes';
 import type { ViewfinderHandle } from '../../services/camera';
 import { useServices } from '../../services/ServicesContext';
@@ -44,6 +45,7 @@ export default function ScanScreen({
   );
   const isAnalysing = photoUri !== null;
 
+  useScreenPreload(useCallback(() => [{ name: 'Confirm' }], []));
   useEffect(
     () =>
       navigation.addListener('blur', () => {

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import ScrollContent from '../../components/layout/ScrollContent';
 import TabScreenLayout from '../../components/layout/TabScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
 import { formatLongDate } from '../../domain/planning/localDate';
 import { useNightsInContext } from '../../hooks/planning/useNights';
+import { useScreenPreload } from '../../hooks/preloading/useScreenPreload';
 import { useToday } from '../../hooks/useToday';
 import TomorrowCard from './TomorrowCard';
 import TonightPlan from './TonightPlan';
@@ -13,6 +14,14 @@ export default function TonightScreen(): ReactElement {
   const today = useToday();
   const nightsQuery = useNightsInContext(today, 2);
   const { isSuccess, data: nights } = nightsQuery;
+
+  useScreenPreload(
+    useCallback(
+      () =>
+        isSuccess ? [{ name: 'NightEditor', params: { date: today } }] : [],
+      [isSuccess, today],
+    ),
+  );
 
   return (
     <TabScreenLayout subtitle={formatLongDate(today)} title="Tonight">

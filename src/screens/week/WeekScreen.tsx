@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
@@ -9,7 +9,6 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import TabScreenLayout from '../../components/layout/TabScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
 import { clampToToday, shiftDate } from '../../domain/planning/localDate';
-import type { LocalDate } from '../../domain/planning/types';
 import {
   DAYS_PER_WEEK,
   findWeekStartDate,
@@ -17,39 +16,47 @@ import {
   formatWeekSpan,
 } from '../../domain/planning/weeks';
 import { useNightsInContext } from '../../hooks/planning/useNights';
+import { useIsPro } from '../../hooks/billing/useIsPro';
 import { useProGate } from '../../hooks/billing/useProGate';
+import { useScreenPreload } from '../../hooks/preloading/useScreenPreload';
 import { useSetting } from '../../hooks/useSetting';
 import { useToday } from '../../hooks/useToday';
 import { useWeekPicker } from '../../hooks/planning/useWeekPicker';
 import type { TabRouteProps } from '../../navigation/routes';
-import NightList from './NightList';
+import { useRequestedDate } from './useRequestedDate';
 import { useScrollToToday } from './useScrollToToday';
 import { useWeekMenu } from './useWeekMenu';
 import WeekPager from './WeekPager';
+import WeekPages from './WeekPages';
 
 export default function WeekScreen({
   navigation,
-  route,
 }: TabRouteProps<'Week'>): ReactElement {
   const today = useToday();
   const weekStart = useSetting('weekStart');
-  const selectedDate = clampToToday(route.params?.date, today);
+  const [requestedDate, showWeek] = useRequestedDate();
+  const selectedDate = clampToToday(requestedDate, today);
   const weekStartDate = findWeekStartDate(selectedDate, weekStart);
   const currentWeekStartDate = findWeekStartDate(today, weekStart);
   const isCurrentWeek = weekStartDate === currentWeekStartDate;
 
   const nightsQuery = useNightsInContext(weekStartDate, DAYS_PER_WEEK);
-  // Preloads the following week, so that paging takes one render.
-  useNightsInContext(shiftDate(weekStartDate, DAYS_PER_WEEK), DAYS_PER_WEEK);
   const openWeekMenu = useWeekMenu(weekStartDate);
   const pickWeek = useWeekPicker();
+  const isPro = useIsPro();
   const requirePro = useProGate();
-  const { scrollViewRef, measureViewport, measureTodayRow } =
+  const { scrollViewRef, measureViewport, measureList, measureTodayRow } =
     useScrollToToday(today);
 
-  function showWeek(date: LocalDate): void {
-    navigation.setParams({ date });
-  }
+  useScreenPreload(
+    useCallback(() => {
+      const editorRoute = {
+        name: 'NightEditor',
+        params: { date: today },
+      } as const;
+      return isPro ? [editorRoute, { name: 'History' }] : [editorRoute];
+    }, [isPro, today]),
+  );
 
   function showPreviousWeek(): void {
     if (isCurrentWeek) {
@@ -106,11 +113,13 @@ export default function WeekScreen({
                     onPress={() => showWeek(today)}
                   />
                 )}
-                <NightList
-                  nights={nights}
-                  today={today}
-                  onTodayLayout={measureTodayRow}
-                />
+                <View onLayout={measureList}>
+                  <WeekPages
+                    weekStartDate={weekStartDate}
+                    today={today}
+                    onTodayLayout={measureTodayRow}
+                  />
+                </View>
               </View>
             )}
           </QueryBoundary>

@@ -5,6 +5,7 @@ import { openTab } from '../../../test/userActions';
 import { TAB_BAR_HEIGHT } from '../../components/layout/useScreenInsets';
 
 const VIEWPORT_HEIGHT = 480;
+const LIST_TOP = 60;
 const ROW_HEIGHT = 60;
 const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
 
@@ -18,15 +19,16 @@ beforeEach(async () => {
   await renderApp();
   await openTab('Week');
   scrollTo.mockClear();
-  // The event bubbles from the pager to the viewport.
+  // The events bubble from the pager to the viewport, and from another night to the list.
   fireLayout('Next week', { y: 0, height: VIEWPORT_HEIGHT });
+  fireLayout(/^Friday/, { y: LIST_TOP });
 });
 
 it('scrolls today’s row above the tab bar', () => {
   fireLayout(/^Today/, { y: 500, height: ROW_HEIGHT });
 
   const [{ y: scrollOffset }] = scrollTo.mock.lastCall;
-  expect(500 + ROW_HEIGHT - scrollOffset).toBeLessThan(
+  expect(LIST_TOP + 500 + ROW_HEIGHT - scrollOffset).toBeLessThan(
     VIEWPORT_HEIGHT - TAB_BAR_HEIGHT,
   );
 });

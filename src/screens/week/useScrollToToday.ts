@@ -11,6 +11,7 @@ const TAB_BAR_CLEARANCE = 28;
 interface ScrollToToday {
   scrollViewRef: RefObject<ComponentRef<typeof ScrollView> | null>;
   measureViewport(event: LayoutChangeEvent): void;
+  measureList(event: LayoutChangeEvent): void;
   measureTodayRow(event: LayoutChangeEvent): void;
 }
 
@@ -20,15 +21,18 @@ export function useScrollToToday(today: LocalDate): ScrollToToday {
     useScreenInsets().bottom + TAB_BAR_HEIGHT + TAB_BAR_CLEARANCE;
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const viewportHeight = useRef(0);
+  const listTop = useRef(0);
   const todayRow = useRef<{ date: LocalDate; bottom: number }>(null);
   const scrolledDate = useRef<LocalDate>(null);
 
   return useMemo(() => {
-    // The two layout events arrive in either order.
+    // The layout events arrive in any order, and a hidden view reports zeros.
     function scrollToRow(): void {
       if (
         viewportHeight.current === 0 ||
+        listTop.current === 0 ||
         todayRow.current?.date !== today ||
+        todayRow.current.bottom === 0 ||
         scrolledDate.current === today
       ) {
         return;
@@ -36,7 +40,10 @@ export function useScrollToToday(today: LocalDate): ScrollToToday {
       scrolledDate.current = today;
       scrollViewRef.current?.scrollTo({
         y: Math.max(
-          todayRow.current.bottom + bottomOffset - viewportHeight.current,
+          listTop.current +
+            todayRow.current.bottom +
+            bottomOffset -
+            viewportHeight.current,
           0,
         ),
         animated: false,
@@ -47,6 +54,10 @@ export function useScrollToToday(today: LocalDate): ScrollToToday {
       scrollViewRef,
       measureViewport({ nativeEvent: { layout } }) {
         viewportHeight.current = layout.height;
+        scrollToRow();
+      },
+      measureList({ nativeEvent: { layout } }) {
+        listTop.current = layout.y;
         scrollToRow();
       },
       measureTodayRow({ nativeEvent: { layout } }) {

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Badge from '../../components/Badge';
-import Card from '../../components/Card';
 import { createPicturedIdea } from '../../components/illustration/mealArtwork';
 import MealThumbnail from '../../components/illustration/MealThumbnail';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
@@ -24,18 +23,10 @@ function formatUsage({ items, omittedItems }: Idea): string {
   );
 }
 
-interface IdeaCardProps {
-  idea: Idea;
-  onPress(): void;
-}
-
-export default function IdeaCard({
-  idea,
-  onPress,
-}: IdeaCardProps): ReactElement {
+function IdeaCardContent({ idea }: { idea: Idea }): ReactElement {
   const isNarrowScreen = useIsNarrowScreen();
   return (
-    <Card onPress={onPress} className="flex-row items-center gap-3.5 p-2.5">
+    <>
       <MealThumbnail
         meal={createPicturedIdea(idea)}
         size={isNarrowScreen ? 88 : 112}
@@ -54,6 +45,8 @@ export default function IdeaCard({
           />
         </View>
       </View>
-    </Card>
+    </>
   );
 }
+
+export default memo(IdeaCardContent);
