@@ -51,7 +51,8 @@ export default defineConfig(({ command }) => ({
   ],
   server: { warmup: { clientFiles: ['./main.tsx'] } },
   optimizeDeps: {
-    include: ['nativewind/jsx-dev-runtime'],
+    // The dependency scan does not follow the JSX runtime or a worker's imports.
+    include: ['nativewind/jsx-dev-runtime', 'idb-keyval', 'sql.js'],
     rolldownOptions: {
       resolve: { extensions },
       moduleTypes: { '.js': 'jsx' },

@@ -3,9 +3,9 @@ import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { v4 as createUuid } from 'uuid';
 import type { SqlConnection, SqlValue } from '../../src/services/storage';
+import { isReadStatement } from './isReadStatement';
 import { createSqlJsConnection } from './sqlJsConnection';
 
-export const READ_PATTERN = /^\s*(SELECT|WITH)/;
 const CONNECTION_PRAGMA_PATTERN = /^PRAGMA (foreign_keys|secure_delete) =/;
 /** In characters. Limits the time that a launch spends replaying the log. */
 const MAX_LOG_LENGTH = 50_000;
@@ -69,7 +69,7 @@ export async function openPersistedSqlite(
     parameters: SqlValue[] = [],
   ): Promise<Row[]> {
     const rows = await memoryConnection.executeSql<Row>(sql, parameters);
-    if (!READ_PATTERN.test(sql)) {
+    if (!isReadStatement(sql)) {
       log.statements.push([sql, parameters]);
     }
     if (CONNECTION_PRAGMA_PATTERN.test(sql)) {

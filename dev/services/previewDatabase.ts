@@ -1,14 +1,20 @@
+import { wrap } from 'comlink';
 import type { SqlConnection, SqlValue } from '../../src/services/storage';
 import { getPreviewOption } from '../previewOptions';
 import { insertSampleData } from '../sampleData';
-import { openPersistedSqlite, READ_PATTERN } from './persistedSqlite';
+import { isReadStatement } from './isReadStatement';
+import type { SqliteWorker } from './sqliteWorker';
 
 const SLOW_READ_MS = 5000;
+
+const sqlite = wrap<SqliteWorker>(
+  new Worker(new URL('./sqliteWorker.ts', import.meta.url), { type: 'module' }),
+);
 
 /** Delays or rejects `sql` as the `database` option requires. */
 async function simulateFault(sql: string): Promise<void> {
   const option = getPreviewOption('database');
-  const isRead = READ_PATTERN.test(sql);
+  const isRead = isReadStatement(sql);
   if (option === 'slow' && isRead) {
     await new Promise(resolve => setTimeout(resolve, SLOW_READ_MS));
   }
@@ -25,7 +31,7 @@ export async function openPreviewConnection(): Promise<SqlConnection> {
   if (getPreviewOption('database') === 'unreadable') {
     throw new Error('unable to open database file');
   }
-  const sqlite = await openPersistedSqlite(
+  const { isNew } = await sqlite.openFile(
     `database-${getPreviewOption('data')}`,
   );
   const connection: SqlConnection = {
@@ -34,11 +40,11 @@ export async function openPreviewConnection(): Promise<SqlConnection> {
       parameters?: SqlValue[],
     ): Promise<Row[]> {
       await simulateFault(sql);
-      return sqlite.connection.executeSql<Row>(sql, parameters);
+      return sqlite.executeSql(sql, parameters) as Promise<Row[]>;
     },
   };
 
-  if (sqlite.isNew && getPreviewOption('data') === 'sample') {
+  if (isNew && getPreviewOption('data') === 'sample') {
     await insertSampleData(connection);
   }
   return connection;

@@ -1,0 +1,3 @@
+export function isReadStatement(sql: string): boolean {
+  return /^\s*(SELECT|WITH)/.test(sql);
+}
