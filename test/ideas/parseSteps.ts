@@ -43,7 +43,12 @@ export function maskItemNames(
         ),
       text
         .toLowerCase()
-        .replace(`tsp ${seasoningLabel.toLowerCase()}`, 'tsp blend')
+        .replace(
+          new RegExp(
+            `tsp ${escapeRegExp(seasoningLabel.toLowerCase())}(?<=seasoning)`,
+          ),
+          'tsp blend',
+        )
         .replace(/(your|remaining) seasoning/g, 'blend')
         .replaceAll('garlic cloves', 'garlic'),
     );

@@ -405,6 +405,7 @@ export const GROUP_DEFAULTS: Record<
   },
   grain_dish: {
     category: 'prepared',
+    cookMinutesRaw: 12,
     methods: ['stir_fry', 'bake', 'pan_fry'],
   },
   baked_dish: {

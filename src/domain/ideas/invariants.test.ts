@@ -224,7 +224,9 @@ describe('cooked food', () => {
         item.state === 'raw' ||
         !item.isMain ||
         ['cheese', 'bread', 'fruit'].includes(food.category) ||
-        food.group.includes('tomato')
+        food.group.includes('tomato') ||
+        // These flavour a broth from its start.
+        item.foodKey === 'dried_mushroom'
       ) {
         return false;
       }

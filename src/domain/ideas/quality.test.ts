@@ -132,6 +132,18 @@ describe('technique', () => {
     ).toMatch(/microwave .* rice for 5 minutes/);
   });
 
+  it('adds a stock cube only to a dish with water', () => {
+    const methods = generateFromBasket(
+      '1 stock cube, 2 pork, 2 potatoes, 1 onion',
+    )
+      .filter(({ items }) =>
+        items.some(({ foodKey }) => foodKey === 'stock_cube'),
+      )
+      .map(({ method }) => method);
+
+    expect(methods).not.toContain('pan_fry');
+  });
+
   it('says to discard closed mussels', () => {
     const [idea] = generateFromBasket('3 mussels, 1 tinned tomatoes');
 

@@ -15,6 +15,8 @@ export interface Heat {
   optionalMinutes?: number;
   /** A `start` action lasts `minMinutes`; the next `finish` action completes its foods. */
   phase?: 'start' | 'finish';
+  /** Lengthens a `start` action in proportion to its foods' weight, as a microwave needs. */
+  gramsPerMinute?: number;
   /** Lengthens a `start` action until its foods need no more than this from the `finish` action. */
   maxCarriedMinutes?: number;
   /** Whether the main pan is left as it was, because the action has its own or lifts its foods out. */

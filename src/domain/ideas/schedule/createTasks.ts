@@ -128,6 +128,7 @@ export function createTasks(
     if (heat.phase === 'start') {
       const minutes = Math.max(
         heat.minMinutes ?? 1,
+        Math.ceil(loadGrams / (heat.gramsPerMinute ?? Infinity)),
         getLongestMinutes(foodBatches) - (heat.maxCarriedMinutes ?? Infinity),
       );
       startedBatches.push({

@@ -1,46 +1,19 @@
-import { SEASON, SEASON_RAW_PROTEIN } from '../dishes/actions/hob';
-import {
-  FLAKE_FILLETS_ON_TOP,
-  LAY_FILLETS_ON_TOP,
-  PUSH_ASIDE,
-  RETURN_PIECES,
-  SEAR_FILLETS,
-  SEAR_PIECES,
-  SEASON_LIGHTLY,
-  SOFTEN_TOMATOES,
-  WARM_SEAFOOD,
-} from '../dishes/actions/separately';
-import { RAW_FISH, RAW_MEAT, SEAFOOD, TOMATOES } from '../dishes/foodSets';
+import { SEARABLE_FOODS, WARM_SEAFOOD } from '../dishes/actions/separately';
+import { RAW_FISH, SEAFOOD, TOMATOES } from '../dishes/foodSets';
 import type { Action } from '../dishes/types';
 import type { Candidate } from '../fitDish';
 import type { Ingredient } from '../ingredients';
-import {
-  combineSelectors,
-  includesFood,
-  isSelected,
-  selectRaw,
-} from '../selectors';
-import type { DishPresentation } from '../types';
+import { combineSelectors, isSelected, selectRaw } from '../selectors';
 import { createTasks, sumMinutes, type Task } from './createTasks';
+import { moveToOwnActions } from './moveToOwnActions';
 
 /** Foods that break up or cannot brown when they are stirred with others. */
 const UNMIXABLE_FOODS = combineSelectors(
   RAW_FISH,
   selectRaw('tofu', 'frying_cheese'),
 );
-const SEARABLE_FOODS = combineSelectors(
-  UNMIXABLE_FOODS,
-  RAW_MEAT,
-  selectRaw('shellfish'),
-);
 const SEPARABLE_FOODS = combineSelectors(SEARABLE_FOODS, SEAFOOD, TOMATOES);
-const SLOW_VEGETABLES = selectRaw('potato', 'squash');
 const QUICK_PROTEINS = selectRaw('shellfish', 'red_meat');
-const WHOLE_FILLET_PRESENTATIONS: DishPresentation[] = [
-  'plate',
-  'frying_pan',
-  'stew',
-];
 
 const MAX_EXCESS_MINUTES = 2;
 const MAX_EXCESS_POULTRY_MINUTES = 7;
@@ -93,86 +66,6 @@ function needsSearing(ingredient: Ingredient, panTasks: Task[]): boolean {
       ? MAX_EXCESS_POULTRY_MINUTES
       : MAX_EXCESS_MINUTES);
   return sharesPan && (isOvercooked || isSelected(ingredient, UNMIXABLE_FOODS));
-}
-
-/** Moves `ingredients` out of `panTasks` into actions of their own, before and after those tasks. */
-function moveToOwnActions(
-  candidate: Candidate,
-  ingredients: Ingredient[],
-  stirredAction: Action,
-  panTasks: Task[],
-): Candidate {
-  if (ingredients.length === 0) {
-    return candidate;
-  }
-  const { dish } = candidate;
-  const seasoningActions =
-    dish.actions.indexOf(SEASON) > dish.actions.indexOf(stirredAction)
-      ? [SEASON_LIGHTLY]
-      : [];
-  const searingActions = [
-    { ...SEAR_PIECES, cuts: stirredAction.cuts },
-    SEAR_FILLETS,
-  ];
-  const finalActions = [
-    WARM_SEAFOOD,
-    RETURN_PIECES,
-    WHOLE_FILLET_PRESENTATIONS.includes(dish.presentation)
-      ? LAY_FILLETS_ON_TOP
-      : FLAKE_FILLETS_ON_TOP,
-  ];
-  const addedActions = [
-    ...seasoningActions,
-    ...searingActions,
-    SOFTEN_TOMATOES,
-    ...finalActions,
-  ];
-
-  // Seared food would go cold while raw potatoes fry.
-  const searsLast =
-    !stirredAction.heat?.phase &&
-    includesFood(ingredients, SEARABLE_FOODS) &&
-    panTasks.some(
-      task =>
-        task.action === stirredAction &&
-        includesFood(task.ingredients, SLOW_VEGETABLES),
-    );
-
-  const actions = [...dish.actions];
-  const stirredIndex = actions.indexOf(stirredAction);
-  // The insertions run from the last index to the first, so that none moves a later one's index.
-  actions.splice(
-    actions.indexOf(panTasks[panTasks.length - 1].action) + 1,
-    0,
-    ...finalActions,
-  );
-  actions.splice(
-    stirredIndex,
-    1,
-    ...(searsLast
-      ? [stirredAction, PUSH_ASIDE, ...searingActions]
-      : [...searingActions, stirredAction]),
-    SOFTEN_TOMATOES,
-  );
-  actions.splice(
-    actions.indexOf(SEASON_RAW_PROTEIN) + 1,
-    0,
-    ...seasoningActions,
-  );
-
-  const routes = new Map(candidate.routes);
-  for (const ingredient of ingredients) {
-    routes.set(
-      ingredient,
-      actions.filter(action =>
-        addedActions.includes(action)
-          ? isSelected(ingredient, action.foods ?? action.mentions)
-          : candidate.routes.get(ingredient)?.includes(action) &&
-            !panTasks.some(task => task.action === action),
-      ),
-    );
-  }
-  return { ...candidate, dish: { ...dish, actions }, routes };
 }
 
 export function hasSeparableFoods({ dish, ingredients }: Candidate): boolean {

@@ -22,6 +22,7 @@ export function formatAttributiveName({ food }: Ingredient): string {
     .replace(PACKAGING_PREFIX, '')
     .replace(CUT_SUFFIX, '$1')
     .replace(/^mash$/, 'potato')
+    .replace(/^sausage meat$/, 'sausage')
     .replace(/^roast /, '');
 }
 

@@ -21,6 +21,8 @@ const SHORT_LIST_STEP_LENGTH = 160;
 const LONG_LIST_STEP_LENGTH = 240;
 const SMALL_PAN_GRAMS = 600;
 const LARGE_PAN_GRAMS = 1200;
+const SMALL_SAUCEPAN_GRAMS = 400;
+const LARGE_SAUCEPAN_GRAMS = 2000;
 const GRAMS_PER_TRAY = 1300;
 const CLAUSES_AROUND_COOKING_VERB =
   /^(.+?)(?:,| and) ((?:half cover|cover|baste|cook|fry|stir-fry|toss|roast|bake|grill|simmer|boil),? (?:and|for|on|well) .+)$/;
@@ -39,6 +41,17 @@ function formatPan(mainGrams: number): string {
     return 'your widest, deepest pan';
   }
   return mainGrams > SMALL_PAN_GRAMS ? 'a large frying pan' : 'a frying pan';
+}
+
+/** Counts stock and sauces too, since they fill a saucepan. */
+function formatSaucepan(ingredients: Ingredient[]): string {
+  const totalGrams = ingredients.reduce((total, { grams }) => total + grams, 0);
+  if (totalGrams > LARGE_SAUCEPAN_GRAMS) {
+    return 'your largest pot';
+  }
+  return totalGrams > SMALL_SAUCEPAN_GRAMS
+    ? 'a large saucepan'
+    : 'a small saucepan';
 }
 
 function formatTrays(mainGrams: number): string {
@@ -99,9 +112,7 @@ export function writeSteps({
           ? 'swapping shelves now and then'
           : '';
       case 'saucepan':
-        return mainGrams > SMALL_PAN_GRAMS
-          ? 'a large saucepan'
-          : 'a small saucepan';
+        return formatSaucepan(candidate.ingredients);
       case 'pan':
         return formatPan(mainGrams);
       default:

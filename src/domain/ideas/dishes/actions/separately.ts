@@ -2,6 +2,11 @@ import { combineSelectors, selectCooked, selectRaw } from '../../selectors';
 import { COOKED_FISH, RAW_FISH, RAW_MEAT, TOMATOES } from '../foodSets';
 import type { Action } from '../types';
 
+const SEARED_PIECES = combineSelectors(
+  RAW_MEAT,
+  selectRaw('shellfish', 'tofu', 'frying_cheese'),
+);
+
 /** Seasons food that will be out of the pan when `SEASON` is reached. */
 export const SEASON_LIGHTLY: Action = {
   mentions: combineSelectors(RAW_MEAT, RAW_FISH, selectRaw('tofu')),
@@ -10,10 +15,7 @@ export const SEASON_LIGHTLY: Action = {
 };
 
 export const SEAR_PIECES: Action = {
-  foods: combineSelectors(
-    RAW_MEAT,
-    selectRaw('shellfish', 'tofu', 'frying_cheese'),
-  ),
+  foods: SEARED_PIECES,
   text: 'Fry {foods} for {minutes}[, until {done}. Lift out].',
   laterText:
     'Add {foods} and fry for {minutes}[, until {done}. Lift everything out].',
@@ -40,7 +42,7 @@ export const WARM_SEAFOOD: Action = {
 };
 
 export const RETURN_PIECES: Action = {
-  foods: SEAR_PIECES.foods,
+  foods: SEARED_PIECES,
   text: 'Return {foods} to the pan to warm through.',
 };
 
@@ -55,3 +57,5 @@ export const FLAKE_FILLETS_ON_TOP: Action = {
 };
 
 export const PUSH_ASIDE: Action = { text: 'Push everything to one side.' };
+
+export const SEARABLE_FOODS = combineSelectors(SEARED_PIECES, RAW_FISH);

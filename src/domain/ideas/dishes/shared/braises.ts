@@ -67,6 +67,12 @@ import type { Action, Dish } from '../types';
 
 const TINNED_BEANS = selectCooked('bean');
 const STOCKS = selectGroups('stock');
+/** Without water, a cube is no liquid. */
+const STOCK_CUBES = selectFoods(
+  'stock_cube',
+  'vegetable_stock_cube',
+  'gravy_granule',
+);
 const TOFU = selectGroups('tofu');
 const BRAISING_MEATS = combineSelectors(
   RAW_MINCE,
@@ -137,6 +143,7 @@ export const BRAISED_DISHES: Dish[] = [
       },
     ],
     maxGrams: 2200,
+    excludes: STOCK_CUBES,
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_POT,
@@ -228,7 +235,7 @@ export const BRAISED_DISHES: Dish[] = [
     requires: [{ foods: selectGroups('sauced_bean'), minShare: 0.25 }],
     maxGrams: 2000,
     actions: [
-      HEAT_POT,
+      HEAT_PAN,
       CRISP_CHIPS,
       {
         ...FRY_FINELY_CUT,
@@ -317,6 +324,7 @@ export const BRAISED_DISHES: Dish[] = [
     ],
     maxGrams: 1800,
     excludes: combineSelectors(
+      STOCK_CUBES,
       selectGroups('frying_cheese', 'tinned_fish', 'oily_fish'),
       selectFoods('mayonnaise', 'mozzarella'),
     ),
@@ -334,7 +342,7 @@ export const BRAISED_DISHES: Dish[] = [
       },
       {
         foods: combineSelectors(filterByState(STARCHES, 'raw'), DRY_LENTILS),
-        text: 'Ladle over {foods} in deep bowls.',
+        text: 'Dish up {foods} and ladle everything over.',
         isSide: true,
       },
       { ...ENRICH, text: 'Swirl in {foods}.' },
@@ -361,6 +369,7 @@ export const BRAISED_DISHES: Dish[] = [
     actions: [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
+      CRISP_CHIPS,
       FRY_WITH_POTATOES,
       SEASON,
       {

@@ -60,7 +60,7 @@ export const FISH_DISHES: Dish[] = [
     presentation: 'plate',
     titles: [
       'Seared {protein} with <base> and <base> salsa',
-      'Seared {protein} with crushed {base}',
+      'Seared {protein} with {base}',
     ],
     requires: [
       { foods: SALSA_FOODS, minShare: 0.15 },
@@ -77,13 +77,10 @@ export const FISH_DISHES: Dish[] = [
           selectGroups('soft_herb', 'crumbly_cheese'),
           selectFoods('chilli'),
         ),
-        text: 'Mix {foods} with half of the {salt} and crush lightly.',
+        text: 'Mix {foods} with half of the {salt}.',
         cuts: [
           [
-            combineSelectors(
-              SALSA_FOODS,
-              selectRaw('salad_vegetable', 'pepper'),
-            ),
+            selectRaw('tomato', 'avocado', 'salad_vegetable', 'pepper'),
             { verb: 'finely dice' },
           ],
         ],
@@ -104,7 +101,7 @@ export const FISH_DISHES: Dish[] = [
       },
       {
         mentions: SALSA_FOODS,
-        text: 'Lift on to plates and heap {foods} alongside.',
+        text: 'Dish up and heap {foods} alongside.',
         startsStep: true,
       },
       ...serveWithSides(GRAINS),
@@ -118,7 +115,7 @@ export const FISH_DISHES: Dish[] = [
     titles: ['{base} steamed over [{style} ]{vegetables}'],
     requires: [
       { foods: RAW_FISH, minShare: 0.15 },
-      { foods: JUICY_VEGETABLES, minShare: 0.2 },
+      { foods: JUICY_VEGETABLES, minShare: 0.33 },
     ],
     maxGrams: 1100,
     excludes: combineSelectors(RAW_MEAT, MEAT_ALTERNATIVES),

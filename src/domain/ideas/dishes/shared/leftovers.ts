@@ -474,7 +474,7 @@ export const LEFTOVER_DISHES: Dish[] = [
     excludes: combineSelectors(
       SEAFOOD,
       PULSES,
-      selectGroups('mince', 'tofu', 'root', 'red_meat'),
+      selectGroups('egg', 'mince', 'tofu', 'root', 'red_meat'),
     ),
     actions: [
       HEAT_PAN,

@@ -255,8 +255,8 @@ export const PAN_DISHES: Dish[] = [
     actions: [
       {
         mentions: BACON_RASHERS,
-        text: 'Stretch {foods} with the back of a knife.',
-        cuts: [[BACON_RASHERS, { verb: 'halve' }]],
+        text: 'Stretch {foods} thin and halve lengthways.',
+        cuts: [[BACON_RASHERS, null]],
       },
       {
         mentions: WRAPPED_FOODS,
@@ -267,7 +267,7 @@ export const PAN_DISHES: Dish[] = [
       {
         foods: combineSelectors(WRAPPED_FOODS, BACON_RASHERS),
         text: 'Fry the parcels for {minutes}, turning, until crisp and cooked through. Keep warm.',
-        heat: { method: 'pan_fry', isSeparate: true },
+        heat: { method: 'pan_fry', minMinutes: 10, isSeparate: true },
         cuts: [[combineSelectors(RAW_FISH, selectRaw('sausage')), null]],
       },
       {
@@ -289,7 +289,7 @@ export const PAN_DISHES: Dish[] = [
     presentation: 'plate',
     titles: ['Crispy [{style} ]{base}[ with {extras}]'],
     requires: [{ foods: CRISPED_MEATS, minShare: 0.4 }],
-    maxGrams: 1200,
+    maxGrams: 800,
     actions: [
       {
         mentions: CRISPED_MEATS,

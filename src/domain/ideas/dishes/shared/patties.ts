@@ -13,7 +13,7 @@ import {
   HEAT_PAN,
 } from '../actions/hob';
 import { FINISH_IN_OVEN, HEAT_OVEN, ROAST } from '../actions/oven';
-import { BROWN_FOR_STEWING, STEW_IN_SAUCE } from '../actions/sauces';
+import { ADD_SAUCE_BASE, BROWN_FOR_STEWING, STEW } from '../actions/sauces';
 import {
   GARNISH,
   MELT_CHEESE,
@@ -95,7 +95,8 @@ export const PATTY_DISHES: Dish[] = [
       ...BOIL_DRY_FOODS,
       HEAT_PAN,
       BROWN_FOR_STEWING,
-      ...STEW_IN_SAUCE,
+      ADD_SAUCE_BASE,
+      { ...STEW, heat: { method: 'simmer', phase: 'finish', minMinutes: 9 } },
       ...MELT_CHEESE,
       ...serveWithSides(combineSelectors(GRAINS, PASTA, MASH)),
     ],

@@ -9,7 +9,6 @@ import {
 import { boilFirst } from '../actions/boiling';
 import {
   COOK_EGGS_IN_HOLLOWS,
-  CRUSH_BEANS,
   ENRICH,
   FOLD_IN_DELICATES,
   FRY,
@@ -109,12 +108,12 @@ export const POTATO_DISHES: Dish[] = [
     actions: [
       {
         foods: BAKING_POTATOES,
-        text: 'Microwave {foods} for {minutes}, turning once.',
+        text: 'Microwave {foods} for about {minutes}, turning once, until a knife slides in.',
         heat: {
           method: 'bake',
           phase: 'start',
           minMinutes: 8,
-          maxCarriedMinutes: 8,
+          gramsPerMinute: 43,
           isSeparate: true,
         },
         cuts: [[BAKING_POTATOES, { verb: 'prick' }]],
@@ -122,7 +121,12 @@ export const POTATO_DISHES: Dish[] = [
       },
       {
         text: 'Rub with half of the {oil} and bake for {minutes}, until crisp and tender.',
-        heat: { method: 'bake', phase: 'finish', isSeparate: true },
+        heat: {
+          method: 'bake',
+          phase: 'finish',
+          minMinutes: 8,
+          isSeparate: true,
+        },
       },
       {
         text: 'Meanwhile, heat the remaining oil in {pan} on medium-high.',
@@ -162,13 +166,16 @@ export const POTATO_DISHES: Dish[] = [
           PROTEINS,
           EGGS,
           CHEESES,
-          PULSES,
           selectGroups('onion', 'pepper'),
         ),
       },
     ],
     maxGrams: 1500,
-    excludes: combineSelectors(FISH, selectGroups('root', 'squash', 'stalk')),
+    excludes: combineSelectors(
+      FISH,
+      PULSES,
+      selectGroups('root', 'squash', 'stalk'),
+    ),
     actions: [
       SEASON_RAW_PROTEIN,
       HEAT_PAN,
@@ -183,12 +190,11 @@ export const POTATO_DISHES: Dish[] = [
         startsStep: true,
       },
       SEASON,
-      CRUSH_BEANS,
       FOLD_IN_DELICATES,
       COOK_EGGS_IN_HOLLOWS,
       {
         mentions: CHIPS,
-        text: 'Toss {foods} back in.',
+        text: 'Return {foods} to the pan and spoon the topping over them.',
         emptyPanText: 'Toss {foods} in the seasoned oil.',
       },
       ...MELT_CHEESE,
@@ -285,6 +291,7 @@ export const POTATO_DISHES: Dish[] = [
       { foods: MASH_TOPPINGS },
     ],
     maxGrams: 1800,
+    excludes: RAW_FISH,
     actions: [
       boilFirst(CRUSHED_VEGETABLES),
       HEAT_HALF_OF_OIL,

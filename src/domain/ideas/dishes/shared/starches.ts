@@ -233,7 +233,7 @@ export const STARCH_DISHES: Dish[] = [
     presentation: 'stew',
     titles: ['One-pot {base} with {hotFoods}'],
     requires: [
-      { foods: ONE_POT_PASTA, minShare: 0.35 },
+      { foods: ONE_POT_PASTA, minShare: 0.48 },
       { foods: ONE_POT_FLAVOURS },
     ],
     maxGrams: 2000,

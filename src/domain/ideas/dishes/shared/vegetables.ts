@@ -87,7 +87,7 @@ export const VEGETABLE_DISHES: Dish[] = [
     homeStyles: ['italian', 'british', 'mediterranean'],
     excludes: combineSelectors(
       selectRaw('bacon'),
-      selectGroups('avocado', 'sauced_bean', 'oily_fish', 'floret'),
+      selectGroups('avocado', 'sauced_bean', 'oily_fish', 'floret', 'pod'),
       selectCooked('root', 'cabbage'),
     ),
     actions: [
@@ -198,7 +198,7 @@ export const VEGETABLE_DISHES: Dish[] = [
         foods: RAW_TOFU,
         text: 'Add {foods} and fry for {minutes}, stirring, until golden in places.',
         heat: { method: 'pan_fry' },
-        cuts: [[RAW_TOFU, { verb: 'drain and crumble' }]],
+        cuts: [[RAW_TOFU, { verb: 'dry and crumble' }]],
       },
       FOLD_IN_DELICATES,
       SCRAMBLE_ASIDE,

@@ -389,7 +389,7 @@ export const BRITISH_DISHES: Dish[] = [
     family: 'seared',
     method: 'pan_fry',
     presentation: 'frying_pan',
-    titles: ['{protein} with caramelised {base}[ and {extra}]'],
+    titles: ['{protein} with fried {base}[ and {extra}]'],
     requires: [{ foods: ORCHARD_FRUIT }, { foods: APPLE_PARTNERS }],
     maxGrams: 1600,
     isClassic: true,
@@ -414,7 +414,7 @@ export const BRITISH_DISHES: Dish[] = [
       },
       {
         foods: ORCHARD_FRUIT,
-        text: 'Add {foods} and fry for {minutes}, turning once, until caramelised and tender.',
+        text: 'Clear a space and fry {foods} for {minutes}, turning once, until golden and tender.',
         heat: { method: 'pan_fry', minMinutes: 4 },
         cuts: [[ORCHARD_FRUIT, { verb: 'cut', suffix: 'into thin wedges' }]],
         startsStep: true,

@@ -478,7 +478,7 @@ export const INDIAN_DISHES: Dish[] = [
       boilFirst(RAW_POTATOES),
       {
         foods: TIKKI_FOODS,
-        text: 'Work {foods} to a stiff mixture with {seasoning+salt}.',
+        text: 'Crush {foods} to a stiff mixture with {seasoning+salt}.',
         startsStep: true,
       },
       { text: 'Shape into small, flat patties.' },
