@@ -68,7 +68,9 @@ test('menu and tomorrow’s notes', async ({ page }) => {
   );
   await pressButton(page, 'Save');
   await waitForToastToExpire(page);
-  await page.getByText(/^Defrost the cod/).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: /Defrost the cod/ })
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'tonight-tomorrow-notes');
   await pressButton(page, 'Options for tonight');
   await captureScreen(page, 'tonight-menu');

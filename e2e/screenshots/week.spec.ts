@@ -59,7 +59,7 @@ test('large text', async ({ page }) => {
 
 test('opening on Sunday', async ({ page }) => {
   await openPreview(page, 'data=sample');
-  await page.getByText('See steps').waitFor();
+  await page.getByRole('button', { name: 'See steps' }).waitFor();
   await page.clock.setSystemTime(new Date('2027-01-17T17:30:00Z'));
   await openTab(page, 'Week');
   await captureScreen(page, 'week-sunday');

@@ -21,5 +21,7 @@ test('a reload keeps a commit that follows a rollback', async ({ page }) => {
   await page.reload();
   await openTab(page, 'Favourites');
 
-  await expect(page.getByText('Tacos')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Tacos', exact: true }),
+  ).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -40,7 +41,7 @@ export default function DinnerCard({
   const label = [labelPrefix, title, detail, notes].filter(Boolean).join(', ');
 
   return (
-    <Card className="flex-row items-center">
+    <Card className={clsx('flex-row items-center', !menuButton && 'pr-3')}>
       <PressTarget
         aria-label={label}
         onPress={onPress}
@@ -61,11 +62,9 @@ export default function DinnerCard({
           {notes !== null && <NotesLine notes={notes} />}
         </View>
       </PressTarget>
-      <View className="min-w-3">
-        {menuButton && (
-          <IconButton icon={EllipsisVertical} variant="plain" {...menuButton} />
-        )}
-      </View>
+      {menuButton && (
+        <IconButton icon={EllipsisVertical} variant="plain" {...menuButton} />
+      )}
     </Card>
   );
 }

@@ -10,6 +10,7 @@ const MAX_PICTURE_SIZE = 250;
 /** The picture takes this share of the screen height above BASE_SCREEN_HEIGHT. */
 const EXTRA_HEIGHT_SHARE = 0.33;
 const BASE_SCREEN_HEIGHT = 568;
+const VERTICAL_PADDING = 8;
 
 interface NightHeroProps {
   meal: PicturedMeal;
@@ -34,8 +35,11 @@ export default function NightHero({
 
   return (
     <View
-      className="items-center py-2"
-      style={{ backgroundColor: colors[getMealTint(meal)] }}
+      className="items-center justify-center"
+      style={{
+        height: pictureSize + 2 * VERTICAL_PADDING,
+        backgroundColor: colors[getMealTint(meal)],
+      }}
     >
       <MealPicture meal={meal} size={pictureSize} />
       {children}

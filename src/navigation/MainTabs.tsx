@@ -12,10 +12,14 @@ import { renderScreenLayout } from './renderScreenLayout';
 import type { TabRoutes } from './routes';
 import TabBar from './TabBar';
 
-/** Lets Tonight load and render before the other tabs mount. */
-const PRELOAD_DELAY_MS = 500;
-/** Mounting Scan configures the camera. */
-const SCAN_OPTIONS = { lazy: true };
+/** Tabs mount one at a time after launch, because only input interrupts a background render. */
+const PRELOAD_INTERVAL_MS = 250;
+const PRELOAD_ORDER: (keyof TabRoutes)[] = [
+  'Scan',
+  'Week',
+  'Favourites',
+  'Settings',
+];
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -24,21 +28,29 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export default function MainTabs(): ReactElement {
-  const [isLazy, setIsLazy] = useState(true);
+  const [preloadedCount, setPreloadedCount] = useState(0);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsLazy(false), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timers = PRELOAD_ORDER.map((_, index) =>
+      setTimeout(
+        () => setPreloadedCount(index + 1),
+        (index + 1) * PRELOAD_INTERVAL_MS,
+      ),
+    );
+    return () => timers.forEach(clearTimeout);
   }, []);
 
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false, lazy: isLazy }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        lazy: PRELOAD_ORDER.indexOf(route.name) >= preloadedCount,
+      })}
     >
       <Tabs.Screen name="Tonight" component={TonightScreen} />
-      <Tabs.Screen name="Scan" component={ScanScreen} options={SCAN_OPTIONS} />
+      <Tabs.Screen name="Scan" component={ScanScreen} />
       <Tabs.Screen name="Week" component={WeekScreen} />
       <Tabs.Screen name="Favourites" component={FavouritesScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />

@@ -1,4 +1,6 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
+import { shallow } from 'zustand/shallow';
+import { getItemFood } from '../../domain/foods/items';
 import { useTheme } from '../../theme/useTheme';
 import { type PicturedDish, drawDish } from './drawDish';
 import PathPicture from './PathPicture';
@@ -9,14 +11,16 @@ interface DishIllustrationProps {
 }
 
 /** A dish seen from above, drawn from its own items. */
-export default function DishIllustration({
-  dish: { presentation, style, items },
-  size,
-}: DishIllustrationProps): ReactElement {
+function DishIllustration({ dish, size }: DishIllustrationProps): ReactElement {
   const { colorScheme } = useTheme();
-
-  return useMemo(() => {
-    const paths = drawDish({ presentation, style, items }, size, colorScheme);
-    return <PathPicture paths={paths} size={size} />;
-  }, [presentation, style, items, size, colorScheme]);
+  return <PathPicture paths={drawDish(dish, size, colorScheme)} size={size} />;
 }
+
+/** Ideas that differ only in their amounts or steps have the same picture. */
+function listDrawingInputs({ dish, size }: DishIllustrationProps): unknown[] {
+  return [size, dish.presentation, dish.style, ...dish.items.map(getItemFood)];
+}
+
+export default memo(DishIllustration, (previousProps, props) =>
+  shallow(listDrawingInputs(previousProps), listDrawingInputs(props)),
+);

@@ -93,6 +93,16 @@ describe('removal', () => {
     expect(getListedNames()).toEqual(['Crème fraîche pasta', 'Tacos']);
   });
 
+  it('applies to the match that a reused row displays', async () => {
+    await openFavourites();
+    await fillField('Search favourites', 'tacos');
+
+    await swipeRow('Tacos');
+    await pressButton('Clear search');
+
+    expect(getListedNames()).toEqual(['Crème fraîche pasta', 'Golden rice']);
+  });
+
   it.each([
     ['a short swipe', { translationX: -60 }],
     ['a swipe to the right', { translationX: 200 }],

@@ -25,7 +25,7 @@ function FavouriteCard({
   return (
     <Card className="w-36" onPress={() => onSelect({ name, idea })}>
       <View
-        className="items-center rounded-t-card py-1.5"
+        className="h-[84px] items-center justify-center rounded-t-card"
         style={{ backgroundColor: colors[getMealTint(meal)] }}
       >
         <MealPicture meal={meal} size={72} />

@@ -1,5 +1,5 @@
 import BookHeart from 'lucide-react-native/icons/book-heart';
-import { type ReactElement, useCallback } from 'react';
+import { memo, type ReactElement, useCallback } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import IconButton from '../../components/IconButton';
@@ -16,7 +16,7 @@ import MealNameField from './MealNameField';
 import { useFavouritePicker } from './useFavouritePicker';
 
 /** The fields that exist only while the status is `meal`. */
-export default function MealFields({
+function MealFields({
   shouldAutoFocus,
 }: {
   shouldAutoFocus: boolean;
@@ -97,3 +97,5 @@ export default function MealFields({
     </>
   );
 }
+
+export default memo(MealFields);

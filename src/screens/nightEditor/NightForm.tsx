@@ -5,6 +5,7 @@ import {
   type ReactElement,
   useLayoutEffect,
   useRef,
+  useState,
 } from 'react';
 import {
   type FieldErrors,
@@ -62,6 +63,11 @@ function NightForm({ night, isOpen }: NightFormProps): ReactElement {
   const contentStyle = useContentStyle();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isNotesFocused = useRef(false);
+  // Set once, so that clearing the night does not open the keyboard.
+  const [shouldAutoFocus, setShouldAutoFocus] = useState<boolean>();
+  if (isOpen && shouldAutoFocus === undefined) {
+    setShouldAutoFocus(night.status !== 'meal');
+  }
 
   async function saveAndClose(values: NightFormValues): Promise<void> {
     const isSaved = await updateNights({
@@ -131,7 +137,7 @@ function NightForm({ night, isOpen }: NightFormProps): ReactElement {
           <View className="gap-4">
             <StatusPicker />
             {status === 'meal' ? (
-              <MealFields shouldAutoFocus={isOpen && night.status !== 'meal'} />
+              <MealFields shouldAutoFocus={shouldAutoFocus ?? false} />
             ) : (
               <StatusCard status={status} />
             )}

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useServices } from '../../services/ServicesContext';
@@ -16,16 +16,18 @@ export interface CameraState {
 
 /** Tracks the camera's permission and readiness. Only `startCamera` prompts. */
 export function useCamera(): CameraState {
+  const navigation = useNavigation();
   const { camera } = useServices();
   const [status, setStatus] = useState<CameraStatus>('needs_permission');
 
-  // Runs on mount too. In the background, permission may be granted or another app may release the camera.
+  // In the background, permission may be granted or another app may release the camera.
   const resumeCamera = useCallback(() => {
-    if (camera.hasPermission()) {
+    if (navigation.isFocused() && camera.hasPermission()) {
       setStatus(current => (current === 'ready' ? current : 'starting'));
     }
-  }, [camera]);
+  }, [camera, navigation]);
   useForegroundEffect(resumeCamera);
+  useFocusEffect(resumeCamera);
 
   // Android prompts again after a first refusal, so the shutter returns on the next visit.
   useFocusEffect(

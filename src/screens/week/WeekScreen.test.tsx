@@ -111,6 +111,17 @@ describe('changing week', () => {
     },
   );
 
+  it('returns to this week on a press of its tab', async () => {
+    await openWeek();
+    await pressButton('Next week');
+
+    await openTab('Week');
+
+    expect(
+      screen.getByRole('heading', { name: 'This week' }),
+    ).toBeOnTheScreen();
+  });
+
   it('lists how full each coming week is', async () => {
     await openWeek();
 

@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+import { buildItem } from '../../../test/builders/items';
+import { buildNight } from '../../../test/builders/planning';
+import { openConfirm, openIdea, openIdeas } from '../../../test/ideaActions';
+import { renderApp } from '../../../test/renderApp';
+import { advanceTime, openTab, pressButton } from '../../../test/userActions';
+
+const HIDDEN = { includeHiddenElements: true };
+const ITEMS = [buildItem('egg', 2), buildItem('rice', 1, 'cooked')];
+
+async function renderIdleApp(options = {}) {
+  const services = await renderApp(options);
+  await advanceTime(1000);
+  return services;
+}
+
+describe('a preloaded screen', () => {
+  beforeEach(async () => {
+    await renderIdleApp();
+    await openTab('Scan');
+  });
+
+  it('is hidden from screen readers', () => {
+    expect(screen.queryByLabelText('Add a food')).toBeNull();
+  });
+
+  it('opens without remounting', async () => {
+    const preloadedField = screen.getByLabelText('Add a food', HIDDEN);
+
+    await pressButton('Type it in');
+
+    expect(screen.getByLabelText('Add a food') === preloadedField).toBe(true);
+  });
+
+  it('is unmounted when another screen preloads', async () => {
+    await openTab('Week');
+
+    expect(screen.queryByLabelText('Add a food', HIDDEN)).toBeNull();
+  });
+});
+
+describe('the preloaded Night Editor', () => {
+  it('does not focus its field', async () => {
+    await renderIdleApp();
+
+    expect(screen.getByLabelText('Meal', HIDDEN)).toHaveProp(
+      'autoFocus',
+      false,
+    );
+  });
+
+  it('mounts a focused field when it opens on an empty night', async () => {
+    await renderIdleApp();
+    const preloadedField = screen.getByLabelText('Meal', HIDDEN);
+
+    await pressButton('Add by name');
+
+    expect(screen.getByLabelText('Meal')).toHaveProp('autoFocus', true);
+    expect(screen.getByLabelText('Meal') === preloadedField).toBe(false);
+  });
+
+  it('keeps nothing of tonight when it opens on another night', async () => {
+    await renderIdleApp({
+      nights: [
+        buildNight({ mealName: 'Soup', backupName: 'Toast', notes: 'At 7' }),
+      ],
+    });
+    await openTab('Week');
+
+    await pressButton(/^Friday/);
+
+    const values = ['Meal', 'Backup', 'Notes'].map(
+      label => screen.getByLabelText(label).props.value,
+    );
+    expect(values).toEqual(['', '', '']);
+  });
+});
+
+it('applies an edit that follows the preload of Ideas', async () => {
+  await renderIdleApp({ items: ITEMS });
+  await openConfirm();
+  await pressButton('More Eggs');
+
+  await pressButton('Get ideas');
+  await openIdea();
+
+  expect(screen.getByText('3 eggs · raw')).toBeOnTheScreen();
+});
+
+it('does not keep the screen awake for a preloaded idea', async () => {
+  const { device } = await renderIdleApp({ items: ITEMS });
+
+  await openIdeas();
+
+  expect(screen.getByText('Basics', HIDDEN)).toBeOnTheScreen();
+  expect(device.setKeepAwake).not.toHaveBeenCalled();
+});
+
+it('mounts no viewfinder in the preloaded Scan tab', async () => {
+  const Viewfinder = jest.fn(() => null);
+
+  await renderIdleApp({
+    configureServices: ({ camera }) =>
+      Object.assign(camera, { permission: 'granted', Viewfinder }),
+  });
+
+  expect(screen.getByText('Type it in', HIDDEN)).toBeOnTheScreen();
+  expect(Viewfinder).not.toHaveBeenCalled();
+});
