@@ -26,6 +26,9 @@ function FoodRowList(): ReactElement {
     useShallow(({ rows }) => rows.map(row => row.id)),
   );
   const previousItems = useStore(scanSession, session => session.previousItems);
+  const latestPhotoUri = useStore(scanSession, ({ photoUris }) =>
+    photoUris.at(-1),
+  );
   const { addItem } = useRowActions();
 
   if (rowIds.length === 0) {
@@ -47,7 +50,8 @@ function FoodRowList(): ReactElement {
     );
   }
   return (
-    <LayoutAnimationConfig skipEntering>
+    // A photo's rows arrive as the preloaded screen opens, so they mount a new list without animation.
+    <LayoutAnimationConfig key={latestPhotoUri} skipEntering>
       <View className="gap-3">
         {rowIds.map(rowId => (
           <Animated.View key={rowId} {...ROW_ANIMATIONS}>
