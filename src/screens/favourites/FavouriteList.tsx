@@ -43,8 +43,6 @@ function FavouriteList({
   return (
     <FlatList
       data={searchMeals(favourites, query)}
-      // A match reuses the row at its index in the full list, so a keystroke remounts no row.
-      keyExtractor={(_, index) => favourites[index].id}
       renderItem={renderRow}
       strictMode
       initialNumToRender={INITIAL_ROW_COUNT}

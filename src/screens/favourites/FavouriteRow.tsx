@@ -58,7 +58,10 @@ function FavouriteRow({
   }
 
   return (
-    <SwipeToDelete itemName={name} onDelete={() => removeFavourite(favourite)}>
+    <SwipeToDelete
+      testID={`swipe ${name}`}
+      onDelete={() => removeFavourite(favourite)}
+    >
       <DinnerCard
         meal={createPicturedMeal({ name, idea })}
         detail={idea && formatIdeaSummary(idea)}

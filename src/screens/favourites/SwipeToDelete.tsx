@@ -1,10 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import {
-  type ReactElement,
-  type ReactNode,
-  useLayoutEffect,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -24,15 +19,14 @@ const PROJECTION_SECONDS = 0.05;
 const RELEASE_SPRING = { duration: 200, dampingRatio: 1 };
 
 interface SwipeToDeleteProps {
-  /** A change means that the list has reused the row for another item. */
-  itemName: string;
+  testID: string;
   onDelete(): Promise<void>;
   children: ReactNode;
 }
 
 /** Uses one pan gesture, because a Swipeable in each row makes the list slow to mount. */
 export default function SwipeToDelete({
-  itemName,
+  testID,
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactElement {
@@ -43,11 +37,6 @@ export default function SwipeToDelete({
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));
-
-  useLayoutEffect(() => {
-    offset.set(0);
-    setIsSwiping(false);
-  }, [itemName, offset]);
 
   function closeRow(): void {
     'worklet';
@@ -67,7 +56,7 @@ export default function SwipeToDelete({
   }
 
   const panGesture = Gesture.Pan()
-    .withTestId(`swipe ${itemName}`)
+    .withTestId(testID)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
