@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import MealThumbnail from '../illustration/MealThumbnail';
 import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
@@ -6,7 +6,11 @@ import Typography from '../Typography';
 import type { WeekCardNight } from './WeekCardRow';
 
 /** A week as seven thumbnails, followed by its meal names. */
-function WeekStrip({ nights }: { nights: WeekCardNight[] }): ReactElement {
+export default function WeekStrip({
+  nights,
+}: {
+  nights: WeekCardNight[];
+}): ReactElement {
   const size = useIsNarrowScreen() ? 33 : 41;
   const mealNames = nights.flatMap(night => night.mealName ?? []);
 
@@ -37,5 +41,3 @@ function WeekStrip({ nights }: { nights: WeekCardNight[] }): ReactElement {
     </View>
   );
 }
-
-export default memo(WeekStrip);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildItem } from '../../../test/builders/items';
-import { buildNight } from '../../../test/builders/planning';
+import { buildNight, TODAY } from '../../../test/builders/planning';
 import { openConfirm, openIdea, openIdeas } from '../../../test/ideaActions';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime, openTab, pressButton } from '../../../test/userActions';
@@ -57,6 +57,33 @@ describe('the preloaded Night Editor', () => {
 
     expect(screen.getByLabelText('Meal')).toHaveProp('autoFocus', true);
     expect(screen.getByLabelText('Meal') === preloadedField).toBe(false);
+  });
+
+  it('opens with an error, not the outdated night, after a failed reload', async () => {
+    const { connection } = await renderIdleApp({
+      nights: [buildNight({ mealName: 'Soup', backupName: 'Toast' })],
+    });
+    const { executeSql } = connection;
+    let isCommitted = false;
+    connection.executeSql = (sql, parameters) => {
+      isCommitted ||= sql === 'COMMIT';
+      return isCommitted && parameters?.[0] === JSON.stringify([TODAY])
+        ? Promise.reject(new Error('disk I/O error'))
+        : executeSql(sql, parameters);
+    };
+    await pressButton('Switch');
+
+    await pressButton('Edit tonight');
+
+    expect(screen.getByText('We couldn’t open this night')).toBeOnTheScreen();
+  });
+
+  it('is the only screen that Week preloads', async () => {
+    await renderIdleApp({ billing: 'pro' });
+
+    await openTab('Week');
+
+    expect(screen.getAllByLabelText('Back', HIDDEN)).toHaveLength(1);
   });
 
   it('keeps nothing of tonight when it opens on another night', async () => {

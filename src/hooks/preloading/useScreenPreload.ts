@@ -17,31 +17,27 @@ type StackRoute = {
   [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] };
 }[keyof StackRoutes];
 
-/** Preloads `routes` and unmounts any other preloaded screen, which the navigator would keep indefinitely. */
-function setPreloadedRoutes(
+/** Preloads `route` in place of any other screen, which the navigator would keep indefinitely. */
+function setPreloadedRoute(
   stack: StackNavigation,
-  routes: StackRoute[],
+  route: StackRoute | null,
 ): void {
   const state = stack.getState();
-  const keptRoutes = state.preloadedRoutes.filter(({ name }) =>
-    routes.some(route => route.name === name),
-  );
-  if (keptRoutes.length < state.preloadedRoutes.length) {
-    stack.reset({ ...state, preloadedRoutes: keptRoutes });
+  const currentRoute = state.preloadedRoutes.at(0);
+  const isSameScreen = currentRoute?.name === route?.name;
+  if (currentRoute && !isSameScreen) {
+    stack.reset({ ...state, preloadedRoutes: [] });
   }
-
-  for (const { name, params } of routes) {
-    const isPreloaded = keptRoutes.some(
-      route => route.name === name && shallow(route.params, params),
-    );
-    if (!isPreloaded) {
-      stack.dispatch(CommonActions.preload(name, params));
-    }
+  if (route && !(isSameScreen && shallow(currentRoute?.params, route.params))) {
+    stack.dispatch(CommonActions.preload(route.name, route.params));
   }
 }
 
-/** While this screen is focused, mounts the screens that are likely to follow it. `listRoutes` must be memoized. */
-export function useScreenPreload(listRoutes: () => StackRoute[]): void {
+/**
+ * While this screen is focused, mounts the screen that is likely to follow it. `getRoute` must be memoized.
+ * Only one is preloaded: opening the second of two reorders native screens, which Android treats as a removal.
+ */
+export function useScreenPreload(getRoute: () => StackRoute | null): void {
   const navigation = useNavigation<StackNavigation>();
 
   useFocusEffect(
@@ -49,10 +45,10 @@ export function useScreenPreload(listRoutes: () => StackRoute[]): void {
       const stack =
         navigation.getParent<StackNavigation | undefined>() ?? navigation;
       const timer = setTimeout(
-        () => setPreloadedRoutes(stack, listRoutes()),
+        () => setPreloadedRoute(stack, getRoute()),
         PRELOAD_DELAY_MS,
       );
       return () => clearTimeout(timer);
-    }, [listRoutes, navigation]),
+    }, [getRoute, navigation]),
   );
 }

@@ -58,8 +58,8 @@ export default function ConfirmScreen({
     useCallback(
       () =>
         rowCount > 0 && missingFoodHint === null
-          ? [{ name: 'Ideas', params: { rows: scanSession.getState().rows } }]
-          : [],
+          ? { name: 'Ideas', params: { rows: scanSession.getState().rows } }
+          : null,
       [missingFoodHint, rowCount, scanSession],
     ),
   );

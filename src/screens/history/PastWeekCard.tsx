@@ -1,5 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
 import Button from '../../components/Button';
 import WeekCard from '../../components/weekCard/WeekCard';
 import { formatPastWeek } from '../../domain/planning/history';
@@ -20,20 +20,15 @@ function PastWeekCard({
 }: PastWeekCardProps): ReactElement {
   const { copyWeek } = useWeekTools();
   const weekStartDate = nights[0].date;
-  const labelledNights = useMemo(
-    () =>
-      nights.map(night => ({
-        ...night,
-        dayLabel: formatLocalDate(night.date, 'EEEE d'),
-      })),
-    [nights],
-  );
 
   return (
     <WeekCard
       title={formatWeekSpan(weekStartDate)}
       subtitle={`${formatPastWeek(weekStartDate, currentWeekStartDate)} · ${formatPlannedCount(nights)}`}
-      nights={labelledNights}
+      nights={nights.map(night => ({
+        ...night,
+        dayLabel: formatLocalDate(night.date, 'EEEE d'),
+      }))}
     >
       <Button
         label="Copy to week…"

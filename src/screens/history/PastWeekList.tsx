@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import BackgroundMount from '../../components/BackgroundMount';
 import Button from '../../components/Button';
 import ScrollContent from '../../components/layout/ScrollContent';
 import { useContentStyle } from '../../components/layout/useContentStyle';
@@ -11,7 +10,6 @@ import Spinner from '../../components/Spinner';
 import StatusPanel from '../../components/StatusPanel';
 import Typography from '../../components/Typography';
 import type { LocalDate, NightWithIdeas } from '../../domain/planning/types';
-import { useHasOpened } from '../../hooks/preloading/useHasOpened';
 import PastWeekCard from './PastWeekCard';
 
 interface PastWeekListProps {
@@ -25,7 +23,6 @@ export default function PastWeekList({
 }: PastWeekListProps): ReactElement {
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
-  const hasOpened = useHasOpened();
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -77,25 +74,23 @@ export default function PastWeekList({
   );
 
   return (
-    <BackgroundMount>
-      <FlatList
-        data={query.data}
-        keyExtractor={([firstNight]) => firstNight.date}
-        renderItem={({ item }) => (
-          <View className="pb-3">
-            <PastWeekCard
-              nights={item}
-              currentWeekStartDate={currentWeekStartDate}
-            />
-          </View>
-        )}
-        initialNumToRender={3}
-        maxToRenderPerBatch={1}
-        windowSize={hasOpened ? 5 : 1}
-        contentContainerStyle={contentStyle}
-        ListFooterComponent={footer}
-        onEndReached={loadNextPage}
-      />
-    </BackgroundMount>
+    <FlatList
+      data={query.data}
+      keyExtractor={([firstNight]) => firstNight.date}
+      renderItem={({ item }) => (
+        <View className="pb-3">
+          <PastWeekCard
+            nights={item}
+            currentWeekStartDate={currentWeekStartDate}
+          />
+        </View>
+      )}
+      initialNumToRender={3}
+      maxToRenderPerBatch={1}
+      windowSize={5}
+      contentContainerStyle={contentStyle}
+      ListFooterComponent={footer}
+      onEndReached={loadNextPage}
+    />
   );
 }

@@ -27,8 +27,8 @@ export default function IdeasScreen({
     useCallback(
       () =>
         ideas.length > 0
-          ? [{ name: 'IdeaDetail', params: { idea: ideas[0] } }]
-          : [],
+          ? { name: 'IdeaDetail', params: { idea: ideas[0] } }
+          : null,
       [ideas],
     ),
   );

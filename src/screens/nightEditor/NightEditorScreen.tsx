@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import ScrollContent from '../../components/layout/ScrollContent';
 import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
@@ -18,6 +18,13 @@ export default function NightEditorScreen({
   const night = useDeferredWhilePreloaded(nightsQuery.data?.[0]);
   const showToast = useToast();
   const isOpen = !useIsPreloaded();
+  const [wasFormDisplayed, setWasFormDisplayed] = useState(false);
+  // After a failed reload `night` is outdated. Only a form that was displayed stays, so typed text is kept.
+  const hasForm =
+    night !== undefined && (!nightsQuery.isError || wasFormDisplayed);
+  if (hasForm && isOpen && !wasFormDisplayed) {
+    setWasFormDisplayed(true);
+  }
 
   // A toast from the previous screen would appear to describe this night.
   useEffect(() => {
@@ -26,8 +33,7 @@ export default function NightEditorScreen({
     }
   }, [isOpen, showToast]);
 
-  // The form stays mounted if a later reload fails, so typed text is kept.
-  if (night) {
+  if (hasForm) {
     return <NightForm night={night} isOpen={isOpen} />;
   }
   return (

@@ -45,7 +45,7 @@ export default function ScanScreen({
   );
   const isAnalysing = photoUri !== null;
 
-  useScreenPreload(useCallback(() => [{ name: 'Confirm' }], []));
+  useScreenPreload(useCallback(() => ({ name: 'Confirm' }), []));
   useEffect(
     () =>
       navigation.addListener('blur', () => {

@@ -18,7 +18,7 @@ export default function TonightScreen(): ReactElement {
   useScreenPreload(
     useCallback(
       () =>
-        isSuccess ? [{ name: 'NightEditor', params: { date: today } }] : [],
+        isSuccess ? { name: 'NightEditor', params: { date: today } } : null,
       [isSuccess, today],
     ),
   );

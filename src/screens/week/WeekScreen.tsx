@@ -16,7 +16,6 @@ import {
   formatWeekSpan,
 } from '../../domain/planning/weeks';
 import { useNightsInContext } from '../../hooks/planning/useNights';
-import { useIsPro } from '../../hooks/billing/useIsPro';
 import { useProGate } from '../../hooks/billing/useProGate';
 import { useScreenPreload } from '../../hooks/preloading/useScreenPreload';
 import { useSetting } from '../../hooks/useSetting';
@@ -43,19 +42,15 @@ export default function WeekScreen({
   const nightsQuery = useNightsInContext(weekStartDate, DAYS_PER_WEEK);
   const openWeekMenu = useWeekMenu(weekStartDate);
   const pickWeek = useWeekPicker();
-  const isPro = useIsPro();
   const requirePro = useProGate();
   const { scrollViewRef, measureViewport, measureList, measureTodayRow } =
     useScrollToToday(today);
 
   useScreenPreload(
-    useCallback(() => {
-      const editorRoute = {
-        name: 'NightEditor',
-        params: { date: today },
-      } as const;
-      return isPro ? [editorRoute, { name: 'History' }] : [editorRoute];
-    }, [isPro, today]),
+    useCallback(
+      () => ({ name: 'NightEditor', params: { date: today } }),
+      [today],
+    ),
   );
 
   function showPreviousWeek(): void {
