@@ -69,10 +69,6 @@ function composeVariant(
     return undefined;
   }
   const seasoning = style.getSeasoning(candidate);
-  const title = writeTitle(candidate, seasoning.adjective, earlierTitles);
-  if (!title) {
-    return undefined;
-  }
 
   const mainGrams = sumMainGrams(ingredients);
   const basics = calculateBasics(mainGrams, method === 'simmer');
@@ -89,7 +85,9 @@ function composeVariant(
     allIngredients,
     isGroundSpice: seasoning.isGroundSpice,
   });
-  if (!text) {
+  const title =
+    text && writeTitle(candidate, seasoning.adjective, earlierTitles);
+  if (!text || !title) {
     return undefined;
   }
 

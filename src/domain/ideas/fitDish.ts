@@ -55,12 +55,13 @@ function isRequirementMet(
     maxGrams = Infinity,
   }: Requirement,
   ingredients: Ingredient[],
+  mainGrams: number,
 ): boolean {
   const matches = ingredients.filter(ingredient =>
     isSelected(ingredient, foods),
   );
   const grams = sumMainGrams(matches);
-  const share = grams / sumMainGrams(ingredients);
+  const share = grams / mainGrams;
   return (
     matches.length >= minCount &&
     matches.length <= maxCount &&
@@ -74,8 +75,8 @@ function isRequirementMet(
 function fitsCookware(
   { method, maxGrams }: Dish,
   ingredients: Ingredient[],
+  mainGrams: number,
 ): boolean {
-  const mainGrams = sumMainGrams(ingredients);
   // The egg limit is the lowest, so a lighter dish meets them all.
   if (mainGrams <= Math.min(maxGrams, MAX_EGG_GRAMS)) {
     return true;
@@ -172,7 +173,7 @@ export function fitDish(
   const routes: Routes = new Map();
   const unusualIngredients: Ingredient[] = [];
   let compatible: Ingredient[] = [];
-  for (const ingredient of new Set(essentials.concat(available))) {
+  new Set(essentials.concat(available)).forEach(ingredient => {
     const actions = possibleRoutes.get(ingredient);
     const pairing =
       actions &&
@@ -190,7 +191,7 @@ export function fitDish(
         unusualIngredients.push(ingredient);
       }
     }
-  }
+  });
 
   const omissions = new Map<Ingredient, OmissionReason>();
   let ingredients = applyItemLimits(compatible);
@@ -200,10 +201,10 @@ export function fitDish(
     compatible = compatible.filter(ingredient => ingredient !== costliest);
     ingredients = applyItemLimits(compatible);
   }
-  for (const ingredient of compatible) {
-    if (!ingredients.includes(ingredient)) {
-      omissions.set(ingredient, 'item_limit');
-    }
+  if (compatible.length > ingredients.length) {
+    compatible
+      .filter(ingredient => !ingredients.includes(ingredient))
+      .forEach(ingredient => omissions.set(ingredient, 'item_limit'));
   }
 
   const mainCount = countMainFoods(ingredients);
@@ -213,11 +214,12 @@ export function fitDish(
   if (hasUnusualPair && mainCount < availableMainCount) {
     return fitDish(dish, available, options, false);
   }
+  const mainGrams = sumMainGrams(ingredients);
   if (
     !dish.requires.every(requirement =>
-      isRequirementMet(requirement, ingredients),
+      isRequirementMet(requirement, ingredients, mainGrams),
     ) ||
-    !fitsCookware(dish, ingredients)
+    !fitsCookware(dish, ingredients, mainGrams)
   ) {
     return undefined;
   }

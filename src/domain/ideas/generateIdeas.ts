@@ -15,6 +15,7 @@ import { isDinner } from './isDinner';
 import { createPairingTable } from './pairings';
 import { SUFFICIENT_IDEA_COUNT } from './rankCandidates';
 import { createRouter } from './routes';
+import { createSelectorSearch } from './selectors';
 import { getStyleProfile, type StyleProfile } from './styles';
 import { suitsStyle } from './suitsStyle';
 import type { Idea, IdeaFilters, OmissionReason } from './types';
@@ -47,9 +48,7 @@ function fitWithoutOneFood(
   options: FitOptions,
 ): Candidate[] {
   const mains = available.filter(({ isMain }) => isMain);
-  if (mains.length > MAX_REDUCIBLE_MAIN_COUNT) {
-    return [];
-  }
+
   return mains.flatMap(omitted => {
     const remaining = available.filter(ingredient => ingredient !== omitted);
     return dishes
@@ -87,10 +86,11 @@ export function generateIdeas(
         ingredient.isMain && exclusions.get(ingredient) === 'not_vegetarian',
     );
 
+  const findSelected = createSelectorSearch(available);
   const options = {
     maxMinutes,
-    pairingTable: createPairingTable(available),
-    getRoutes: createRouter(available),
+    pairingTable: createPairingTable(available, findSelected),
+    getRoutes: createRouter(findSelected),
   };
   const dishes = [
     ...new Set([...style.dishes, ...CLASSIC_DISHES, ...SHARED_DISHES]),
@@ -122,11 +122,13 @@ export function generateIdeas(
   const candidates = dishes.flatMap(
     dish => fitDish(dish, available, options) ?? [],
   );
+  const mainCount = countMainFoods(available);
+  if (mainCount > MAX_REDUCIBLE_MAIN_COUNT) {
+    return composeIdeas(candidates, true);
+  }
   const ideas = composeIdeas(candidates, false);
-  const needsMoreIdeas =
-    ideas.length < SUFFICIENT_IDEA_COUNT &&
-    countMainFoods(available) >= MIN_REDUCIBLE_MAIN_COUNT;
-  return needsMoreIdeas
+  return ideas.length < SUFFICIENT_IDEA_COUNT &&
+    mainCount >= MIN_REDUCIBLE_MAIN_COUNT
     ? composeIdeas(
         [...candidates, ...fitWithoutOneFood(dishes, available, options)],
         true,

@@ -1,7 +1,12 @@
 import { CURED_MEATS, PROTEINS, VEGETABLES } from './dishes/foodSets';
 import type { Ingredient } from './ingredients';
 import { PAIRING_RULES, type Pairing } from './pairingRules';
-import { countFoods, includesFood, isSelected } from './selectors';
+import {
+  countFoods,
+  includesFood,
+  isSelected,
+  type SelectorSearch,
+} from './selectors';
 
 /** For each ingredient, the others with which it does not pair well. */
 export type PairingTable = Map<Ingredient, Map<Ingredient, Pairing>>;
@@ -9,18 +14,17 @@ export type PairingTable = Map<Ingredient, Map<Ingredient, Pairing>>;
 const MAX_PROTEIN_COUNT = 3;
 const USUAL_VEGETABLE_COUNT = 4;
 
-export function createPairingTable(ingredients: Ingredient[]): PairingTable {
+export function createPairingTable(
+  ingredients: Ingredient[],
+  findSelected: SelectorSearch,
+): PairingTable {
   const table: PairingTable = new Map(
     ingredients.map(ingredient => [ingredient, new Map()]),
   );
+
   for (const [pairing, firstFoods, secondFoods = firstFoods] of PAIRING_RULES) {
-    const seconds = ingredients.filter(second =>
-      isSelected(second, secondFoods),
-    );
-    for (const first of ingredients.filter(ingredient =>
-      isSelected(ingredient, firstFoods),
-    )) {
-      for (const second of seconds) {
+    for (const first of findSelected(firstFoods)) {
+      for (const second of findSelected(secondFoods)) {
         // Raw rice beside cooked rice is still one starch.
         const isSameFood =
           pairing === 'incompatible'
@@ -49,6 +53,9 @@ export function ratePairing(
       pairings.push(pairing);
     }
   });
+  if (pairings.includes('incompatible')) {
+    return 'incompatible';
+  }
   const otherProteins = isSelected(ingredient, PROTEINS)
     ? dishIngredients.filter(other => isSelected(other, PROTEINS))
     : [];
@@ -59,10 +66,7 @@ export function ratePairing(
     includesFood([ingredient, ...otherProteins], CURED_MEATS);
   const otherProteinCount = otherProteins.length - Number(ignoresCuredMeat);
 
-  if (
-    pairings.includes('incompatible') ||
-    otherProteins.length >= MAX_PROTEIN_COUNT
-  ) {
+  if (otherProteins.length >= MAX_PROTEIN_COUNT) {
     return 'incompatible';
   }
   if (pairings.includes('unusual') || otherProteinCount >= usualProteinCount) {

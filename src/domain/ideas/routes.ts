@@ -1,7 +1,7 @@
 import { memoize } from '../memoize';
 import type { Action, Dish, Heat } from './dishes/types';
 import type { Ingredient } from './ingredients';
-import { isSelected } from './selectors';
+import { combineSelectors, isSelected, type SelectorSearch } from './selectors';
 
 /** For each ingredient, the actions of one dish that handle it, in order. */
 export type Routes = Map<Ingredient, Action[]>;
@@ -58,34 +58,49 @@ function chooseRoute(
   return undefined;
 }
 
-/** Returns a function that routes `ingredients` through a dish. Dishes share most actions, so matches are memoized. */
-export function createRouter(
-  ingredients: Ingredient[],
-): (dish: Dish) => Routes {
-  const findMatches = memoize(({ foods, otherFoods, mentions }: Action) =>
-    ingredients.filter(
-      ingredient =>
-        (foods && isSelected(ingredient, foods)) ||
-        (otherFoods && isSelected(ingredient, otherFoods)) ||
-        (mentions && isSelected(ingredient, mentions)),
-    ),
-  );
+const combineActionSelectors = memoize(
+  ({ foods, otherFoods, mentions }: Action) => {
+    const selectors = [foods, otherFoods, mentions].filter(
+      selector => selector !== undefined,
+    );
+    return selectors.length === 1
+      ? selectors[0]
+      : combineSelectors(...selectors);
+  },
+);
 
+/** Returns the actions of a dish that accept or mention foods. Dishes are constants, so the result is kept. */
+const listSelectingActions = memoize(({ actions }: Dish) =>
+  actions
+    .map(action => ({ action, foods: combineActionSelectors(action) }))
+    .filter(({ foods }) => foods.size > 0),
+);
+
+/** Returns a function that routes the ingredients of `findSelected` through a dish. */
+export function createRouter(
+  findSelected: SelectorSearch,
+): (dish: Dish) => Routes {
   return memoize(dish => {
-    const matchingActions: Routes = new Map();
-    for (const action of dish.actions) {
-      findMatches(action).forEach(ingredient =>
-        matchingActions.set(
+    const routes: Routes = new Map();
+    listSelectingActions(dish).forEach(({ action, foods }) =>
+      findSelected(foods).forEach(ingredient =>
+        routes.set(
           ingredient,
-          matchingActions.get(ingredient)?.concat(action) ?? [action],
+          routes.get(ingredient)?.concat(action) ?? [action],
         ),
+      ),
+    );
+    if (dish.excludes) {
+      findSelected(dish.excludes).forEach(ingredient =>
+        routes.delete(ingredient),
       );
     }
-    const routes: Routes = new Map();
-    matchingActions.forEach((actions, ingredient) => {
-      const route = chooseRoute(ingredient, actions);
-      if (route && !(dish.excludes && isSelected(ingredient, dish.excludes))) {
+    routes.forEach((matchingActions, ingredient) => {
+      const route = chooseRoute(ingredient, matchingActions);
+      if (route) {
         routes.set(ingredient, route);
+      } else {
+        routes.delete(ingredient);
       }
     });
     return routes;

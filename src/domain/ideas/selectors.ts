@@ -1,8 +1,11 @@
 import type { FoodGroup, FoodState } from '../foods/types';
+import { memoize } from '../memoize';
 import type { Ingredient } from './ingredients';
 
 /** A set of food keys and of `<state> <group>` tags. */
 export type Selector = ReadonlySet<string>;
+
+export type SelectorSearch = (selector: Selector) => Ingredient[];
 
 export function selectRaw(...groups: FoodGroup[]): Selector {
   return new Set(groups.map(group => `raw ${group}`));
@@ -57,4 +60,13 @@ export function includesFood(
 
 export function countFoods(ingredients: Ingredient[], foods: Selector): number {
   return ingredients.filter(ingredient => isSelected(ingredient, foods)).length;
+}
+
+/** Returns a memoized function that lists the `ingredients` of a selector. */
+export function createSelectorSearch(
+  ingredients: Ingredient[],
+): SelectorSearch {
+  return memoize(selector =>
+    ingredients.filter(ingredient => isSelected(ingredient, selector)),
+  );
 }
