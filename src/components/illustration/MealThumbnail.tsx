@@ -20,7 +20,7 @@ export default function MealThumbnail({
 
   return (
     <View
-      className="items-center justify-center rounded-control"
+      className="items-center justify-center overflow-hidden rounded-control"
       style={{
         width: size,
         height: size,
