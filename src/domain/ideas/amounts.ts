@@ -42,14 +42,14 @@ export function calculateMinutes(ingredients: Ingredient[]): number {
   let rawTotal = 0;
   let rawMaximum = 0;
   let cookedCount = 0;
-  for (const { item, food } of ingredients) {
+  ingredients.forEach(({ item, food }) => {
     if (item.state === 'raw') {
       rawTotal += food.cookMinutesRaw;
       rawMaximum = Math.max(rawMaximum, food.cookMinutesRaw);
     } else {
       cookedCount += 1;
     }
-  }
+  });
   return (
     PREPARATION_MINUTES +
     Math.ceil(Math.min(rawTotal, PARALLEL_COOKING_FACTOR * rawMaximum)) +

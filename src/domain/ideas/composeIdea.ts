@@ -1,19 +1,11 @@
 import { formatFoodName, formatPieces } from '../foods/formatPieces';
-import {
-  calculateBasics,
-  calculateMinutes,
-  estimateServingCount,
-  sumMainGrams,
-} from './amounts';
+import { estimateServingCount, sumMainGrams } from './amounts';
 import type { Candidate } from './fitDish';
 import type { Ingredient } from './ingredients';
-import { formatBasicAmount } from './labels';
-import { scheduleTasks } from './schedule/scheduleTasks';
-import { separateFoods } from './schedule/separateFoods';
 import type { StyleProfile } from './styles';
-import { writeSteps } from './text/writeSteps';
 import { writeTitle } from './text/writeTitle';
 import type { Idea, IdeaItem, OmissionReason } from './types';
+import type { Recipe } from './writeRecipe';
 
 const HASH_MULTIPLIER = 16_777_619;
 
@@ -22,6 +14,7 @@ export interface IdeaContext {
   allIngredients: Ingredient[];
   /** Ingredients that no dish may use. */
   exclusions: Map<Ingredient, OmissionReason>;
+  getRecipe: (candidate: Candidate) => Recipe | false;
 }
 
 function hashText(text: string): string {
@@ -57,39 +50,21 @@ function createIdeaItem({ item }: Ingredient): IdeaItem {
   return ideaItem;
 }
 
-function composeVariant(
+/** Returns undefined if `candidate` has no recipe, or no title that differs from `earlierTitles`. */
+export function composeIdea(
   candidate: Candidate,
-  { style, allIngredients, exclusions }: IdeaContext,
+  { style, allIngredients, exclusions, getRecipe }: IdeaContext,
   earlierTitles: string[],
 ): Idea | undefined {
-  const { dish, ingredients, kcal, method, omissions } = candidate;
-  const minutes = calculateMinutes(ingredients);
-  const tasks = scheduleTasks(candidate, minutes);
-  if (!tasks) {
-    return undefined;
-  }
-  const seasoning = style.getSeasoning(candidate);
-
-  const mainGrams = sumMainGrams(ingredients);
-  const basics = calculateBasics(mainGrams, method === 'simmer');
-  const basicPhrases = Object.fromEntries(
-    basics.map(basic => [
-      basic.name,
-      `${formatBasicAmount(basic)} ${basic.name === 'seasoning' ? seasoning.phrase : basic.name}`,
-    ]),
-  );
-  const text = writeSteps({
-    candidate,
-    tasks,
-    basicPhrases,
-    allIngredients,
-    isGroundSpice: seasoning.isGroundSpice,
-  });
+  const recipe = getRecipe(candidate);
   const title =
-    text && writeTitle(candidate, seasoning.adjective, earlierTitles);
-  if (!text || !title) {
+    recipe &&
+    writeTitle(recipe.variant, recipe.seasoning.adjective, earlierTitles);
+  if (!recipe || !title) {
     return undefined;
   }
+  const { dish, ingredients, kcal, method, omissions } = candidate;
+  const { text, basics, seasoning, minutes } = recipe;
 
   const content: Omit<Idea, 'id'> = {
     dishKey: dish.key,
@@ -113,27 +88,9 @@ function composeVariant(
       })),
     minutes,
     kcalApprox: kcal,
-    servingCount: estimateServingCount(kcal, mainGrams),
+    servingCount: estimateServingCount(kcal, sumMainGrams(ingredients)),
     vegetarian:
       style.isVegetarian && ingredients.every(({ food }) => food.vegetarian),
   };
   return { id: createIdeaId(content), ...content };
-}
-
-/** Returns undefined if no technique fits the idea's minutes with a text that fits its steps. */
-export function composeIdea(
-  candidate: Candidate,
-  context: IdeaContext,
-  earlierTitles: string[],
-): Idea | undefined {
-  const { preferred, shortcuts } = separateFoods(candidate);
-  for (const variant of candidate.allowsShortcuts
-    ? [...preferred, ...shortcuts]
-    : preferred) {
-    const idea = composeVariant(variant, context, earlierTitles);
-    if (idea) {
-      return idea;
-    }
-  }
-  return undefined;
 }

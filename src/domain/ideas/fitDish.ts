@@ -104,14 +104,16 @@ function fitsCookware(
 }
 
 function applyItemLimits(ingredients: Ingredient[]): Ingredient[] {
-  return ingredients
+  const mains = ingredients
     .filter(({ isMain }) => isMain)
-    .slice(0, MAX_MAIN_COUNT)
-    .concat(
-      ingredients
-        .filter(({ isMain }) => !isMain)
-        .slice(0, MAX_FLAVOURING_COUNT),
-    );
+    .slice(0, MAX_MAIN_COUNT);
+  return mains.length === ingredients.length
+    ? mains
+    : mains.concat(
+        ingredients
+          .filter(({ isMain }) => !isMain)
+          .slice(0, MAX_FLAVOURING_COUNT),
+      );
 }
 
 /** Returns the ingredient whose omission saves the most minutes; the later one on a tie. */

@@ -1,4 +1,5 @@
 import type { ConfirmedItem } from '../foods/types';
+import { memoize } from '../memoize';
 import { calculateMinutes } from './amounts';
 import { composeBestIdeas } from './composeBestIdeas';
 import { CLASSIC_DISHES, SHARED_DISHES } from './dishes';
@@ -19,6 +20,7 @@ import { createSelectorSearch } from './selectors';
 import { getStyleProfile, type StyleProfile } from './styles';
 import { suitsStyle } from './suitsStyle';
 import type { Idea, IdeaFilters, OmissionReason } from './types';
+import { writeRecipe } from './writeRecipe';
 
 const MIN_REDUCIBLE_MAIN_COUNT = 3;
 const MAX_REDUCIBLE_MAIN_COUNT = 10;
@@ -52,8 +54,8 @@ function fitWithoutOneFood(
   return mains.flatMap(omitted => {
     const remaining = available.filter(ingredient => ingredient !== omitted);
     return dishes
-      .flatMap(dish => fitDish(dish, remaining, options) ?? [])
-      .filter(({ dish }) => options.getRoutes(dish).has(omitted));
+      .filter(dish => options.getRoutes(dish).has(omitted))
+      .flatMap(dish => fitDish(dish, remaining, options) ?? []);
   });
 }
 
@@ -94,7 +96,21 @@ export function generateIdeas(
   };
   const dishes = [
     ...new Set([...style.dishes, ...CLASSIC_DISHES, ...SHARED_DISHES]),
-  ];
+  ].filter(({ requires }) =>
+    requires.every(
+      ({ foods, minCount }) => minCount === 0 || findSelected(foods).length > 0,
+    ),
+  );
+
+  const context = {
+    style,
+    allIngredients,
+    exclusions,
+    // A second ranking tries most of the first one's candidates again.
+    getRecipe: memoize((candidate: Candidate) =>
+      writeRecipe(candidate, style, allIngredients),
+    ),
+  };
 
   function composeIdeas(
     candidates: Candidate[],
@@ -110,11 +126,7 @@ export function generateIdeas(
       dinners,
       available,
       options,
-      {
-        style,
-        allIngredients,
-        exclusions,
-      },
+      context,
       allowsFlawedIdeas,
     ).sort((a, b) => countMainItems(b) - countMainItems(a));
   }

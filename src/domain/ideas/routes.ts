@@ -1,4 +1,5 @@
 import { memoize } from '../memoize';
+import { appendToGroup } from './appendToGroup';
 import type { Action, Dish, Heat } from './dishes/types';
 import type { Ingredient } from './ingredients';
 import { combineSelectors, isSelected, type SelectorSearch } from './selectors';
@@ -84,10 +85,7 @@ export function createRouter(
     const routes: Routes = new Map();
     listSelectingActions(dish).forEach(({ action, foods }) =>
       findSelected(foods).forEach(ingredient =>
-        routes.set(
-          ingredient,
-          routes.get(ingredient)?.concat(action) ?? [action],
-        ),
+        appendToGroup(routes, ingredient, action),
       ),
     );
     if (dish.excludes) {

@@ -1,4 +1,5 @@
 import { sumMainGrams } from '../amounts';
+import { appendToGroup } from '../appendToGroup';
 import type { Action } from '../dishes/types';
 import type { Candidate } from '../fitDish';
 import type { Ingredient } from '../ingredients';
@@ -41,6 +42,19 @@ function isSkipped(
   return repeatsSeasoning || (selector !== undefined && !action.isRequired);
 }
 
+function groupByAction({
+  ingredients,
+  routes,
+}: Candidate): Map<Action, Ingredient[]> {
+  const groups = new Map<Action, Ingredient[]>();
+  ingredients.forEach(ingredient =>
+    routes
+      .get(ingredient)
+      ?.forEach(action => appendToGroup(groups, action, ingredient)),
+  );
+  return groups;
+}
+
 function getLongestMinutes(batches: Batch[]): number {
   return Math.max(0, ...batches.map(({ minutes }) => minutes));
 }
@@ -80,15 +94,14 @@ export function createTasks(
   candidate: Candidate,
   includesOptionalMinutes: boolean,
 ): Task[] {
+  const actionIngredients = groupByAction(candidate);
   const tasks: Task[] = [];
   const heatedIngredients = new Set<Ingredient>();
   const startedBatches: Batch[] = [];
   let isPanEmpty = true;
 
   for (const action of candidate.dish.actions) {
-    const ingredients = candidate.ingredients.filter(ingredient =>
-      candidate.routes.get(ingredient)?.includes(action),
-    );
+    const ingredients = actionIngredients.get(action) ?? [];
     if (isSkipped(action, ingredients, tasks)) {
       continue;
     }

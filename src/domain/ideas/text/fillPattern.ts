@@ -1,6 +1,12 @@
+import { memoize } from '../../memoize';
+
 /** Captures each `[optional segment]`, so that `split` puts them at the odd indexes. */
 const OPTIONAL_SEGMENT = /\[(.*?)\]/;
 const PLACEHOLDER = /\{.*?\}|<.*?>/g;
+
+const splitSegments = memoize((pattern: string) =>
+  pattern.split(OPTIONAL_SEGMENT),
+);
 
 /**
  * Replaces each placeholder of `pattern`, from left to right, with the result of `resolve`. An
@@ -12,7 +18,9 @@ export function fillPattern(
   resolve: (placeholder: string) => string,
 ): string | undefined {
   let text = '';
-  for (const [index, segment] of pattern.split(OPTIONAL_SEGMENT).entries()) {
+  const segments = splitSegments(pattern);
+  for (let index = 0; index < segments.length; index += 1) {
+    const segment = segments[index];
     let isComplete = true;
     const filledSegment = segment.replace(PLACEHOLDER, placeholder => {
       const value = resolve(placeholder);
