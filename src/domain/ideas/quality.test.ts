@@ -48,6 +48,15 @@ describe('ranking', () => {
     );
   });
 
+  it('keeps the chicken in every idea for chicken, rice and vegetables', () => {
+    const ideas = generateFromBasket(
+      '2 cooked chicken, 1 rice, 2 carrots, 1 broccoli',
+      'chinese',
+    );
+
+    expect(ideas.flatMap(({ omittedItems }) => omittedItems)).toEqual([]);
+  });
+
   it('makes no dinner of one light vegetable', () => {
     expect(listDishKeys('2 courgettes')).toEqual([]);
   });

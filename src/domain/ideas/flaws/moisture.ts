@@ -78,10 +78,11 @@ export function hasSuperfluousBread(candidate: Candidate): boolean {
   );
 }
 
-/** Plain rice or mash beside fried pieces. */
+/** Plain rice or mash beside fried pieces, other than a stir-fry. */
 export function hasDrySide(candidate: Candidate): boolean {
   return (
     candidate.dish.isPlain === true &&
+    candidate.dish.method !== 'stir_fry' &&
     includesFood(listSides(candidate), STAPLES) &&
     !hasSauce(candidate)
   );

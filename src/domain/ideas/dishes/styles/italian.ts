@@ -289,6 +289,7 @@ export const ITALIAN_DISHES: Dish[] = [
     titles: [
       'Golden {rawProtein} with crispy {base}[ and {food}]',
       'Crispy {base} with {extras}',
+      'Pan-crisped {base} with {extras}',
     ],
     requires: [
       { foods: selectCooked('rice'), minShare: 0.15 },
