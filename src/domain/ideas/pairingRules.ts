@@ -1,4 +1,5 @@
 import {
+  ALL_BREADS,
   BOILED_EGGS,
   BREAD,
   CHEESES,
@@ -325,7 +326,7 @@ export const PAIRING_RULES: [Pairing, Selector, Selector?][] = [
   ],
   ['loose', CHEESES],
   ['loose', EGGS, selectGroups('mince', 'red_meat')],
-  ['loose', POTATOES, combineSelectors(BREAD, FLATBREADS)],
+  ['loose', POTATOES, ALL_BREADS],
   ['loose', GRAINS, combineSelectors(FLATBREADS, MELTING_CHEESES)],
   ['loose', NOODLES, selectGroups('sausage', 'tomato', 'frying_cheese')],
   ['loose', PASTA, selectGroups('tofu')],

@@ -12,7 +12,7 @@ import {
 } from './dishes/foodSets';
 import {
   combineSelectors,
-  isSelected,
+  includesFood,
   selectFoods,
   selectGroups,
   type Selector,
@@ -176,8 +176,7 @@ export function chooseSeasoning(
 
   const substitution = SUBSTITUTIONS.find(
     ({ foods, styles }) =>
-      styles.includes(style) &&
-      ingredients.some(ingredient => isSelected(ingredient, foods)),
+      styles.includes(style) && includesFood(ingredients, foods),
   );
   return (
     substitution?.seasoning ??

@@ -58,15 +58,15 @@ export const THIN_FILLETS: Cut = [
   { verb: 'slice', suffix: 'into 2 cm thick fillets' },
 ];
 
-const TWO_TRAY_GRAMS = 1300;
+export const GRAMS_PER_TRAY = 1300;
 
 /** Several full trays heat slowly, so their food is cut thinner. */
 export const CROWDED_OVEN_CUTS: Cut[] = [
-  [RAW_POTATOES, { verb: 'cut', suffix: 'into 5 mm slices' }, TWO_TRAY_GRAMS],
+  [RAW_POTATOES, { verb: 'cut', suffix: 'into 5 mm slices' }, GRAMS_PER_TRAY],
   [
     selectRaw('poultry'),
     { verb: 'cut', suffix: 'into 1 cm slices' },
-    TWO_TRAY_GRAMS,
+    GRAMS_PER_TRAY,
   ],
 ];
 

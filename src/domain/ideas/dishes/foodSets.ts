@@ -398,3 +398,7 @@ export const FATTY_FOODS = combineSelectors(
 );
 
 export const BEANS = selectGroups('bean');
+
+export const TOFU = selectGroups('tofu');
+
+export const UNCURED_MEAT = subtractSelector(MEAT, CURED_MEATS);

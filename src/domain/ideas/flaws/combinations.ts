@@ -9,7 +9,6 @@ import {
   FATTY_FOODS,
   FISH,
   GRAINS,
-  MEAT,
   MELTING_CHEESES,
   NOODLES,
   POTATOES,
@@ -20,6 +19,7 @@ import {
   STAPLES,
   TINNED_FISH,
   TOMATO_BASES,
+  UNCURED_MEAT,
 } from '../dishes/foodSets';
 import type { Candidate } from '../fitDish';
 import { countMainFoods } from '../ingredients';
@@ -28,7 +28,6 @@ import {
   countFoods,
   includesFood,
   selectGroups,
-  subtractSelector,
 } from '../selectors';
 
 const MAX_LOOSE_PAIR_COUNT = 2;
@@ -49,7 +48,6 @@ const SALTY_FOODS = combineSelectors(
   selectGroups('spring_onion', 'sour_citrus', 'preserved_vegetable'),
 );
 const RICH_PROTEINS = combineSelectors(PROTEINS, FATTY_FOODS);
-const UNCURED_MEAT = subtractSelector(MEAT, CURED_MEATS);
 const TINNED_FISH_CARRIERS = combineSelectors(
   STAPLES,
   ALL_BREADS,

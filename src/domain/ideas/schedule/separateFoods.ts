@@ -3,7 +3,12 @@ import { RAW_FISH, SEAFOOD, TOMATOES } from '../dishes/foodSets';
 import type { Action } from '../dishes/types';
 import type { Candidate } from '../fitDish';
 import type { Ingredient } from '../ingredients';
-import { combineSelectors, isSelected, selectRaw } from '../selectors';
+import {
+  combineSelectors,
+  includesFood,
+  isSelected,
+  selectRaw,
+} from '../selectors';
 import { createTasks, sumMinutes, type Task } from './createTasks';
 import { moveToOwnActions } from './moveToOwnActions';
 
@@ -70,7 +75,7 @@ function needsSearing(ingredient: Ingredient, panTasks: Task[]): boolean {
 
 export function hasSeparableFoods({ dish, ingredients }: Candidate): boolean {
   return (
-    ingredients.some(ingredient => isSelected(ingredient, SEPARABLE_FOODS)) &&
+    includesFood(ingredients, SEPARABLE_FOODS) &&
     dish.actions.some(isStirredOnMainPan)
   );
 }
@@ -103,8 +108,7 @@ export function separateFoods(candidate: Candidate): Techniques {
       !seared.includes(ingredient) && !tomatoes.includes(ingredient),
   );
   const hasFoodToBrown =
-    remainingFoods.length > 0 &&
-    !remainingFoods.some(ingredient => isSelected(ingredient, QUICK_PROTEINS));
+    remainingFoods.length > 0 && !includesFood(remainingFoods, QUICK_PROTEINS);
   const warmed = panTasks
     .flatMap(({ ingredients }) => ingredients)
     .filter(ingredient => isSelected(ingredient, WARM_SEAFOOD.foods));

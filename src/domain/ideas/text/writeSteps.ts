@@ -1,5 +1,6 @@
 import { capitalizeText, formatList } from '../../formatText';
 import { sumMainGrams } from '../amounts';
+import { GRAMS_PER_TRAY } from '../dishes/cuts';
 import type { Candidate } from '../fitDish';
 import type { Ingredient } from '../ingredients';
 import type { Task } from '../schedule/createTasks';
@@ -23,7 +24,6 @@ const SMALL_PAN_GRAMS = 600;
 const LARGE_PAN_GRAMS = 1200;
 const SMALL_SAUCEPAN_GRAMS = 400;
 const LARGE_SAUCEPAN_GRAMS = 2000;
-const GRAMS_PER_TRAY = 1300;
 const CLAUSES_AROUND_COOKING_VERB =
   /^(.+?)(?:,| and) ((?:half cover|cover|baste|cook|fry|stir-fry|toss|roast|bake|grill|simmer|boil),? (?:and|for|on|well) .+)$/;
 

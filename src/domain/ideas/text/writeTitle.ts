@@ -4,15 +4,14 @@ import { sumMainGrams } from '../amounts';
 import {
   BREAD,
   CHEESES,
-  CHIPS,
   CURED_MEATS,
   EGGS,
-  MASH,
   POTATOES,
   PROTEINS,
   PULSES,
   READY_MEALS,
   SALAD,
+  STAPLES,
   STARCHES,
   VEGETABLES,
 } from '../dishes/foodSets';
@@ -40,7 +39,7 @@ const SECOND_METHOD = /(fried|sautéed|roasted|grilled) roast\b/i;
 /** What a diner most wants to know about a dish beyond its name, in that order. */
 const EXTRA_PRIORITIES = [
   PROTEINS,
-  combineSelectors(STARCHES, MASH, POTATOES, CHIPS),
+  STAPLES,
   selectGroups('egg', 'bean', 'lentil'),
 ];
 

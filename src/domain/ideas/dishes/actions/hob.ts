@@ -6,6 +6,7 @@ import {
 } from '../../selectors';
 import { FINE_CUTS, PAN_CUTS, WOK_CUTS } from '../cuts';
 import {
+  BEANS,
   BOILED_EGGS,
   CHIPS,
   COOKED_FISH,
@@ -179,7 +180,7 @@ export const SEASON_WITH_HALF_SALT = rewordSeasoning(
 );
 
 export const CRUSH_BEANS: Action = {
-  mentions: selectGroups('bean'),
+  mentions: BEANS,
   text: 'Roughly crush {foods} with a fork.',
 };
 

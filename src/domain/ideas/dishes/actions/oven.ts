@@ -30,6 +30,7 @@ import {
   RAW_PORK_PRODUCTS,
   ROOTS,
   SHELLFISH,
+  TINNED_FISH,
   VEGETABLES,
 } from '../foodSets';
 import type { Action, Requirement } from '../types';
@@ -91,7 +92,7 @@ export const DRIZZLE_SAUCE: Action = {
 };
 
 export const WARM_TINNED_FISH: Action = {
-  foods: selectCooked('tinned_fish'),
+  foods: TINNED_FISH,
   text: 'Turn {foods} through the hot juices.',
 };
 

@@ -59,6 +59,7 @@ import {
   SEAFOOD,
   SHELLFISH,
   STARCHES,
+  TOFU,
   TOMATO_BASES,
   TOMATOES,
   VEGETABLES,
@@ -73,7 +74,6 @@ const STOCK_CUBES = selectFoods(
   'vegetable_stock_cube',
   'gravy_granule',
 );
-const TOFU = selectGroups('tofu');
 const BRAISING_MEATS = combineSelectors(
   RAW_MINCE,
   selectRaw('poultry', 'bone_in_meat', 'sausage'),

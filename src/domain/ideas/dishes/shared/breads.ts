@@ -40,6 +40,7 @@ import {
 } from '../actions/serving';
 import { BREAD_CUTS, FINE_CUTS, SALAD_CUTS } from '../cuts';
 import {
+  ALL_BREADS,
   BREAD,
   CHEESES,
   COLD_CUTS,
@@ -281,7 +282,7 @@ export const BREAD_DISHES: Dish[] = [
     presentation: 'salad',
     titles: ['<food> and fried <base> salad'],
     requires: [
-      { foods: combineSelectors(BREAD, FLATBREADS), isImplied: true },
+      { foods: ALL_BREADS, isImplied: true },
       { foods: SALAD_BASES, minShare: 0.25 },
       FRUIT_LIMIT,
     ],
@@ -289,14 +290,11 @@ export const BREAD_DISHES: Dish[] = [
     actions: [
       HEAT_PAN,
       {
-        foods: combineSelectors(BREAD, FLATBREADS),
+        foods: ALL_BREADS,
         text: 'Fry {foods} with {seasoning} for {minutes}, tossing, until crisp.',
         heat: { method: 'pan_fry', minMinutes: 4 },
         cuts: [
-          [
-            combineSelectors(BREAD, FLATBREADS),
-            { verb: 'tear', suffix: 'into bite-sized pieces' },
-          ],
+          [ALL_BREADS, { verb: 'tear', suffix: 'into bite-sized pieces' }],
         ],
       },
       {

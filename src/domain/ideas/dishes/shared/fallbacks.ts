@@ -36,7 +36,6 @@ import {
   GREENS,
   HOT_SIDES,
   MASH,
-  MEAT,
   MEAT_ALTERNATIVES,
   NOODLES,
   PAN_FOODS_AND_POTATOES,
@@ -47,6 +46,7 @@ import {
   PULSES,
   SEAFOOD,
   STARCHES,
+  UNCURED_MEAT,
   VEGETABLES,
 } from '../foodSets';
 import type { Action, Dish } from '../types';
@@ -89,7 +89,7 @@ export const FALLBACK_DISHES: Dish[] = [
     requires: [
       { foods: UNSALTED_PROTEINS, minCount: 2 },
       { foods: FISH },
-      { foods: subtractSelector(MEAT, CURED_MEATS) },
+      { foods: UNCURED_MEAT },
     ],
     maxGrams: 2200,
     allowsUnusualPairs: true,

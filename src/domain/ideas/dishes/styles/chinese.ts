@@ -64,6 +64,7 @@ import {
   RICE,
   SHELLFISH,
   SOUP_FLAVOURS,
+  TOFU,
   TOMATOES,
   VEGETABLES,
   WOK_FOODS,
@@ -72,7 +73,6 @@ import {
 import type { Action, Dish } from '../types';
 
 const CUCUMBER = selectFoods('cucumber');
-const TOFU = selectGroups('tofu');
 const CRISPED_PROTEINS = selectRaw(
   'poultry',
   'shellfish',
