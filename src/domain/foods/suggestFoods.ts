@@ -102,26 +102,37 @@ function searchByEditDistance(query: string): FoodRef[] {
     .map(({ food }) => food);
 }
 
-function searchFoods(query: string): FoodRef[] {
+function searchByPrefix(query: string, limit: number): FoodRef[] {
+  const foods = new Set<FoodRef>();
+  for (const { text, food } of getSearchTerms()) {
+    if (foods.size === limit) {
+      break;
+    }
+    if (text.startsWith(query)) {
+      foods.add(food);
+    }
+  }
+  return [...foods];
+}
+
+function searchFoods(query: string, limit: number): FoodRef[] {
   if (query === '') {
     return [];
   }
-  const prefixMatches = getSearchTerms()
-    .filter(({ text }) => text.startsWith(query))
-    .map(({ food }) => food);
+  const prefixMatches = searchByPrefix(query, limit);
   return prefixMatches.length > 0 || query.length < MIN_FUZZY_QUERY_LENGTH
     ? prefixMatches
     : searchByEditDistance(query);
 }
 
 /** Searches for `words` with and without descriptors. If that fails, looks up each word alone. */
-function searchWords(words: string[]): FoodRef[] {
+function searchWords(words: string[], limit: number): FoodRef[] {
   // The last word may be unfinished, so it is not treated as a descriptor.
   const baseWords = words.filter(
     (word, index) => index === words.length - 1 || !isDescriptor(word),
   );
   const queries = new Set([words.join(' '), baseWords.join(' ')]);
-  const foods = [...queries].flatMap(searchFoods);
+  const foods = [...queries].flatMap(query => searchFoods(query, limit));
   if (foods.length > 0) {
     return foods;
   }
@@ -141,7 +152,7 @@ function searchWords(words: string[]): FoodRef[] {
 /** Returns up to `limit` foods for a partial or misspelt `query`, best match first. */
 export function suggestFoods(query: string, limit: number): FoodRef[] {
   const certainFood = findFood(query);
-  const foods = searchWords(splitWords(query));
+  const foods = searchWords(splitWords(query), limit);
   return [...new Set(certainFood ? [certainFood, ...foods] : foods)].slice(
     0,
     limit,
