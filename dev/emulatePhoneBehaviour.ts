@@ -70,11 +70,28 @@ function cancelClickAfterSwipe(): void {
   );
 }
 
+/** A phone lays out a hidden screen when it changes. A browser does so only when it is measured. */
+function layOutHiddenScreens(): void {
+  function measureScreens(): void {
+    for (const content of document.querySelectorAll(
+      '.phone div[style*="display: none"] > div',
+    )) {
+      content.getBoundingClientRect();
+    }
+  }
+
+  new MutationObserver(() => requestIdleCallback(measureScreens)).observe(
+    document,
+    { subtree: true, childList: true, characterData: true },
+  );
+}
+
 /** Supplies the phone behaviour that react-native-web lacks. */
 export function emulatePhoneBehaviour(): void {
   cancelClickAfterSwipe();
   emulateBackButton();
   keepFocusOnSubmit();
+  layOutHiddenScreens();
   preventClippedViewScrolling();
   // BottomSheetTextInput calls currentlyFocusedInput on blur.
   Object.assign(TextInput.State, {

@@ -33,6 +33,14 @@
   width: 100%;
   height: 100%;
   overflow: clip;
+  user-select: none;
+}
+
+/* On a phone, a hidden screen keeps its layout. The navigators' `display: none` would discard it. */
+.phone div[style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  clip-path: inset(50%);
 }
 
 /* As in Yoga, a picture does not shrink. */
