@@ -69,6 +69,8 @@ module.exports = {
     {
       files: ['src/**'],
       excludedFiles: TEST_FILES,
+      // The rules that React Compiler relies on.
+      extends: 'plugin:react-hooks/recommended',
       rules: {
         'no-restricted-globals': [
           'error',

@@ -11,6 +11,25 @@ const SOURCE_PATTERN = /\.tsx?$/;
 /** `.web.js` selects the libraries' own browser builds. App source has no such variants. */
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
+/** Memoizes components and hooks, as `babel.config.js` does. It must run before JSX is transformed. */
+const reactCompilerPlugin = {
+  name: 'react-compiler',
+  enforce: 'pre',
+  transform: {
+    filter: { id: /(\.tsx|\/use\w+\.ts)$/ },
+    async handler(source, filename) {
+      const { code, map } = await transformAsync(source, {
+        filename,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: { plugins: ['typescript', 'jsx'] },
+        plugins: ['babel-plugin-react-compiler'],
+      });
+      return { code, map };
+    },
+  },
+};
+
 /** Compiles worklets and redirects the JSX runtime to NativeWind's, as Metro's Babel preset does. */
 function createWorkletsPlugin(idPattern) {
   return {
@@ -45,14 +64,20 @@ export default defineConfig(({ command }) => ({
   oxc: { jsx: { runtime: 'automatic', importSource: 'nativewind' } },
   css: { postcss: { plugins: [tailwindcss()] } },
   plugins: [
+    reactCompilerPlugin,
     createWorkletsPlugin([SOURCE_PATTERN, LIBRARY_PATTERN]),
     createPdfPlugin(),
     createRecognizerFilesPlugin(process.env.LABELER_MODEL_PATH),
   ],
   server: { warmup: { clientFiles: ['./main.tsx'] } },
   optimizeDeps: {
-    // The dependency scan does not follow the JSX runtime or a worker's imports.
-    include: ['nativewind/jsx-dev-runtime', 'idb-keyval', 'sql.js'],
+    // The dependency scan does not follow generated imports or a worker's imports.
+    include: [
+      'nativewind/jsx-dev-runtime',
+      'react/compiler-runtime',
+      'idb-keyval',
+      'sql.js',
+    ],
     rolldownOptions: {
       resolve: { extensions },
       moduleTypes: { '.js': 'jsx' },

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import IconButton from './IconButton';
 import TextField from './TextField';
 
@@ -10,7 +10,7 @@ interface FavouriteSearchFieldProps {
   onChange(query: string): void;
 }
 
-function FavouriteSearchField({
+export default function FavouriteSearchField({
   query,
   isInSheet,
   onChange,
@@ -40,5 +40,3 @@ function FavouriteSearchField({
     />
   );
 }
-
-export default memo(FavouriteSearchField);

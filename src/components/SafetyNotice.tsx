@@ -1,9 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { SAFETY_NOTE } from '../domain/safetyNote';
 import Notice from './Notice';
 
-function SafetyNotice({ title }: { title: string }): ReactElement {
+export default function SafetyNotice({
+  title,
+}: {
+  title: string;
+}): ReactElement {
   return (
     <Notice
       tone="warning"
@@ -13,5 +17,3 @@ function SafetyNotice({ title }: { title: string }): ReactElement {
     />
   );
 }
-
-export default memo(SafetyNotice);

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Night } from '../domain/planning/types';
 
@@ -10,7 +10,10 @@ interface WeekProgressProps {
 }
 
 /** One segment for each of `nights`, filled if it is planned. Display `formatPlannedCount` beside it. */
-function WeekProgress({ nights, className }: WeekProgressProps): ReactElement {
+export default function WeekProgress({
+  nights,
+  className,
+}: WeekProgressProps): ReactElement {
   return (
     <View aria-hidden className={clsx('flex-row gap-1', className)}>
       {nights.map((night, dayIndex) => (
@@ -25,5 +28,3 @@ function WeekProgress({ nights, className }: WeekProgressProps): ReactElement {
     </View>
   );
 }
-
-export default memo(WeekProgress);

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useStores } from '../stores/StoresContext';
 
 const MIN_DELETION_INTERVAL_MS = 300;
@@ -10,7 +9,7 @@ const MIN_DELETION_INTERVAL_MS = 300;
 export function useDeletionGuard(): () => boolean {
   const { deletionLock } = useStores();
 
-  return useCallback(() => {
+  return () => {
     if (deletionLock.getState().isLocked) {
       return false;
     }
@@ -20,5 +19,5 @@ export function useDeletionGuard(): () => boolean {
       MIN_DELETION_INTERVAL_MS,
     );
     return true;
-  }, [deletionLock]);
+  };
 }

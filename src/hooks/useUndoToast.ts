@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { type ToastOptions, useToast } from '../components/toast/ToastContext';
 import type { DatabaseTask } from '../database/Database';
 import type { QueryScope } from './database/queryScopes';
@@ -14,20 +13,17 @@ export function useUndoToast(scope: QueryScope): ShowUndoToast {
   const writeDatabase = useDatabaseWrite(scope);
   const showToast = useToast();
 
-  return useCallback(
-    (text, task) => {
-      async function runUndo(): Promise<void> {
-        if (!(await writeDatabase(task))) {
-          showToast({
-            kind: 'error',
-            message: 'We couldn’t undo that',
-            detail: 'Check your phone has free space.',
-            action: { label: 'Try again', onPress: runUndo },
-          });
-        }
+  return (text, task) => {
+    async function runUndo(): Promise<void> {
+      if (!(await writeDatabase(task))) {
+        showToast({
+          kind: 'error',
+          message: 'We couldn’t undo that',
+          detail: 'Check your phone has free space.',
+          action: { label: 'Try again', onPress: runUndo },
+        });
       }
-      showToast({ ...text, action: { label: 'Undo', onPress: runUndo } });
-    },
-    [showToast, writeDatabase],
-  );
+    }
+    showToast({ ...text, action: { label: 'Undo', onPress: runUndo } });
+  };
 }

@@ -20,6 +20,7 @@ import VoiceSetupScreen from '../screens/settings/VoiceSetupScreen';
 import TemplatesScreen from '../screens/templates/TemplatesScreen';
 import { useTheme } from '../theme/useTheme';
 import MainTabs from './MainTabs';
+import { preventScreenReordering } from './preventScreenReordering';
 import { renderScreenLayout } from './renderScreenLayout';
 import type { StackRoutes } from './routes';
 import { useTonightLink } from './useTonightLink';
@@ -45,6 +46,7 @@ export default function AppNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
+        UNSTABLE_router={preventScreenReordering}
         screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false }}
       >

@@ -1,10 +1,14 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../theme/useTheme';
 
 /** Fades content out as it scrolls behind the tab bar. */
-function TabBarScrim({ height }: { height: number }): ReactElement {
+export default function TabBarScrim({
+  height,
+}: {
+  height: number;
+}): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -24,5 +28,3 @@ function TabBarScrim({ height }: { height: number }): ReactElement {
     </View>
   );
 }
-
-export default memo(TabBarScrim);

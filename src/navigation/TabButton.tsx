@@ -1,21 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Heart from 'lucide-react-native/icons/heart';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import Settings from 'lucide-react-native/icons/settings';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { memo, type ReactElement } from 'react';
-import Icon from '../components/Icon';
 import PressTarget from '../components/PressTarget';
-import Typography from '../components/Typography';
-
-const ROUTE_ICONS: Record<string, LucideIcon> = {
-  Tonight: Utensils,
-  Scan: ScanLine,
-  Week: CalendarDays,
-  Favourites: Heart,
-  Settings,
-};
+import TabLabel from './TabLabel';
 
 interface TabButtonProps {
   routeName: string;
@@ -32,7 +17,6 @@ function TabButton({
   width,
   onSelect,
 }: TabButtonProps): ReactElement {
-  const color = isSelected ? 'onAccent' : 'textSecondary';
   return (
     <PressTarget
       role="tab"
@@ -41,13 +25,8 @@ function TabButton({
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={routeName}
       onPress={() => onSelect(routeName, routeKey)}
-      className="items-center justify-center gap-0.5"
-      style={{ width }}
     >
-      <Icon icon={ROUTE_ICONS[routeName]} color={color} />
-      <Typography variant="tabLabel" color={color} maxFontSizeMultiplier={1}>
-        {routeName}
-      </Typography>
+      <TabLabel routeName={routeName} color="textSecondary" width={width} />
     </PressTarget>
   );
 }

@@ -41,10 +41,13 @@ export default function DataProvider({
     'loading',
   );
 
-  const startApp = useCallback(async () => {
-    setAppData(await loadAppData(services).catch(() => 'failed' as const));
-    await services.device.hideSplashScreen();
-  }, [services]);
+  const startApp = useCallback(
+    () =>
+      loadAppData(services)
+        .then(setAppData, () => setAppData('failed'))
+        .then(() => services.device.hideSplashScreen()),
+    [services],
+  );
 
   useEffect(() => {
     startApp();

@@ -2,7 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { shallow } from 'zustand/shallow';
 import { getItemFood } from '../../domain/foods/items';
 import { useTheme } from '../../theme/useTheme';
-import { type PicturedDish, drawDish } from './drawDish';
+import type { PicturedDish } from './drawDish';
+import { getDishPaths } from './getDishPaths';
 import PathPicture from './PathPicture';
 
 interface DishIllustrationProps {
@@ -13,7 +14,9 @@ interface DishIllustrationProps {
 /** A dish seen from above, drawn from its own items. */
 function DishIllustration({ dish, size }: DishIllustrationProps): ReactElement {
   const { colorScheme } = useTheme();
-  return <PathPicture paths={drawDish(dish, size, colorScheme)} size={size} />;
+  return (
+    <PathPicture paths={getDishPaths(dish, size, colorScheme)} size={size} />
+  );
 }
 
 /** Ideas that differ only in their amounts or steps have the same picture. */

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { type JsxAST, parse, SvgAst } from 'react-native-svg';
+import { parse, SvgAst } from 'react-native-svg';
+import { memoize } from '../../domain/memoize';
 import { type EmojiName, renderEmojiSvg } from './emoji';
 
 interface EmojiIconProps {
@@ -7,16 +8,15 @@ interface EmojiIconProps {
   size: number;
 }
 
-const syntaxTreeCache: Partial<Record<EmojiName, JsxAST | null>> = {};
+/** Each icon overrides the size of its document. */
+const parseEmoji = memoize((name: EmojiName) =>
+  parse(renderEmojiSvg(name, 0))!,
+);
 
 function EmojiIcon({ name, size }: EmojiIconProps): ReactElement {
-  const syntaxTree = (syntaxTreeCache[name] ??= parse(
-    renderEmojiSvg(name, size),
-  ));
-
   return (
     <SvgAst
-      ast={syntaxTree}
+      ast={parseEmoji(name)}
       override={{ width: size, height: size, 'aria-hidden': true }}
     />
   );

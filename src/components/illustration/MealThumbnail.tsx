@@ -11,6 +11,10 @@ interface MealThumbnailProps {
   size: number;
 }
 
+export function calculatePictureSize(thumbnailSize: number): number {
+  return Math.round(thumbnailSize * PICTURE_SCALE);
+}
+
 /** A `MealPicture` on a tinted, rounded square with sides of `size`. */
 export default function MealThumbnail({
   meal,
@@ -27,7 +31,7 @@ export default function MealThumbnail({
         backgroundColor: colors[getMealTint(meal)],
       }}
     >
-      <MealPicture meal={meal} size={Math.round(size * PICTURE_SCALE)} />
+      <MealPicture meal={meal} size={calculatePictureSize(size)} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import IconButton from '../IconButton';
 
-function BackButton(): ReactElement {
+export default function BackButton(): ReactElement {
   const navigation = useNavigation();
   // The screen stays tappable during its exit transition.
   return (
@@ -14,5 +14,3 @@ function BackButton(): ReactElement {
     />
   );
 }
-
-export default memo(BackButton);

@@ -4,14 +4,9 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, View, type ViewProps } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useTheme } from '../../theme/useTheme';
 import { RADII } from '../../theme/tokens';
 import IconButton from '../IconButton';
@@ -69,19 +64,16 @@ export default function Sheet<Result>({
   const sheetRef = useRef<BottomSheet>(null);
   const isClosing = useRef(false);
 
-  const closeSheet = useCallback(
-    (result?: Result) => {
-      if (isClosing.current) {
-        return;
-      }
-      isClosing.current = true;
-      Keyboard.dismiss();
-      sheetRef.current?.forceClose(CLOSE_ANIMATION);
-      // BottomSheet omits onClose when it is closed before its first layout.
-      setTimeout(() => onClosed(result), CLOSE_ANIMATION.duration);
-    },
-    [onClosed],
-  );
+  const closeSheet = useLatestCallback((result?: Result) => {
+    if (isClosing.current) {
+      return;
+    }
+    isClosing.current = true;
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose(CLOSE_ANIMATION);
+    // BottomSheet omits onClose when it is closed before its first layout.
+    setTimeout(() => onClosed(result), CLOSE_ANIMATION.duration);
+  });
   const [content] = useState(() => renderContent(closeSheet));
 
   useEffect(() => {

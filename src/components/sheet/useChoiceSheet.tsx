@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Button, { type ButtonVariant } from '../Button';
 import { useSheet } from './SheetContext';
@@ -25,32 +25,29 @@ type AskChoice = <const Value>(
 /** Returns a function that asks a question in a sheet. It resolves with `undefined` if cancelled. */
 export function useChoiceSheet(): AskChoice {
   const openSheet = useSheet();
-  return useCallback<AskChoice>(
-    ({ title, message, content, choices, cancelLabel = 'Cancel' }) =>
-      openSheet({
-        title,
-        message,
-        renderContent: close => (
-          <>
-            {content}
-            <View className="gap-2 pt-1">
-              {choices.map(({ value, label, variant }) => (
-                <Button
-                  key={label}
-                  label={label}
-                  variant={variant}
-                  onPress={() => close(value)}
-                />
-              ))}
+  return ({ title, message, content, choices, cancelLabel = 'Cancel' }) =>
+    openSheet({
+      title,
+      message,
+      renderContent: close => (
+        <>
+          {content}
+          <View className="gap-2 pt-1">
+            {choices.map(({ value, label, variant }) => (
               <Button
-                label={cancelLabel}
-                variant="text"
-                onPress={() => close()}
+                key={label}
+                label={label}
+                variant={variant}
+                onPress={() => close(value)}
               />
-            </View>
-          </>
-        ),
-      }),
-    [openSheet],
-  );
+            ))}
+            <Button
+              label={cancelLabel}
+              variant="text"
+              onPress={() => close()}
+            />
+          </View>
+        </>
+      ),
+    });
 }

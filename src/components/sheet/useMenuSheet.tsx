@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import ListGroup from '../ListGroup';
 import ListItem from '../ListItem';
 import { useSheet } from './SheetContext';
@@ -22,28 +22,25 @@ interface MenuOptions {
 /** Returns a function that lists actions in a sheet, and runs the chosen one after the sheet has closed. */
 export function useMenuSheet(): (options: MenuOptions) => Promise<void> {
   const openSheet = useSheet();
-  return useCallback(
-    async ({ title, message, groups }) => {
-      const selectedItem = await openSheet<MenuItem>({
-        title,
-        message,
-        renderContent: close =>
-          groups.map((group, index) => (
-            <ListGroup key={index} title={group.title}>
-              {group.items
-                .filter(item => item !== null)
-                .map(item => (
-                  <ListItem
-                    key={item.title}
-                    {...item}
-                    onPress={() => close(item)}
-                  />
-                ))}
-            </ListGroup>
-          )),
-      });
-      await selectedItem?.onSelect();
-    },
-    [openSheet],
-  );
+  return async ({ title, message, groups }) => {
+    const selectedItem = await openSheet<MenuItem>({
+      title,
+      message,
+      renderContent: close =>
+        groups.map((group, index) => (
+          <ListGroup key={index} title={group.title}>
+            {group.items
+              .filter(item => item !== null)
+              .map(item => (
+                <ListItem
+                  key={item.title}
+                  {...item}
+                  onPress={() => close(item)}
+                />
+              ))}
+          </ListGroup>
+        )),
+    });
+    await selectedItem?.onSelect();
+  };
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useStores } from '../../stores/StoresContext';
 import { selectIsPro } from './useIsPro';
 
@@ -13,31 +12,28 @@ export function useProGate(): RequirePro {
   const navigation = useNavigation();
   const { billing } = useStores();
 
-  return useCallback(
-    action => {
-      // The second tap of a double tap arrives after the next screen has opened.
-      if (!navigation.isFocused()) {
-        return;
-      }
-      if (selectIsPro(billing.getState())) {
-        action();
-        return;
-      }
+  return action => {
+    // The second tap of a double tap arrives after the next screen has opened.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (selectIsPro(billing.getState())) {
+      action();
+      return;
+    }
 
-      navigation.navigate('Paywall');
-      const stack =
-        navigation.getParent<typeof navigation | undefined>() ?? navigation;
-      const unsubscribe = stack.addListener('state', () => {
-        if (stack.getState()?.routes.some(route => route.name === 'Paywall')) {
-          return;
-        }
-        unsubscribe();
-        // A widget link closes the Paywall too, but leads to another screen.
-        if (selectIsPro(billing.getState()) && navigation.isFocused()) {
-          action();
-        }
-      });
-    },
-    [billing, navigation],
-  );
+    navigation.navigate('Paywall');
+    const stack =
+      navigation.getParent<typeof navigation | undefined>() ?? navigation;
+    const unsubscribe = stack.addListener('state', () => {
+      if (stack.getState()?.routes.some(route => route.name === 'Paywall')) {
+        return;
+      }
+      unsubscribe();
+      // A widget link closes the Paywall too, but leads to another screen.
+      if (selectIsPro(billing.getState()) && navigation.isFocused()) {
+        action();
+      }
+    });
+  };
 }

@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { useToast } from '../../components/toast/ToastContext';
 import type { DatabaseTask } from '../../database/Database';
 import { useDatabase } from '../../database/DatabaseContext';
@@ -14,22 +13,19 @@ export function useDatabaseWrite(scope: QueryScope): WriteDatabase {
   const queryClient = useQueryClient();
   const showToast = useToast();
 
-  return useCallback(
-    async task => {
-      try {
-        await database.runTransaction(task);
-      } catch {
-        showToast({
-          kind: 'error',
-          message: 'We couldn’t save that',
-          detail:
-            'Nothing has been lost. Check your phone has free space, then try again.',
-        });
-        return false;
-      }
-      await queryClient.invalidateQueries({ queryKey: [scope] });
-      return true;
-    },
-    [database, queryClient, scope, showToast],
-  );
+  return async task => {
+    try {
+      await database.runTransaction(task);
+    } catch {
+      showToast({
+        kind: 'error',
+        message: 'We couldn’t save that',
+        detail:
+          'Nothing has been lost. Check your phone has free space, then try again.',
+      });
+      return false;
+    }
+    await queryClient.invalidateQueries({ queryKey: [scope] });
+    return true;
+  };
 }

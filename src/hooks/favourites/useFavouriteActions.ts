@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useToast } from '../../components/toast/ToastContext';
 import {
@@ -24,46 +23,44 @@ export function useFavouriteActions(): FavouriteActions {
   const showUndoToast = useUndoToast(QUERY_SCOPES.favourites);
   const showToast = useToast();
 
-  return useMemo(() => {
-    function offerUndo(message: string, previousFavourite: Favourite): void {
-      showUndoToast({ message }, connection =>
-        saveFavourite(connection, previousFavourite),
-      );
-    }
+  function offerUndo(message: string, previousFavourite: Favourite): void {
+    showUndoToast({ message }, connection =>
+      saveFavourite(connection, previousFavourite),
+    );
+  }
 
-    async function addFavourite({ name, idea }: Meal): Promise<boolean> {
-      let existingFavourite: Favourite | undefined;
-      const isSaved = await writeDatabase(async connection => {
-        existingFavourite = await findFavouriteByName(connection, name);
-        if (idea) {
-          await saveIdea(connection, idea);
-        }
-        await saveFavourite(connection, {
-          id: existingFavourite?.id ?? createUuid(),
-          name,
-          ideaId: idea?.id ?? existingFavourite?.ideaId ?? null,
-          createdAt: new Date().toISOString(),
-        });
+  async function addFavourite({ name, idea }: Meal): Promise<boolean> {
+    let existingFavourite: Favourite | undefined;
+    const isSaved = await writeDatabase(async connection => {
+      existingFavourite = await findFavouriteByName(connection, name);
+      if (idea) {
+        await saveIdea(connection, idea);
+      }
+      await saveFavourite(connection, {
+        id: existingFavourite?.id ?? createUuid(),
+        name,
+        ideaId: idea?.id ?? existingFavourite?.ideaId ?? null,
+        createdAt: new Date().toISOString(),
       });
+    });
 
-      if (isSaved && existingFavourite) {
-        offerUndo('Updated your favourite of this name', existingFavourite);
-      } else if (isSaved) {
-        showToast({ message: 'Saved to favourites' });
-      }
-      return isSaved;
+    if (isSaved && existingFavourite) {
+      offerUndo('Updated your favourite of this name', existingFavourite);
+    } else if (isSaved) {
+      showToast({ message: 'Saved to favourites' });
     }
+    return isSaved;
+  }
 
-    async function removeFavourite(favourite: Favourite): Promise<void> {
-      if (
-        await writeDatabase(connection =>
-          deleteFavourite(connection, favourite.id),
-        )
-      ) {
-        offerUndo('Removed from favourites', favourite);
-      }
+  async function removeFavourite(favourite: Favourite): Promise<void> {
+    if (
+      await writeDatabase(connection =>
+        deleteFavourite(connection, favourite.id),
+      )
+    ) {
+      offerUndo('Removed from favourites', favourite);
     }
+  }
 
-    return { addFavourite, removeFavourite };
-  }, [showUndoToast, showToast, writeDatabase]);
+  return { addFavourite, removeFavourite };
 }

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import NightPicker from '../../components/NightPicker';
 import { useSheet } from '../../components/sheet/SheetContext';
 import type { LocalDate } from '../../domain/planning/types';
@@ -18,15 +17,10 @@ type PickNight = (
 /** Returns a function that asks for one of the coming nights in a sheet. */
 export function useNightPicker(): PickNight {
   const openSheet = useSheet();
-  return useCallback(
-    ({ title, message, ...pickerProps }) =>
-      openSheet<LocalDate>({
-        title,
-        message,
-        renderContent: close => (
-          <NightPicker {...pickerProps} onSelect={close} />
-        ),
-      }),
-    [openSheet],
-  );
+  return ({ title, message, ...pickerProps }) =>
+    openSheet<LocalDate>({
+      title,
+      message,
+      renderContent: close => <NightPicker {...pickerProps} onSelect={close} />,
+    });
 }

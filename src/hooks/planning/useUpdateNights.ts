@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { saveIdea } from '../../database/ideaRepository';
 import { getNights, saveNights } from '../../database/nightRepository';
 import type { Idea } from '../../domain/ideas/types';
@@ -24,27 +23,24 @@ export function useUpdateNights(): UpdateNights {
   const writeDatabase = useDatabaseWrite(QUERY_SCOPES.nights);
   const showUndoToast = useUndoToast(QUERY_SCOPES.nights);
 
-  return useCallback(
-    async ({ nights, idea, message, detail }) => {
-      let previousNights: Night[] = [];
-      const isSaved = await writeDatabase(async connection => {
-        previousNights = await getNights(
-          connection,
-          nights.map(night => night.date),
-        );
-        if (idea) {
-          await saveIdea(connection, idea);
-        }
-        await saveNights(connection, nights);
-      });
-
-      if (isSaved) {
-        showUndoToast({ message, detail }, connection =>
-          saveNights(connection, previousNights),
-        );
+  return async ({ nights, idea, message, detail }) => {
+    let previousNights: Night[] = [];
+    const isSaved = await writeDatabase(async connection => {
+      previousNights = await getNights(
+        connection,
+        nights.map(night => night.date),
+      );
+      if (idea) {
+        await saveIdea(connection, idea);
       }
-      return isSaved;
-    },
-    [showUndoToast, writeDatabase],
-  );
+      await saveNights(connection, nights);
+    });
+
+    if (isSaved) {
+      showUndoToast({ message, detail }, connection =>
+        saveNights(connection, previousNights),
+      );
+    }
+    return isSaved;
+  };
 }

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useSheet } from '../../components/sheet/SheetContext';
 import WeekPicker from '../../components/WeekPicker';
 import type { LocalDate } from '../../domain/planning/types';
@@ -15,18 +14,15 @@ type PickWeek = (options: WeekPickerOptions) => Promise<LocalDate | undefined>;
 /** Returns a function that asks for the current or a future week in a sheet. */
 export function useWeekPicker(): PickWeek {
   const openSheet = useSheet();
-  return useCallback(
-    ({ title, message, excludedWeekStartDate }) =>
-      openSheet<LocalDate>({
-        title,
-        message,
-        renderContent: close => (
-          <WeekPicker
-            excludedWeekStartDate={excludedWeekStartDate}
-            onSelect={close}
-          />
-        ),
-      }),
-    [openSheet],
-  );
+  return ({ title, message, excludedWeekStartDate }) =>
+    openSheet<LocalDate>({
+      title,
+      message,
+      renderContent: close => (
+        <WeekPicker
+          excludedWeekStartDate={excludedWeekStartDate}
+          onSelect={close}
+        />
+      ),
+    });
 }

@@ -6,14 +6,12 @@ import { createTemplateNights } from '../../domain/planning/templates';
 import type { LocalDate, TemplateNight } from '../../domain/planning/types';
 import { DAYS_PER_WEEK, formatWeekSpan } from '../../domain/planning/weeks';
 import { useApplyTemplate } from './useApplyTemplate';
-import { useSmartFill } from './useSmartFill';
 import { useTemplateActions } from './useTemplateActions';
 import { useWeekPicker } from './useWeekPicker';
 import { useWeekRead } from './useWeekRead';
 
 /** Each tool opens its own sheets and reports its result. The caller applies `useProGate`. */
 interface WeekTools {
-  smartFillWeek(weekStartDate: LocalDate): Promise<void>;
   /** Asks for a target week and copies the week of `weekStartDate` into it. An empty week is offered the week before. */
   copyWeek(weekStartDate: LocalDate): Promise<void>;
   saveWeekAsTemplate(weekStartDate: LocalDate): Promise<void>;
@@ -24,7 +22,6 @@ export function useWeekTools(): WeekTools {
   const showToast = useToast();
   const readWeek = useWeekRead();
   const pickWeek = useWeekPicker();
-  const smartFillWeek = useSmartFill();
   const applyTemplate = useApplyTemplate();
   const { createTemplate } = useTemplateActions();
 
@@ -94,5 +91,5 @@ export function useWeekTools(): WeekTools {
     }
   }
 
-  return { smartFillWeek, copyWeek, saveWeekAsTemplate };
+  return { copyWeek, saveWeekAsTemplate };
 }

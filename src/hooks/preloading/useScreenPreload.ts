@@ -1,10 +1,7 @@
-import {
-  CommonActions,
-  useFocusEffect,
-  useNavigation,
-} from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
+import { v4 as createUuid } from 'uuid';
 import { shallow } from 'zustand/shallow';
 import type { StackRoutes } from '../../navigation/routes';
 
@@ -17,27 +14,25 @@ type StackRoute = {
   [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] };
 }[keyof StackRoutes];
 
-/** Preloads `route` in place of any other screen, which the navigator would keep indefinitely. */
-function setPreloadedRoute(
+/** Replaces the preloaded routes, which the navigator would otherwise keep indefinitely. */
+function setPreloadedRoutes(
   stack: StackNavigation,
-  route: StackRoute | null,
+  routes: StackRoute[],
 ): void {
   const state = stack.getState();
-  const currentRoute = state.preloadedRoutes.at(0);
-  const isSameScreen = currentRoute?.name === route?.name;
-  if (currentRoute && !isSameScreen) {
-    stack.reset({ ...state, preloadedRoutes: [] });
-  }
-  if (route && !(isSameScreen && shallow(currentRoute?.params, route.params))) {
-    stack.dispatch(CommonActions.preload(route.name, route.params));
+  const preloadedRoutes = routes.map(({ name, params }) => {
+    const current = state.preloadedRoutes.find(route => route.name === name);
+    return current && shallow(current.params, params)
+      ? current
+      : { key: current?.key ?? createUuid(), name, params };
+  });
+  if (!shallow(state.preloadedRoutes, preloadedRoutes)) {
+    stack.reset({ ...state, preloadedRoutes });
   }
 }
 
-/**
- * While this screen is focused, mounts the screen that is likely to follow it. `getRoute` must be memoized.
- * Only one is preloaded: opening the second of two reorders native screens, which Android treats as a removal.
- */
-export function useScreenPreload(getRoute: () => StackRoute | null): void {
+/** While this screen is focused, mounts the screens that are likely to follow it, likeliest first. */
+export function useScreenPreload(routes: StackRoute[]): void {
   const navigation = useNavigation<StackNavigation>();
 
   useFocusEffect(
@@ -45,10 +40,10 @@ export function useScreenPreload(getRoute: () => StackRoute | null): void {
       const stack =
         navigation.getParent<StackNavigation | undefined>() ?? navigation;
       const timer = setTimeout(
-        () => setPreloadedRoute(stack, getRoute()),
+        () => setPreloadedRoutes(stack, routes),
         PRELOAD_DELAY_MS,
       );
       return () => clearTimeout(timer);
-    }, [getRoute, navigation]),
+    }, [navigation, routes]),
   );
 }

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
@@ -23,7 +23,7 @@ const STATE_SEGMENTS: Segment<FoodState>[] = [
   { value: 'cooked', label: 'Cooked' },
 ];
 
-function FoodRowCard({ row }: { row: FoodRow }): ReactElement {
+export default function FoodRowCard({ row }: { row: FoodRow }): ReactElement {
   const { item } = row;
   const { setItem, toggleRow, deleteRow } = useRowActions();
   const isNarrowScreen = useIsNarrowScreen();
@@ -80,5 +80,3 @@ function FoodRowCard({ row }: { row: FoodRow }): ReactElement {
     </Card>
   );
 }
-
-export default memo(FoodRowCard);

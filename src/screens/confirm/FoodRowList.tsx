@@ -1,5 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, {
   FadeIn,
@@ -19,7 +19,7 @@ const ROW_ANIMATIONS = {
   layout: LinearTransition.duration(180),
 };
 
-function FoodRowList(): ReactElement {
+export default function FoodRowList(): ReactElement {
   const { scanSession } = useStores();
   const rowIds = useStore(
     scanSession,
@@ -62,5 +62,3 @@ function FoodRowList(): ReactElement {
     </LayoutAnimationConfig>
   );
 }
-
-export default memo(FoodRowList);

@@ -27,9 +27,10 @@ export default function FoodSuggestions({
   return (
     <ListGroup>
       {suggestFoods(entry.food?.label ?? entry.name, MAX_SUGGESTION_COUNT).map(
-        food => (
+        (food, rank) => (
+          // Keyed by rank, so that a keystroke updates the rows instead of remounting them.
           <ListItem
-            key={food.foodKey}
+            key={rank}
             title={food.pluralLabel}
             leading={<FoodIcon food={food} size={28} />}
             onPress={() => onSelect(resolveFoodEntry(entry, food))}

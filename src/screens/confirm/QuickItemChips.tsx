@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import OffscreenContent from '../../components/OffscreenContent';
 import { listQuickItems } from '../../domain/confirmation/quickItems';
@@ -14,10 +14,14 @@ function renderChip(item: ConfirmedItem): ReactElement {
 }
 
 /** Recent and common foods in `lineCount` scrolling lines, filled column by column. */
-function QuickItemChips({ lineCount }: { lineCount: number }): ReactElement {
+export default function QuickItemChips({
+  lineCount,
+}: {
+  lineCount: number;
+}): ReactElement {
   // `recentItems` changes as Ideas opens, which must not wait for these chips.
   const recentItems = useDeferredValue(useSetting('recentItems'));
-  const items = useMemo(() => listQuickItems(recentItems), [recentItems]);
+  const items = listQuickItems(recentItems);
   const lines = Array.from({ length: lineCount }, (_, lineIndex) =>
     items.filter((_item, index) => index % lineCount === lineIndex),
   );
@@ -42,5 +46,3 @@ function QuickItemChips({ lineCount }: { lineCount: number }): ReactElement {
     </ScrollView>
   );
 }
-
-export default memo(QuickItemChips);

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useToast } from '../../components/toast/ToastContext';
 import { LIMIT_MESSAGES } from '../../domain/confirmation/limitMessages';
 import {
@@ -33,10 +33,7 @@ export function useFoodInput(): FoodInput {
     text: string;
     errorMessage?: string;
   }>({ text: '' });
-  const { entries, activeEntry, lengthMessage } = useMemo(
-    () => parseTypedText(text),
-    [text],
-  );
+  const { entries, activeEntry, lengthMessage } = parseTypedText(text);
 
   // The first search builds the indexes, so it runs before the first keystroke.
   useEffect(() => {

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useToast } from '../../components/toast/ToastContext';
 import { LIMIT_MESSAGES } from '../../domain/confirmation/limitMessages';
@@ -29,73 +28,71 @@ export function useRowActions(): RowActions {
   const showToast = useToast();
   const tryStartDeletion = useDeletionGuard();
 
-  return useMemo(() => {
-    function getRows(): FoodRow[] {
-      return scanSession.getState().rows;
-    }
+  function getRows(): FoodRow[] {
+    return scanSession.getState().rows;
+  }
 
-    function applyResult(result: RowsResult): RowLimit | undefined {
-      if ('exceededLimit' in result) {
-        return result.exceededLimit;
-      }
-      scanSession.setState(result);
-      return undefined;
+  function applyResult(result: RowsResult): RowLimit | undefined {
+    if ('exceededLimit' in result) {
+      return result.exceededLimit;
     }
+    scanSession.setState(result);
+    return undefined;
+  }
 
-    function reportLimit(limit: RowLimit | undefined): void {
-      if (limit) {
-        showToast({ kind: 'info', message: LIMIT_MESSAGES[limit] });
-      }
+  function reportLimit(limit: RowLimit | undefined): void {
+    if (limit) {
+      showToast({ kind: 'info', message: LIMIT_MESSAGES[limit] });
     }
+  }
 
-    function tryAddItem(item: ConfirmedItem): RowLimit | undefined {
-      return applyResult(
-        insertRow(getRows(), { id: createUuid(), item, isChecked: true }),
-      );
+  function tryAddItem(item: ConfirmedItem): RowLimit | undefined {
+    return applyResult(
+      insertRow(getRows(), { id: createUuid(), item, isChecked: true }),
+    );
+  }
+
+  function restoreRow(row: FoodRow, index: number): void {
+    reportLimit(applyResult(insertRow(getRows(), row, index)));
+  }
+
+  function deleteRow(row: FoodRow): void {
+    if (!tryStartDeletion()) {
+      return;
     }
+    const index = getRows().indexOf(row);
+    scanSession.setState({
+      rows: getRows().filter(({ id }) => id !== row.id),
+    });
+    showToast({
+      message: `${row.item.label} deleted`,
+      action: { label: 'Undo', onPress: () => restoreRow(row, index) },
+    });
+  }
 
-    function restoreRow(row: FoodRow, index: number): void {
-      reportLimit(applyResult(insertRow(getRows(), row, index)));
+  function clearRows(): void {
+    const { rows, photoUris, detectionOutcome } = scanSession.getState();
+    function restoreSession(): void {
+      scanSession.setState({ photoUris, detectionOutcome });
+      rows.forEach(restoreRow);
     }
+    scanSession.setState({ rows: [], photoUris: [], detectionOutcome: null });
+    showToast({
+      message: 'List cleared',
+      action: { label: 'Undo', onPress: restoreSession },
+    });
+  }
 
-    function deleteRow(row: FoodRow): void {
-      if (!tryStartDeletion()) {
-        return;
-      }
-      const index = getRows().indexOf(row);
+  return {
+    tryAddItem,
+    deleteRow,
+    clearRows,
+    addItem: item => reportLimit(tryAddItem(item)),
+    setItem: (rowId, item) =>
+      reportLimit(applyResult(editRow(getRows(), rowId, item))),
+    toggleRow: row =>
       scanSession.setState({
-        rows: getRows().filter(({ id }) => id !== row.id),
-      });
-      showToast({
-        message: `${row.item.label} deleted`,
-        action: { label: 'Undo', onPress: () => restoreRow(row, index) },
-      });
-    }
-
-    function clearRows(): void {
-      const { rows, photoUris, detectionOutcome } = scanSession.getState();
-      function restoreSession(): void {
-        scanSession.setState({ photoUris, detectionOutcome });
-        rows.forEach(restoreRow);
-      }
-      scanSession.setState({ rows: [], photoUris: [], detectionOutcome: null });
-      showToast({
-        message: 'List cleared',
-        action: { label: 'Undo', onPress: restoreSession },
-      });
-    }
-
-    return {
-      tryAddItem,
-      deleteRow,
-      clearRows,
-      addItem: item => reportLimit(tryAddItem(item)),
-      setItem: (rowId, item) =>
-        reportLimit(applyResult(editRow(getRows(), rowId, item))),
-      toggleRow: row =>
-        scanSession.setState({
-          rows: replaceRow(getRows(), { ...row, isChecked: !row.isChecked }),
-        }),
-    };
-  }, [scanSession, showToast, tryStartDeletion]);
+        rows: replaceRow(getRows(), { ...row, isChecked: !row.isChecked }),
+      }),
+  };
 }

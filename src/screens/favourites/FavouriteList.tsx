@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import Button from '../../components/Button';
 import { useContentStyle } from '../../components/layout/useContentStyle';
@@ -31,7 +31,7 @@ function renderRow({
   return <FavouriteRow favourite={item} />;
 }
 
-function FavouriteList({
+export default function FavouriteList({
   favourites,
   query,
   onChangeQuery,
@@ -74,5 +74,3 @@ function FavouriteList({
     />
   );
 }
-
-export default memo(FavouriteList);

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flame from 'lucide-react-native/icons/flame';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Users from 'lucide-react-native/icons/users';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
@@ -40,7 +40,7 @@ interface RecipeContentProps {
   onStepsLayout?(event: LayoutChangeEvent): void;
 }
 
-function RecipeContent({
+export default function RecipeContent({
   idea,
   onStepsLayout,
 }: RecipeContentProps): ReactElement {
@@ -135,5 +135,3 @@ function RecipeContent({
     </View>
   );
 }
-
-export default memo(RecipeContent);

@@ -1,5 +1,5 @@
 import Leaf from 'lucide-react-native/icons/leaf';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Chip from '../../components/Chip';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
@@ -19,7 +19,7 @@ interface FilterRowProps extends Omit<IdeaFilters, 'style'> {
   onChange(changes: Partial<IdeaFilters>): void;
 }
 
-function FilterRow({
+export default function FilterRow({
   maxMinutes,
   vegetarian,
   onChange,
@@ -45,5 +45,3 @@ function FilterRow({
     </View>
   );
 }
-
-export default memo(FilterRow);

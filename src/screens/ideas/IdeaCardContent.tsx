@@ -7,6 +7,7 @@ import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import Typography from '../../components/Typography';
 import type { Idea } from '../../domain/ideas/types';
 import { formatIdeaSummary } from '../../domain/planning/nightDetail';
+import { useThumbnailSize } from './useThumbnailSize';
 
 const MAX_NAMED_OMISSION_COUNT = 2;
 
@@ -25,12 +26,10 @@ function formatUsage({ items, omittedItems }: Idea): string {
 
 function IdeaCardContent({ idea }: { idea: Idea }): ReactElement {
   const isNarrowScreen = useIsNarrowScreen();
+  const thumbnailSize = useThumbnailSize();
   return (
     <>
-      <MealThumbnail
-        meal={createPicturedIdea(idea)}
-        size={isNarrowScreen ? 88 : 112}
-      />
+      <MealThumbnail meal={createPicturedIdea(idea)} size={thumbnailSize} />
       <View className="flex-1 gap-1">
         <Typography variant={isNarrowScreen ? 'subheading' : 'heading'}>
           {idea.title}

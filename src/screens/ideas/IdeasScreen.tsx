@@ -1,9 +1,8 @@
-import { type ReactElement, useCallback, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import Card from '../../components/Card';
 import ScrollContent from '../../components/layout/ScrollContent';
 import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import { getConfirmedItems } from '../../domain/confirmation/rows';
-import { generateIdeas } from '../../domain/ideas/generateIdeas';
 import { useDeferredWhilePreloaded } from '../../hooks/preloading/useDeferredWhilePreloaded';
 import { useScreenPreload } from '../../hooks/preloading/useScreenPreload';
 import type { StackRouteProps } from '../../navigation/routes';
@@ -13,6 +12,7 @@ import ItemAvatars from './ItemAvatars';
 import NoIdeasPanel from './NoIdeasPanel';
 import StyleChips from './StyleChips';
 import { useIdeaFilters } from './useIdeaFilters';
+import { useIdeas } from './useIdeas';
 
 export default function IdeasScreen({
   navigation,
@@ -20,17 +20,13 @@ export default function IdeasScreen({
 }: StackRouteProps<'Ideas'>): ReactElement {
   const rows = useDeferredWhilePreloaded(route.params.rows);
   const { filters, customStyles, updateFilters } = useIdeaFilters();
-  const items = useMemo(() => getConfirmedItems(rows), [rows]);
-  const ideas = useMemo(() => generateIdeas(items, filters), [items, filters]);
+  const items = getConfirmedItems(rows);
+  const ideas = useIdeas(items, filters);
 
   useScreenPreload(
-    useCallback(
-      () =>
-        ideas.length > 0
-          ? { name: 'IdeaDetail', params: { idea: ideas[0] } }
-          : null,
-      [ideas],
-    ),
+    ideas.length > 0
+      ? [{ name: 'IdeaDetail', params: { idea: ideas[0] } }]
+      : [],
   );
 
   return (

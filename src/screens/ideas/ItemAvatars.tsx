@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import FoodIcon from '../../components/illustration/FoodIcon';
 import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
@@ -10,7 +10,11 @@ const AVATAR_CLASSES =
   '-ml-2 h-8 w-8 items-center justify-center rounded-full border border-border bg-surface';
 
 /** A decorative row of the confirmed foods. */
-function ItemAvatars({ items }: { items: ConfirmedItem[] }): ReactElement {
+export default function ItemAvatars({
+  items,
+}: {
+  items: ConfirmedItem[];
+}): ReactElement {
   const slotCount = useIsNarrowScreen() ? 2 : 4;
   const visibleItems =
     items.length > slotCount ? items.slice(0, slotCount - 1) : items;
@@ -31,5 +35,3 @@ function ItemAvatars({ items }: { items: ConfirmedItem[] }): ReactElement {
     </View>
   );
 }
-
-export default memo(ItemAvatars);

@@ -1,12 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Lock from 'lucide-react-native/icons/lock';
-import {
-  type ComponentRef,
-  type ReactElement,
-  useCallback,
-  useRef,
-} from 'react';
+import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import Chip from '../../components/Chip';
 import {
@@ -37,12 +32,12 @@ export default function StyleChips({
   const requirePro = useProGate();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
-  const scrollToChip = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
     scrollRef.current?.scrollTo({
       x: Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_OFFSET),
       animated: false,
     });
-  }, []);
+  }
 
   return (
     <ScrollView

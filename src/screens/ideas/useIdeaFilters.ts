@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import {
   BUILT_IN_STYLES,
   findBuiltInStyle,
@@ -33,26 +33,23 @@ export function useIdeaFilters(): IdeaFiltersState {
     customStyles.find(({ id }) => id === lastFilters.style) ??
     findBuiltInStyle(lastFilters.style) ??
     BUILT_IN_STYLES[0];
-  const filters = useMemo(
-    () => ({ style, maxMinutes, vegetarian }),
-    [style, maxMinutes, vegetarian],
-  );
+  const filters = { style, maxMinutes, vegetarian };
 
-  const updateFilters = useCallback(
-    ({ style: newStyle, ...changes }: Partial<IdeaFilters>) => {
-      const styleKey = typeof newStyle === 'object' ? newStyle.id : newStyle;
-      setChosenVegetarian(changes.vegetarian ?? vegetarian);
-      settings.setState(state => ({
-        lastFilters: {
-          ...state.lastFilters,
-          vegetarian,
-          ...changes,
-          style: styleKey ?? state.lastFilters.style,
-        },
-      }));
-    },
-    [settings, vegetarian],
-  );
+  function updateFilters({
+    style: newStyle,
+    ...changes
+  }: Partial<IdeaFilters>): void {
+    const styleKey = typeof newStyle === 'object' ? newStyle.id : newStyle;
+    setChosenVegetarian(changes.vegetarian ?? vegetarian);
+    settings.setState(state => ({
+      lastFilters: {
+        ...state.lastFilters,
+        vegetarian,
+        ...changes,
+        style: styleKey ?? state.lastFilters.style,
+      },
+    }));
+  }
 
   return { filters, customStyles, updateFilters };
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Button from '../../components/Button';
 import OffscreenContent from '../../components/OffscreenContent';
@@ -17,7 +17,7 @@ interface FavouriteCarouselProps {
 }
 
 /** The newest favourites as a row of cards. */
-function FavouriteCarousel({
+export default function FavouriteCarousel({
   favourites,
   onSelect,
 }: FavouriteCarouselProps): ReactElement {
@@ -58,5 +58,3 @@ function FavouriteCarousel({
     </View>
   );
 }
-
-export default memo(FavouriteCarousel);

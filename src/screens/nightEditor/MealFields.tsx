@@ -1,5 +1,5 @@
 import BookHeart from 'lucide-react-native/icons/book-heart';
-import { memo, type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import IconButton from '../../components/IconButton';
@@ -16,7 +16,7 @@ import MealNameField from './MealNameField';
 import { useFavouritePicker } from './useFavouritePicker';
 
 /** The fields that exist only while the status is `meal`. */
-function MealFields({
+export default function MealFields({
   shouldAutoFocus,
 }: {
   shouldAutoFocus: boolean;
@@ -30,17 +30,15 @@ function MealFields({
   const pickFavourite = useFavouritePicker(favourites);
   const validName = mealNameSchema.safeParse(mealName.field.value).data;
 
+  // Unlike the controllers these are stable, so a keystroke re-renders no favourite card.
   const setLinkedMeal = linkedMeal.onChange;
   const setMealName = mealName.field.onChange;
-  // Stable, so that a keystroke re-renders no favourite card.
-  const selectMeal = useCallback(
-    (meal: Meal) => {
-      Keyboard.dismiss();
-      setLinkedMeal(meal);
-      setMealName(meal.name);
-    },
-    [setLinkedMeal, setMealName],
-  );
+
+  function selectMeal(meal: Meal): void {
+    Keyboard.dismiss();
+    setLinkedMeal(meal);
+    setMealName(meal.name);
+  }
 
   function selectBackup(meal: Meal): void {
     linkedBackup.onChange(meal);
@@ -97,5 +95,3 @@ function MealFields({
     </>
   );
 }
-
-export default memo(MealFields);

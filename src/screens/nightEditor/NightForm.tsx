@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   type ComponentRef,
-  memo,
   type ReactElement,
   useLayoutEffect,
   useRef,
@@ -43,7 +42,10 @@ interface NightFormProps {
   isOpen: boolean;
 }
 
-function NightForm({ night, isOpen }: NightFormProps): ReactElement {
+export default function NightForm({
+  night,
+  isOpen,
+}: NightFormProps): ReactElement {
   const form = useForm<NightFormValues>({
     defaultValues: createFormValues(night),
     resolver: standardSchemaResolver(nightFormSchema),
@@ -121,7 +123,7 @@ function NightForm({ night, isOpen }: NightFormProps): ReactElement {
           <Button
             label="Save"
             className="grow-[5]"
-            onPress={form.handleSubmit(saveAndClose, scrollToError)}
+            onPress={() => form.handleSubmit(saveAndClose, scrollToError)()}
           />
         </>
       }
@@ -153,5 +155,3 @@ function NightForm({ night, isOpen }: NightFormProps): ReactElement {
     </StackScreenLayout>
   );
 }
-
-export default memo(NightForm);

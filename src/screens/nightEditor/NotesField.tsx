@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import TextField from '../../components/TextField';
 import type { NightFormValues } from '../../domain/planning/nightForm';
@@ -7,7 +7,7 @@ import {
   MAX_NOTES_LENGTH,
 } from '../../domain/planning/nightSchema';
 
-function NotesField(): ReactElement {
+export default function NotesField(): ReactElement {
   const { field, fieldState } = useController<NightFormValues, 'notes'>({
     name: 'notes',
   });
@@ -23,5 +23,3 @@ function NotesField(): ReactElement {
     />
   );
 }
-
-export default memo(NotesField);

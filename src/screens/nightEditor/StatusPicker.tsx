@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import type { EmojiName } from '../../components/illustration/emoji';
@@ -21,7 +21,7 @@ const STATUS_OPTIONS: { status: SelectableStatus; emojiName: EmojiName }[] = [
   { status: 'no_plan', emojiName: 'crescent-moon' },
 ];
 
-function StatusPicker(): ReactElement {
+export default function StatusPicker(): ReactElement {
   const { control, getValues, setValue, clearErrors } =
     useFormContext<NightFormValues>();
   const { field } = useController({ control, name: 'status' });
@@ -79,5 +79,3 @@ function StatusPicker(): ReactElement {
     </View>
   );
 }
-
-export default memo(StatusPicker);

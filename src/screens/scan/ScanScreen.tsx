@@ -1,6 +1,6 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import ScrollContent from '../../components/layout/ScrollContent';
@@ -45,7 +45,7 @@ export default function ScanScreen({
   );
   const isAnalysing = photoUri !== null;
 
-  useScreenPreload(useCallback(() => ({ name: 'Confirm' }), []));
+  useScreenPreload([{ name: 'Confirm' }]);
   useEffect(
     () =>
       navigation.addListener('blur', () => {

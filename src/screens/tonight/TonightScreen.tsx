@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import ScrollContent from '../../components/layout/ScrollContent';
 import TabScreenLayout from '../../components/layout/TabScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
@@ -16,11 +16,7 @@ export default function TonightScreen(): ReactElement {
   const { isSuccess, data: nights } = nightsQuery;
 
   useScreenPreload(
-    useCallback(
-      () =>
-        isSuccess ? { name: 'NightEditor', params: { date: today } } : null,
-      [isSuccess, today],
-    ),
+    isSuccess ? [{ name: 'NightEditor', params: { date: today } }] : [],
   );
 
   return (

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
@@ -16,6 +16,7 @@ import {
   formatWeekSpan,
 } from '../../domain/planning/weeks';
 import { useNightsInContext } from '../../hooks/planning/useNights';
+import { useIsPro } from '../../hooks/billing/useIsPro';
 import { useProGate } from '../../hooks/billing/useProGate';
 import { useScreenPreload } from '../../hooks/preloading/useScreenPreload';
 import { useSetting } from '../../hooks/useSetting';
@@ -42,16 +43,13 @@ export default function WeekScreen({
   const nightsQuery = useNightsInContext(weekStartDate, DAYS_PER_WEEK);
   const openWeekMenu = useWeekMenu(weekStartDate);
   const pickWeek = useWeekPicker();
+  const isPro = useIsPro();
   const requirePro = useProGate();
   const { scrollViewRef, measureViewport, measureList, measureTodayRow } =
     useScrollToToday(today);
 
-  useScreenPreload(
-    useCallback(
-      () => ({ name: 'NightEditor', params: { date: today } }),
-      [today],
-    ),
-  );
+  const editorRoute = { name: 'NightEditor', params: { date: today } } as const;
+  useScreenPreload(isPro ? [editorRoute, { name: 'History' }] : [editorRoute]);
 
   function showPreviousWeek(): void {
     if (isCurrentWeek) {

@@ -1,4 +1,4 @@
-import { type ComponentRef, type RefObject, useMemo, useRef } from 'react';
+import { type ComponentRef, type RefObject, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import {
   TAB_BAR_HEIGHT,
@@ -25,45 +25,43 @@ export function useScrollToToday(today: LocalDate): ScrollToToday {
   const todayRow = useRef<{ date: LocalDate; bottom: number }>(null);
   const scrolledDate = useRef<LocalDate>(null);
 
-  return useMemo(() => {
-    // The layout events arrive in any order, and a hidden view reports zeros.
-    function scrollToRow(): void {
-      if (
-        viewportHeight.current === 0 ||
-        listTop.current === 0 ||
-        todayRow.current?.date !== today ||
-        todayRow.current.bottom === 0 ||
-        scrolledDate.current === today
-      ) {
-        return;
-      }
-      scrolledDate.current = today;
-      scrollViewRef.current?.scrollTo({
-        y: Math.max(
-          listTop.current +
-            todayRow.current.bottom +
-            bottomOffset -
-            viewportHeight.current,
-          0,
-        ),
-        animated: false,
-      });
+  // The layout events arrive in any order, and a hidden view reports zeros.
+  function scrollToRow(): void {
+    if (
+      viewportHeight.current === 0 ||
+      listTop.current === 0 ||
+      todayRow.current?.date !== today ||
+      todayRow.current.bottom === 0 ||
+      scrolledDate.current === today
+    ) {
+      return;
     }
+    scrolledDate.current = today;
+    scrollViewRef.current?.scrollTo({
+      y: Math.max(
+        listTop.current +
+          todayRow.current.bottom +
+          bottomOffset -
+          viewportHeight.current,
+        0,
+      ),
+      animated: false,
+    });
+  }
 
-    return {
-      scrollViewRef,
-      measureViewport({ nativeEvent: { layout } }) {
-        viewportHeight.current = layout.height;
-        scrollToRow();
-      },
-      measureList({ nativeEvent: { layout } }) {
-        listTop.current = layout.y;
-        scrollToRow();
-      },
-      measureTodayRow({ nativeEvent: { layout } }) {
-        todayRow.current = { date: today, bottom: layout.y + layout.height };
-        scrollToRow();
-      },
-    };
-  }, [bottomOffset, today]);
+  return {
+    scrollViewRef,
+    measureViewport({ nativeEvent: { layout } }) {
+      viewportHeight.current = layout.height;
+      scrollToRow();
+    },
+    measureList({ nativeEvent: { layout } }) {
+      listTop.current = layout.y;
+      scrollToRow();
+    },
+    measureTodayRow({ nativeEvent: { layout } }) {
+      todayRow.current = { date: today, bottom: layout.y + layout.height };
+      scrollToRow();
+    },
+  };
 }

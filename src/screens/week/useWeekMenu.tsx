@@ -17,6 +17,7 @@ import type { LocalDate } from '../../domain/planning/types';
 import { formatWeekSpan } from '../../domain/planning/weeks';
 import { useProGate } from '../../hooks/billing/useProGate';
 import { useWeekExport } from '../../hooks/exports/useWeekExport';
+import { useSmartFill } from '../../hooks/planning/useSmartFill';
 import { useWeekTools } from '../../hooks/planning/useWeekTools';
 
 /** Returns a function that opens the menu of the week that starts on `weekStartDate`. */
@@ -24,7 +25,8 @@ export function useWeekMenu(weekStartDate: LocalDate): () => Promise<void> {
   const navigation = useNavigation();
   const openMenu = useMenuSheet();
   const requirePro = useProGate();
-  const { smartFillWeek, copyWeek, saveWeekAsTemplate } = useWeekTools();
+  const smartFillWeek = useSmartFill();
+  const { copyWeek, saveWeekAsTemplate } = useWeekTools();
   const { exportText, exportCalendar, exportPdf } = useWeekExport();
 
   function createProItem(

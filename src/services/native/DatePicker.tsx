@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useTheme } from '../../theme/useTheme';
 import type { DatePickerProps } from '../device';
 
@@ -8,15 +9,10 @@ export default function DatePicker(props: DatePickerProps): ReactElement {
   const { colorScheme, colors } = useTheme();
 
   // On Android a new handler identity reopens the dialog, which discards the highlighted date.
-  const latestProps = useRef(props);
-  useEffect(() => {
-    latestProps.current = props;
-  });
-  const [stableHandlers] = useState({
-    onValueChange: (_event: unknown, date: Date) =>
-      latestProps.current.onSelect(date),
-    onDismiss: () => latestProps.current.onDismiss(),
-  });
+  const selectDate = useLatestCallback((_event: unknown, date: Date) =>
+    props.onSelect(date),
+  );
+  const dismissPicker = useLatestCallback(() => props.onDismiss());
 
   return (
     <DateTimePicker
@@ -26,7 +22,8 @@ export default function DatePicker(props: DatePickerProps): ReactElement {
       minimumDate={props.minimumDate}
       accentColor={colors.accent}
       themeVariant={colorScheme}
-      {...stableHandlers}
+      onValueChange={selectDate}
+      onDismiss={dismissPicker}
     />
   );
 }
