@@ -118,6 +118,10 @@ export interface Dish {
   fallbackFor?: string[];
   /** Whether the dish only fries its foods together, so that it needs moist ones and few of them. */
   isPlain?: boolean;
+  /** Whether the dish is a soup that is blended smooth, which thickens it and mixes its colours. */
+  isBlended?: boolean;
+  /** Whether the dish spoons its fried foods and their oil over a raw salad. */
+  hasWarmDressing?: boolean;
   /** Opens the first step, so that the oven or grill heats during the knife work. */
   preheatText?: string;
   actions: Action[];

@@ -61,7 +61,7 @@ export function isPoorSalad({ dish, ingredients }: Candidate): boolean {
 /** A panful of fried food that wilts its salad or coats it in fat. */
 export function isHeavyWarmSalad({ dish, ingredients }: Candidate): boolean {
   return (
-    dish.key === 'warm_salad' &&
+    dish.hasWarmDressing === true &&
     (calculateShare(ingredients, RAW_SALAD_FOODS) < 0.22 ||
       (includesFood(ingredients, FATTY_MEATS) &&
         !includesFood(ingredients, SALAD_LEAVES)))

@@ -44,7 +44,7 @@ const DARK_VEGETABLES = selectGroups(
 export function isThinSoup({ dish, ingredients }: Candidate): boolean {
   return (
     dish.actions.includes(ADD_HALF_OF_WATER) &&
-    dish.key !== 'smooth_soup' &&
+    !dish.isBlended &&
     (calculateShare(ingredients, SOUP_THICKENERS) < 0.25 ||
       sumMainGrams(ingredients) < MIN_SOUP_GRAMS) &&
     !includesFood(ingredients, SAUCES) &&
@@ -58,7 +58,7 @@ export function isThinSoup({ dish, ingredients }: Candidate): boolean {
 /** Red and green or brown vegetables blend to a muddy colour. */
 export function isMuddySoup({ dish, ingredients }: Candidate): boolean {
   return (
-    dish.key === 'smooth_soup' &&
+    dish.isBlended === true &&
     includesFood(ingredients, TOMATO_BASES) &&
     includesFood(ingredients, DARK_VEGETABLES)
   );

@@ -121,6 +121,7 @@ export const SALAD_DISHES: Dish[] = [
     ],
     maxGrams: 1600,
     allowsUnusualPairs: true,
+    hasWarmDressing: true,
     excludes: selectGroups('mince', 'white_fish', 'cooking_fruit'),
     actions: [
       SEASON_RAW_PROTEIN,

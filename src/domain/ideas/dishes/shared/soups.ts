@@ -262,6 +262,7 @@ export const SOUP_DISHES: Dish[] = [
       },
     ],
     maxGrams: 2600,
+    isBlended: true,
     excludes: combineSelectors(
       TOUGH_GREENS,
       selectFoods('kidney_bean', 'black_bean'),
