@@ -35,9 +35,7 @@ export interface Mentions {
   mentionFoods(ingredients: Ingredient[]): string[];
   /** The first mention of each ingredient so far, without its article. */
   introductions: Map<Ingredient, string>;
-  /** Meat that has left its bone, and so is no longer named after its cut. */
-  bonedIngredients: Set<Ingredient>;
-  /** The plural names of foods that an action has shaped: `meatballs`. */
+  /** The names of foods whose form has changed: `meatballs`, `shredded chicken`. */
   resultNames: Map<Ingredient, string>;
   /** Whether `ingredients` take a plural verb. */
   isPluralSubject(ingredients: Ingredient[]): boolean;
@@ -73,15 +71,12 @@ function addCount(
 /** `allIngredients` includes omitted ones, so that a food confirmed in both states is never ambiguous. */
 export function createMentions(allIngredients: Ingredient[]): Mentions {
   const introductions = new Map<Ingredient, string>();
-  const bonedIngredients = new Set<Ingredient>();
   const resultNames = new Map<Ingredient, string>();
 
   function formatCurrentName(ingredient: Ingredient): string {
     return (
       resultNames.get(ingredient) ??
-      (bonedIngredients.has(ingredient)
-        ? `shredded ${formatAttributiveName(ingredient)}`
-        : formatFoodName(ingredient.food, ingredient.item.pieces))
+      formatFoodName(ingredient.food, ingredient.item.pieces)
     );
   }
 
@@ -151,7 +146,6 @@ export function createMentions(allIngredients: Ingredient[]): Mentions {
   return {
     mentionFoods,
     introductions,
-    bonedIngredients,
     resultNames,
     isPluralSubject,
   };

@@ -4,6 +4,7 @@ import type { Candidate } from '../fitDish';
 import type { Ingredient } from '../ingredients';
 import { isSelected } from '../selectors';
 import type { Mentions } from './mentions';
+import { formatAttributiveName } from './menuNames';
 
 const MAX_CLAUSES_PER_SENTENCE = 3;
 const MAX_SENTENCE_LENGTH = 120;
@@ -48,7 +49,7 @@ function canShareSentence(clauses: string[]): boolean {
 /** Returns the sentences of knife work. Foods that are cut alike share a clause. */
 export function writePreparation(
   candidate: Candidate,
-  { mentionFoods, bonedIngredients }: Mentions,
+  { mentionFoods, resultNames }: Mentions,
 ): string[] {
   const groups = new Map<string, [Preparation, Ingredient[]]>();
   for (const ingredient of candidate.ingredients) {
@@ -68,7 +69,12 @@ export function writePreparation(
       .filter(Boolean)
       .join(' ');
     if (verb === 'bone and shred') {
-      ingredients.forEach(ingredient => bonedIngredients.add(ingredient));
+      ingredients.forEach(ingredient =>
+        resultNames.set(
+          ingredient,
+          `shredded ${formatAttributiveName(ingredient)}`,
+        ),
+      );
     }
     const current: string[] | undefined = sentences[sentences.length - 1];
     if (current && canShareSentence([...current, clause])) {
