@@ -402,3 +402,9 @@ export const BEANS = selectGroups('bean');
 export const TOFU = selectGroups('tofu');
 
 export const UNCURED_MEAT = subtractSelector(MEAT, CURED_MEATS);
+
+/** Ready-made fillings that bring their own sauce. */
+export const SPOONED_FILLINGS = combineSelectors(
+  selectCooked('saucy_dish'),
+  selectGroups('sauced_bean'),
+);

@@ -20,6 +20,7 @@ import {
   POTATOES,
   RAW_FISH,
   RAW_MEAT,
+  SPOONED_FILLINGS,
   TOMATOES,
   WOK_FOODS,
 } from '../foodSets';
@@ -100,6 +101,12 @@ export const FOLD_IN_DELICATES: Action = {
   text: 'Fold in {foods} and cook for {minutes}, until {done}.',
   emptyPanText: 'Add {foods} and turn in the oil for {minutes}, until {done}.',
   heat: { method: 'pan_fry' },
+};
+
+export const HEAT_SPOONED_FILLINGS: Action = {
+  ...FOLD_IN_DELICATES,
+  foods: SPOONED_FILLINGS,
+  emptyPanText: 'Add {foods} and stir for {minutes}, until {done}.',
 };
 
 export const GLAZE: Action = {

@@ -13,6 +13,7 @@ import {
   FRY,
   FRY_FINELY_CUT,
   HEAT_PAN,
+  HEAT_SPOONED_FILLINGS,
   SEASON,
   tossThrough,
 } from '../actions/hob';
@@ -372,14 +373,7 @@ export const LEFTOVER_DISHES: Dish[] = [
       HEAT_PAN,
       FRY_FINELY_CUT,
       SEASON,
-      {
-        ...FOLD_IN_DELICATES,
-        foods: combineSelectors(
-          selectCooked('saucy_dish'),
-          selectGroups('sauced_bean'),
-        ),
-        emptyPanText: 'Add {foods} and stir for {minutes}, until {done}.',
-      },
+      HEAT_SPOONED_FILLINGS,
       {
         foods: JACKET_POTATOES,
         text: 'Fluff {foods} with a fork and spoon everything over.',

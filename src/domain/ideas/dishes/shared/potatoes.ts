@@ -15,6 +15,7 @@ import {
   FRY_FINELY_CUT,
   HEAT_HALF_OF_OIL,
   HEAT_PAN,
+  HEAT_SPOONED_FILLINGS,
   SEASON,
   SEASON_RAW_PROTEIN,
   SEASON_WITH_HALF_SALT,
@@ -48,6 +49,7 @@ import {
   RAW_FISH,
   RAW_POTATOES,
   ROOTS,
+  SPOONED_FILLINGS,
 } from '../foodSets';
 import type { Dish } from '../types';
 
@@ -68,10 +70,6 @@ const PATTY_FILLINGS = combineSelectors(
   selectGroups('spring_onion', 'aromatic', 'flour'),
 );
 const BAKING_POTATOES = selectFoods('potato', 'sweet_potato');
-const SPOONED_FILLINGS = combineSelectors(
-  selectCooked('saucy_dish'),
-  selectGroups('sauced_bean'),
-);
 const PILED_FOODS = combineSelectors(FRIED_FOODS, GREENS);
 
 /** Dishes built on potatoes, chips or mash. */
@@ -134,11 +132,7 @@ export const POTATO_DISHES: Dish[] = [
       },
       FRY_FINELY_CUT,
       SEASON,
-      {
-        ...FOLD_IN_DELICATES,
-        foods: SPOONED_FILLINGS,
-        emptyPanText: 'Add {foods} and stir for {minutes}, until {done}.',
-      },
+      HEAT_SPOONED_FILLINGS,
       {
         foods: BAKING_POTATOES,
         text: 'Split and fluff {foods}, then spoon everything over.',
@@ -391,11 +385,7 @@ export const POTATO_DISHES: Dish[] = [
       HEAT_PAN,
       FRY_FINELY_CUT,
       SEASON,
-      {
-        ...FOLD_IN_DELICATES,
-        foods: SPOONED_FILLINGS,
-        emptyPanText: 'Add {foods} and stir for {minutes}, until {done}.',
-      },
+      HEAT_SPOONED_FILLINGS,
       ENRICH,
       {
         foods: MASH,
