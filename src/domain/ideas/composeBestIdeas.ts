@@ -63,7 +63,7 @@ export function composeBestIdeas(
   allowsFlawedIdeas: boolean,
 ): Idea[] {
   const untried = new Set(addShortcutCandidates(candidates));
-  const hasFlaw = memoize(hasMinorFlaw);
+  const memoizedHasMinorFlaw = memoize(hasMinorFlaw);
   const chosen: Candidate[] = [];
   const ideas: Idea[] = [];
 
@@ -78,7 +78,7 @@ export function composeBestIdeas(
       chosen,
       unusedFoods,
       style: context.style,
-      hasFlaw,
+      hasMinorFlaw: memoizedHasMinorFlaw,
       allowsFlawedIdeas,
     })) {
       untried.delete(candidate);

@@ -1,10 +1,8 @@
-import { calculateShare } from './amounts';
 import {
   BOILED_EGGS,
   BREAD,
   CHEESES,
   CHIPS,
-  CURED_MEATS,
   EGGS,
   FLATBREADS,
   MEAT_ALTERNATIVES,
@@ -25,7 +23,6 @@ import {
   combineSelectors,
   includesFood,
   isSelected,
-  selectFoods,
   selectGroups,
 } from './selectors';
 
@@ -85,25 +82,6 @@ const FILLING_FOODS = combineSelectors(
   MELTING_CHEESES,
 );
 
-const GARNISHES = combineSelectors(
-  selectFoods('onion', 'red_onion', 'shallot', 'spinach'),
-  selectGroups('spring_onion', 'salad_leaf'),
-);
-const GARNISH_CARRIERS = combineSelectors(
-  STARCHES,
-  POTATOES,
-  EGGS,
-  BREAD,
-  PULSES,
-);
-const RICH_FOODS = combineSelectors(
-  CHEESES,
-  CURED_MEATS,
-  GARNISHES,
-  selectGroups('frying_cheese', 'avocado'),
-);
-const MAX_GARNISH_SHARE = 0.5;
-
 /** Foods that keep meat or a starch from being dry. */
 const MOIST_FOODS = combineSelectors(
   VEGETABLES,
@@ -148,22 +126,7 @@ export function isBalanced(ingredients: Ingredient[]): boolean {
   return includesFood(ingredients, MOIST_FOODS);
 }
 
-/** Whether `ingredients` are mainly onions or leaves, with no starch or egg to carry them. */
-export function isMostlyGarnish(ingredients: Ingredient[]): boolean {
-  return (
-    !includesFood(ingredients, GARNISH_CARRIERS) &&
-    calculateShare(ingredients, GARNISHES) > MAX_GARNISH_SHARE
-  );
-}
-
 /** Whether `ingredients` would fill a plate without their bread or crumbled cheese. */
 export function isFilling(ingredients: Ingredient[]): boolean {
   return includesFood(ingredients, FILLING_FOODS);
-}
-
-/** Whether `ingredients` are only cheese, cured meat and their garnishes. */
-export function isTooRich(ingredients: Ingredient[]): boolean {
-  return ingredients.every(
-    ingredient => !ingredient.isMain || isSelected(ingredient, RICH_FOODS),
-  );
 }

@@ -1,14 +1,10 @@
-import { FILLINGS, HOT_SIDES, READY_MEALS } from './dishes/foodSets';
+import { READY_MEALS } from './dishes/foodSets';
 import type { Candidate } from './fitDish';
+import { hasModerateFlaw } from './flaws';
+import { isSideDishOf } from './flaws/size';
 import type { Ingredient } from './ingredients';
-import {
-  isBalanced,
-  isFilling,
-  isMostlyGarnish,
-  isSubstantial,
-  isTooRich,
-} from './isDinner';
-import { isSideDish } from './routes';
+import { isBalanced, isSubstantial } from './isDinner';
+import { isIncidentalSide } from './routes';
 import { isSelected } from './selectors';
 import type { StyleProfile } from './styles';
 
@@ -16,11 +12,6 @@ import type { StyleProfile } from './styles';
 const MIN_MAIN_FRACTION = 2 / 3;
 /** Beyond this many ideas, another must be as good as the first or use a food that none does. */
 export const SUFFICIENT_IDEA_COUNT = 3;
-/** Below this, an idea that omits food or has only vegetables is a side dish. */
-const MIN_DINNER_KCAL = 250;
-
-/** From this on, an idea is a dinner however much of the list it omits. */
-const FULL_DINNER_KCAL = 420;
 
 export interface Ranking {
   /** The ideas so far, best first. */
@@ -28,8 +19,8 @@ export interface Ranking {
   /** The main foods that none of `chosen` uses. */
   unusedFoods: Ingredient[];
   style: StyleProfile;
-  hasFlaw: (candidate: Candidate) => boolean;
-  /** Whether a later idea may have a flaw in order to reach SUFFICIENT_IDEA_COUNT. */
+  hasMinorFlaw: (candidate: Candidate) => boolean;
+  /** Whether a later idea may have a minor flaw in order to reach SUFFICIENT_IDEA_COUNT. */
   allowsFlawedIdeas: boolean;
 }
 
@@ -52,12 +43,9 @@ function countUsableFoods(
   ).length;
 }
 
-/** Counts the foods that the dish only puts beside itself. Rice or mash belongs there. */
-function countSides({ ingredients, routes }: Candidate): number {
-  return ingredients.filter(
-    ingredient =>
-      isSideDish(ingredient, routes) && !isSelected(ingredient, HOT_SIDES),
-  ).length;
+function countIncidentalSides({ ingredients, routes }: Candidate): number {
+  return ingredients.filter(ingredient => isIncidentalSide(ingredient, routes))
+    .length;
 }
 
 function isFallback(
@@ -82,33 +70,12 @@ function isRepeat(candidate: Candidate, chosen: Candidate[]): boolean {
     );
 }
 
-/** Whether `candidate`, which uses less than `best`, is merely what would be served beside it. */
-function isSideDishOf(
-  best: Candidate,
-  { ingredients, kcal }: Candidate,
-): boolean {
-  const [leadFood] = best.ingredients;
-  const omitsReadyMeal =
-    isSelected(leadFood, READY_MEALS) && !ingredients.includes(leadFood);
-  return (
-    kcal < MIN_DINNER_KCAL ||
-    kcal < Math.min(FULL_DINNER_KCAL, best.kcal / 2) ||
-    !isFilling(ingredients) ||
-    !isBalanced(ingredients) ||
-    (omitsReadyMeal &&
-      !ingredients.some(
-        ingredient =>
-          isSelected(ingredient, FILLINGS) ||
-          isSelected(ingredient, READY_MEALS),
-      ))
-  );
-}
-
 function isEligibleAsLaterIdea(
   candidate: Candidate,
   ranking: Ranking,
 ): boolean {
-  const { chosen, unusedFoods, style, hasFlaw, allowsFlawedIdeas } = ranking;
+  const { chosen, unusedFoods, style, hasMinorFlaw, allowsFlawedIdeas } =
+    ranking;
   const [best] = chosen;
   const isPartial = candidate.mainCount < best.mainCount;
   const isNeeded = chosen.length < SUFFICIENT_IDEA_COUNT;
@@ -117,19 +84,9 @@ function isEligibleAsLaterIdea(
     candidate.mainCount > best.mainCount ||
     candidate.mainCount < best.mainCount * MIN_MAIN_FRACTION ||
     isRepeat(candidate, chosen) ||
-    (!(isNeeded && allowsFlawedIdeas) && hasFlaw(candidate)) ||
-    (candidate.kcal < MIN_DINNER_KCAL &&
-      !isSubstantial(candidate.ingredients)) ||
-    (isTooRich(candidate.ingredients) &&
-      candidate.dish.presentation !== 'salad') ||
-    (isPartial && isSideDishOf(best, candidate)) ||
-    isMostlyGarnish(
-      candidate.ingredients.filter(
-        ingredient =>
-          !isSideDish(ingredient, candidate.routes) ||
-          isSelected(ingredient, HOT_SIDES),
-      ),
-    )
+    (!(isNeeded && allowsFlawedIdeas) && hasMinorFlaw(candidate)) ||
+    hasModerateFlaw(candidate) ||
+    (isPartial && isSideDishOf(best, candidate))
   ) {
     return false;
   }
@@ -146,7 +103,7 @@ function isEligibleAsLaterIdea(
 /** Returns the ranking criteria, most significant first. */
 function listCriteria(
   candidates: Candidate[],
-  { chosen, unusedFoods, style, hasFlaw }: Ranking,
+  { chosen, unusedFoods, style, hasMinorFlaw }: Ranking,
 ): Criterion[] {
   const maxMainCount = Math.max(
     ...candidates.map(({ mainCount }) => mainCount),
@@ -169,7 +126,7 @@ function listCriteria(
     candidate =>
       Number(
         candidate.mainCount >= maxMainCount * MIN_MAIN_FRACTION &&
-          !hasFlaw(candidate),
+          !hasMinorFlaw(candidate),
       ),
     ({ mainCount }) => mainCount,
     ({ method }) => Number(method === style.preferredMethod),
@@ -186,7 +143,7 @@ function listCriteria(
     candidate =>
       -chosen.filter(({ method }) => method === candidate.method).length,
     ({ dish }) => Number(dish.isClassic ?? false),
-    candidate => -countSides(candidate),
+    candidate => -countIncidentalSides(candidate),
   ];
 }
 

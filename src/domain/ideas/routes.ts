@@ -1,5 +1,6 @@
 import { memoize } from '../memoize';
 import { appendToGroup } from './appendToGroup';
+import { HOT_SIDES } from './dishes/foodSets';
 import type { Action, Dish, Heat } from './dishes/types';
 import type { Ingredient } from './ingredients';
 import { combineSelectors, isSelected, type SelectorSearch } from './selectors';
@@ -107,4 +108,12 @@ export function createRouter(
 
 export function isSideDish(ingredient: Ingredient, routes: Routes): boolean {
   return routes.get(ingredient)?.some(action => action.isSide) ?? false;
+}
+
+/** Whether the dish merely puts `ingredient` beside itself, unlike rice or mash, which belongs there. */
+export function isIncidentalSide(
+  ingredient: Ingredient,
+  routes: Routes,
+): boolean {
+  return isSideDish(ingredient, routes) && !isSelected(ingredient, HOT_SIDES);
 }

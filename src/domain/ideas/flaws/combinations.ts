@@ -2,6 +2,7 @@ import { calculateShare } from '../amounts';
 import {
   ALL_BREADS,
   BOILED_EGGS,
+  BREAD,
   CHEESES,
   CURED_MEATS,
   DRY_LENTILS,
@@ -17,21 +18,26 @@ import {
   READY_MEALS,
   SEAFOOD,
   STAPLES,
+  STARCHES,
   TINNED_FISH,
   TOMATO_BASES,
   UNCURED_MEAT,
 } from '../dishes/foodSets';
 import type { Candidate } from '../fitDish';
 import { countMainFoods } from '../ingredients';
+import { isIncidentalSide } from '../routes';
 import {
   combineSelectors,
   countFoods,
   includesFood,
+  isSelected,
+  selectFoods,
   selectGroups,
 } from '../selectors';
 
 const MAX_LOOSE_PAIR_COUNT = 2;
 const MAX_SHORT_LIST_MAIN_COUNT = 4;
+const MAX_GARNISH_SHARE = 0.5;
 
 /** Foods that take up fat and make a topping into a dinner. */
 const BASES = combineSelectors(
@@ -62,6 +68,23 @@ const BOILED_EGG_CARRIERS = combineSelectors(
   READY_MEALS,
   selectGroups('lentil'),
 );
+const GARNISHES = combineSelectors(
+  selectFoods('onion', 'red_onion', 'shallot', 'spinach'),
+  selectGroups('spring_onion', 'salad_leaf'),
+);
+const GARNISH_CARRIERS = combineSelectors(
+  STARCHES,
+  POTATOES,
+  EGGS,
+  BREAD,
+  PULSES,
+);
+const RICH_FOODS = combineSelectors(
+  CHEESES,
+  CURED_MEATS,
+  GARNISHES,
+  selectGroups('frying_cheese', 'avocado'),
+);
 
 /** Unrelated proteins need other food between them, and a longer list makes a dinner without one. */
 export function hasClashingProteins({
@@ -84,6 +107,27 @@ export function isOnlyFriedSaltyFoods({
 }: Candidate): boolean {
   return (
     dish.method !== 'assemble' && calculateShare(ingredients, SALTY_FOODS) === 1
+  );
+}
+
+/** Only cheese, cured meat and their garnishes, other than as a salad. */
+export function isTooRich({ dish, ingredients }: Candidate): boolean {
+  return (
+    dish.presentation !== 'salad' &&
+    ingredients.every(
+      ingredient => !ingredient.isMain || isSelected(ingredient, RICH_FOODS),
+    )
+  );
+}
+
+/** Mainly onions or leaves, with no starch or egg to carry them. */
+export function isMostlyGarnish({ ingredients, routes }: Candidate): boolean {
+  const dishIngredients = ingredients.filter(
+    ingredient => !isIncidentalSide(ingredient, routes),
+  );
+  return (
+    !includesFood(dishIngredients, GARNISH_CARRIERS) &&
+    calculateShare(dishIngredients, GARNISHES) > MAX_GARNISH_SHARE
   );
 }
 

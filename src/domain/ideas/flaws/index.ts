@@ -5,8 +5,10 @@ import {
   hasHotTinnedFishWithoutBase,
   hasTooManyUnrelatedFoods,
   isGreasy,
+  isMostlyGarnish,
   isMostlyProteins,
   isOnlyFriedSaltyFoods,
+  isTooRich,
 } from './combinations';
 import {
   hasDrySide,
@@ -16,7 +18,13 @@ import {
   isDry,
 } from './moisture';
 import { isHeavyWarmSalad, isPoorSalad } from './salads';
-import { isBare, isGarnishSized, isSnack, lacksFilling } from './size';
+import {
+  isBare,
+  isGarnishSized,
+  isSideDishSized,
+  isSnack,
+  lacksFilling,
+} from './size';
 import { hasMozzarellaInSoup, isMuddySoup, isThinSoup } from './soups';
 
 const SEVERE_FLAWS = [
@@ -24,6 +32,8 @@ const SEVERE_FLAWS = [
   hasClashingProteins,
   isOnlyFriedSaltyFoods,
 ];
+
+const MODERATE_FLAWS = [isSideDishSized, isTooRich, isMostlyGarnish];
 
 const MINOR_FLAWS = [
   isSnack,
@@ -49,6 +59,11 @@ const MINOR_FLAWS = [
 /** Whether no cook would make `candidate`, even to use everything. */
 export function hasSevereFlaw(candidate: Candidate): boolean {
   return SEVERE_FLAWS.some(hasFlaw => hasFlaw(candidate));
+}
+
+/** Whether `candidate` is acceptable only as the first idea. */
+export function hasModerateFlaw(candidate: Candidate): boolean {
+  return MODERATE_FLAWS.some(hasFlaw => hasFlaw(candidate));
 }
 
 /** Whether a cook would make `candidate` only for lack of a better idea. */

@@ -1,12 +1,14 @@
 import {
   ALL_BREADS,
   EGGS,
+  FILLINGS,
   MEAT_ALTERNATIVES,
+  READY_MEALS,
   SAUCES,
   STARCHES,
 } from '../dishes/foodSets';
 import type { Candidate } from '../fitDish';
-import { isSubstantial } from '../isDinner';
+import { isBalanced, isFilling, isSubstantial } from '../isDinner';
 import {
   combineSelectors,
   includesFood,
@@ -15,9 +17,13 @@ import {
   selectGroups,
 } from '../selectors';
 
-const MIN_VEGETABLE_DISH_KCAL = 100;
-const MIN_DINNER_KCAL = 280;
-const MIN_VEGETABLE_DINNER_KCAL = 350;
+// Each limit is exclusive: a dish is a garnish, side dish or snack only below it.
+const GARNISH_KCAL_LIMIT = 100;
+const SIDE_DISH_KCAL_LIMIT = 250;
+const SNACK_KCAL_LIMIT = 280;
+const VEGETABLE_SNACK_KCAL_LIMIT = 350;
+/** From this on, a dish is large enough even with less than half of the best idea's kcal. */
+const FULL_DINNER_KCAL = 420;
 
 const AROMATIC_VEGETABLES = combineSelectors(
   selectFoods('onion', 'red_onion', 'shallot', 'celery'),
@@ -30,15 +36,41 @@ const AROMATIC_VEGETABLES = combineSelectors(
 );
 
 export function isGarnishSized({ ingredients, kcal }: Candidate): boolean {
-  return kcal < MIN_VEGETABLE_DISH_KCAL && !isSubstantial(ingredients);
+  return kcal < GARNISH_KCAL_LIMIT && !isSubstantial(ingredients);
+}
+
+export function isSideDishSized({ ingredients, kcal }: Candidate): boolean {
+  return kcal < SIDE_DISH_KCAL_LIMIT && !isSubstantial(ingredients);
+}
+
+/** Whether `candidate`, which uses less than `best`, is merely what would be served beside it. */
+export function isSideDishOf(
+  best: Candidate,
+  { ingredients, kcal }: Candidate,
+): boolean {
+  const [leadFood] = best.ingredients;
+  const omitsReadyMeal =
+    isSelected(leadFood, READY_MEALS) && !ingredients.includes(leadFood);
+  return (
+    kcal < SIDE_DISH_KCAL_LIMIT ||
+    kcal < Math.min(FULL_DINNER_KCAL, best.kcal / 2) ||
+    !isFilling(ingredients) ||
+    !isBalanced(ingredients) ||
+    (omitsReadyMeal &&
+      !ingredients.some(
+        ingredient =>
+          isSelected(ingredient, FILLINGS) ||
+          isSelected(ingredient, READY_MEALS),
+      ))
+  );
 }
 
 export function isSnack({ ingredients, kcal }: Candidate): boolean {
   return (
     kcal <
       (isSubstantial(ingredients)
-        ? MIN_DINNER_KCAL
-        : MIN_VEGETABLE_DINNER_KCAL) && !includesFood(ingredients, EGGS)
+        ? SNACK_KCAL_LIMIT
+        : VEGETABLE_SNACK_KCAL_LIMIT) && !includesFood(ingredients, EGGS)
   );
 }
 
