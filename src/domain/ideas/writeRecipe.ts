@@ -27,10 +27,10 @@ export function writeRecipe(
   const { ingredients, method, allowsShortcuts } = candidate;
   const minutes = calculateMinutes(ingredients);
   const { preferred, shortcuts } = separateFoods(candidate);
+  // `allowsShortcuts` also relaxes the schedule, so a preferred variant that failed without it may now fit.
+  const variants = allowsShortcuts ? [...preferred, ...shortcuts] : preferred;
 
-  for (const variant of allowsShortcuts
-    ? [...preferred, ...shortcuts]
-    : preferred) {
+  for (const variant of variants) {
     const tasks = scheduleTasks(variant, minutes);
     if (!tasks) {
       continue;
