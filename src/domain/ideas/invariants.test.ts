@@ -25,10 +25,21 @@ const COOKED_THROUGH = /until .*cooked through/;
 const ANY_DONENESS =
   /until .*(cooked through|tender|soft|set|wilted|golden|piping hot|reduced|thick)/;
 
+const cachedIdeas = new Map();
+
+/** The properties share a seed, and therefore their inputs. */
+function generateCachedIdeas(items, filters) {
+  const key = JSON.stringify([items, filters]);
+  if (!cachedIdeas.has(key)) {
+    cachedIdeas.set(key, generateIdeas(items, filters));
+  }
+  return cachedIdeas.get(key);
+}
+
 function assertForEveryResult(check) {
   fc.assert(
     fc.property(basketArbitrary, filtersArbitrary, (items, filters) => {
-      check(generateIdeas(items, filters), items, filters);
+      check(generateCachedIdeas(items, filters), items, filters);
     }),
     RUN_OPTIONS,
   );
