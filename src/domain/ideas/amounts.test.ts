@@ -31,16 +31,21 @@ describe('calculateMinutes', () => {
     ['a sum capped at 1.5 times the slowest, rounded up', [15, 8, 6], 0, 28],
     ['cooked foods only', [], 2, 11],
     ['raw and cooked foods', [15, 2], 1, 25],
-  ])('handles %s', (_, rawMinutes, cookedCount, expectedMinutes) => {
-    const ingredients = [
-      ...rawMinutes.map(cookMinutesRaw => buildIngredient({ cookMinutesRaw })),
-      ...Array(cookedCount).fill(
-        buildIngredient({ state: 'cooked', cookMinutesRaw: 40 }),
-      ),
-    ];
+  ])(
+    'calculates the minutes for %s',
+    (_, rawMinutes, cookedCount, expectedMinutes) => {
+      const ingredients = [
+        ...rawMinutes.map(cookMinutesRaw =>
+          buildIngredient({ cookMinutesRaw }),
+        ),
+        ...Array(cookedCount).fill(
+          buildIngredient({ state: 'cooked', cookMinutesRaw: 40 }),
+        ),
+      ];
 
-    expect(calculateMinutes(ingredients)).toBe(expectedMinutes);
-  });
+      expect(calculateMinutes(ingredients)).toBe(expectedMinutes);
+    },
+  );
 });
 
 describe('calculateBasics', () => {
@@ -57,10 +62,10 @@ describe('calculateBasics', () => {
     ['seasoning', 20, 0.5],
     ['water', 660, 990],
     ['water', 105, 160],
-  ])('gives %s for %d g as %d', (name, mainGrams, expectedAmount) => {
+  ])('calculates %s for %d g as %d', (basicName, mainGrams, expectedAmount) => {
     const basics = calculateBasics(mainGrams, true);
 
-    expect(basics.find(basic => basic.name === name).amount).toBe(
+    expect(basics.find(basic => basic.name === basicName).amount).toBe(
       expectedAmount,
     );
   });
@@ -87,13 +92,22 @@ describe('calculateKcal', () => {
     },
   );
 
-  it('counts the energy of a sauce but adds no oil for it', () => {
+  it('includes the energy of a sauce', () => {
     const ingredients = [
       buildIngredient({ grams: 200 }),
       buildIngredient({ grams: 100, kcalPer100g: 55, isMain: false }),
     ];
 
     expect(calculateKcal(ingredients)).toBe(380);
+  });
+
+  it('adds no oil for a sauce', () => {
+    const ingredients = [
+      buildIngredient({ grams: 200 }),
+      buildIngredient({ grams: 100, kcalPer100g: 0, isMain: false }),
+    ];
+
+    expect(calculateKcal(ingredients)).toBe(320);
   });
 });
 

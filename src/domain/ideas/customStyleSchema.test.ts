@@ -3,7 +3,7 @@ import {
   seasoningsTextSchema,
 } from './customStyleSchema';
 
-function getFirstError(fields) {
+function getFirstErrorMessage(fields) {
   const schema = createCustomStyleFormSchema(['Provençal']);
   const result = schema.safeParse({
     name: 'Smoky',
@@ -26,7 +26,7 @@ it.each([
   '- cumin\n- smoked paprika\n• sumac',
   '1. cumin\n2. smoked paprika\n3) sumac',
   'cumin, smoked paprika, CUMIN, sumac',
-])('reads %j as three seasonings', text => {
+])('parses %j as three seasonings', text => {
   expect(seasoningsTextSchema.parse(text)).toEqual([
     'cumin',
     'smoked paprika',
@@ -41,7 +41,7 @@ it.each([
   'coriander',
   'za’atar',
   'كمون',
-])('keeps %j as one seasoning', text => {
+])('parses %j as one seasoning', text => {
   expect(seasoningsTextSchema.parse(text)).toEqual([text]);
 });
 
@@ -69,5 +69,5 @@ it.each([
     'Keep it to 400 characters',
   ],
 ])('rejects %s', (_, fields, expectedMessage) => {
-  expect(getFirstError(fields)).toContain(expectedMessage);
+  expect(getFirstErrorMessage(fields)).toContain(expectedMessage);
 });

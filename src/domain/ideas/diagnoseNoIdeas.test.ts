@@ -10,7 +10,7 @@ it.each([
     { maxMinutes: 15, vegetarian: true },
     { maxMinutes: 30, vegetarian: false },
   ],
-])('loosens %j to %j for raw chicken and rice', (filters, expectedFilters) => {
+])('relaxes %j to %j for raw chicken and rice', (filters, expectedFilters) => {
   const items = [buildItem('chicken', 2), buildItem('rice')];
 
   expect(diagnoseNoIdeas(items, { ...DEFAULT_FILTERS, ...filters })).toEqual({
@@ -19,7 +19,7 @@ it.each([
   });
 });
 
-it('changes a style whose seasoning is not vegetarian, and keeps the vegetarian filter', () => {
+it('replaces a non-vegetarian style instead of disabling the vegetarian filter', () => {
   const style = {
     id: 'style-1',
     name: 'Thai',
@@ -49,10 +49,13 @@ it.each([
   ],
   ['too_much_food', [buildItem('chickpeas', 20)], ['chickpeas']],
   ['not_a_dinner', [buildItem('banana', 2), buildItem('honey')], ['bananas']],
-])('reports %s when no filter helps', (cause, items, labels) => {
-  expect(diagnoseNoIdeas(items, DEFAULT_FILTERS)).toEqual({
-    kind: 'items',
-    cause,
-    labels,
-  });
-});
+])(
+  'reports %s when no filter helps',
+  (expectedCause, items, expectedLabels) => {
+    expect(diagnoseNoIdeas(items, DEFAULT_FILTERS)).toEqual({
+      kind: 'items',
+      cause: expectedCause,
+      labels: expectedLabels,
+    });
+  },
+);

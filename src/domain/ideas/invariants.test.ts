@@ -21,8 +21,8 @@ const RUN_OPTIONS = {
   unbiased: true,
 };
 
-const COOKED_THROUGH = /until .*cooked through/;
-const ANY_DONENESS =
+const COOKED_THROUGH_PATTERN = /until .*cooked through/;
+const ANY_DONENESS_PATTERN =
   /until .*(cooked through|tender|soft|set|wilted|golden|piping hot|reduced|thick)/;
 
 const cachedIdeas = new Map();
@@ -36,12 +36,18 @@ function generateCachedIdeas(items, filters) {
   return cachedIdeas.get(key);
 }
 
-function assertForEveryResult(check) {
+function assertForEveryResult(assertResult) {
   fc.assert(
     fc.property(basketArbitrary, filtersArbitrary, (items, filters) => {
-      check(generateCachedIdeas(items, filters), items, filters);
+      assertResult(generateCachedIdeas(items, filters), items, filters);
     }),
     RUN_OPTIONS,
+  );
+}
+
+function assertForEveryIdea(assertIdea) {
+  assertForEveryResult((ideas, items) =>
+    ideas.forEach(idea => assertIdea(idea, items)),
   );
 }
 
@@ -76,13 +82,21 @@ function assertTextNeverMatches(pattern) {
   );
 }
 
-function mustCook(item, food) {
+function requiresCooking(item, food) {
   return item.isMain && item.state === 'raw' && food.heat === 'required';
 }
 
+function findFirstMention(sentences, item) {
+  return sentences.find(({ items }) => items.includes(item));
+}
+
+function countMainItems({ items }) {
+  return items.filter(({ isMain }) => isMain).length;
+}
+
 describe('determinism', () => {
-  it('gives the same ideas for the same items in any order', () => {
-    const shuffledBaskets = basketArbitrary.chain(items =>
+  it('returns the same ideas for the same items in any order', () => {
+    const basketPairArbitrary = basketArbitrary.chain(items =>
       fc.tuple(
         fc.constant(items),
         fc.shuffledSubarray(items, { minLength: items.length }),
@@ -91,7 +105,7 @@ describe('determinism', () => {
 
     fc.assert(
       fc.property(
-        shuffledBaskets,
+        basketPairArbitrary,
         filtersArbitrary,
         ([items, shuffledItems], filters) => {
           expect(generateIdeas(shuffledItems, filters)).toEqual(
@@ -104,7 +118,7 @@ describe('determinism', () => {
   });
 
   it('reads no clock, random source or locale', () => {
-    const cases = fc.sample(
+    const inputs = fc.sample(
       fc.tuple(basketArbitrary, filtersArbitrary),
       RUN_OPTIONS,
     );
@@ -115,7 +129,7 @@ describe('determinism', () => {
       jest.spyOn(Number.prototype, 'toLocaleString'),
     ];
 
-    cases.forEach(([items, filters]) => generateIdeas(items, filters));
+    inputs.forEach(([items, filters]) => generateIdeas(items, filters));
 
     const callCounts = spies.map(spy => spy.mock.calls.length);
     jest.restoreAllMocks();
@@ -127,25 +141,24 @@ describe('confirmed items', () => {
   it('lists only confirmed items, with their pieces and state', () => {
     assertNoViolations((idea, items) =>
       idea.items.filter(
-        used =>
+        usedItem =>
           !items.some(
             ({ foodKey, pieces, state }) =>
-              foodKey === used.foodKey &&
-              pieces === used.pieces &&
-              state === used.state,
+              foodKey === usedItem.foodKey &&
+              pieces === usedItem.pieces &&
+              state === usedItem.state,
           ),
       ),
     );
   });
 
   it('lists every confirmed item as used or omitted, once', () => {
-    const listKeys = entries => entries.map(({ foodKey }) => foodKey).sort();
+    const listSortedFoodKeys = items =>
+      items.map(({ foodKey }) => foodKey).sort();
 
-    assertForEveryResult((ideas, items) =>
-      ideas.forEach(idea =>
-        expect(listKeys([...idea.items, ...idea.omittedItems])).toEqual(
-          listKeys(items),
-        ),
+    assertForEveryIdea((idea, items) =>
+      expect(listSortedFoodKeys([...idea.items, ...idea.omittedItems])).toEqual(
+        listSortedFoodKeys(items),
       ),
     );
   });
@@ -154,29 +167,36 @@ describe('confirmed items', () => {
     assertNoViolations(findUnconfirmedFoods);
   });
 
-  it('uses water only to simmer', () => {
-    assertForEveryResult(ideas =>
-      ideas.forEach(idea => {
-        const isSimmered = idea.method === 'simmer';
-        expect(
-          /\bwater\b/.test(maskItemNames(idea.steps.join(' '), idea)),
-        ).toBe(isSimmered);
-        expect(idea.basics.some(({ name }) => name === 'water')).toBe(
-          isSimmered,
-        );
-      }),
+  it('mentions water in the steps if and only if the method is simmer', () => {
+    assertForEveryIdea(idea =>
+      expect(/\bwater\b/.test(maskItemNames(idea.steps.join(' '), idea))).toBe(
+        idea.method === 'simmer',
+      ),
     );
   });
 
-  it('uses every item in the steps, with a count above 1 at first mention', () => {
+  it('lists water as a basic if and only if the method is simmer', () => {
+    assertForEveryIdea(({ basics, method }) =>
+      expect(basics.some(({ name }) => name === 'water')).toBe(
+        method === 'simmer',
+      ),
+    );
+  });
+
+  it('mentions every item in the steps', () => {
+    assertNoItemViolates(
+      ({ item, sentences }) => !findFirstMention(sentences, item),
+    );
+  });
+
+  it('states a piece count above 1 at the first mention', () => {
     assertNoItemViolates(({ item, index, sentences }) => {
-      const firstMention = sentences.find(({ items }) => items.includes(item));
-      const countedName = new RegExp(
+      const countedNamePattern = new RegExp(
         `\\b${item.pieces} (\\w+ (of )?)?(raw |cooked )?@${index}@`,
       );
       return (
-        !firstMention ||
-        (item.pieces > 1 && !countedName.test(firstMention.text))
+        item.pieces > 1 &&
+        !countedNamePattern.test(findFirstMention(sentences, item)?.text ?? '')
       );
     });
   });
@@ -204,12 +224,15 @@ describe('confirmed items', () => {
 describe('raw food', () => {
   it('gets at least cookMinutesRaw of heat before its doneness check', () => {
     assertNoItemViolates(({ item, food, sentences }) => {
-      const doneness = ['meat', 'fish', 'prepared'].includes(food.category)
-        ? COOKED_THROUGH
-        : ANY_DONENESS;
+      const donenessPattern = ['meat', 'fish', 'prepared'].includes(
+        food.category,
+      )
+        ? COOKED_THROUGH_PATTERN
+        : ANY_DONENESS_PATTERN;
       return (
-        mustCook(item, food) &&
-        measureCookingMinutes(sentences, item, doneness) < food.cookMinutesRaw
+        requiresCooking(item, food) &&
+        measureCookingMinutes(sentences, item, donenessPattern) <
+          food.cookMinutesRaw
       );
     });
   });
@@ -269,7 +292,7 @@ describe('cooked food', () => {
 });
 
 describe('order and time', () => {
-  it('never cooks a quick, delicate food for as long as a slow one', () => {
+  it('cooks a delicate food for at most 10 minutes more than cookMinutesRaw', () => {
     const delicateGroups = [
       'shellfish',
       'white_fish',
@@ -284,7 +307,7 @@ describe('order and time', () => {
       ({ item, food, sentences }) =>
         delicateGroups.includes(food.group) &&
         findHeatIndex(sentences, item) !== -1 &&
-        measureCookingMinutes(sentences, item, ANY_DONENESS) >
+        measureCookingMinutes(sentences, item, ANY_DONENESS_PATTERN) >
           food.cookMinutesRaw + 10,
     );
   });
@@ -297,78 +320,102 @@ describe('order and time', () => {
   });
 
   it("fits the minutes of the steps into the idea's minutes", () => {
-    assertForEveryResult(ideas =>
-      ideas.forEach(idea =>
-        expect(sumMinutes(parseSteps(idea))).toBeLessThanOrEqual(idea.minutes),
-      ),
+    assertForEveryIdea(idea =>
+      expect(sumMinutes(parseSteps(idea))).toBeLessThanOrEqual(idea.minutes),
     );
   });
 });
 
 describe('text', () => {
-  it('has 3 to 5 steps within the length limit', () => {
-    assertForEveryResult(ideas =>
-      ideas.forEach(({ steps, items }) => {
-        expect([3, 4, 5]).toContain(steps.length);
-        expect(Math.max(...steps.map(step => step.length))).toBeLessThanOrEqual(
-          items.length <= 4 ? 160 : 240,
-        );
-      }),
+  it('has 3 to 5 steps', () => {
+    assertForEveryIdea(({ steps }) =>
+      expect([3, 4, 5]).toContain(steps.length),
     );
   });
 
-  it('gives each idea its own title and steps', () => {
+  it('limits a step to 160 characters, or 240 for more than four items', () => {
+    assertForEveryIdea(({ steps, items }) =>
+      expect(Math.max(...steps.map(step => step.length))).toBeLessThanOrEqual(
+        items.length <= 4 ? 160 : 240,
+      ),
+    );
+  });
+
+  it('has a unique title for each idea', () => {
+    assertForEveryResult(ideas =>
+      expect(new Set(ideas.map(({ title }) => title)).size).toBe(ideas.length),
+    );
+  });
+
+  it('has unique steps for each idea', () => {
     assertForEveryResult(ideas => {
-      expect(new Set(ideas.map(({ title }) => title)).size).toBe(ideas.length);
-      expect(ideas.map(({ steps }) => steps.join())).toEqual([
-        ...new Set(ideas.map(({ steps }) => steps.join())),
-      ]);
+      const stepTexts = ideas.map(({ steps }) => steps.join());
+      expect(stepTexts).toEqual([...new Set(stepTexts)]);
     });
   });
 
-  it('has a sentence-case title of at most 80 characters and three foods', () => {
-    assertForEveryResult(ideas =>
-      ideas.forEach(idea => {
-        const properNouns = idea.items
-          .map(getItemFood)
-          .filter(food => food.isProperNoun)
-          .map(({ pluralLabel }) => pluralLabel)
-          .join();
-        const laterCapitals = idea.title.match(/(?<= )\p{Lu}\p{L}*/gu) ?? [];
-        expect(idea.title).toMatch(/^\p{Lu}.{3,79}$/u);
-        expect(
-          laterCapitals.filter(word => !properNouns.includes(word)),
-        ).toEqual([]);
-        expect(
-          new Set(
-            maskItemNames(idea.title.replace(/five-spice/i, ''), idea).match(
-              /@\d+@/g,
-            ),
-          ).size,
-        ).toBeLessThanOrEqual(3);
-      }),
-    );
+  it('has a title of 4 to 80 characters', () => {
+    assertForEveryIdea(({ title }) => expect(title).toMatch(/^.{4,80}$/u));
   });
 
-  it('has no placeholder, doubled word, broken list or wrong plural', () => {
-    assertTextNeverMatches(
-      /[{}[\]<>]|undefined|NaN| {2}| [,.]|\b(\w+) \1\b|\b(and|with|the)[,.]|\b(0|1|-\d+) minutes|\b[2-9] minute\b|\ba [aeio]|[.\n] ?[a-z]/,
-    );
+  it('starts a title with an uppercase letter', () => {
+    assertForEveryIdea(({ title }) => expect(title).toMatch(/^\p{Lu}/u));
   });
 
-  it('makes no claim about freshness, safety or internal temperature', () => {
-    assertTextNeverMatches(
-      /fresh|\bsafe|allerg|(gluten|dairy|nut)-free|internal|\b\d{2} ?°C|°F/i,
-    );
+  it('capitalizes only proper nouns after the first word of a title', () => {
+    assertNoViolations(({ items, title }) => {
+      const properNouns = items
+        .map(getItemFood)
+        .filter(food => food.isProperNoun)
+        .map(({ pluralLabel }) => pluralLabel)
+        .join();
+      const capitalizedWords = title.match(/(?<= )\p{Lu}\p{L}*/gu) ?? [];
+      return capitalizedWords.filter(word => !properNouns.includes(word));
+    });
+  });
+
+  it('names at most three foods in a title', () => {
+    assertForEveryIdea(idea => {
+      const maskedTitle = maskItemNames(
+        idea.title.replace(/five-spice/i, ''),
+        idea,
+      );
+      expect(new Set(maskedTitle.match(/@\d+@/g)).size).toBeLessThanOrEqual(3);
+    });
+  });
+
+  it.each([
+    ['unresolved placeholder', /[{}[\]<>]|undefined|NaN/],
+    ['extra space', / {2}| [,.]/],
+    ['duplicate word', /\b(\w+) \1\b/],
+    ['incomplete list', /\b(and|with|the)[,.]/],
+    ['zero or negative duration', /(\b0|-\d+) minutes/],
+    ['incorrect plural', /\b1 minutes|\b[2-9] minute\b/],
+    ['"a" before a vowel', /\ba [aeio]/],
+    ['sentence that starts in lowercase', /[.\n] ?[a-z]/],
+  ])('has no %s', (_, pattern) => {
+    assertTextNeverMatches(pattern);
+  });
+
+  it.each([
+    ['freshness', /fresh/i],
+    ['safety', /\bsafe/i],
+    ['allergens', /allerg|(gluten|dairy|nut)-free/i],
+    ['internal temperature', /internal|\b\d{2} ?°C|°F/i],
+  ])('makes no claim about %s', (_, pattern) => {
+    assertTextNeverMatches(pattern);
   });
 });
 
 describe('filters and ranking', () => {
-  it('offers at most five ideas, all within maxMinutes', () => {
-    assertForEveryResult((ideas, _, { maxMinutes }) => {
-      expect(ideas.length).toBeLessThanOrEqual(5);
-      expect(ideas.filter(({ minutes }) => minutes > maxMinutes)).toEqual([]);
-    });
+  it('returns at most five ideas', () => {
+    assertForEveryResult(ideas => expect(ideas.length).toBeLessThanOrEqual(5));
+  });
+
+  it('returns no idea that exceeds maxMinutes', () => {
+    assertForEveryResult((ideas, _, { maxMinutes }) =>
+      expect(ideas.filter(({ minutes }) => minutes > maxMinutes)).toEqual([]),
+    );
   });
 
   it('offers only vegetarian food under the vegetarian filter', () => {
@@ -380,16 +427,19 @@ describe('filters and ranking', () => {
     );
   });
 
+  it('uses the most main foods in the first idea', () => {
+    assertForEveryResult(ideas => {
+      const mainCounts = ideas.map(countMainItems);
+      expect(mainCounts.filter(count => count > mainCounts[0])).toEqual([]);
+    });
+  });
+
   it('uses at least two thirds as many main foods in each idea as in the first', () => {
     assertForEveryResult(ideas => {
-      const mainCounts = ideas.map(
-        ({ items }) => items.filter(({ isMain }) => isMain).length,
+      const mainCounts = ideas.map(countMainItems);
+      expect(mainCounts.filter(count => 3 * count < 2 * mainCounts[0])).toEqual(
+        [],
       );
-      expect(
-        mainCounts.filter(
-          count => count > mainCounts[0] || 3 * count < 2 * mainCounts[0],
-        ),
-      ).toEqual([]);
     });
   });
 });

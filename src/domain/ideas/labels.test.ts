@@ -26,7 +26,7 @@ it('names the seasoning by its label', () => {
   ]);
 });
 
-it('groups the thousands of kcal', () => {
+it('formats kcal with a thousands separator', () => {
   expect(formatKcal(1040)).toBe('≈ 1,040 kcal');
 });
 

@@ -12,12 +12,12 @@ describe('ranking', () => {
     ['bangers_and_mash', '4 sausages, 2 mash, 2 peas, 1 gravy'],
     ['ragu', '4 beef mince, 1 tinned tomatoes, 1 onion, 3 raw spaghetti'],
     ['meat_stew', '3 stewing beef, 3 carrots, 1 onion'],
-  ])('ranks %s first in every style for %s', (dishKey, basket) => {
-    const firstKeys = BUILT_IN_STYLES.map(
+  ])('ranks %s first in every style for %s', (expectedDishKey, basket) => {
+    const firstDishKeys = BUILT_IN_STYLES.map(
       style => listDishKeys(basket, style)[0],
     );
 
-    expect(new Set(firstKeys)).toEqual(new Set([dishKey]));
+    expect(new Set(firstDishKeys)).toEqual(new Set([expectedDishKey]));
   });
 
   it('offers no stir-fry in British style when three other dishes fit', () => {
@@ -26,7 +26,7 @@ describe('ranking', () => {
     );
   });
 
-  it('makes no dinner of the accompaniments of a curry', () => {
+  it('offers no separate idea for the accompaniments of a curry', () => {
     expect(listDishKeys('2 chicken curry, 2 rice, 1 naan')).toEqual([
       'reheated_saucy_dish',
     ]);
@@ -48,7 +48,7 @@ describe('ranking', () => {
     );
   });
 
-  it('keeps the chicken in every idea for chicken, rice and vegetables', () => {
+  it('omits no item from any idea for chicken, rice and vegetables', () => {
     const ideas = generateFromBasket(
       '2 cooked chicken, 1 rice, 2 carrots, 1 broccoli',
       'chinese',
@@ -57,16 +57,18 @@ describe('ranking', () => {
     expect(ideas.flatMap(({ omittedItems }) => omittedItems)).toEqual([]);
   });
 
-  it('makes no dinner of one light vegetable', () => {
+  it('returns no ideas for one light vegetable', () => {
     expect(listDishKeys('2 courgettes')).toEqual([]);
   });
 
   it('cooks chicken and cod in separate ideas', () => {
-    const omissions = generateFromBasket('2 chicken, 2 cod, 2 broccoli').map(
-      ({ omittedItems }) => omittedItems.map(({ foodKey }) => foodKey).join(),
+    const omittedFoodKeys = generateFromBasket(
+      '2 chicken, 2 cod, 2 broccoli',
+    ).map(({ omittedItems }) =>
+      omittedItems.map(({ foodKey }) => foodKey).join(),
     );
 
-    expect(new Set(omissions)).toEqual(new Set(['chicken', 'cod']));
+    expect(new Set(omittedFoodKeys)).toEqual(new Set(['chicken', 'cod']));
   });
 });
 
@@ -75,9 +77,9 @@ describe('seasoning', () => {
     ['2 chicken, 2 broccoli', 'Five-spice seasoning'],
     ['4 bread, 2 cheddar', 'Mild chilli seasoning'],
     ['2 chicken curry, 1 rice', 'Mild curry seasoning'],
-  ])('gives %s %s in Chinese style', (basket, seasoningLabel) => {
+  ])('seasons %s with %s in Chinese style', (basket, expectedLabel) => {
     expect(generateFromBasket(basket, 'chinese')[0]).toMatchObject({
-      seasoningLabel,
+      seasoningLabel: expectedLabel,
     });
   });
 
@@ -99,19 +101,19 @@ describe('technique', () => {
     );
   });
 
-  it('gives vegetables longer on crowded trays', () => {
+  it('increases the roasting time on crowded trays', () => {
     const [idea] = generateFromBasket('20 potatoes, 2 onions');
 
     expect(idea.steps.join(' ')).toMatch(/for 30 minutes, swapping shelves/);
   });
 
-  it('offers no soup without a food that gives it body', () => {
+  it('offers no soup without a thickening food', () => {
     const ideas = generateFromBasket('1 courgette, 1 pepper, 2 beef mince');
 
     expect(ideas.map(({ presentation }) => presentation)).not.toContain('soup');
   });
 
-  it('keeps an unusual pair of proteins apart', () => {
+  it('ranks the sharing platter first for an unusual pair of proteins', () => {
     const [idea] = generateFromBasket('1 pork, 1 salmon, 3 green beans');
 
     expect(idea.dishKey).toBe('sharing_platter');
@@ -182,7 +184,7 @@ describe('titles', () => {
   });
 });
 
-describe('texture', () => {
+describe('preparation and texture', () => {
   it('starts a vegetable soup with half of the water', () => {
     expect(getDishSteps('3 carrots, 1 onion, 2 potatoes', 'broth')).toMatch(
       /half of the [\d,]+ ml water/,
@@ -198,7 +200,7 @@ describe('texture', () => {
     ).toContain('Fry the beef mince for');
   });
 
-  it('swaps the shelves after raw chicken joins three trays', () => {
+  it('swaps the shelves after raw chicken is added to three trays', () => {
     expect(getDishSteps('20 chicken, 2 onions', 'traybake')).toMatch(
       /Add the chicken.+swapping shelves/,
     );

@@ -7,7 +7,7 @@ describe('severe flaws', () => {
   it.each([
     ['a garnish', '1 cherry tomatoes, 2 spring onions'],
     ['fried bacon and Parmesan alone', '5 bacon, 1 parmesan'],
-  ])('makes no dinner of %s', (_, basket) => {
+  ])('returns no ideas for %s', (_, basket) => {
     expect(listDishKeys(basket)).toEqual([]);
   });
 

@@ -1,6 +1,6 @@
 import { packSteps } from './packSteps';
 
-/** A sentence in capitals starts a step. */
+/** Sets `startsStep` for each uppercase entry of `texts`. */
 function buildSentences(...texts) {
   return texts.map(text => ({ text, startsStep: text === text.toUpperCase() }));
 }
@@ -13,7 +13,7 @@ it('breaks where a sentence starts a step', () => {
   ]);
 });
 
-it('breaks elsewhere to respect maxLength', () => {
+it('splits a step that would exceed maxLength', () => {
   expect(packSteps(buildSentences('A.', 'bbbb.', 'C.', 'D.'), 6)).toEqual([
     'A.',
     'bbbb.',
@@ -22,7 +22,7 @@ it('breaks elsewhere to respect maxLength', () => {
   ]);
 });
 
-it('merges the shortest neighbours to stay within five steps', () => {
+it('merges the shortest adjacent sentences to stay within five steps', () => {
   expect(
     packSteps(buildSentences('AAA.', 'BBB.', 'C.', 'D.', 'EEE.', 'FFF.'), 20),
   ).toEqual(['AAA.', 'BBB.', 'C. D.', 'EEE.', 'FFF.']);
