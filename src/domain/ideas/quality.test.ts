@@ -125,6 +125,10 @@ describe('technique', () => {
     ).not.toContain('traybake');
   });
 
+  it('shortens the preheating to fit a traybake of one sweet potato', () => {
+    expect(listDishKeys('1 sweet potato')).toEqual(['traybake']);
+  });
+
   it('joints a whole chicken to roast it with potatoes', () => {
     const [idea] = generateFromBasket('1 whole chicken, 4 potatoes');
 
@@ -152,7 +156,7 @@ describe('technique', () => {
       )
       .map(({ method }) => method);
 
-    expect(methods).not.toContain('pan_fry');
+    expect(new Set(methods)).toEqual(new Set(['simmer']));
   });
 
   it('says to discard closed mussels', () => {

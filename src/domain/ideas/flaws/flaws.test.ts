@@ -20,9 +20,24 @@ describe('severe flaws', () => {
   });
 });
 
+describe('moderate flaws', () => {
+  it.each([
+    ['too small', '2 green beans, 1 celery, 1 cabbage', ['boiled_salad']],
+    ['only cheese', '1 halloumi, 1 pesto', ['grill']],
+    [
+      'mostly onions',
+      '2 onions, 4 bread, 2 broccoli',
+      ['loaded_toast', 'migas'],
+    ],
+  ])('offers no later idea that is %s', (_, basket, expectedDishKeys) => {
+    expect(listDishKeys(basket)).toEqual(expectedDishKeys);
+  });
+});
+
 describe('minor flaws', () => {
   it.each([
     ['salad', '5 cooked sausages, 2 carrots'],
+    ['warm_salad', '2 lettuce, 2 cooked sweet potatoes'],
     ['migas', '4 bread, 1 onion'],
     ['smooth_soup', '1 tinned tomatoes, 3 mushrooms'],
     ['traybake', '2 potatoes, 3 pittas'],
