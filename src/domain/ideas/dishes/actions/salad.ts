@@ -77,6 +77,11 @@ export const COLD_PROTEINS = combineSelectors(
   CHEESES,
   selectCooked('shellfish', 'tofu'),
 );
+export const COLD_FILLINGS = combineSelectors(
+  COLD_PROTEINS,
+  PULSES,
+  selectGroups('avocado'),
+);
 
 export const COLD_TOPPINGS = combineSelectors(
   COLD_PROTEINS,

@@ -21,6 +21,7 @@ import {
 } from '../actions/hob';
 import { HEAT_GRILL, HEAT_OVEN, MIX_SEASONED_OIL } from '../actions/oven';
 import {
+  COLD_FILLINGS,
   COLD_PROTEINS,
   COLD_TOPPINGS,
   COLD_VEGETABLES,
@@ -455,9 +456,7 @@ export const BREAD_DISHES: Dish[] = [
     titles: ['<foods> salad {base}'],
     requires: [
       { foods: FLATBREADS, minShare: 0.2, isImplied: true },
-      {
-        foods: combineSelectors(COLD_PROTEINS, PULSES, selectGroups('avocado')),
-      },
+      { foods: COLD_FILLINGS },
       { foods: SALAD_BASES },
     ],
     maxGrams: 1800,

@@ -19,7 +19,7 @@ import {
 } from '../actions/hob';
 import {
   COLD_DISH_MOISTURE,
-  COLD_PROTEINS,
+  COLD_FILLINGS,
   COLD_TOPPINGS,
   COLD_VEGETABLES,
   CUPPED_LETTUCES,
@@ -54,7 +54,6 @@ import {
   POTATOES,
   PULSES,
   RAW_FISH,
-  RAW_POTATOES,
   SALAD,
   SALAD_FRUIT,
   SHELLFISH,
@@ -64,20 +63,21 @@ import {
 } from '../foodSets';
 import type { Dish } from '../types';
 
+const BOILED_SALAD_BASES = selectRaw(
+  'potato',
+  'lentil',
+  'short_pasta',
+  'noodle',
+  'whole_grain',
+  'floret',
+  'pod',
+  'pea',
+  'sweetcorn',
+);
 const BLANCHED_FOODS = combineSelectors(
+  BOILED_SALAD_BASES,
   selectFoods('kale'),
-  RAW_POTATOES,
-  DRY_LENTILS,
-  selectRaw(
-    'short_pasta',
-    'noodle',
-    'whole_grain',
-    'floret',
-    'pod',
-    'pea',
-    'sweetcorn',
-    'shellfish',
-  ),
+  selectRaw('shellfish'),
 );
 const SALAD_STARCHES = selectCooked(
   'potato',
@@ -219,17 +219,7 @@ export const SALAD_DISHES: Dish[] = [
     ],
     requires: [
       {
-        foods: selectRaw(
-          'potato',
-          'lentil',
-          'short_pasta',
-          'noodle',
-          'whole_grain',
-          'floret',
-          'pod',
-          'pea',
-          'sweetcorn',
-        ),
+        foods: BOILED_SALAD_BASES,
         minShare: 0.2,
       },
       {
@@ -356,9 +346,7 @@ export const SALAD_DISHES: Dish[] = [
     titles: ['<foods> lettuce cups'],
     requires: [
       { foods: CUPPED_LETTUCES, minShare: 0.12, isImplied: true },
-      {
-        foods: combineSelectors(COLD_PROTEINS, PULSES, selectGroups('avocado')),
-      },
+      { foods: COLD_FILLINGS },
       COLD_DISH_MOISTURE,
     ],
     maxGrams: 1200,
