@@ -3,6 +3,7 @@ import {
   createSubscription,
   type FakeBillingService,
 } from '../dev/billing.fake';
+import { type AppOptions, renderApp } from './renderApp';
 import { advanceTime, openTab, pressButton } from './userActions';
 
 export const PAYWALL_TITLE = 'Plan the week in one tap';
@@ -16,6 +17,13 @@ export async function chooseWeekTool(title: string) {
 export async function openProTool(title: string) {
   await openTab('Settings');
   await pressButton(new RegExp(`^${title}`));
+}
+
+/** Launches the app, by default as a subscriber, and opens the Pro tool named `title`. */
+export async function renderProTool(title: string, options?: AppOptions) {
+  const services = await renderApp({ billing: 'pro', ...options });
+  await openProTool(title);
+  return services;
 }
 
 /** Makes the store report a subscription that ends in `dayCount` days, or has ended if that is negative. */

@@ -7,17 +7,20 @@ import { createStores } from '../src/stores/createStores';
 import type { Settings } from '../src/stores/settings';
 import { TODAY } from './builders/planning';
 import { createFakeServices } from './fakes/services';
-import { advanceTime } from './userActions';
+import { advanceTime, openTab } from './userActions';
 
 type FakeServices = Awaited<ReturnType<typeof createFakeServices>>;
 
-interface AppOptions extends Records {
+export interface AppOptions extends Records {
   /** The local time at launch. */
   now?: string;
+  platform?: 'ios' | 'android';
   billing?: BillingScenario;
   settings?: Partial<Settings>;
   /** The checked rows of an unfinished scan. */
   items?: ConfirmedItem[];
+  /** Statements that match it reject, from launch until the test resets `connection.failingSql`. */
+  failingSql?: RegExp | null;
   /** Changes the fakes before launch. */
   configureServices?(services: FakeServices): void;
 }
@@ -30,9 +33,11 @@ async function launchApp(services: FakeServices) {
 /** Launches the whole app on real SQLite and fake phone services, and returns those services. */
 export async function renderApp({
   now = `${TODAY}T17:30`,
+  platform = 'ios',
   billing,
   settings = {},
   items = [],
+  failingSql = null,
   configureServices,
   ...records
 }: AppOptions = {}) {
@@ -50,12 +55,21 @@ export async function renderApp({
     })),
   });
 
+  services.device.platform = platform;
+  services.connection.failingSql = failingSql;
   configureServices?.(services);
   await launchApp(services);
   return services;
 }
 
-/** Ends the process and launches the app again on the same storage. */
+/** Launches the app and opens the tab named `tabName`. */
+export async function renderTab(tabName: string, options?: AppOptions) {
+  const services = await renderApp(options);
+  await openTab(tabName);
+  return services;
+}
+
+/** Unmounts the app and launches it again on the same storage. */
 export async function restartApp(services: FakeServices) {
   screen.unmount();
   await launchApp(services);

@@ -1,18 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from './renderApp';
-import { openTab } from './userActions';
+import { type AppOptions, renderTab } from './renderApp';
 
 /** Launches the app with the camera permission granted, and opens Scan. */
-export async function renderScan({ configureServices, ...options } = {}) {
-  const services = await renderApp({
+export function renderScan({ configureServices, ...options }: AppOptions = {}) {
+  return renderTab('Scan', {
     ...options,
     configureServices(fakes) {
       fakes.camera.permission = 'granted';
       configureServices?.(fakes);
     },
   });
-  await openTab('Scan');
-  return services;
 }
 
 /** Returns the label of each row on Confirm. */

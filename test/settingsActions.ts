@@ -1,12 +1,19 @@
 import { buildPickedFile } from './fakes/files';
-import { renderApp } from './renderApp';
+import { type AppOptions, renderTab } from './renderApp';
 import { openTab, pressButton } from './userActions';
 
 /** Launches the app and opens Settings. */
-export async function renderSettings(options = {}) {
-  const services = await renderApp(options);
-  await openTab('Settings');
-  return services;
+export function renderSettings(options?: AppOptions) {
+  return renderTab('Settings', options);
+}
+
+/** Launches the app and presses the row of Settings named `rowName`. */
+export async function renderSettingsPage(
+  rowName: string | RegExp,
+  options?: AppOptions,
+) {
+  await renderSettings(options);
+  await pressButton(rowName);
 }
 
 /** Starts a restore from a file that contains `text`. */
@@ -25,16 +32,4 @@ export async function deleteAllData() {
   await openTab('Settings');
   await pressButton('Delete all data');
   await pressButton('Delete everything');
-}
-
-/** Launches the app on `platform` and presses the row of Settings named `rowName`. */
-export async function openSettingsPage(
-  rowName: string | RegExp,
-  { platform = 'ios', ...appOptions } = {},
-) {
-  await renderSettings({
-    ...appOptions,
-    configureServices: ({ device }) => Object.assign(device, { platform }),
-  });
-  await pressButton(rowName);
 }

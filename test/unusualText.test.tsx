@@ -4,7 +4,7 @@ import { buildItem } from './builders/items';
 import { buildFavourite, buildNight } from './builders/planning';
 import { openConfirm, openIdea } from './ideaActions';
 import { chooseWeekTool, openProTool } from './proActions';
-import { renderApp, restartApp } from './renderApp';
+import { renderApp, renderTab, restartApp } from './renderApp';
 import { deleteAllData, restoreBackup } from './settingsActions';
 import { fillField, openTab, pressButton } from './userActions';
 
@@ -87,8 +87,7 @@ it.each([
   ['right-to-left text', 'كبسة', MIXED_TEXT],
   ['10,000 characters', LONG_TEXT, 'No favourites match'],
 ])('searches favourites for %s', async (_, query, expectedText) => {
-  await renderApp({ favourites: [buildFavourite(MIXED_TEXT)] });
-  await openTab('Favourites');
+  await renderTab('Favourites', { favourites: [buildFavourite(MIXED_TEXT)] });
 
   await fillField('Search favourites', query);
 

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildCustomStyle } from '../../test/builders/ideas';
 import { buildNight } from '../../test/builders/planning';
-import { openProTool, reportSubscription } from '../../test/proActions';
-import { renderApp } from '../../test/renderApp';
+import { renderProTool, reportSubscription } from '../../test/proActions';
 import { pressButton } from '../../test/userActions';
 
 describe.each([
@@ -11,13 +10,11 @@ describe.each([
   ['Custom styles', 'Smoky'],
 ])('%s after the subscription ends', (toolTitle, recordText) => {
   beforeEach(async () => {
-    const { billing } = await renderApp({
-      billing: 'pro',
+    const { billing } = await renderProTool(toolTitle, {
       nights: [buildNight({ date: '2027-01-04', mealName: 'Fish pie' })],
       templates: [{ id: 'busy', name: 'Busy week', nights: [] }],
       customStyles: [buildCustomStyle('Smoky')],
     });
-    await openProTool(toolTitle);
     await reportSubscription(billing, -1);
   });
 

@@ -1,12 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
-import { buildNight, TODAY } from '../builders/planning';
-import { addFoods, getIdeaCards, openConfirm, openIdea } from '../ideaActions';
-import { renderApp } from '../renderApp';
+import { buildNight } from '../builders/planning';
+import {
+  addFoods,
+  getIdeaCards,
+  openIdea,
+  renderConfirm,
+} from '../ideaActions';
+import { readWidget } from '../readWidget';
 import { pressButton, pressControl } from '../userActions';
 
-async function getIdeasFor(typedText, options) {
-  const services = await renderApp(options);
-  await openConfirm();
+async function renderIdeasForText(typedText, options) {
+  const services = await renderConfirm(options);
   await addFoods(typedText);
   await pressButton('Get ideas');
   return services;
@@ -14,8 +18,7 @@ async function getIdeasFor(typedText, options) {
 
 describe('Acceptance check 4: Nothing to suggest', () => {
   it('disables Get ideas after all items are deleted', async () => {
-    await renderApp();
-    await openConfirm();
+    await renderConfirm();
     await addFoods('eggs, rice');
 
     await pressButton('Delete Eggs');
@@ -27,7 +30,7 @@ describe('Acceptance check 4: Nothing to suggest', () => {
 
 describe('Acceptance check 5: Idea shape', () => {
   it('gives every Italian idea 3 to 5 steps, exact basics and approximate kcal', async () => {
-    await getIdeasFor('2 raw chicken, 1 cooked rice');
+    await renderIdeasForText('2 raw chicken, 1 cooked rice');
     await pressControl('radio', 'Italian');
     const ideaCount = getIdeaCards().length;
     expect(ideaCount).toBeGreaterThan(0);
@@ -47,7 +50,7 @@ describe('Acceptance check 5: Idea shape', () => {
 
 describe('Acceptance check 6: Vegetarian filter', () => {
   it('omits chicken from every idea', async () => {
-    await getIdeasFor('2 chicken, rice, 2 eggs, peas');
+    await renderIdeasForText('2 chicken, rice, 2 eggs, peas');
 
     await pressControl('switch', 'Vegetarian');
 
@@ -57,7 +60,7 @@ describe('Acceptance check 6: Vegetarian filter', () => {
   });
 
   it('displays the empty message when chicken is the only food', async () => {
-    await getIdeasFor('2 chicken');
+    await renderIdeasForText('2 chicken');
 
     await pressControl('switch', 'Vegetarian');
 
@@ -69,7 +72,7 @@ describe('Acceptance check 6: Vegetarian filter', () => {
 
 describe('Acceptance check 7: Time filter', () => {
   it('displays at most 15 min on every card', async () => {
-    await getIdeasFor('2 chicken, rice, 2 eggs, peas');
+    await renderIdeasForText('2 chicken, rice, 2 eggs, peas');
 
     await pressControl('radio', '15 min');
 
@@ -83,7 +86,7 @@ describe('Acceptance check 7: Time filter', () => {
 
 describe('Acceptance check 8: One-tap add', () => {
   it('displays the title on Tonight', async () => {
-    await getIdeasFor('2 chicken, rice');
+    await renderIdeasForText('2 chicken, rice');
     const title = await openIdea();
 
     await pressButton('Add to tonight');
@@ -93,20 +96,18 @@ describe('Acceptance check 8: One-tap add', () => {
   });
 
   it('writes the title to the widget snapshot', async () => {
-    const { writeWidgetSnapshot } = await getIdeasFor('2 chicken, rice');
+    const services = await renderIdeasForText('2 chicken, rice');
     const title = await openIdea();
 
     await pressButton('Add to tonight');
 
-    expect(writeWidgetSnapshot.mock.lastCall[0].entries[TODAY].title).toBe(
-      title,
-    );
+    expect(readWidget(services).tonight.title).toBe(title);
   });
 });
 
 describe('Acceptance check 9: Replace or backup', () => {
   it('displays both names on Tonight after choosing backup', async () => {
-    await getIdeasFor('2 chicken, rice', {
+    await renderIdeasForText('2 chicken, rice', {
       nights: [buildNight({ mealName: 'Fish pie' })],
     });
     const title = await openIdea();

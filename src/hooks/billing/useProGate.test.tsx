@@ -5,7 +5,7 @@ import {
   PAYWALL_TITLE,
   reportSubscription,
 } from '../../../test/proActions';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, renderTab } from '../../../test/renderApp';
 import { advanceTime, openTab, pressButton } from '../../../test/userActions';
 
 it('runs a subscriber’s action without the Paywall', async () => {
@@ -17,8 +17,7 @@ it('runs a subscriber’s action without the Paywall', async () => {
 });
 
 it('opens one Paywall for a double tap', async () => {
-  await renderApp();
-  await openTab('Week');
+  await renderTab('Week');
   const button = screen.getByRole('button', { name: 'Previous week' });
   fireEvent.press(button);
   fireEvent.press(button);

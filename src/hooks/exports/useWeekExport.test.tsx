@@ -2,22 +2,20 @@ import { screen } from '@testing-library/react-native';
 import { buildNight } from '../../../test/builders/planning';
 import { EXPORT_DIRECTORY } from '../../../test/fakes/files';
 import { chooseWeekTool } from '../../../test/proActions';
-import { renderApp } from '../../../test/renderApp';
-import { openTab, pressButton } from '../../../test/userActions';
+import { renderTab } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 
-async function openPlannedWeek(options = {}) {
-  const services = await renderApp({
+function renderPlannedWeek(options = {}) {
+  return renderTab('Week', {
     billing: 'pro',
     nights: [buildNight({ mealName: 'Fish pie' })],
     ...options,
   });
-  await openTab('Week');
-  return services;
 }
 
 describe('without exportDirectory', () => {
   it('shares the text of a free user’s week as a message', async () => {
-    const { files } = await openPlannedWeek({ billing: 'free' });
+    const { files } = await renderPlannedWeek({ billing: 'free' });
 
     await chooseWeekTool('Export text');
 
@@ -28,7 +26,7 @@ describe('without exportDirectory', () => {
   });
 
   it('shares the text when the disk is full', async () => {
-    const { files } = await openPlannedWeek();
+    const { files } = await renderPlannedWeek();
     files.writeTemporaryFile.mockRejectedValue(new Error('ENOSPC'));
 
     await chooseWeekTool('Export text');
@@ -37,7 +35,9 @@ describe('without exportDirectory', () => {
   });
 
   it('follows weekStart', async () => {
-    const { files } = await openPlannedWeek({ settings: { weekStart: 'sun' } });
+    const { files } = await renderPlannedWeek({
+      settings: { weekStart: 'sun' },
+    });
 
     await chooseWeekTool('Export text');
 
@@ -50,7 +50,7 @@ describe('without exportDirectory', () => {
     ['Export calendar', 'dinners-2027-01-11.ics', 'text/calendar'],
     ['Export PDF', 'dinners-2027-01-11.pdf', 'application/pdf'],
   ])('%s shares %s as %s', async (name, fileName, mimeType) => {
-    const { files } = await openPlannedWeek();
+    const { files } = await renderPlannedWeek();
 
     await chooseWeekTool(name);
 
@@ -60,7 +60,7 @@ describe('without exportDirectory', () => {
   });
 
   it('shows no message if sharing is cancelled', async () => {
-    const { files } = await openPlannedWeek();
+    const { files } = await renderPlannedWeek();
     files.shareText.mockResolvedValue('cancelled');
 
     await chooseWeekTool('Export text');
@@ -73,7 +73,7 @@ describe('with exportDirectory', () => {
   let files;
 
   beforeEach(async () => {
-    ({ files } = await openPlannedWeek({
+    ({ files } = await renderPlannedWeek({
       settings: { exportDirectory: EXPORT_DIRECTORY },
     }));
   });
@@ -116,7 +116,7 @@ describe('with exportDirectory', () => {
 });
 
 it('shows progress while the PDF is printed', async () => {
-  const { files } = await openPlannedWeek();
+  const { files } = await renderPlannedWeek();
   files.writeTemporaryPdf.mockReturnValue(new Promise(() => {}));
 
   await chooseWeekTool('Export PDF');
@@ -125,7 +125,7 @@ it('shows progress while the PDF is printed', async () => {
 });
 
 it('does not export a calendar without events', async () => {
-  const { files } = await openPlannedWeek({ nights: [] });
+  const { files } = await renderPlannedWeek({ nights: [] });
 
   await chooseWeekTool('Export calendar');
 
@@ -143,7 +143,7 @@ it.each([
   ['shareFile', 'Export PDF', 'We couldn’t share your PDF'],
   ['shareText', 'Export text', 'We couldn’t share your week'],
 ])('explains a failure of %s', async (methodName, name, expectedMessage) => {
-  const { files } = await openPlannedWeek();
+  const { files } = await renderPlannedWeek();
   files[methodName].mockRejectedValue(new Error('ENOSPC'));
 
   await chooseWeekTool(name);
@@ -152,7 +152,7 @@ it.each([
 });
 
 it('explains a failure to read the week', async () => {
-  const { connection } = await openPlannedWeek();
+  const { connection } = await renderPlannedWeek();
   connection.failingSql = /FROM nights/;
 
   await chooseWeekTool('Export text');

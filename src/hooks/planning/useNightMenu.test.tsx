@@ -3,8 +3,8 @@ import { ScrollView } from 'react-native';
 import { buildIdea } from '../../../test/builders/ideas';
 import { buildFavourite, buildNight } from '../../../test/builders/planning';
 import { readStoredPlan } from '../../../test/proActions';
-import { renderApp } from '../../../test/renderApp';
-import { openTab, pressButton } from '../../../test/userActions';
+import { renderApp, renderTab } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 import { listFavourites } from '../../database/favouriteRepository';
 
 const IDEA = buildIdea();
@@ -25,11 +25,10 @@ it('adds tonight’s meal to favourites with its idea', async () => {
 });
 
 it('removes a favourite from a row of the week', async () => {
-  const { connection } = await renderApp({
+  const { connection } = await renderTab('Week', {
     ...RECORDS,
     favourites: [buildFavourite('rice')],
   });
-  await openTab('Week');
   await pressButton('Options for Tuesday');
 
   await pressButton('Remove from favourites');
@@ -57,8 +56,7 @@ it('postpones tonight’s meal', async () => {
 });
 
 it('opens an idea scrolled to its steps', async () => {
-  await renderApp(RECORDS);
-  await openTab('Week');
+  await renderTab('Week', RECORDS);
   await pressButton('Options for Tuesday');
   await pressButton('See steps');
 

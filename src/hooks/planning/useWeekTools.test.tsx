@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildFavourite, buildNight } from '../../../test/builders/planning';
 import { chooseWeekTool, readStoredPlan } from '../../../test/proActions';
-import { renderApp } from '../../../test/renderApp';
-import { openTab, pressButton } from '../../../test/userActions';
+import { renderApp, renderTab } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 
 describe('Smart fill', () => {
   const options = {
@@ -59,8 +59,7 @@ describe('Smart fill', () => {
   });
 
   it('reports a failed read', async () => {
-    const { connection } = await renderApp(options);
-    await openTab('Week');
+    const { connection } = await renderTab('Week', options);
     connection.failingSql = /FROM favourites/;
 
     await chooseWeekTool('Smart fill');

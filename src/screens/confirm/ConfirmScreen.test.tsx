@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildItem } from '../../../test/builders/items';
-import { addFoods, openConfirm } from '../../../test/ideaActions';
-import { renderApp, restartApp } from '../../../test/renderApp';
+import {
+  addFoods,
+  openConfirm,
+  renderConfirm,
+} from '../../../test/ideaActions';
+import { restartApp } from '../../../test/renderApp';
 import { getRowLabels } from '../../../test/scanActions';
 import {
   fillField,
@@ -10,12 +14,6 @@ import {
 } from '../../../test/userActions';
 import { FOODS } from '../../domain/foods/catalog';
 import { createItem } from '../../domain/foods/items';
-
-async function renderConfirm(options) {
-  const services = await renderApp(options);
-  await openConfirm();
-  return services;
-}
 
 function getInput() {
   return screen.getByLabelText('Add a food');

@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { addFoods, openConfirm } from '../../../test/ideaActions';
-import { renderApp } from '../../../test/renderApp';
+import { addFoods, renderConfirm } from '../../../test/ideaActions';
 import { getRowLabels } from '../../../test/scanActions';
 
 it('keeps the foods around an ambiguous count in the field, with the cause', async () => {
-  await renderApp();
-  await openConfirm();
+  await renderConfirm();
 
   await addFoods('rice, eggs 2 carrots');
 

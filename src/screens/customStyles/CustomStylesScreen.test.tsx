@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCustomStyle } from '../../../test/builders/ideas';
 import { buildItem } from '../../../test/builders/items';
 import { openIdea, openIdeas } from '../../../test/ideaActions';
-import { openProTool, reportSubscription } from '../../../test/proActions';
+import { renderProTool, reportSubscription } from '../../../test/proActions';
 import { renderApp } from '../../../test/renderApp';
 import {
   fillField,
@@ -13,17 +13,12 @@ import { listCustomStyles } from '../../database/customStyleRepository';
 
 const SMOKY_STYLE = buildCustomStyle('Smoky');
 
-async function openCustomStyles() {
-  const services = await renderApp({
-    billing: 'pro',
-    customStyles: [SMOKY_STYLE],
-  });
-  await openProTool('Custom styles');
-  return services;
+function renderCustomStyles() {
+  return renderProTool('Custom styles', { customStyles: [SMOKY_STYLE] });
 }
 
-async function openEditor() {
-  const services = await openCustomStyles();
+async function renderStyleEditor() {
+  const services = await renderCustomStyles();
   await pressButton(/^Smoky/);
   return services;
 }
@@ -47,7 +42,7 @@ it('uses a new style’s method and seasonings in the next ideas', async () => {
 });
 
 it('updates the example idea while editing', async () => {
-  await openEditor();
+  await renderStyleEditor();
 
   await pressControl('radio', 'Stir-fry');
   await fillField('Seasonings', 'sumac');
@@ -57,7 +52,7 @@ it('updates the example idea while editing', async () => {
 });
 
 it('warns that a seasoning is not vegetarian', async () => {
-  await openEditor();
+  await renderStyleEditor();
 
   await fillField('Seasonings', 'fish sauce');
 
@@ -65,7 +60,7 @@ it('warns that a seasoning is not vegetarian', async () => {
 });
 
 it('saves a suggested seasoning in the existing style', async () => {
-  const { connection } = await openEditor();
+  const { connection } = await renderStyleEditor();
 
   await pressButton('Cumin');
   await pressButton('Save');
@@ -76,7 +71,7 @@ it('saves a suggested seasoning in the existing style', async () => {
 });
 
 it('rejects the name of another style', async () => {
-  await openCustomStyles();
+  await renderCustomStyles();
   await pressButton('New style');
   await fillField('Name', 'smoky');
 
@@ -88,7 +83,7 @@ it('rejects the name of another style', async () => {
 });
 
 it('keeps the form when the write fails', async () => {
-  const { connection } = await openEditor();
+  const { connection } = await renderStyleEditor();
   await fillField('Name', 'Smokier');
   connection.failingSql = /^INSERT/;
 
@@ -99,7 +94,7 @@ it('keeps the form when the write fails', async () => {
 });
 
 it('asks before discarding an edit', async () => {
-  await openEditor();
+  await renderStyleEditor();
   await fillField('Name', 'Smokier');
 
   await pressButton('Back');
@@ -108,7 +103,7 @@ it('asks before discarding an edit', async () => {
 });
 
 it('restores a deleted style on Undo', async () => {
-  await openCustomStyles();
+  await renderCustomStyles();
   await pressButton('Delete Smoky');
   expect(screen.getByText('Cook it your way')).toBeOnTheScreen();
 
@@ -118,7 +113,7 @@ it('restores a deleted style on Undo', async () => {
 });
 
 it('keeps an edit while Pro lapses and is renewed', async () => {
-  const { billing } = await openEditor();
+  const { billing } = await renderStyleEditor();
   await fillField('Name', 'Very smoky');
 
   await reportSubscription(billing, -1);

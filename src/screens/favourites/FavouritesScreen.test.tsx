@@ -6,7 +6,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import { buildIdea } from '../../../test/builders/ideas';
 import { buildFavourite, buildNight } from '../../../test/builders/planning';
-import { renderApp } from '../../../test/renderApp';
+import { renderTab } from '../../../test/renderApp';
 import {
   advanceTime,
   fillField,
@@ -22,14 +22,12 @@ const FAVOURITES = [
 ];
 const ALL_NAMES = FAVOURITES.map(favourite => favourite.name);
 
-async function openFavourites(records = {}) {
-  const services = await renderApp({
+function renderFavourites(records = {}) {
+  return renderTab('Favourites', {
     ideas: [IDEA],
     favourites: FAVOURITES,
     ...records,
   });
-  await openTab('Favourites');
-  return services;
 }
 
 function getListedNames() {
@@ -50,7 +48,7 @@ async function swipeRow(name, endEvent = {}) {
 }
 
 describe('search', () => {
-  beforeEach(() => openFavourites());
+  beforeEach(() => renderFavourites());
 
   it('ignores case and accents', async () => {
     await fillField('Search favourites', 'CREME');
@@ -86,7 +84,7 @@ describe('search', () => {
 
 describe('removal', () => {
   it('follows a swipe', async () => {
-    await openFavourites();
+    await renderFavourites();
 
     await swipeRow('Golden rice');
 
@@ -94,7 +92,7 @@ describe('removal', () => {
   });
 
   it('leaves the gesture of the next match on that match', async () => {
-    await openFavourites();
+    await renderFavourites();
     await fillField('Search favourites', 'o');
     const { handlerTag } = getByGestureTestId('swipe Tacos');
 
@@ -108,7 +106,7 @@ describe('removal', () => {
     ['a swipe to the right', { translationX: 200 }],
     ['a cancelled swipe', { state: State.CANCELLED }],
   ])('does not follow %s', async (_description, endEvent) => {
-    await openFavourites();
+    await renderFavourites();
 
     await swipeRow('Golden rice', endEvent);
 
@@ -116,7 +114,7 @@ describe('removal', () => {
   });
 
   it('is available from the menu', async () => {
-    await openFavourites();
+    await renderFavourites();
     await pressButton('Options for Tacos');
 
     await pressButton('Remove from favourites');
@@ -125,7 +123,7 @@ describe('removal', () => {
   });
 
   it('is undone at the same index', async () => {
-    await openFavourites();
+    await renderFavourites();
     await swipeRow('Golden rice');
 
     await pressButton('Undo');
@@ -134,7 +132,7 @@ describe('removal', () => {
   });
 
   it('reports a failed write and keeps the row', async () => {
-    const { connection } = await openFavourites();
+    const { connection } = await renderFavourites();
     connection.failingSql = /^DELETE/;
 
     await swipeRow('Tacos');
@@ -144,7 +142,7 @@ describe('removal', () => {
   });
 
   it('leaves a night that uses the favourite with its steps', async () => {
-    await openFavourites({
+    await renderFavourites({
       nights: [buildNight({ mealName: 'Golden rice', ideaId: IDEA.id })],
     });
     await swipeRow('Golden rice');
@@ -157,7 +155,7 @@ describe('removal', () => {
 });
 
 it('assigns a tapped favourite to the chosen night', async () => {
-  await openFavourites();
+  await renderFavourites();
   await pressButton('Tacos');
 
   await pressButton(/Friday 15 January/);
@@ -167,7 +165,7 @@ it('assigns a tapped favourite to the chosen night', async () => {
 });
 
 it('opens the steps of a favourite idea', async () => {
-  await openFavourites();
+  await renderFavourites();
   await pressButton('Options for Golden rice');
 
   await pressButton('See steps');
@@ -180,7 +178,7 @@ it('renders only the first rows of 1,000 favourites', async () => {
     buildFavourite(`Dish ${index}`),
   );
 
-  await openFavourites({ favourites });
+  await renderFavourites({ favourites });
 
   expect(getListedNames().length).toBeLessThan(50);
 });

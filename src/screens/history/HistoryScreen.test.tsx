@@ -2,10 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { buildIdea } from '../../../test/builders/ideas';
 import { buildNight } from '../../../test/builders/planning';
-import { renderApp } from '../../../test/renderApp';
+import { renderTab } from '../../../test/renderApp';
 import {
   advanceTime,
-  openTab,
   pressButton,
   pressElement,
 } from '../../../test/userActions';
@@ -21,13 +20,12 @@ const THREE_YEARS_OF_NIGHTS = listDates('2024-01-07', 1100).map(date =>
   buildNight({ date, mealName: 'Soup' }),
 );
 
-async function openHistory(options = {}) {
-  const services = await renderApp({
+async function renderHistory(options = {}) {
+  const services = await renderTab('Week', {
     billing: 'pro',
     nights: [FISH_PIE_NIGHT],
     ...options,
   });
-  await openTab('Week');
   await pressButton('Previous week');
   return services;
 }
@@ -38,7 +36,7 @@ async function scrollToEnd() {
 }
 
 it('does not list the current week', async () => {
-  await openHistory({
+  await renderHistory({
     nights: [buildNight({ date: '2027-01-11', mealName: 'Soup' })],
   });
 
@@ -46,7 +44,7 @@ it('does not list the current week', async () => {
 });
 
 it('expands a week into read-only nights with their backups and notes', async () => {
-  await openHistory();
+  await renderHistory();
 
   await pressButton(/^4 – 10 January/);
 
@@ -59,7 +57,7 @@ it('expands a week into read-only nights with their backups and notes', async ()
 
 it('opens the steps of a past idea', async () => {
   const idea = buildIdea();
-  await openHistory({
+  await renderHistory({
     ideas: [idea],
     nights: [{ ...FISH_PIE_NIGHT, mealName: idea.title, ideaId: idea.id }],
   });
@@ -72,7 +70,7 @@ it('opens the steps of a past idea', async () => {
 
 it('opens the steps of a past backup', async () => {
   const idea = buildIdea();
-  await openHistory({
+  await renderHistory({
     ideas: [idea],
     nights: [
       { ...FISH_PIE_NIGHT, backupName: idea.title, backupIdeaId: idea.id },
@@ -86,7 +84,7 @@ it('opens the steps of a past backup', async () => {
 });
 
 it('copies a past week and opens the changed week', async () => {
-  await openHistory();
+  await renderHistory();
   await pressButton('Copy to week…');
 
   await pressButton(/^Next week/);
@@ -97,7 +95,7 @@ it('copies a past week and opens the changed week', async () => {
 });
 
 it('reaches the first of 1,100 nights by scrolling', async () => {
-  await openHistory({ nights: THREE_YEARS_OF_NIGHTS });
+  await renderHistory({ nights: THREE_YEARS_OF_NIGHTS });
 
   for (let pageIndex = 0; pageIndex < 40; pageIndex++) {
     await scrollToEnd();
@@ -109,7 +107,7 @@ it('reaches the first of 1,100 nights by scrolling', async () => {
 });
 
 it('jumps to a month and back to the latest weeks', async () => {
-  await openHistory({ nights: THREE_YEARS_OF_NIGHTS });
+  await renderHistory({ nights: THREE_YEARS_OF_NIGHTS });
   await pressButton('Jump to a month');
 
   await pressElement(screen.getAllByRole('button', { name: 'Mar' }).at(-1));
@@ -120,7 +118,7 @@ it('jumps to a month and back to the latest weeks', async () => {
 });
 
 it('keeps the loaded weeks when a later page fails', async () => {
-  const { connection } = await openHistory({ nights: THREE_YEARS_OF_NIGHTS });
+  const { connection } = await renderHistory({ nights: THREE_YEARS_OF_NIGHTS });
   connection.failingSql = /ORDER BY date DESC/;
 
   await scrollToEnd();
@@ -130,10 +128,8 @@ it('keeps the loaded weeks when a later page fails', async () => {
 });
 
 it('loads the history on retry after a failed read', async () => {
-  const { connection } = await openHistory({
-    configureServices(services) {
-      services.connection.failingSql = /ORDER BY date DESC/;
-    },
+  const { connection } = await renderHistory({
+    failingSql: /ORDER BY date DESC/,
   });
   connection.failingSql = null;
 

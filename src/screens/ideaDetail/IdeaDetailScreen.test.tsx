@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildItem } from '../../../test/builders/items';
 import { buildNight, TODAY } from '../../../test/builders/planning';
-import { openConfirm, openIdea, openIdeas } from '../../../test/ideaActions';
-import { renderApp } from '../../../test/renderApp';
+import { openConfirm, openIdea, renderIdeas } from '../../../test/ideaActions';
 import {
   advanceTime,
   pressButton,
@@ -15,11 +14,10 @@ import { getNight } from '../../database/nightRepository';
 const TOMORROW = '2027-01-13';
 
 async function renderIdeaDetail(options) {
-  const services = await renderApp({
+  const services = await renderIdeas({
     items: [buildItem('egg', 2), buildItem('rice')],
     ...options,
   });
-  await openIdeas();
   const title = await openIdea();
 
   return { ...services, title };

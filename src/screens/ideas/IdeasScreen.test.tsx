@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildItem } from '../../../test/builders/items';
-import { getIdeaCards, openIdea, openIdeas } from '../../../test/ideaActions';
-import { renderApp, restartApp } from '../../../test/renderApp';
+import {
+  getIdeaCards,
+  openIdea,
+  openIdeas,
+  renderIdeas,
+} from '../../../test/ideaActions';
+import { restartApp } from '../../../test/renderApp';
 import { pressButton, pressControl } from '../../../test/userActions';
 
 const CHICKEN_AND_RICE = [
@@ -15,20 +20,15 @@ const CAJUN_STYLE = {
   method: 'pan_fry',
 };
 const CAJUN_OPTIONS = {
+  items: CHICKEN_AND_RICE,
   customStyles: [CAJUN_STYLE],
   settings: {
     lastFilters: { style: CAJUN_STYLE.id, maxMinutes: 60, vegetarian: false },
   },
 };
 
-async function renderIdeas(options) {
-  const services = await renderApp({ items: CHICKEN_AND_RICE, ...options });
-  await openIdeas();
-  return services;
-}
-
 it('persists the filters across a restart', async () => {
-  const services = await renderIdeas();
+  const services = await renderIdeas({ items: CHICKEN_AND_RICE });
   await pressControl('radio', 'Mexican');
   await pressControl('radio', '45 min');
 
@@ -42,13 +42,16 @@ it('persists the filters across a restart', async () => {
 });
 
 it('starts as vegetarian with vegetarianDefault', async () => {
-  await renderIdeas({ settings: { vegetarianDefault: true } });
+  await renderIdeas({
+    items: CHICKEN_AND_RICE,
+    settings: { vegetarianDefault: true },
+  });
 
   expect(screen.getByRole('switch', { name: 'Vegetarian' })).toBeChecked();
 });
 
 it('offers the filter change that gives ideas', async () => {
-  await renderIdeas();
+  await renderIdeas({ items: CHICKEN_AND_RICE });
   await pressControl('radio', '15 min');
 
   await pressButton('Allow 30 minutes');

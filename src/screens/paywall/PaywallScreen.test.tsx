@@ -1,21 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { createSubscription } from '../../../dev/billing.fake';
 import {
-  openProTool,
   PAYWALL_TITLE,
+  renderProTool,
   reportSubscription,
 } from '../../../test/proActions';
-import { renderApp } from '../../../test/renderApp';
-import { advanceTime, openTab, pressButton } from '../../../test/userActions';
+import { renderSettings } from '../../../test/settingsActions';
+import { advanceTime, pressButton } from '../../../test/userActions';
 import { BillingError } from '../../services/billing';
 
 /** Text of the screen that the gated action opens. */
 const UNLOCKED_TEXT = 'No past weeks yet';
 
-async function openPaywall(options = {}) {
-  const services = await renderApp(options);
-  await openProTool('Week history');
-  return services;
+function renderPaywall(options = {}) {
+  return renderProTool('Week history', { billing: 'free', ...options });
 }
 
 function getSubscribeButton() {
@@ -23,7 +21,7 @@ function getSubscribeButton() {
 }
 
 it('displays the store’s price and the renewal terms', async () => {
-  await openPaywall();
+  await renderPaywall();
 
   expect(screen.getByText('£9.99')).toBeOnTheScreen();
   expect(screen.getByText(/Auto-renews yearly/)).toBeOnTheScreen();
@@ -31,14 +29,14 @@ it('displays the store’s price and the renewal terms', async () => {
 
 describe('slow store', () => {
   it('displays a spinner and disables Subscribe while the price loads', async () => {
-    await openPaywall({ billing: 'slow' });
+    await renderPaywall({ billing: 'slow' });
 
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
     expect(getSubscribeButton()).toBeDisabled();
   });
 
   it('disables Subscribe and Restore during a purchase', async () => {
-    const { billing } = await openPaywall();
+    const { billing } = await renderPaywall();
     billing.scenario = 'slow';
 
     await pressButton('Subscribe');
@@ -48,7 +46,7 @@ describe('slow store', () => {
   });
 
   it('grants Pro without the action when the purchase finishes after Close', async () => {
-    const { billing } = await openPaywall();
+    const { billing } = await renderPaywall();
     billing.scenario = 'slow';
     await pressButton('Subscribe');
 
@@ -62,7 +60,7 @@ describe('slow store', () => {
   });
 
   it('reports a store that never responds as unreachable', async () => {
-    await openPaywall({
+    await renderPaywall({
       configureServices: ({ billing }) =>
         jest
           .spyOn(billing, 'getAnnualProduct')
@@ -77,7 +75,7 @@ describe('slow store', () => {
 
 describe('unreachable store', () => {
   it('loads the price on retry', async () => {
-    const { billing } = await openPaywall({ billing: 'unreachable' });
+    const { billing } = await renderPaywall({ billing: 'unreachable' });
     expect(screen.getByText('Store unreachable.')).toBeOnTheScreen();
     billing.scenario = 'free';
 
@@ -90,7 +88,7 @@ describe('unreachable store', () => {
   it.each(['Subscribe', 'Restore'])(
     'reports a connection lost before %s',
     async label => {
-      const { billing } = await openPaywall();
+      const { billing } = await renderPaywall();
       billing.scenario = 'unreachable';
 
       await pressButton(label);
@@ -100,7 +98,7 @@ describe('unreachable store', () => {
   );
 
   it('finds an existing subscription on retry', async () => {
-    const { billing } = await openPaywall({
+    const { billing } = await renderPaywall({
       billing: 'pro',
       configureServices(services) {
         services.billing.scenario = 'unreachable';
@@ -115,7 +113,7 @@ describe('unreachable store', () => {
 });
 
 it('explains a store that cannot sell the product', async () => {
-  await openPaywall({
+  await renderPaywall({
     configureServices: ({ billing }) =>
       jest
         .spyOn(billing, 'getAnnualProduct')
@@ -128,7 +126,7 @@ it('explains a store that cannot sell the product', async () => {
 });
 
 it('stays open after a refused purchase', async () => {
-  await openPaywall({ billing: 'refused' });
+  await renderPaywall({ billing: 'refused' });
 
   await pressButton('Subscribe');
 
@@ -137,7 +135,7 @@ it('stays open after a refused purchase', async () => {
 });
 
 it('stays open when the purchase returns an expired subscription', async () => {
-  const { billing } = await openPaywall();
+  const { billing } = await renderPaywall();
   jest.spyOn(billing, 'purchase').mockResolvedValue(createSubscription(-1));
 
   await pressButton('Subscribe');
@@ -147,7 +145,7 @@ it('stays open when the purchase returns an expired subscription', async () => {
 
 describe('pending purchase', () => {
   it('explains the wait and prevents a second purchase', async () => {
-    await openPaywall({ billing: 'pending' });
+    await renderPaywall({ billing: 'pending' });
 
     await pressButton('Subscribe');
 
@@ -156,7 +154,7 @@ describe('pending purchase', () => {
   });
 
   it('runs the action on approval', async () => {
-    const { billing } = await openPaywall({ billing: 'pending' });
+    const { billing } = await renderPaywall({ billing: 'pending' });
     await pressButton('Subscribe');
 
     await reportSubscription(billing, 365);
@@ -167,7 +165,7 @@ describe('pending purchase', () => {
 
 describe('Restore', () => {
   it('runs the action when the store has a subscription', async () => {
-    const { billing } = await openPaywall();
+    const { billing } = await renderPaywall();
     jest.spyOn(billing, 'restore').mockResolvedValue(createSubscription(100));
 
     await pressButton('Restore');
@@ -178,7 +176,7 @@ describe('Restore', () => {
   it.each(['free', 'expired'])(
     'finds nothing for a %s account',
     async billing => {
-      await openPaywall({ billing });
+      await renderPaywall({ billing });
 
       await pressButton('Restore');
 
@@ -188,8 +186,7 @@ describe('Restore', () => {
 });
 
 it('offers a subscriber no second purchase', async () => {
-  await renderApp({ billing: 'pro' });
-  await openTab('Settings');
+  await renderSettings({ billing: 'pro' });
 
   await pressButton('See what’s included');
 
@@ -200,7 +197,7 @@ it('offers a subscriber no second purchase', async () => {
 });
 
 it('opens the store’s terms', async () => {
-  const { billing, device } = await openPaywall();
+  const { billing, device } = await renderPaywall();
 
   await pressButton('Terms');
 
@@ -208,7 +205,7 @@ it('opens the store’s terms', async () => {
 });
 
 it('reports a link that cannot be opened', async () => {
-  const { device } = await openPaywall();
+  const { device } = await renderPaywall();
   device.openUrl.mockRejectedValue(new Error('No activity found'));
 
   await pressButton('Terms');
@@ -217,7 +214,7 @@ it('reports a link that cannot be opened', async () => {
 });
 
 it('keeps the action across a visit to Privacy', async () => {
-  await openPaywall();
+  await renderPaywall();
   await pressButton('Privacy');
   await pressButton('Back');
 
@@ -227,7 +224,7 @@ it('keeps the action across a visit to Privacy', async () => {
 });
 
 it('discards the action on Close', async () => {
-  await openPaywall();
+  await renderPaywall();
   await pressButton('Close');
 
   await pressButton('Upgrade to Pro');

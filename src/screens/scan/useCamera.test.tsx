@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, renderTab } from '../../../test/renderApp';
 import { getRowLabels, renderScan } from '../../../test/scanActions';
 import { openTab, pressButton, resumeApp } from '../../../test/userActions';
 
@@ -24,8 +24,7 @@ it('does not request permission on opening Scan', async () => {
 });
 
 it('starts the camera without taking a photo on the first shutter tap', async () => {
-  const { camera } = await renderApp();
-  await openTab('Scan');
+  const { camera } = await renderTab('Scan');
 
   await pressButton('Take photo');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { reportSubscription } from '../../../test/proActions';
-import { renderApp } from '../../../test/renderApp';
-import { openTab, pressButton } from '../../../test/userActions';
+import { renderSettings } from '../../../test/settingsActions';
+import { pressButton } from '../../../test/userActions';
 
 it.each([
   ['ios', 'Active until 12 January 2028'],
@@ -9,19 +9,16 @@ it.each([
 ])(
   'on %s describes the subscription as "%s"',
   async (platform, expectedText) => {
-    const { billing, device } = await renderApp();
-    device.platform = platform;
-    await reportSubscription(billing, 365);
+    const { billing } = await renderSettings({ platform });
 
-    await openTab('Settings');
+    await reportSubscription(billing, 365);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
 
 it('opens the store’s management page', async () => {
-  const { billing, device } = await renderApp({ billing: 'pro' });
-  await openTab('Settings');
+  const { billing, device } = await renderSettings({ billing: 'pro' });
 
   await pressButton('Manage subscription');
 

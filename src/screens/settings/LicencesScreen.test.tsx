@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { dependencies } from '../../../package.json';
-import { openSettingsPage } from '../../../test/settingsActions';
+import { renderSettingsPage } from '../../../test/settingsActions';
 import { pressButton } from '../../../test/userActions';
 import { listLibraryCredits } from './credits';
 
@@ -17,7 +17,7 @@ it('credits every dependency of package.json', () => {
 });
 
 it('opens the copyright notice and the terms of a credit', async () => {
-  await openSettingsPage(ROW_NAME);
+  await renderSettingsPage(ROW_NAME);
 
   await pressButton(/^Typefaces/);
 
@@ -31,7 +31,7 @@ it.each([
 ])(
   'on %s lists the labeler model %i times',
   async (platform, expectedCount) => {
-    await openSettingsPage(ROW_NAME, { platform });
+    await renderSettingsPage(ROW_NAME, { platform });
 
     expect(screen.queryAllByText(/Mobile Object Labeler/)).toHaveLength(
       expectedCount,
@@ -40,7 +40,7 @@ it.each([
 );
 
 it('opens the terms of a native library', async () => {
-  await openSettingsPage(ROW_NAME, { platform: 'android' });
+  await renderSettingsPage(ROW_NAME, { platform: 'android' });
 
   await pressButton(/^Android SDK License Agreement/);
 
@@ -49,7 +49,7 @@ it('opens the terms of a native library', async () => {
 });
 
 it('omits the native libraries of the other platform', async () => {
-  await openSettingsPage(ROW_NAME, { platform: 'ios' });
+  await renderSettingsPage(ROW_NAME, { platform: 'ios' });
 
   expect(screen.getByText('SQLite')).toBeOnTheScreen();
   expect(screen.queryByText(/ML Kit/)).not.toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openSettingsPage } from '../../../test/settingsActions';
+import { renderSettingsPage } from '../../../test/settingsActions';
 
 it.each([
   ['ios', /Apple’s Vision/, /Google/],
@@ -7,7 +7,7 @@ it.each([
 ])(
   'names only the third parties of %s',
   async (platform, expectedText, excludedText) => {
-    await openSettingsPage(/^Privacy/, { platform });
+    await renderSettingsPage(/^Privacy/, { platform });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryByText(excludedText)).not.toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildNight } from '../../../test/builders/planning';
-import { openSettingsPage } from '../../../test/settingsActions';
+import { renderSettingsPage } from '../../../test/settingsActions';
 import { setTimeZone } from '../../../test/timeZone';
 
 const ROW_NAME = /^Widget and voice/;
@@ -10,7 +10,7 @@ const nights = [
 ];
 
 it('draws the widget with tonight and tomorrow', async () => {
-  await openSettingsPage(ROW_NAME, { nights });
+  await renderSettingsPage(ROW_NAME, { nights });
 
   expect(
     screen.getByLabelText('The widget. Tonight: Soup. Tomorrow: Curry.'),
@@ -23,13 +23,13 @@ it.each([
 ])('in %s at %s answers "%s"', async (timeZone, now, expectedAnswer) => {
   setTimeZone(timeZone);
 
-  await openSettingsPage(ROW_NAME, { nights, now });
+  await renderSettingsPage(ROW_NAME, { nights, now });
 
   expect(screen.getByText(expectedAnswer)).toBeOnTheScreen();
 });
 
 it('gives the Siri phrase on iOS', async () => {
-  await openSettingsPage(ROW_NAME);
+  await renderSettingsPage(ROW_NAME);
 
   expect(
     screen.getByText('What’s for dinner in Second Supper?'),
@@ -37,7 +37,7 @@ it('gives the Siri phrase on iOS', async () => {
 });
 
 it('offers the shortcut and no assistant on Android', async () => {
-  await openSettingsPage(ROW_NAME, { platform: 'android' });
+  await renderSettingsPage(ROW_NAME, { platform: 'android' });
 
   expect(screen.getByText('Hear it with a shortcut')).toBeOnTheScreen();
   expect(screen.queryByText(/Siri|Google|Gemini/)).not.toBeOnTheScreen();

@@ -3,8 +3,8 @@ import { buildIdea } from '../../../test/builders/ideas';
 import { buildNight, TODAY } from '../../../test/builders/planning';
 import {
   chooseWeekTool,
-  openProTool,
   readStoredPlan,
+  renderProTool,
 } from '../../../test/proActions';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { fillField, pressButton } from '../../../test/userActions';
@@ -21,15 +21,12 @@ const BUSY_WEEK = {
   ]),
 };
 
-async function openTemplates(options = {}) {
-  const services = await renderApp({
-    billing: 'pro',
+function renderTemplates(options = {}) {
+  return renderProTool('Templates', {
     ideas: [IDEA],
     templates: [BUSY_WEEK],
     ...options,
   });
-  await openProTool('Templates');
-  return services;
 }
 
 async function submitName(name) {
@@ -58,7 +55,7 @@ it('keeps a Sunday roast on Sunday after the first day of the week changes', asy
 });
 
 it('saves the week from the empty state', async () => {
-  await openTemplates({
+  await renderTemplates({
     templates: [],
     nights: [buildNight({ mealName: 'Soup' })],
   });
@@ -70,7 +67,7 @@ it('saves the week from the empty state', async () => {
 });
 
 it('skips past nights of the current week and says so', async () => {
-  const { connection } = await openTemplates();
+  const { connection } = await renderTemplates();
 
   await pressButton('Apply');
 
@@ -79,7 +76,7 @@ it('skips past nights of the current week and says so', async () => {
 });
 
 it('does not replace a night that passes while the question is open', async () => {
-  const { connection } = await openTemplates({
+  const { connection } = await renderTemplates({
     nights: [buildNight({ mealName: 'Curry' })],
   });
   await pressButton('Apply');
@@ -92,7 +89,7 @@ it('does not replace a night that passes while the question is open', async () =
 });
 
 it('opens an idea’s steps from the preview', async () => {
-  await openTemplates();
+  await renderTemplates();
   await pressButton(/^Busy week/);
 
   await pressButton(IDEA.title);
@@ -101,7 +98,7 @@ it('opens an idea’s steps from the preview', async () => {
 });
 
 it('renames a template, also when only the case differs', async () => {
-  await openTemplates();
+  await renderTemplates();
   await pressButton('Rename Busy week');
 
   await submitName('Busy Week');
@@ -114,7 +111,7 @@ it.each([
   ['CAFE week', /already have a template with that name/],
   ['a'.repeat(41), /Keep it to 40 characters/],
 ])('rejects the name %j', async (name, expectedMessage) => {
-  await openTemplates({
+  await renderTemplates({
     templates: [BUSY_WEEK, { ...BUSY_WEEK, id: 'cafe', name: 'Café week' }],
   });
   await pressButton('Rename Busy week');
@@ -125,7 +122,7 @@ it.each([
 });
 
 it('keeps the typed name when the write fails', async () => {
-  const { connection } = await openTemplates();
+  const { connection } = await renderTemplates();
   await pressButton('Rename Busy week');
   connection.failingSql = /^INSERT/;
 
@@ -141,7 +138,7 @@ it('keeps the typed name when the write fails', async () => {
 });
 
 it('restores a deleted template on Undo', async () => {
-  await openTemplates();
+  await renderTemplates();
   await pressButton('Delete Busy week');
   expect(screen.getByText('No templates yet')).toBeOnTheScreen();
 
@@ -151,10 +148,8 @@ it('restores a deleted template on Undo', async () => {
 });
 
 it('loads the templates on retry after a failed read', async () => {
-  const { connection } = await openTemplates({
-    configureServices(services) {
-      services.connection.failingSql = /FROM templates/;
-    },
+  const { connection } = await renderTemplates({
+    failingSql: /FROM templates/,
   });
   connection.failingSql = null;
 

@@ -73,9 +73,7 @@ describe('the plan', () => {
   it('loads on retry after a failed read', async () => {
     const { connection } = await renderApp({
       nights: TWO_NIGHTS,
-      configureServices(services) {
-        services.connection.failingSql = /FROM nights/;
-      },
+      failingSql: /FROM nights/,
     });
     connection.failingSql = null;
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildIdea } from '../../../test/builders/ideas';
 import { buildNight } from '../../../test/builders/planning';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, renderTab } from '../../../test/renderApp';
 import { openTab, pressButton } from '../../../test/userActions';
 
 const IDEA = buildIdea();
@@ -25,8 +25,7 @@ it.each([{ backupName: 'Toast' }, { ideaId: IDEA.id }])(
 );
 
 it('opens the editor for a past empty night', async () => {
-  await renderApp();
-  await openTab('Week');
+  await renderTab('Week');
 
   await pressButton('Monday 11 January, Nothing planned');
 

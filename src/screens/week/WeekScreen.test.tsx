@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildIdea } from '../../../test/builders/ideas';
 import { buildNight } from '../../../test/builders/planning';
-import { renderApp, restartApp } from '../../../test/renderApp';
+import { renderTab, restartApp } from '../../../test/renderApp';
 import { setTimeZone } from '../../../test/timeZone';
 import {
   fillField,
@@ -21,14 +21,12 @@ const NIGHTS = [
   buildNight({ date: '2027-01-20', mealName: 'Tacos' }),
 ];
 
-async function openWeek(options = {}) {
-  const services = await renderApp({
+function renderWeek(options = {}) {
+  return renderTab('Week', {
     ideas: [IDEA],
     nights: NIGHTS,
     ...options,
   });
-  await openTab('Week');
-  return services;
 }
 
 function getNightLabels() {
@@ -45,7 +43,7 @@ async function moveThursday(targetName) {
 
 describe('rows', () => {
   it('describe the seven nights and mark today', async () => {
-    await openWeek();
+    await renderWeek();
 
     expect(getNightLabels()).toEqual([
       'Monday 11 January, Nothing planned',
@@ -61,7 +59,7 @@ describe('rows', () => {
   it('keep a night on its date west of UTC', async () => {
     setTimeZone('America/New_York');
 
-    await openWeek({
+    await renderWeek({
       now: '2025-10-22T20:30',
       nights: [buildNight({ date: '2025-10-25', mealName: 'Chilli' })],
     });
@@ -72,7 +70,10 @@ describe('rows', () => {
   it('list each date once in a Sunday week with a clock change', async () => {
     setTimeZone('America/New_York');
 
-    await openWeek({ now: '2023-11-07T18:00', settings: { weekStart: 'sun' } });
+    await renderWeek({
+      now: '2023-11-07T18:00',
+      settings: { weekStart: 'sun' },
+    });
 
     const dayNumbers = getNightLabels().map(label =>
       Number(label.match(/\d+/)),
@@ -83,7 +84,7 @@ describe('rows', () => {
 
 describe('changing week', () => {
   it('shows the next week', async () => {
-    await openWeek();
+    await renderWeek();
 
     await pressButton('Next week');
 
@@ -91,7 +92,7 @@ describe('changing week', () => {
   });
 
   it('shows no spinner while the next week loads', async () => {
-    const { connection } = await openWeek();
+    const { connection } = await renderWeek();
     jest.spyOn(connection, 'executeSql').mockReturnValue(new Promise(() => {}));
 
     await pressButton('Next week');
@@ -102,7 +103,7 @@ describe('changing week', () => {
   it.each(['Previous week', 'Back to this week'])(
     'returns with "%s"',
     async buttonName => {
-      await openWeek();
+      await renderWeek();
       await pressButton('Next week');
 
       await pressButton(buttonName);
@@ -112,7 +113,7 @@ describe('changing week', () => {
   );
 
   it('returns to this week on a press of its tab', async () => {
-    await openWeek();
+    await renderWeek();
     await pressButton('Next week');
 
     await openTab('Week');
@@ -123,7 +124,7 @@ describe('changing week', () => {
   });
 
   it('lists how full each coming week is', async () => {
-    await openWeek();
+    await renderWeek();
 
     await pressButton('Pick a week');
 
@@ -133,7 +134,7 @@ describe('changing week', () => {
   });
 
   it('shows the week of a picked date', async () => {
-    await openWeek();
+    await renderWeek();
     await pressButton('Pick a week');
     await pressButton('Pick a date');
 
@@ -144,7 +145,7 @@ describe('changing week', () => {
   });
 
   it('shows the current week when the displayed week has passed', async () => {
-    await openWeek();
+    await renderWeek();
     await pressButton('Next week');
 
     await resumeApp('2027-01-26T09:00');
@@ -153,7 +154,7 @@ describe('changing week', () => {
   });
 
   it('opens the Paywall when a free user goes back past this week', async () => {
-    await openWeek();
+    await renderWeek();
 
     await pressButton('Previous week');
 
@@ -161,7 +162,7 @@ describe('changing week', () => {
   });
 
   it('opens History when a subscriber goes back past this week', async () => {
-    await openWeek({ billing: 'pro' });
+    await renderWeek({ billing: 'pro' });
 
     await pressButton('Previous week');
 
@@ -171,7 +172,7 @@ describe('changing week', () => {
 
 describe('the night menu', () => {
   it('moves a plan with its idea to an empty night', async () => {
-    await openWeek();
+    await renderWeek();
 
     await moveThursday(/Saturday 16/);
 
@@ -184,7 +185,7 @@ describe('the night menu', () => {
   });
 
   it('swaps two planned nights', async () => {
-    await openWeek();
+    await renderWeek();
 
     await moveThursday(/Friday 15/);
 
@@ -195,7 +196,7 @@ describe('the night menu', () => {
   });
 
   it('undoes a swap', async () => {
-    await openWeek();
+    await renderWeek();
     const originalLabels = getNightLabels();
     await moveThursday(/Friday 15/);
 
@@ -205,7 +206,7 @@ describe('the night menu', () => {
   });
 
   it('keeps the source night when a move fails part-way', async () => {
-    const services = await openWeek();
+    const services = await renderWeek();
     const originalLabels = getNightLabels();
     services.connection.failingSql = /^INSERT INTO nights/;
 
@@ -217,7 +218,7 @@ describe('the night menu', () => {
   });
 
   it('offers the nights of a future week as targets', async () => {
-    await openWeek();
+    await renderWeek();
     await pressButton('Next week');
     await pressButton('Options for Wednesday');
     await pressButton('Move or swap');
@@ -231,7 +232,7 @@ describe('the night menu', () => {
     ['Switch to backup', 'Today, Tuesday 12 January, Toast, Backup: Soup'],
     ['Clear night', 'Today, Tuesday 12 January, Add dinner'],
   ])('applies "%s"', async (itemName, expectedLabel) => {
-    await openWeek();
+    await renderWeek();
     await pressButton('Options for Tuesday');
 
     await pressButton(itemName);
@@ -240,7 +241,7 @@ describe('the night menu', () => {
   });
 
   it('opens the steps of a planned idea', async () => {
-    await openWeek();
+    await renderWeek();
     await pressButton('Options for Thursday');
 
     await pressButton('See steps');
@@ -254,7 +255,7 @@ describe('the week menu', () => {
     ['free', 7],
     ['pro', 0],
   ])('for a %s user locks %i actions', async (billing, expectedCount) => {
-    await openWeek({ billing });
+    await renderWeek({ billing });
 
     await pressButton('Week menu');
 
@@ -262,7 +263,7 @@ describe('the week menu', () => {
   });
 
   it('exports the displayed week as text for a free user', async () => {
-    const { files } = await openWeek();
+    const { files } = await renderWeek();
     await pressButton('Next week');
     await pressButton('Week menu');
 

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { renderApp } from '../../../test/renderApp';
-import { openTab } from '../../../test/userActions';
+import { renderTab } from '../../../test/renderApp';
 import { TAB_BAR_HEIGHT } from '../../components/layout/useScreenInsets';
 
 const VIEWPORT_HEIGHT = 480;
@@ -16,8 +15,7 @@ function fireLayout(label, layout) {
 }
 
 beforeEach(async () => {
-  await renderApp();
-  await openTab('Week');
+  await renderTab('Week');
   scrollTo.mockClear();
   // The events bubble from the pager to the viewport, and from another night to the list.
   fireLayout('Next week', { y: 0, height: VIEWPORT_HEIGHT });
