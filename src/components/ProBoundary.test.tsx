@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCustomStyle } from '../../test/builders/ideas';
-import { buildNight } from '../../test/builders/planning';
+import { buildNight, buildTemplate } from '../../test/builders/planning';
 import { renderProTool, reportSubscription } from '../../test/proActions';
 import { pressButton } from '../../test/userActions';
 
@@ -12,7 +12,7 @@ describe.each([
   beforeEach(async () => {
     const { billing } = await renderProTool(toolTitle, {
       nights: [buildNight({ date: '2027-01-04', mealName: 'Fish pie' })],
-      templates: [{ id: 'busy', name: 'Busy week', nights: [] }],
+      templates: [buildTemplate('Busy week')],
       customStyles: [buildCustomStyle('Smoky')],
     });
     await reportSubscription(billing, -1);

@@ -1,7 +1,6 @@
-import { insertRecords } from '../../dev/insertRecords';
 import { buildIdea } from '../../test/builders/ideas';
 import { buildFavourite } from '../../test/builders/planning';
-import { createTestConnection } from '../../test/fakes/sqlConnection';
+import { createSeededConnection } from '../../test/fakes/sqlConnection';
 import { deleteFavourite, listFavourites } from './favouriteRepository';
 
 const IDEA = buildIdea();
@@ -14,8 +13,7 @@ const NEWER_FAVOURITE = buildFavourite('Rice', {
 let connection;
 
 beforeEach(async () => {
-  connection = await createTestConnection();
-  await insertRecords(connection, {
+  connection = await createSeededConnection({
     ideas: [IDEA],
     favourites: [OLDER_FAVOURITE, NEWER_FAVOURITE],
   });

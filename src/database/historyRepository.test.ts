@@ -1,6 +1,5 @@
-import { insertRecords } from '../../dev/insertRecords';
 import { buildNight } from '../../test/builders/planning';
-import { createTestConnection } from '../../test/fakes/sqlConnection';
+import { createSeededConnection } from '../../test/fakes/sqlConnection';
 import { listDates } from '../domain/planning/localDate';
 import {
   getHistoryPage,
@@ -8,17 +7,15 @@ import {
   listRecentMeals,
 } from './historyRepository';
 
-async function storeNights(dates) {
-  const connection = await createTestConnection();
-  await insertRecords(connection, {
+function createConnectionWithNights(dates) {
+  return createSeededConnection({
     nights: dates.map(date => buildNight({ date, mealName: 'Soup' })),
   });
-  return connection;
 }
 
 it('pages through each of 1,100 nights once', async () => {
   const dates = listDates('2024-01-03', 1100);
-  const connection = await storeNights(dates);
+  const connection = await createConnectionWithNights(dates);
 
   const weeks = [];
   let beforeDate = '2027-01-11';
@@ -41,7 +38,7 @@ it.each([
 ])(
   'lists only earlier weeks with nights when weekStart is %s',
   async (weekStart, beforeDate, expectedDates) => {
-    const connection = await storeNights([
+    const connection = await createConnectionWithNights([
       '2026-03-04',
       '2027-01-03',
       '2027-01-11',
@@ -54,7 +51,10 @@ it.each([
 );
 
 it('returns the latest date of each meal name', async () => {
-  const connection = await storeNights(['2026-03-04', '2027-01-03']);
+  const connection = await createConnectionWithNights([
+    '2026-03-04',
+    '2027-01-03',
+  ]);
 
   expect(await listMealUsages(connection)).toEqual([
     { mealName: 'Soup', lastPlannedDate: '2027-01-03' },
@@ -62,9 +62,8 @@ it('returns the latest date of each meal name', async () => {
 });
 
 it('limits ten years of distinct meals to the latest 300', async () => {
-  const connection = await createTestConnection();
   const dates = listDates('2017-01-01', 3650);
-  await insertRecords(connection, {
+  const connection = await createSeededConnection({
     nights: dates.map(date => buildNight({ date, mealName: date })),
   });
 

@@ -1,11 +1,9 @@
-import { insertRecords } from '../../dev/insertRecords';
 import { buildIdea } from '../../test/builders/ideas';
-import { createTestConnection } from '../../test/fakes/sqlConnection';
+import { createSeededConnection } from '../../test/fakes/sqlConnection';
 import { parseIdeaContent, saveIdea } from './ideaRepository';
 
 it('never changes a stored idea', async () => {
-  const connection = await createTestConnection();
-  await insertRecords(connection, { ideas: [buildIdea()] });
+  const connection = await createSeededConnection({ ideas: [buildIdea()] });
 
   await saveIdea(connection, buildIdea({ minutes: 99 }));
 

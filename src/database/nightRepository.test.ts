@@ -1,7 +1,6 @@
-import { insertRecords } from '../../dev/insertRecords';
 import { buildIdea } from '../../test/builders/ideas';
 import { buildNight, TODAY } from '../../test/builders/planning';
-import { createTestConnection } from '../../test/fakes/sqlConnection';
+import { createSeededConnection } from '../../test/fakes/sqlConnection';
 import {
   getNight,
   getNights,
@@ -15,8 +14,7 @@ const HASH_IDEA = buildIdea({ id: 'hash-1' });
 let connection;
 
 beforeEach(async () => {
-  connection = await createTestConnection();
-  await insertRecords(connection, { ideas: [SOUP_IDEA, HASH_IDEA] });
+  connection = await createSeededConnection({ ideas: [SOUP_IDEA, HASH_IDEA] });
 });
 
 describe('getNights', () => {

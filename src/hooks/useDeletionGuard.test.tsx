@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCustomStyle } from '../../test/builders/ideas';
 import { buildItem } from '../../test/builders/items';
+import { buildTemplate } from '../../test/builders/planning';
 import { openConfirm } from '../../test/ideaActions';
 import { openProTool } from '../../test/proActions';
 import { renderApp } from '../../test/renderApp';
@@ -20,8 +21,8 @@ it.each([
   await renderApp({
     billing: 'pro',
     items: [buildItem('egg'), buildItem('rice')],
-    templates: NAMES.map(name => ({ id: name, name, nights: [] })),
-    customStyles: NAMES.map(buildCustomStyle),
+    templates: NAMES.map(name => buildTemplate(name)),
+    customStyles: NAMES.map(name => buildCustomStyle(name)),
   });
   await openList();
 

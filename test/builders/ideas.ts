@@ -64,6 +64,15 @@ export function buildIdea(overrides: Partial<Idea> = {}): Idea {
   };
 }
 
-export function buildCustomStyle(name: string): CustomStyle {
-  return { id: `style-${name}`, name, seasonings: ['paprika'], method: 'bake' };
+export function buildCustomStyle(
+  name: string,
+  overrides: Partial<CustomStyle> = {},
+): CustomStyle {
+  return {
+    id: `style-${name}`,
+    name,
+    seasonings: ['paprika'],
+    method: 'bake',
+    ...overrides,
+  };
 }

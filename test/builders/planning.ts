@@ -1,5 +1,9 @@
 import { createEmptyNight } from '../../src/domain/planning/nights';
-import type { Favourite, Night } from '../../src/domain/planning/types';
+import type {
+  Favourite,
+  Night,
+  Template,
+} from '../../src/domain/planning/types';
 
 /** A Tuesday, and the date on which `renderApp` starts by default. */
 export const TODAY = '2027-01-12';
@@ -24,4 +28,11 @@ export function buildFavourite(
     createdAt: '2027-01-01T12:00:00.000Z',
     ...overrides,
   };
+}
+
+export function buildTemplate(
+  name: string,
+  overrides: Partial<Template> = {},
+): Template {
+  return { id: `template-${name}`, name, nights: [], ...overrides };
 }

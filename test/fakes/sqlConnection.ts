@@ -1,4 +1,5 @@
 import initSqlJs from 'sql.js';
+import { insertRecords, type Records } from '../../dev/insertRecords';
 import { createSqlJsConnection } from '../../dev/services/sqlJsConnection';
 
 /** Returns a connection to a new in-memory SQLite database. Statements that match `failingSql` reject. */
@@ -17,5 +18,12 @@ export async function createTestConnection() {
       return executeSql(sql, parameters);
     },
   };
+  return connection;
+}
+
+/** Returns a test connection to a migrated database that contains `records`. */
+export async function createSeededConnection(records: Records) {
+  const connection = await createTestConnection();
+  await insertRecords(connection, records);
   return connection;
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { buildIdea } from '../../../test/builders/ideas';
 import { buildFavourite, buildNight } from '../../../test/builders/planning';
-import { readStoredPlan } from '../../../test/proActions';
+import { readStoredPlan } from '../../../test/readStoredPlan';
 import { renderApp, renderTab } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 import { listFavourites } from '../../database/favouriteRepository';

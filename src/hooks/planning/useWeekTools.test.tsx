@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildFavourite, buildNight } from '../../../test/builders/planning';
-import { chooseWeekTool, readStoredPlan } from '../../../test/proActions';
+import { chooseWeekTool } from '../../../test/proActions';
+import { readStoredPlan } from '../../../test/readStoredPlan';
 import { renderApp, renderTab } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 

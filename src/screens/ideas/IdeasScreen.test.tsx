@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildCustomStyle } from '../../../test/builders/ideas';
 import { buildItem } from '../../../test/builders/items';
 import {
   getIdeaCards,
@@ -13,12 +14,10 @@ const CHICKEN_AND_RICE = [
   buildItem('chicken', 2, 'raw'),
   buildItem('rice', 1, 'cooked'),
 ];
-const CAJUN_STYLE = {
-  id: 'cajun',
-  name: 'Cajun',
+const CAJUN_STYLE = buildCustomStyle('Cajun', {
   seasonings: ['paprika', 'cayenne'],
   method: 'pan_fry',
-};
+});
 const CAJUN_OPTIONS = {
   items: CHICKEN_AND_RICE,
   customStyles: [CAJUN_STYLE],

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildFavourite, buildNight } from '../../../test/builders/planning';
-import { buildPickedFile } from '../../../test/fakes/files';
+import { buildPickedFile, EXPORT_DIRECTORY } from '../../../test/fakes/files';
 import backup from '../../../test/fixtures/version1/backup.json';
 import { readWidget } from '../../../test/readWidget';
 import { renderApp } from '../../../test/renderApp';
@@ -28,7 +28,7 @@ beforeEach(async () => {
       buildFavourite('Pho'),
       buildFavourite('Dal'),
     ],
-    settings: { exportDirectory: { name: 'Plans', accessToken: 'bookmark' } },
+    settings: { exportDirectory: EXPORT_DIRECTORY },
   });
   initialData = await readStoredData();
   await openTab('Settings');
@@ -76,7 +76,7 @@ it('updates the widget', async () => {
 it('keeps the exportDirectory of this device', async () => {
   await restoreBackup(services, backup);
 
-  expect(screen.getByText('Plans')).toBeOnTheScreen();
+  expect(screen.getByText(EXPORT_DIRECTORY.name)).toBeOnTheScreen();
 });
 
 it.each([

@@ -3,7 +3,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { buildCustomStyle, buildIdea } from '../../../test/builders/ideas';
 import { buildItem } from '../../../test/builders/items';
-import { buildFavourite, buildNight } from '../../../test/builders/planning';
+import {
+  buildFavourite,
+  buildNight,
+  buildTemplate,
+} from '../../../test/builders/planning';
 import { renderApp } from '../../../test/renderApp';
 import { deleteAllData } from '../../../test/settingsActions';
 import { fillField, openTab, pressButton } from '../../../test/userActions';
@@ -26,7 +30,7 @@ beforeEach(async () => {
     ideas: [idea],
     nights: [buildNight({ mealName: MARKER, ideaId: idea.id })],
     favourites: [buildFavourite(MARKER)],
-    templates: [{ id: 'template', name: MARKER, nights: [] }],
+    templates: [buildTemplate(MARKER)],
     customStyles: [buildCustomStyle(MARKER)],
     items: [item],
     settings: { exportDirectory, recentItems: [item] },

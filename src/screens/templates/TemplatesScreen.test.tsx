@@ -1,25 +1,24 @@
 import { screen } from '@testing-library/react-native';
 import { buildIdea } from '../../../test/builders/ideas';
-import { buildNight, TODAY } from '../../../test/builders/planning';
 import {
-  chooseWeekTool,
-  readStoredPlan,
-  renderProTool,
-} from '../../../test/proActions';
+  buildNight,
+  buildTemplate,
+  TODAY,
+} from '../../../test/builders/planning';
+import { chooseWeekTool, renderProTool } from '../../../test/proActions';
+import { readStoredPlan } from '../../../test/readStoredPlan';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { fillField, pressButton } from '../../../test/userActions';
 import { createTemplateNights } from '../../domain/planning/templates';
 import { createStores } from '../../stores/createStores';
 
 const IDEA = buildIdea();
-const BUSY_WEEK = {
-  id: 'busy',
-  name: 'Busy week',
+const BUSY_WEEK = buildTemplate('Busy week', {
   nights: createTemplateNights([
     buildNight({ date: '2027-01-11', mealName: 'Soup' }),
     buildNight({ date: '2027-01-12', mealName: IDEA.title, ideaId: IDEA.id }),
   ]),
-};
+});
 
 function renderTemplates(options = {}) {
   return renderProTool('Templates', {
@@ -112,7 +111,7 @@ it.each([
   ['a'.repeat(41), /Keep it to 40 characters/],
 ])('rejects the name %j', async (name, expectedMessage) => {
   await renderTemplates({
-    templates: [BUSY_WEEK, { ...BUSY_WEEK, id: 'cafe', name: 'Café week' }],
+    templates: [BUSY_WEEK, buildTemplate('Café week')],
   });
   await pressButton('Rename Busy week');
 

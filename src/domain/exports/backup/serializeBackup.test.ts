@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { buildIdea } from '../../../../test/builders/ideas';
+import { buildCustomStyle, buildIdea } from '../../../../test/builders/ideas';
 import { buildFavourite, buildNight } from '../../../../test/builders/planning';
+import { EXPORT_DIRECTORY } from '../../../../test/fakes/files';
 import { DEFAULT_SETTINGS } from '../../../stores/settings';
 import { FOODS } from '../../foods/catalog';
 import { createCustomItem } from '../../foods/customFood';
@@ -60,9 +61,9 @@ it.each([
 });
 
 it('omits exportDirectory', () => {
-  const exportDirectory = { name: 'Plans', accessToken: 'bookmark' };
+  const settings = { ...DEFAULT_SETTINGS, exportDirectory: EXPORT_DIRECTORY };
 
-  const json = serializeTables({}, { ...DEFAULT_SETTINGS, exportDirectory });
+  const json = serializeTables({}, settings);
 
   expect(JSON.parse(json).settings).not.toHaveProperty('exportDirectory');
 });
@@ -76,12 +77,9 @@ it('round-trips generated ideas', () => {
       createCustomItem({ name: 'Nan’s special', category }),
     ),
   );
-  const customStyle = {
-    id: 'style',
-    name: 'Smoky',
+  const customStyle = buildCustomStyle('Smoky', {
     seasonings: ['paprika', 'cumin'],
-    method: 'bake',
-  };
+  });
   const inputs = fc.sample(
     fc.tuple(
       fc.uniqueArray(itemArbitrary, { maxLength: MAX_ITEM_COUNT, size: 'max' }),
