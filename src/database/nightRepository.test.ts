@@ -18,7 +18,13 @@ beforeEach(async () => {
 });
 
 describe('getNights', () => {
-  it('returns an empty night for a date without a row, in the requested order', async () => {
+  it('returns an empty night for a date without a row', async () => {
+    expect(await getNights(connection, [TODAY])).toMatchObject([
+      { date: TODAY, status: 'empty' },
+    ]);
+  });
+
+  it('returns stored and empty nights in the order of dates', async () => {
     await saveNights(connection, [buildNight({ mealName: 'Soup' })]);
 
     expect(await getNights(connection, ['2027-01-13', TODAY])).toMatchObject([

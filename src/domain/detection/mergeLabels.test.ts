@@ -50,11 +50,16 @@ it('is not confident of other foods in the tiles of a close-up', () => {
   expect(egg).toBeLessThan(MIN_CHECKED_CONFIDENCE);
 });
 
-it('is confident of a common look-alike only as the subject of the photo', () => {
+describe('a label with frequent false positives', () => {
   const labels = { Mushroom: 0.95 };
 
-  expect(getConfidences({}, labels, labels).mushroom).toBeLessThan(
-    MIN_CHECKED_CONFIDENCE,
-  );
-  expect(getConfidences(labels, labels).mushroom).toBe(0.95);
+  it('has low confidence when only tiles have it', () => {
+    expect(getConfidences({}, labels, labels).mushroom).toBeLessThan(
+      MIN_CHECKED_CONFIDENCE,
+    );
+  });
+
+  it('keeps its confidence when the whole photo has it', () => {
+    expect(getConfidences(labels, labels).mushroom).toBe(0.95);
+  });
 });

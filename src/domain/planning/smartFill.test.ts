@@ -34,10 +34,15 @@ function listTitles({ changedNights }) {
   return changedNights.map(getNightTitle);
 }
 
-it('uses each favourite once and counts the nights left empty', () => {
+it('uses each favourite once', () => {
   const result = fillWeek({ plans: [{ mealName: 'A' }] });
 
   expect(listTitles(result)).toEqual(['B', 'C']);
+});
+
+it('counts the nights that remain empty in unfilledCount', () => {
+  const result = fillWeek({ plans: [{ mealName: 'A' }] });
+
   expect(result.unfilledCount).toBe(4);
 });
 
