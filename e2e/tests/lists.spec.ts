@@ -1,7 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { openPreview, openTab } from '../support/preview';
 
-test('a drag to the right on a favourite is not a tap', async ({ page }) => {
+/** Longer than the delay between a tap and its sheet. */
+const SHEET_OPENING_MS = 1000;
+
+test('a favourite opens its sheet on a tap, not on a drag to the right', async ({
+  page,
+}) => {
   await openPreview(page, 'data=sample');
   await openTab(page, 'Favourites');
   const row = page.getByRole('button', { name: /^Spaghetti bolognese/ });
@@ -11,8 +16,11 @@ test('a drag to the right on a favourite is not a tap', async ({ page }) => {
   await page.mouse.down();
   await page.mouse.move(x + 160, y + 20, { steps: 8 });
   await page.mouse.up();
+  await page.clock.runFor(SHEET_OPENING_MS);
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  await row.click();
+  await expect(page.getByRole('dialog')).toHaveCount(1);
 });
 
 test('Week opens scrolled to today on a small phone', async ({ page }) => {

@@ -51,7 +51,9 @@ it('rolls back when SQLite runs out of pages', async () => {
 });
 
 it('accepts a write after a failed one', async () => {
-  await Promise.allSettled([writeNights([INVALID_NIGHT])]);
+  await expect(writeNights([INVALID_NIGHT])).rejects.toThrow(
+    'CHECK constraint failed',
+  );
 
   await writeNights([CURRY_NIGHT]);
 
@@ -66,7 +68,7 @@ it('hides an uncommitted write from a concurrent read', async () => {
     await saveNights(connection, [INVALID_NIGHT]);
   });
 
-  await Promise.allSettled([transaction]);
+  await expect(transaction).rejects.toThrow('CHECK constraint failed');
 
   expect(await pendingRead).toBe('Soup');
 });

@@ -59,6 +59,7 @@ it('retries a failed deletion on the next return to the foreground', async () =>
   const { photos } = await takePhoto();
   photos.deleteCachedPhoto.mockRejectedValueOnce(new Error('I/O error'));
   await resumeApp(AFTER_EXPIRY);
+  expect(photos.cachedFiles.size).toBe(1);
 
   await resumeApp();
 

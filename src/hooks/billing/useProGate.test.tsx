@@ -33,6 +33,7 @@ it('discards the action when a widget link closes the Paywall', async () => {
   await chooseWeekTool('Export PDF');
   const [, openLink] = jest.mocked(Linking.addEventListener).mock.lastCall;
   await act(async () => openLink({ url: 'secondsupper://tonight' }));
+  expect(screen.queryByText(PAYWALL_TITLE)).not.toBeOnTheScreen();
   await reportSubscription(billing, 365);
 
   await openTab('Week');

@@ -65,6 +65,7 @@ describe('without exportDirectory', () => {
 
     await chooseWeekTool('Export text');
 
+    expect(files.shareText).toHaveBeenCalledTimes(1);
     expect(screen.queryByText(/shared|couldn’t|ready/)).not.toBeOnTheScreen();
   });
 });

@@ -140,6 +140,7 @@ it('stays open when the purchase returns an expired subscription', async () => {
 
   await pressButton('Subscribe');
 
+  expect(billing.purchase).toHaveBeenCalledTimes(1);
   expect(screen.getByText(PAYWALL_TITLE)).toBeOnTheScreen();
 });
 

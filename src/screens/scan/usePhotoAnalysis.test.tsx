@@ -58,6 +58,7 @@ it('ignores the result of a cancelled analysis', async () => {
 
 it('deletes the photo of a cancelled analysis', async () => {
   const { photos } = await startSlowAnalysis(5_000);
+  expect(photos.cachedFiles.size).toBe(1);
 
   await pressButton('Cancel');
 
@@ -108,6 +109,7 @@ it('analyses nothing when the photo picker is cancelled', async () => {
 
   await pressButton('Choose photo');
 
+  expect(photos.pickPhoto).toHaveBeenCalledTimes(1);
   expect(detector.labelRegions).not.toHaveBeenCalled();
 });
 

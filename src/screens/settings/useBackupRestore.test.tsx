@@ -52,6 +52,7 @@ it('changes nothing if the confirmation is cancelled', async () => {
 it('shows no message if the picker is cancelled', async () => {
   await pressButton('Restore from a backup');
 
+  expect(services.files.pickFile).toHaveBeenCalledTimes(1);
   expect(
     screen.queryByText(/that file|Nothing has changed/),
   ).not.toBeOnTheScreen();
