@@ -7,6 +7,7 @@ import { openProTool } from '../../test/proActions';
 import { renderApp } from '../../test/renderApp';
 import { advanceTime } from '../../test/userActions';
 
+const TAP_INTERVAL_MS = 160;
 const NAMES = ['First', 'Second'];
 
 function getDeleteButtons() {
@@ -27,7 +28,7 @@ it.each([
   await openList();
 
   fireEvent.press(getDeleteButtons()[0]);
-  await advanceTime(160);
+  await advanceTime(TAP_INTERVAL_MS);
   fireEvent.press(getDeleteButtons()[0]);
   await advanceTime();
 

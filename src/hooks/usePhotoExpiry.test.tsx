@@ -52,7 +52,7 @@ it('stops displaying a photo that the system has purged', async () => {
   photos.cachedFiles.clear();
   await resumeApp();
 
-  expect(screen.queryByLabelText('See your photo')).toBeNull();
+  expect(screen.queryByLabelText('See your photo')).not.toBeOnTheScreen();
 });
 
 it('retries a failed deletion on the next return to the foreground', async () => {

@@ -5,7 +5,7 @@ import { getRowLabels, renderScan } from '../scanActions';
 import { openTab, pressButton, pressElement } from '../userActions';
 
 describe('Acceptance check 2: Camera permission denied', () => {
-  it('explains the refusal and offers manual entry', async () => {
+  it('explains the denied permission and offers manual entry', async () => {
     const { camera } = await renderApp();
     camera.permission = 'denied';
     await openTab('Scan');

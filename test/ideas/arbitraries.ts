@@ -15,13 +15,13 @@ import {
   MAX_MINUTES_OPTIONS,
 } from '../../src/domain/ideas/types';
 
-const pieces = fc.oneof(
+const piecesArbitrary = fc.oneof(
   { arbitrary: fc.integer({ min: 1, max: 3 }), weight: 12 },
   fc.integer({ min: 1, max: MAX_PIECES }),
 );
 
-// Small groups and common foods are drawn as often as the whole catalog, or few baskets would make a named dish.
-const food = fc.oneof(
+// Small groups and common foods are sampled as often as the whole catalog, or few baskets would make a named dish.
+const foodArbitrary = fc.oneof(
   fc.constantFrom(...FOODS),
   fc
     .constantFrom(...FOOD_GROUPS)
@@ -35,18 +35,18 @@ const food = fc.oneof(
   ),
 );
 
-const catalogItem = fc
+const catalogItemArbitrary = fc
   .record({
-    food,
-    pieces,
+    food: foodArbitrary,
+    pieces: piecesArbitrary,
     state: fc.constantFrom(undefined, undefined, ...FOOD_STATES),
   })
   .map(values => createItem(values.food, values));
 
-const customItem = fc
+const customItemArbitrary = fc
   .record({
     category: fc.constantFrom(...FOOD_CATEGORY_KEYS),
-    pieces,
+    pieces: piecesArbitrary,
     state: fc.constantFrom(...FOOD_STATES),
     vegetarian: fc.boolean(),
   })
@@ -59,7 +59,10 @@ const customItem = fc
 
 function buildBasketArbitrary(maxLength: number) {
   return fc.uniqueArray(
-    fc.oneof({ arbitrary: catalogItem, weight: 30 }, customItem),
+    fc.oneof(
+      { arbitrary: catalogItemArbitrary, weight: 30 },
+      customItemArbitrary,
+    ),
     {
       minLength: 1,
       maxLength,
@@ -74,7 +77,7 @@ export const basketArbitrary = fc.oneof(
   buildBasketArbitrary(MAX_ITEM_COUNT),
 );
 
-const customStyle = fc.record({
+const customStyleArbitrary = fc.record({
   id: fc.constant('style-1'),
   name: fc.constant('House style'),
   seasonings: fc.subarray(['sumac', 'fish sauce', 'secret blend'], {
@@ -86,7 +89,7 @@ const customStyle = fc.record({
 export const filtersArbitrary = fc.record({
   style: fc.oneof(
     { arbitrary: fc.constantFrom(...BUILT_IN_STYLES), weight: 6 },
-    customStyle,
+    customStyleArbitrary,
   ),
   maxMinutes: fc.constantFrom(60, ...MAX_MINUTES_OPTIONS),
   vegetarian: fc.constantFrom(false, false, false, true),

@@ -3,9 +3,9 @@ import { getItemFood } from '../../src/domain/foods/items';
 import type { Idea } from '../../src/domain/ideas/types';
 import { escapeRegExp, maskItemNames } from './parseSteps';
 
-const TOMATOES = ['tomato', 'tinned_tomato'];
-const POTATOES = ['potato', 'mash', 'cooked_potato'];
-const BREADS = ['sliced_bread', 'bread_roll', 'flatbread', 'tortilla'];
+const TOMATO_GROUPS = ['tomato', 'tinned_tomato'];
+const POTATO_GROUPS = ['potato', 'mash', 'cooked_potato'];
+const BREAD_GROUPS = ['sliced_bread', 'bread_roll', 'flatbread', 'tortilla'];
 
 /** Words that imply a food, and the groups of which the idea must then use one. */
 const IMPLICATIONS: [RegExp, string[]][] = [
@@ -22,18 +22,18 @@ const IMPLICATIONS: [RegExp, string[]][] = [
   [/wraps|kathi rolls|fattoush|pizza-style/g, ['tortilla', 'flatbread']],
   [
     /on toast|toastie|bruschetta|panzanella|sandwich|ploughman|(eggy|soaked) bread/g,
-    BREADS,
+    BREAD_GROUPS,
   ],
   [/\bdal\b|khichdi|lentil/g, ['lentil']],
   [/pulao|congee|kedgeree|risotto|khichdi|\brice\b/g, ['rice']],
   [/chow mein|noodle soup|fideo/g, ['noodle', 'long_pasta', 'short_pasta']],
   [
     /pomodoro|shakshuka|bravas|ratatouille|cacciatore|ragù|panzanella|tomato/g,
-    TOMATOES,
+    TOMATO_GROUPS,
   ],
   [
     /aloo|patatas|and mash|bubble and squeak|spanish omelette|potato/g,
-    POTATOES,
+    POTATO_GROUPS,
   ],
   [/keema|köfte|picadillo/g, ['mince']],
   [/bangers/g, ['sausage']],
@@ -49,10 +49,10 @@ const IMPLICATIONS: [RegExp, string[]][] = [
 ];
 
 /** Catalog names that are also ordinary words for a kind of dish, a texture or the seasoning. */
-const COOKING_WORDS =
+const COOKING_WORD_PATTERN =
   /\b(soup|stew|curry|stir-fry|minestrone|sabzi|pie|cakes?|mash|crisp|spices?|five-spice)\b|@ steaks/g;
 
-const FOOD_NAMES = new RegExp(
+const FOOD_NAME_PATTERN = new RegExp(
   `\\b(${FOODS.flatMap(({ label, pluralLabel }) => [pluralLabel, label])
     .map(name => escapeRegExp(name.toLowerCase()))
     .join('|')})\\b`,
@@ -71,19 +71,21 @@ export function findUnconfirmedFoods(idea: Idea): string[] {
   );
   const text = `${title}. ${maskItemNames(idea.steps.join(' '), idea)}`;
 
-  const unsupportedWords = IMPLICATIONS.flatMap(([words, groups]) =>
+  const unsupportedWords = IMPLICATIONS.flatMap(([pattern, groups]) =>
     foods.some(({ group }) => groups.includes(group))
       ? []
-      : (text.match(words) ?? []),
+      : (text.match(pattern) ?? []),
   );
-  const impliedWords = new RegExp(
-    ['eggy bread', ...IMPLICATIONS.map(([words]) => words.source)].join('|'),
+  const impliedWordPattern = new RegExp(
+    ['eggy bread', ...IMPLICATIONS.map(([pattern]) => pattern.source)].join(
+      '|',
+    ),
     'g',
   );
   const otherNames =
     text
-      .replace(impliedWords, '')
-      .replace(COOKING_WORDS, '')
-      .match(FOOD_NAMES) ?? [];
+      .replace(impliedWordPattern, '')
+      .replace(COOKING_WORD_PATTERN, '')
+      .match(FOOD_NAME_PATTERN) ?? [];
   return [...unsupportedWords, ...otherNames];
 }

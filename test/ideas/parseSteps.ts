@@ -8,13 +8,13 @@ interface ParsedSentence {
   items: IdeaItem[];
 }
 
-const UNTIMED_HEAT = /to the boil|to a bubble|while you cook the rest/;
+const UNTIMED_HEAT_PATTERN = /to the boil|to a bubble|while you cook the rest/;
 
 export function escapeRegExp(text: string): string {
   return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 }
 
-/** Replaces the names of the idea's items in `text`, longest first, so that "sweet potato" hides "potato". */
+/** Replaces the names of the idea's items in `text`, longest first, so that "potato" does not match inside "sweet potato". */
 export function maskItemNames(
   text: string,
   { items, seasoningLabel }: Idea,
@@ -22,10 +22,10 @@ export function maskItemNames(
   const names = items.flatMap((item, index) => {
     const { unit, label: singularLabel, pluralLabel } = getItemFood(item);
     const label = unit === null ? singularLabel : pluralLabel;
-    const hasTwin = items.some(
+    const hasDuplicateFoodKey = items.some(
       other => other !== item && other.foodKey === item.foodKey,
     );
-    const spellings = hasTwin
+    const spellings = hasDuplicateFoodKey
       ? [`${item.state} ${label}`, `${item.state} ${pluralLabel}`]
       : [];
     return [...spellings, label, pluralLabel].map(name => ({
@@ -54,7 +54,7 @@ export function maskItemNames(
     );
 }
 
-/** Reads an idea's steps as a cook would, with no access to the generator. */
+/** Parses `idea.steps` into sentences from their text alone, independently of the generator. */
 export function parseSteps(idea: Idea): ParsedSentence[] {
   return maskItemNames(idea.steps.join(' '), idea)
     .split(/(?<=\.) /)
@@ -79,15 +79,15 @@ export function findHeatIndex(
 ): number {
   return sentences.findIndex(
     ({ text, minutes, items }) =>
-      items.includes(item) && (minutes > 0 || UNTIMED_HEAT.test(text)),
+      items.includes(item) && (minutes > 0 || UNTIMED_HEAT_PATTERN.test(text)),
   );
 }
 
-/** Returns the minutes between `item` going on the heat and the first check that matches `doneness`, or 0 without one. */
+/** Returns the minutes from the first sentence that heats `item` to the first that matches `donenessPattern`, or 0 without one. */
 export function measureCookingMinutes(
   sentences: ParsedSentence[],
   item: IdeaItem,
-  doneness: RegExp,
+  donenessPattern: RegExp,
 ): number {
   const heatIndex = findHeatIndex(sentences, item);
   // A food mixed into patties or laid on pastry is heated under the name of the whole.
@@ -99,7 +99,7 @@ export function measureCookingMinutes(
   const endIndex = sentences.findIndex(
     ({ text, items }, index) =>
       index >= startIndex &&
-      doneness.test(text) &&
+      donenessPattern.test(text) &&
       (!isOverlapped || items.includes(item)),
   );
   if (endIndex === -1) {

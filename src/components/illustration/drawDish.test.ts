@@ -77,7 +77,7 @@ describe.each(DISH_PRESENTATIONS)('the %s presentation', presentation => {
 });
 
 describe('renderDishSvg', () => {
-  it('draws the same picture each time', () => {
+  it('is deterministic', () => {
     const dish = buildDish('wok', ['chicken', 'rice', 'carrot']);
 
     expect(renderDishSvg(dish, CARD_SIZE)).toBe(renderDishSvg(dish, CARD_SIZE));
@@ -97,14 +97,14 @@ describe('renderDishSvg', () => {
     expect(countPaths(48)).toBeLessThanOrEqual((countPaths(230) * 2) / 3);
   });
 
-  it('gives each style its own broth', () => {
+  it('draws a distinct soup for each style', () => {
     const styles = [...BUILT_IN_STYLES, 'Smoky Sunday'];
 
-    const pictures = styles.map(style =>
+    const svgs = styles.map(style =>
       renderDishSvg(buildDish('soup', ['carrot'], style), CARD_SIZE),
     );
 
-    expect(new Set(pictures).size).toBe(styles.length);
+    expect(new Set(svgs).size).toBe(styles.length);
   });
 
   it('draws a custom food in the colour of its category', () => {

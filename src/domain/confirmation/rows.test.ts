@@ -7,7 +7,7 @@ function buildRow(item, isChecked = true) {
   return { id: `${item.foodKey}-${item.state}`, item, isChecked };
 }
 
-const fullRows = FOODS.slice(0, 15).map(food => buildRow(createItem(food)));
+const FULL_ROWS = FOODS.slice(0, 15).map(food => buildRow(createItem(food)));
 
 describe('insertRow', () => {
   it('sums the pieces of the same food in the same state', () => {
@@ -47,13 +47,13 @@ describe('insertRow', () => {
   });
 
   it('rejects a sixteenth row', () => {
-    expect(insertRow(fullRows, buildRow(createItem(FOODS[15])))).toEqual({
+    expect(insertRow(FULL_ROWS, buildRow(createItem(FOODS[15])))).toEqual({
       exceededLimit: 'item_count',
     });
   });
 
   it('merges into a full list', () => {
-    expect(insertRow(fullRows, fullRows[0]).rows[0].item.pieces).toBe(2);
+    expect(insertRow(FULL_ROWS, FULL_ROWS[0]).rows[0].item.pieces).toBe(2);
   });
 });
 
@@ -67,8 +67,8 @@ describe('editRow', () => {
   });
 
   it('keeps the index of the row', () => {
-    const { rows } = editRow(fullRows, fullRows[7].id, {
-      ...fullRows[7].item,
+    const { rows } = editRow(FULL_ROWS, FULL_ROWS[7].id, {
+      ...FULL_ROWS[7].item,
       pieces: 4,
     });
 

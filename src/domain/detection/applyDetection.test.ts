@@ -11,7 +11,7 @@ function buildPhoto(items) {
 it.each([
   [0.39, false],
   [0.4, true],
-])('gives a row of confidence %d isChecked %s', (confidence, isChecked) => {
+])('at confidence %d sets isChecked to %s', (confidence, isChecked) => {
   const photo = buildPhoto([{ ...buildItem('carrot'), confidence }]);
 
   const { session } = applyDetection(EMPTY_SCAN_SESSION, photo);
@@ -19,7 +19,7 @@ it.each([
   expect(session.rows).toMatchObject([{ isChecked }]);
 });
 
-it('leaves a corrected row unchanged when its food is seen again', () => {
+it('leaves a corrected row unchanged when its food is detected again', () => {
   const rows = [
     { id: 'row', item: buildItem('carrot', 3, 'cooked'), isChecked: true },
   ];

@@ -28,13 +28,13 @@ it('ignores labels that mean an animal or an object', () => {
   expect(getConfidences(labels, labels)).toEqual({});
 });
 
-it('is confident of a food that two tiles agree on', () => {
+it('assigns high confidence to a food in two tiles', () => {
   const { carrot } = getConfidences({}, { Carrot: 0.9 }, { Carrot: 0.7 });
 
   expect(carrot).toBeGreaterThanOrEqual(MIN_CHECKED_CONFIDENCE);
 });
 
-it('is not confident of a food in only one tile', () => {
+it('assigns low confidence to a food in only one tile', () => {
   const { carrot } = getConfidences({}, { Carrot: 0.99 }, {});
 
   expect(carrot).toBeLessThan(MIN_CHECKED_CONFIDENCE);
@@ -44,7 +44,7 @@ it('omits a food with one weak label', () => {
   expect(getConfidences({}, { Carrot: 0.15 }, {})).toEqual({});
 });
 
-it('is not confident of other foods in the tiles of a close-up', () => {
+it('assigns low confidence to other foods in the tiles of a close-up', () => {
   const { egg } = getConfidences({ Lemon: 0.8 }, { Egg: 0.9 }, { Egg: 0.9 });
 
   expect(egg).toBeLessThan(MIN_CHECKED_CONFIDENCE);

@@ -37,7 +37,7 @@ it.each([
   'carrots, 2 large eggs',
   'carrots, half a cabbage',
   'chicken, 1 onion',
-])('reads "%s" the same without its commas', text => {
+])('parses "%s" identically without its commas', text => {
   expect(parseItems(text.replaceAll(',', ''))).toEqual(parseItems(text));
 });
 

@@ -26,7 +26,7 @@ it('does not substitute a catalog food of the same name', () => {
 });
 
 it.each([' ', 'a'.repeat(MAX_CUSTOM_NAME_LENGTH + 1)])(
-  'refuses the name "%s"',
+  'rejects the name "%s"',
   name => {
     expect(() => createCustomItem({ name, category: 'meat' })).toThrow(
       RangeError,
@@ -57,7 +57,7 @@ it('treats a custom pulse as needing soaking', () => {
   expect(buildFood('pulse').needsSoaking).toBe(true);
 });
 
-it('lists the categories that do not decide vegetarian', () => {
+it('marks only the categories with an unknown vegetarian flag as ambiguous', () => {
   expect(
     FOOD_CATEGORY_KEYS.filter(category =>
       isVegetarianAmbiguous(category, 'Oca'),
@@ -72,12 +72,12 @@ it.each([
   ['vegetable', false, true],
 ])(
   'resolves category %s with vegetarian %s to %s',
-  (category, vegetarian, expected) => {
-    expect(buildFood(category, vegetarian).vegetarian).toBe(expected);
+  (category, vegetarian, expectedVegetarian) => {
+    expect(buildFood(category, vegetarian).vegetarian).toBe(expectedVegetarian);
   },
 );
 
-it('does not let the category make a name with meat vegetarian', () => {
+it('marks a name that contains meat as non-vegetarian in a vegetarian category', () => {
   const item = createCustomItem({ name: 'ham toastie', category: 'bread' });
 
   expect(getItemFood(item).vegetarian).toBe(false);

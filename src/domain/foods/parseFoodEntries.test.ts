@@ -75,7 +75,7 @@ describe('lists', () => {
     '2\teggs\n3\tcarrots',
     '2, eggs, 3, carrots',
     'eggs (2, raw) and carrots (3, cooked)',
-  ])('gives each food its own count in "%s"', text => {
+  ])('assigns each food its own count in "%s"', text => {
     expect(parsePieces(text)).toEqual([2, 3]);
   });
 
@@ -87,7 +87,7 @@ describe('lists', () => {
     expect(parsePieces(text)).toEqual([1, 4, 1]);
   });
 
-  it('does not give the first count of a table to its title', () => {
+  it('does not assign the first count of a table to its title', () => {
     expect(parsePieces('Fridge\n2,eggs\n3,carrots')).toEqual([1, 2, 3]);
   });
 
@@ -109,7 +109,7 @@ describe('lists', () => {
     ['2 eggs bread', ['egg', 'bread']],
     ['veg chicken', ['mixed_vegetable', 'chicken']],
     ['veggies chicken', ['mixed_vegetable', 'chicken']],
-  ])('does not read "%s" as one food', (text, expectedKeys) => {
+  ])('does not parse "%s" as one food', (text, expectedKeys) => {
     expect(parseFoodKeys(text)).toEqual(expectedKeys);
   });
 
@@ -118,7 +118,7 @@ describe('lists', () => {
     ['salmon 2 steaks', 'salmon'],
     ['garlic 2 cloves', 'garlic'],
     ['2 chicken eggs', 'egg'],
-  ])('reads "%s" as one food', (text, expectedKey) => {
+  ])('parses "%s" as one food', (text, expectedKey) => {
     expect(parseFoodKeys(text)).toEqual([expectedKey]);
   });
 
@@ -250,11 +250,11 @@ describe('quantities', () => {
     expect(parsePieces(text)).toEqual([expectedPieces]);
   });
 
-  it('lets the measure select the food', () => {
+  it('selects the food by its measure', () => {
     expect(parseFoodKeys('a tin of tomatoes')).toEqual(['tinned_tomato']);
   });
 
-  it('does not read gram flour as grams of flour', () => {
+  it('does not parse gram flour as grams of flour', () => {
     expect(parseFoodKeys('2 tbsp gram flour')).toEqual(['gram_flour']);
   });
 
@@ -354,14 +354,14 @@ describe('unusual input', () => {
     expect(parseFoodKeys('ham joint')).not.toContain('ham');
   });
 
-  it('refuses text longer than MAX_ENTRY_LENGTH', () => {
+  it('rejects text longer than MAX_ENTRY_LENGTH', () => {
     expect(() => parseFoodEntries('a'.repeat(MAX_ENTRY_LENGTH + 1))).toThrow(
       RangeError,
     );
   });
 
   it('returns named entries with finite counts for arbitrary text', () => {
-    const fragment = fc.oneof(
+    const fragmentArbitrary = fc.oneof(
       fc.string({ unit: 'grapheme', maxLength: 3 }),
       fc.constantFrom(
         '2',
@@ -382,7 +382,7 @@ describe('unusual input', () => {
     );
 
     fc.assert(
-      fc.property(fc.array(fragment, { maxLength: 10 }), fragments => {
+      fc.property(fc.array(fragmentArbitrary, { maxLength: 10 }), fragments => {
         const invalidEntries = parseFoodEntries(fragments.join(' ')).filter(
           entry => entry.name === '' || !Number.isFinite(entry.pieces),
         );

@@ -8,7 +8,7 @@ it('suggests common foods first from the first letters', () => {
   expect(suggestFoodKeys('ch', 3)).toEqual(['chicken', 'cheese', 'chickpea']);
 });
 
-it('ranks a certain match before a commoner food', () => {
+it('ranks an exact match before a more common food', () => {
   expect(suggestFoodKeys('beef', 2)).toEqual(['beef', 'beef_mince']);
 });
 

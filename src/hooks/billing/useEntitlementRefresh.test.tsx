@@ -46,7 +46,7 @@ it('restores Pro when the store is reachable again', async () => {
   expect(screen.getByText(ACTIVE_TITLE)).toBeOnTheScreen();
 });
 
-it('ends Pro at once when the store reports the expiry', async () => {
+it('ends Pro immediately when the store reports the expiry', async () => {
   const { billing } = await renderSettings({ billing: 'pro' });
 
   await reportSubscription(billing, -1);

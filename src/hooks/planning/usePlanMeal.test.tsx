@@ -19,7 +19,7 @@ async function planTacosTonight(existingPlan) {
   return services;
 }
 
-it('replaces no_plan without asking', async () => {
+it('replaces no_plan without confirmation', async () => {
   await planTacosTonight({ status: 'no_plan' });
 
   expect(screen.getByText('Added to tonight')).toBeOnTheScreen();
@@ -37,20 +37,20 @@ it.each([
   expect(await getNight(connection, TODAY)).toMatchObject(expectedNames);
 });
 
-it('says which backup a new one would replace', async () => {
+it('names the backup that a new one would replace', async () => {
   await planTacosTonight({ mealName: 'Soup', backupName: 'Toast' });
 
   expect(screen.getByText(/takes the place of “Toast”/)).toBeOnTheScreen();
 });
 
-it('asks only about replacing a night of eating out', async () => {
+it('offers only replacement for an eating_out night', async () => {
   await planTacosTonight({ status: 'eating_out' });
 
   expect(screen.getByText('Replace this plan?')).toBeOnTheScreen();
   expect(screen.queryByText('Set as backup')).not.toBeOnTheScreen();
 });
 
-it('says when the meal is already planned', async () => {
+it('reports a meal that is already planned', async () => {
   await planTacosTonight({ mealName: 'Tacos' });
 
   expect(screen.getByText('That’s already the plan')).toBeOnTheScreen();

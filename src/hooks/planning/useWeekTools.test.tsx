@@ -13,7 +13,7 @@ describe('Smart fill', () => {
     favourites: ['A', 'B', 'C'].map(name => buildFavourite(name)),
   };
 
-  it('repeats no favourite and says why nights stay empty', async () => {
+  it('repeats no favourite and explains the unfilled nights', async () => {
     const { connection } = await renderApp(options);
 
     await chooseWeekTool('Smart fill');
@@ -37,7 +37,7 @@ describe('Smart fill', () => {
     expect(await readStoredPlan(connection)).toEqual({ '2027-01-11': 'A' });
   });
 
-  it('leads to Favourites when there are none', async () => {
+  it('navigates to Favourites when there are none', async () => {
     await renderApp({ billing: 'pro' });
     await chooseWeekTool('Smart fill');
 
@@ -46,7 +46,7 @@ describe('Smart fill', () => {
     expect(screen.getByRole('tab', { name: 'Favourites' })).toBeSelected();
   });
 
-  it('leads to the following week when no coming night is empty', async () => {
+  it('navigates to the following week when no remaining night is empty', async () => {
     await renderApp({
       ...options,
       now: '2027-01-17T17:30',
@@ -86,7 +86,7 @@ describe('Copy week', () => {
     return services;
   }
 
-  it('opens the target week without asking when nothing would be replaced', async () => {
+  it('opens the target week without confirmation when nothing would be replaced', async () => {
     await copyToNextWeek({ '2027-01-11': 'Soup' });
 
     expect(
@@ -132,7 +132,7 @@ describe('Copy week', () => {
   describe('with a target night that the source leaves empty', () => {
     const plan = { ...INITIAL_PLAN, '2027-01-22': 'Pizza' };
 
-    it('names that night in the question', async () => {
+    it('names that night in the confirmation', async () => {
       await copyToNextWeek(plan);
 
       expect(
@@ -159,7 +159,7 @@ describe('Copy week', () => {
     });
   });
 
-  it('offers the week before to an empty week', async () => {
+  it('copies the previous week into an empty week', async () => {
     await renderApp({
       billing: 'pro',
       nights: [buildNight({ date: '2027-01-06', mealName: 'Soup' })],

@@ -5,12 +5,14 @@ import { openConfirm, openIdea, openIdeas } from '../../../test/ideaActions';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime, openTab, pressButton } from '../../../test/userActions';
 
-const HIDDEN = { includeHiddenElements: true };
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
+/** Long enough for the app to preload a screen. */
+const IDLE_DURATION_MS = 1000;
 const ITEMS = [buildItem('egg', 2), buildItem('rice', 1, 'cooked')];
 
-async function renderIdleApp(options = {}) {
+async function renderIdleApp(options) {
   const services = await renderApp(options);
-  await advanceTime(1000);
+  await advanceTime(IDLE_DURATION_MS);
   return services;
 }
 
@@ -21,11 +23,11 @@ describe('a preloaded screen', () => {
   });
 
   it('is hidden from screen readers', () => {
-    expect(screen.queryByLabelText('Add a food')).toBeNull();
+    expect(screen.queryByLabelText('Add a food')).not.toBeOnTheScreen();
   });
 
   it('opens without remounting', async () => {
-    const preloadedField = screen.getByLabelText('Add a food', HIDDEN);
+    const preloadedField = screen.getByLabelText('Add a food', INCLUDE_HIDDEN);
 
     await pressButton('Type it in');
 
@@ -35,7 +37,9 @@ describe('a preloaded screen', () => {
   it('is unmounted when another screen preloads', async () => {
     await openTab('Week');
 
-    expect(screen.queryByLabelText('Add a food', HIDDEN)).toBeNull();
+    expect(
+      screen.queryByLabelText('Add a food', INCLUDE_HIDDEN),
+    ).not.toBeOnTheScreen();
   });
 });
 
@@ -43,7 +47,7 @@ describe('the preloaded Night Editor', () => {
   it('does not focus its field', async () => {
     await renderIdleApp();
 
-    expect(screen.getByLabelText('Meal', HIDDEN)).toHaveProp(
+    expect(screen.getByLabelText('Meal', INCLUDE_HIDDEN)).toHaveProp(
       'autoFocus',
       false,
     );
@@ -51,7 +55,7 @@ describe('the preloaded Night Editor', () => {
 
   it('mounts a focused field when it opens on an empty night', async () => {
     await renderIdleApp();
-    const preloadedField = screen.getByLabelText('Meal', HIDDEN);
+    const preloadedField = screen.getByLabelText('Meal', INCLUDE_HIDDEN);
 
     await pressButton('Add by name');
 
@@ -78,7 +82,7 @@ describe('the preloaded Night Editor', () => {
     expect(screen.getByText('We couldn’t open this night')).toBeOnTheScreen();
   });
 
-  it('keeps nothing of tonight when it opens on another night', async () => {
+  it('resets its fields when it opens on another night', async () => {
     await renderIdleApp({
       nights: [
         buildNight({ mealName: 'Soup', backupName: 'Toast', notes: 'At 7' }),
@@ -101,7 +105,9 @@ describe('History', () => {
 
     await openTab('Week');
 
-    expect(screen.getByText('No past weeks yet', HIDDEN)).toBeOnTheScreen();
+    expect(
+      screen.getByText('No past weeks yet', INCLUDE_HIDDEN),
+    ).toBeOnTheScreen();
   });
 
   it('is not preloaded without Pro', async () => {
@@ -109,7 +115,9 @@ describe('History', () => {
 
     await openTab('Week');
 
-    expect(screen.queryByText('This needs Pro', HIDDEN)).toBeNull();
+    expect(
+      screen.queryByText('This needs Pro', INCLUDE_HIDDEN),
+    ).not.toBeOnTheScreen();
   });
 });
 
@@ -129,7 +137,7 @@ it('does not keep the screen awake for a preloaded idea', async () => {
 
   await openIdeas();
 
-  expect(screen.getByText('Basics', HIDDEN)).toBeOnTheScreen();
+  expect(screen.getByText('Basics', INCLUDE_HIDDEN)).toBeOnTheScreen();
   expect(device.setKeepAwake).not.toHaveBeenCalled();
 });
 
@@ -141,6 +149,6 @@ it('mounts no viewfinder in the preloaded Scan tab', async () => {
       Object.assign(camera, { permission: 'granted', Viewfinder }),
   });
 
-  expect(screen.getByText('Type it in', HIDDEN)).toBeOnTheScreen();
+  expect(screen.getByText('Type it in', INCLUDE_HIDDEN)).toBeOnTheScreen();
   expect(Viewfinder).not.toHaveBeenCalled();
 });

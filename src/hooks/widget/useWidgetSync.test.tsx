@@ -11,6 +11,7 @@ import {
 } from '../../../test/userActions';
 
 const FAILURE_MESSAGE = 'Your widget may be out of date';
+/** Longer than both the warning's delay and its toast's duration. */
 const WARNING_TIMEOUT_MS = 7000;
 
 async function planTonight(mealName) {
@@ -42,7 +43,7 @@ it('writes the snapshot after Undo', async () => {
   expect(readWidget(services).tonight.title).toBe('Nothing planned tonight');
 });
 
-it('gives Wednesday’s meal on Wednesday if the app was last opened on Monday', async () => {
+it('provides Wednesday’s meal on Wednesday if the app was last opened on Monday', async () => {
   const services = await renderApp({
     now: '2027-01-11T09:00',
     nights: [

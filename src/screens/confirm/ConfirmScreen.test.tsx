@@ -15,7 +15,7 @@ import {
 import { FOODS } from '../../domain/foods/catalog';
 import { createItem } from '../../domain/foods/items';
 
-function getInput() {
+function getFoodInput() {
   return screen.getByLabelText('Add a food');
 }
 
@@ -31,7 +31,7 @@ describe('typed input', () => {
   it('keeps a misspelt food in the field', async () => {
     await addFoods('2 eggs, leftover rice and brocoli');
 
-    expect(getInput()).toHaveDisplayValue('brocoli');
+    expect(getFoodInput()).toHaveDisplayValue('brocoli');
   });
 
   it('applies the typed count to a chosen suggestion', async () => {
@@ -112,7 +112,7 @@ describe('rows', () => {
     expect(getRowLabels()).toEqual(['Eggs', 'Rice']);
   });
 
-  it('survive a restart', async () => {
+  it('persist across a restart', async () => {
     const services = await renderConfirm();
     await addFoods('2 eggs');
 
@@ -134,7 +134,7 @@ describe('rows', () => {
     expect(getRowLabels()).toEqual(['Eggs']);
   });
 
-  it('stop at 20 pieces', async () => {
+  it('are limited to 20 pieces each', async () => {
     await renderConfirm({ items: [buildItem('egg', 20)] });
 
     expect(screen.getByRole('button', { name: 'More Eggs' })).toBeDisabled();
@@ -178,7 +178,7 @@ describe('changing a food', () => {
     expect(screen.getByText('3 breasts')).toBeOnTheScreen();
   });
 
-  it('does not carry the cooked state over to raw meat', () => {
+  it('does not copy the cooked state to raw meat', () => {
     expect(screen.getByRole('radio', { name: 'Raw' })).toBeChecked();
   });
 });
@@ -190,7 +190,7 @@ describe('Get ideas', () => {
     expect(screen.getByRole('button', { name: 'Get ideas' })).toBeDisabled();
   });
 
-  it('says what is missing when the main food is unchecked', async () => {
+  it('displays a hint when the main food is unchecked', async () => {
     await renderConfirm({ items: [buildItem('egg')] });
 
     await pressControl('checkbox', 'Eggs');
@@ -198,7 +198,7 @@ describe('Get ideas', () => {
     expect(screen.getByText('Tick the foods you have.')).toBeOnTheScreen();
   });
 
-  it('turns the confirmed foods into chips', async () => {
+  it('saves the confirmed foods as recent item chips', async () => {
     await renderConfirm({ items: [buildItem('salmon', 2, 'cooked')] });
     await pressButton('Get ideas');
     await pressButton('Back');

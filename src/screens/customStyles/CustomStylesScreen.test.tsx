@@ -93,7 +93,7 @@ it('keeps the form when the write fails', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Smokier');
 });
 
-it('asks before discarding an edit', async () => {
+it('requests confirmation before discarding an edit', async () => {
   await renderStyleEditor();
   await fillField('Name', 'Smokier');
 
@@ -112,7 +112,7 @@ it('restores a deleted style on Undo', async () => {
   expect(screen.getByText('Smoky')).toBeOnTheScreen();
 });
 
-it('keeps an edit while Pro lapses and is renewed', async () => {
+it('keeps an edit while Pro expires and is renewed', async () => {
   const { billing } = await renderStyleEditor();
   await fillField('Name', 'Very smoky');
 

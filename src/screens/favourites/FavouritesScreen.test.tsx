@@ -56,13 +56,13 @@ describe('search', () => {
     expect(getListedNames()).toEqual(['Crème fraîche pasta']);
   });
 
-  it('says when nothing matches', async () => {
+  it('displays a message when nothing matches', async () => {
     await fillField('Search favourites', 'lasagne');
 
     expect(screen.getByText('No favourites match')).toBeOnTheScreen();
   });
 
-  it('adds the name that nothing matches', async () => {
+  it('adds a query without matches as a favourite', async () => {
     await fillField('Search favourites', 'lasagne');
 
     await pressButton('Add “Lasagne”');
@@ -83,7 +83,7 @@ describe('search', () => {
 });
 
 describe('removal', () => {
-  it('follows a swipe', async () => {
+  it('is triggered by a swipe', async () => {
     await renderFavourites();
 
     await swipeRow('Golden rice');
@@ -91,7 +91,7 @@ describe('removal', () => {
     expect(getListedNames()).toEqual(['Crème fraîche pasta', 'Tacos']);
   });
 
-  it('leaves the gesture of the next match on that match', async () => {
+  it('keeps the gesture handler of the next search result', async () => {
     await renderFavourites();
     await fillField('Search favourites', 'o');
     const { handlerTag } = getByGestureTestId('swipe Tacos');
@@ -105,7 +105,7 @@ describe('removal', () => {
     ['a short swipe', { translationX: -60 }],
     ['a swipe to the right', { translationX: 200 }],
     ['a cancelled swipe', { state: State.CANCELLED }],
-  ])('does not follow %s', async (_description, endEvent) => {
+  ])('is not triggered by %s', async (_description, endEvent) => {
     await renderFavourites();
 
     await swipeRow('Golden rice', endEvent);
@@ -141,7 +141,7 @@ describe('removal', () => {
     expect(getListedNames()).toEqual(ALL_NAMES);
   });
 
-  it('leaves a night that uses the favourite with its steps', async () => {
+  it('keeps the steps of a night that uses the favourite', async () => {
     await renderFavourites({
       nights: [buildNight({ mealName: 'Golden rice', ideaId: IDEA.id })],
     });

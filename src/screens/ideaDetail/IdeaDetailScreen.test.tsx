@@ -57,7 +57,9 @@ describe('Add to tonight', () => {
     await pressButton('Add to tonight');
 
     expect(screen.getByRole('button', { name: 'Replace' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Set as backup' })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: 'Set as backup' }),
+    ).not.toBeOnTheScreen();
   });
 
   it('stays on the idea with an error when the write fails', async () => {
@@ -82,7 +84,7 @@ describe('Add to tonight', () => {
 });
 
 describe('Add to another night', () => {
-  it('lists what each night holds', async () => {
+  it('lists the plan of each night', async () => {
     await renderIdeaDetail({
       nights: [buildNight({ date: TOMORROW, mealName: 'Fish pie' })],
     });

@@ -49,7 +49,7 @@ it('starts as vegetarian with vegetarianDefault', async () => {
   expect(screen.getByRole('switch', { name: 'Vegetarian' })).toBeChecked();
 });
 
-it('offers the filter change that gives ideas', async () => {
+it('offers the filter change that produces ideas', async () => {
   await renderIdeas({ items: CHICKEN_AND_RICE });
   await pressControl('radio', '15 min');
 

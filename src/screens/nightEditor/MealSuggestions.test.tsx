@@ -11,7 +11,7 @@ import { getNight } from '../../database/nightRepository';
 
 const IDEA = buildIdea();
 
-async function typeName(label, text, billing?) {
+async function renderSuggestions(label, text, billing?) {
   const services = await renderApp({
     billing,
     ideas: [IDEA],
@@ -38,7 +38,7 @@ function getSuggestedNames() {
 }
 
 it('lists favourites, then meals from this week on, once each', async () => {
-  await typeName('Meal', 'spag');
+  await renderSuggestions('Meal', 'spag');
 
   expect(getSuggestedNames()).toEqual([
     'Spaghetti bolognese',
@@ -47,13 +47,13 @@ it('lists favourites, then meals from this week on, once each', async () => {
 });
 
 it('includes past weeks with Pro', async () => {
-  await typeName('Meal', 'spag', 'pro');
+  await renderSuggestions('Meal', 'spag', 'pro');
 
   expect(getSuggestedNames()).toContain('Spaghetti hoops');
 });
 
 it('plans a suggested meal with its idea', async () => {
-  const { connection } = await typeName('Meal', 'CREME');
+  const { connection } = await renderSuggestions('Meal', 'CREME');
 
   await pressButton(/^Crème spaghetti/);
   await pressButton('Save');
@@ -65,7 +65,7 @@ it('plans a suggested meal with its idea', async () => {
 });
 
 it('completes the backup and closes', async () => {
-  await typeName('Backup', 'creme');
+  await renderSuggestions('Backup', 'creme');
 
   await pressButton(/^Crème spaghetti/);
 

@@ -72,7 +72,7 @@ describe('saving', () => {
     ['Backup', 80],
     ['Notes', 200],
   ])(
-    'refuses a long paste into %s without cutting it',
+    'rejects a long paste into %s without truncating it',
     async (label, maxLength) => {
       const pastedText = 'a'.repeat(10_000);
       await editPlannedNight();
@@ -187,10 +187,10 @@ describe('clearing the night', () => {
   });
 });
 
-describe('going back', () => {
+describe('back navigation', () => {
   beforeEach(editPlannedNight);
 
-  it('leaves an unedited form at once', async () => {
+  it('closes an unedited form without confirmation', async () => {
     await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Soup' })).toBeOnTheScreen();
@@ -205,7 +205,7 @@ describe('going back', () => {
     expect(screen.getByLabelText('Meal')).toHaveDisplayValue('Curry');
   });
 
-  it('drops the edits on "Discard changes"', async () => {
+  it('discards the edits on "Discard changes"', async () => {
     await fillField('Meal', 'Curry');
     await pressButton('Back');
 
@@ -268,7 +268,7 @@ describe('Undo while the form is open', () => {
     });
   });
 
-  it('still asks before discarding an edit', async () => {
+  it('still requests confirmation before discarding an edit', async () => {
     await replaceMealFromIdea();
     await fillField('Meal', 'Curry');
 

@@ -145,7 +145,7 @@ it('stays open when the purchase returns an expired subscription', async () => {
 });
 
 describe('pending purchase', () => {
-  it('explains the wait and prevents a second purchase', async () => {
+  it('displays the pending state and prevents a second purchase', async () => {
     await renderPaywall({ billing: 'pending' });
 
     await pressButton('Subscribe');
@@ -214,7 +214,7 @@ it('reports a link that cannot be opened', async () => {
   expect(screen.getByText('We couldn’t open that page')).toBeOnTheScreen();
 });
 
-it('keeps the action across a visit to Privacy', async () => {
+it('keeps the action after navigating to Privacy and back', async () => {
   await renderPaywall();
   await pressButton('Privacy');
   await pressButton('Back');

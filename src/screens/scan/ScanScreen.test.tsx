@@ -4,7 +4,7 @@ import { restartApp } from '../../../test/renderApp';
 import { getRowLabels, renderScan } from '../../../test/scanActions';
 import { openTab, pressButton } from '../../../test/userActions';
 
-it('checks only the confident rows', async () => {
+it('checks only the rows with high confidence', async () => {
   const { detector } = await renderScan();
   detector.scene.labels = { Carrot: 0.9, Lemon: 0.45 };
 
@@ -70,7 +70,7 @@ describe('"Add another photo"', () => {
     return detector.scene;
   }
 
-  it('says that the photo adds to the list', async () => {
+  it('indicates that the photo appends to the list', async () => {
     await startSecondPhoto();
 
     expect(screen.getByText('Adding to your list')).toBeOnTheScreen();
@@ -94,7 +94,7 @@ describe('"Add another photo"', () => {
     ]);
   });
 
-  it('says when every food is already listed', async () => {
+  it('displays a message when every food is already listed', async () => {
     await startSecondPhoto();
 
     await pressButton('Take photo');

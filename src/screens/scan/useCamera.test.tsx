@@ -3,7 +3,7 @@ import { renderApp, renderTab } from '../../../test/renderApp';
 import { getRowLabels, renderScan } from '../../../test/scanActions';
 import { openTab, pressButton, resumeApp } from '../../../test/userActions';
 
-async function refusePermission() {
+async function denyPermission() {
   const services = await renderApp();
   services.camera.promptResult = 'denied';
   await openTab('Scan');
@@ -32,8 +32,8 @@ it('starts the camera without taking a photo on the first shutter tap', async ()
   expect(camera.capturePhoto).not.toHaveBeenCalled();
 });
 
-it('links to the system settings after a refusal', async () => {
-  const { device } = await refusePermission();
+it('links to the system settings after permission is denied', async () => {
+  const { device } = await denyPermission();
 
   await pressButton('Open Settings');
 
@@ -41,7 +41,7 @@ it('links to the system settings after a refusal', async () => {
 });
 
 it('starts the camera on return from granting permission in the system settings', async () => {
-  const { camera } = await refusePermission();
+  const { camera } = await denyPermission();
 
   camera.permission = 'granted';
   await resumeApp();
@@ -50,7 +50,7 @@ it('starts the camera on return from granting permission in the system settings'
 });
 
 it('analyses a chosen photo without the camera permission', async () => {
-  await refusePermission();
+  await denyPermission();
 
   await pressButton('Choose photo');
 
@@ -66,7 +66,7 @@ it('stops the camera when another tab opens', async () => {
   expect(camera.isRunning).toBe(false);
 });
 
-it('stops the camera under Confirm', async () => {
+it('stops the camera when Confirm opens', async () => {
   const { camera } = await renderScan();
 
   await pressButton('Type it in');

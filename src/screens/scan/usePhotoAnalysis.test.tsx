@@ -71,7 +71,7 @@ it('does not open Confirm after the user has left the tab', async () => {
   await openTab('Tonight');
   await advanceTime(10_000);
 
-  expect(screen.queryByLabelText('Add a food')).toBeNull();
+  expect(screen.queryByLabelText('Add a food')).not.toBeOnTheScreen();
 });
 
 it('takes one photo for a double tap', async () => {

@@ -4,13 +4,13 @@ import { renderSettingsPage } from '../../../test/settingsActions';
 import { setTimeZone } from '../../../test/timeZone';
 
 const ROW_NAME = /^Widget and voice/;
-const nights = [
+const NIGHTS = [
   buildNight({ date: '2027-01-12', mealName: 'Soup' }),
   buildNight({ date: '2027-01-13', mealName: 'Curry' }),
 ];
 
-it('draws the widget with tonight and tomorrow', async () => {
-  await renderSettingsPage(ROW_NAME, { nights });
+it('renders the widget preview with tonight and tomorrow', async () => {
+  await renderSettingsPage(ROW_NAME, { nights: NIGHTS });
 
   expect(
     screen.getByLabelText('The widget. Tonight: Soup. Tomorrow: Curry.'),
@@ -23,12 +23,12 @@ it.each([
 ])('in %s at %s answers "%s"', async (timeZone, now, expectedAnswer) => {
   setTimeZone(timeZone);
 
-  await renderSettingsPage(ROW_NAME, { nights, now });
+  await renderSettingsPage(ROW_NAME, { nights: NIGHTS, now });
 
   expect(screen.getByText(expectedAnswer)).toBeOnTheScreen();
 });
 
-it('gives the Siri phrase on iOS', async () => {
+it('displays the Siri phrase on iOS', async () => {
   await renderSettingsPage(ROW_NAME);
 
   expect(

@@ -34,7 +34,7 @@ beforeEach(async () => {
   await openTab('Settings');
 });
 
-it('says what a backup would replace', async () => {
+it('summarises the records that a backup would replace', async () => {
   await pickBackupFile(services, BACKUP_JSON);
 
   expect(screen.getByText(/made on 9 January 2027/)).toBeOnTheScreen();
@@ -89,7 +89,7 @@ it.each([
     'That backup is from a newer version',
     JSON.stringify({ ...backup, version: 2 }),
   ],
-])('says "%s" and changes nothing', async (expectedTitle, text) => {
+])('displays "%s" and changes nothing', async (expectedTitle, text) => {
   await pickBackupFile(services, text);
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();

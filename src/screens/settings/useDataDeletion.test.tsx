@@ -14,9 +14,9 @@ import { fillField, openTab, pressButton } from '../../../test/userActions';
 
 /** Occurs in every stored record. */
 const MARKER = 'Zarzuela';
-const exportDirectory = { name: MARKER, accessToken: 'bookmark' };
-const item = { ...buildItem('carrot'), label: MARKER };
-const idea = buildIdea({ title: MARKER });
+const MARKED_DIRECTORY = { name: MARKER, accessToken: 'bookmark' };
+const MARKED_ITEM = { ...buildItem('carrot'), label: MARKER };
+const MARKED_IDEA = buildIdea({ title: MARKER });
 
 let services;
 
@@ -27,13 +27,13 @@ function hasMarkerInDatabaseFile() {
 beforeEach(async () => {
   services = await renderApp({
     billing: 'pro',
-    ideas: [idea],
-    nights: [buildNight({ mealName: MARKER, ideaId: idea.id })],
+    ideas: [MARKED_IDEA],
+    nights: [buildNight({ mealName: MARKER, ideaId: MARKED_IDEA.id })],
     favourites: [buildFavourite(MARKER)],
     templates: [buildTemplate(MARKER)],
     customStyles: [buildCustomStyle(MARKER)],
-    items: [item],
-    settings: { exportDirectory, recentItems: [item] },
+    items: [MARKED_ITEM],
+    settings: { exportDirectory: MARKED_DIRECTORY, recentItems: [MARKED_ITEM] },
   });
 });
 
@@ -113,7 +113,9 @@ it('empties the widget snapshot', async () => {
 it('releases exportDirectory', async () => {
   await deleteAllData();
 
-  expect(services.files.releaseDirectory).toHaveBeenCalledWith(exportDirectory);
+  expect(services.files.releaseDirectory).toHaveBeenCalledWith(
+    MARKED_DIRECTORY,
+  );
 });
 
 it('keeps a subscriber on Pro', async () => {
@@ -153,7 +155,7 @@ it.each([
   ['stored keys', () => services.keyValueStorage.removeItem],
   ['widget entries', () => services.writeWidgetSnapshot],
 ])(
-  'says that data remains if the %s cannot be erased',
+  'reports remaining data if the %s cannot be erased',
   async (_name, getMock) => {
     getMock().mockRejectedValue(new Error('EIO'));
 

@@ -65,7 +65,7 @@ it('saves the week from the empty state', async () => {
   expect(screen.getByText('Quiet week')).toBeOnTheScreen();
 });
 
-it('skips past nights of the current week and says so', async () => {
+it('skips and reports past nights of the current week', async () => {
   const { connection } = await renderTemplates();
 
   await pressButton('Apply');
@@ -74,7 +74,7 @@ it('skips past nights of the current week and says so', async () => {
   expect(screen.getByText('Skipped 1 night in the past.')).toBeOnTheScreen();
 });
 
-it('does not replace a night that passes while the question is open', async () => {
+it('does not replace a night whose date ends while the confirmation is open', async () => {
   const { connection } = await renderTemplates({
     nights: [buildNight({ mealName: 'Curry' })],
   });

@@ -34,7 +34,7 @@ describe('the plan', () => {
     expect(screen.getByText('Table at 7.30')).toBeOnTheScreen();
   });
 
-  it('says which meal leftovers follow', async () => {
+  it('shows the source meal of leftovers', async () => {
     await renderApp({
       nights: [
         buildNight({ date: '2027-01-11', mealName: 'Roast' }),
@@ -61,7 +61,7 @@ describe('the plan', () => {
     expect(screen.getByText('Defrost the cod')).toBeOnTheScreen();
   });
 
-  it('says how many people the kcal are for', async () => {
+  it('shows the serving count with the kcal', async () => {
     await renderApp({
       ideas: [IDEA],
       nights: [buildNight({ mealName: 'Rice', ideaId: IDEA.id })],

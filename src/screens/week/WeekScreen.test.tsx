@@ -123,7 +123,7 @@ describe('changing week', () => {
     ).toBeOnTheScreen();
   });
 
-  it('lists how full each coming week is', async () => {
+  it('lists the planned night count of each future week', async () => {
     await renderWeek();
 
     await pressButton('Pick a week');
@@ -153,7 +153,7 @@ describe('changing week', () => {
     expect(screen.getByText('25 – 31 January')).toBeOnTheScreen();
   });
 
-  it('opens the Paywall when a free user goes back past this week', async () => {
+  it('opens the Paywall when a free user navigates before the current week', async () => {
     await renderWeek();
 
     await pressButton('Previous week');
@@ -161,7 +161,7 @@ describe('changing week', () => {
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
   });
 
-  it('opens History when a subscriber goes back past this week', async () => {
+  it('opens History when a subscriber navigates before the current week', async () => {
     await renderWeek({ billing: 'pro' });
 
     await pressButton('Previous week');

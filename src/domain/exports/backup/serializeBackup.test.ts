@@ -16,7 +16,7 @@ import { BUILT_IN_STYLES } from '../../ideas/types';
 import { parseBackup } from './parseBackup';
 import { serializeBackup } from './serializeBackup';
 
-const createdAt = '2027-01-12T17:30:00.000Z';
+const CREATED_AT = '2027-01-12T17:30:00.000Z';
 const EMPTY_TABLES = {
   ideas: [],
   nights: [],
@@ -24,13 +24,13 @@ const EMPTY_TABLES = {
   templates: [],
   customStyles: [],
 };
-const storedIdea = { ...buildIdea(), createdAt };
+const STORED_IDEA = { ...buildIdea(), createdAt: CREATED_AT };
 
 function serializeTables(tables, settings = DEFAULT_SETTINGS) {
   return serializeBackup(
     { ...EMPTY_TABLES, ...tables },
     settings,
-    new Date(createdAt),
+    new Date(CREATED_AT),
   );
 }
 
@@ -40,24 +40,24 @@ it('writes a valid backup of a fresh install', () => {
   });
 });
 
-it('omits an idea that nothing refers to', () => {
-  expect(JSON.parse(serializeTables({ ideas: [storedIdea] })).ideas).toEqual(
+it('omits an unreferenced idea', () => {
+  expect(JSON.parse(serializeTables({ ideas: [STORED_IDEA] })).ideas).toEqual(
     [],
   );
 });
 
 it.each([
-  ['meal', { nights: [buildNight({ ideaId: storedIdea.id })] }],
-  ['backup', { nights: [buildNight({ backupIdeaId: storedIdea.id })] }],
+  ['meal', { nights: [buildNight({ ideaId: STORED_IDEA.id })] }],
+  ['backup', { nights: [buildNight({ backupIdeaId: STORED_IDEA.id })] }],
   [
     'favourite',
-    { favourites: [buildFavourite('Rice', { ideaId: storedIdea.id })] },
+    { favourites: [buildFavourite('Rice', { ideaId: STORED_IDEA.id })] },
   ],
-  ['template', { templates: [{ nights: [{ ideaId: storedIdea.id }] }] }],
+  ['template', { templates: [{ nights: [{ ideaId: STORED_IDEA.id }] }] }],
 ])('keeps the idea of a %s', (_name, tables) => {
-  const json = serializeTables({ ...tables, ideas: [storedIdea] });
+  const json = serializeTables({ ...tables, ideas: [STORED_IDEA] });
 
-  expect(JSON.parse(json).ideas).toEqual([storedIdea]);
+  expect(JSON.parse(json).ideas).toEqual([STORED_IDEA]);
 });
 
 it('omits exportDirectory', () => {
@@ -91,7 +91,11 @@ it('round-trips generated ideas', () => {
     .flatMap(([items, style]) =>
       generateIdeas(items, { style, maxMinutes: 60, vegetarian: false }),
     )
-    .map((idea, index) => ({ ...idea, id: `${idea.id}-${index}`, createdAt }));
+    .map((idea, index) => ({
+      ...idea,
+      id: `${idea.id}-${index}`,
+      createdAt: CREATED_AT,
+    }));
   const favourites = ideas.map(({ id, title }) =>
     buildFavourite(title, { id, ideaId: id }),
   );
