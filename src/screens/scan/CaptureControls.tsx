@@ -22,7 +22,7 @@ export default function CaptureControls({
   onType,
 }: CaptureControlsProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="-mx-3 flex-row">
       <CaptionedButton
         label="Choose photo"
         icon={ImageIcon}
