@@ -8,6 +8,12 @@ import {
 } from '../support/preview';
 import { choosePhoto, startCamera } from '../support/scan';
 
+const INVALID_IMAGE = {
+  name: 'notes.jpg',
+  mimeType: 'image/jpeg',
+  buffer: Buffer.from('text'),
+};
+
 for (const [suffix, query] of [
   ['', 'textSize=100'],
   ['-large-text', 'textSize=200'],
@@ -16,9 +22,13 @@ for (const [suffix, query] of [
     await openPreview(page, `${query}&camera=denied`);
     await openTab(page, 'Scan');
     await captureScreen(page, `scan-intro${suffix}`);
+    await choosePhoto(page, INVALID_IMAGE);
+    await captureScreen(page, `scan-intro-not-an-image${suffix}`);
 
     await pressButton(page, 'Take photo');
     await captureScreen(page, `scan-denied${suffix}`);
+    await choosePhoto(page, INVALID_IMAGE);
+    await captureScreen(page, `scan-denied-not-an-image${suffix}`);
 
     await setPreviewQuery(page, `${query}&camera=missing`);
     await openTab(page, 'Tonight');
@@ -65,10 +75,6 @@ test('photos without a result', async ({ page }) => {
   }
 
   await pressButton(page, 'Add another photo');
-  await choosePhoto(page, {
-    name: 'notes.jpg',
-    mimeType: 'image/jpeg',
-    buffer: Buffer.from('text'),
-  });
+  await choosePhoto(page, INVALID_IMAGE);
   await captureScreen(page, 'scan-not-an-image');
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import type { ViewfinderHandle } from '../../services/camera';
 import { useServices } from '../../services/ServicesContext';
 import AnalysedPhoto from './AnalysedPhoto';
@@ -13,12 +13,14 @@ interface CameraFrameProps {
   viewfinderRef: Ref<ViewfinderHandle>;
   /** The photo being analysed. It covers the viewfinder, which stays mounted but inactive. */
   photoUri: string | null;
+  errorNotice: ReactNode;
 }
 
 export default function CameraFrame({
   cameraState: { status, markReady, markUnavailable },
   viewfinderRef,
   photoUri,
+  errorNotice,
 }: CameraFrameProps): ReactElement {
   const { Viewfinder } = useServices().camera;
   const isFocused = useIsFocused();
@@ -47,5 +49,10 @@ export default function CameraFrame({
       {isAnalysing && <AnalysedPhoto uri={photoUri} />}
     </>
   );
-  return <PhotoFrame background={background}>{renderOverlay()}</PhotoFrame>;
+  return (
+    <PhotoFrame background={background}>
+      {renderOverlay()}
+      {errorNotice}
+    </PhotoFrame>
+  );
 }

@@ -20,6 +20,7 @@ const FOOD_PLACEMENTS: {
   { name: 'tomato', x: 0.7, y: 0.44, size: 0.25, rotate: '0deg' },
 ];
 const PICTURE_ASPECT_RATIO = 4 / 3;
+const MIN_PICTURE_WIDTH = 64;
 
 /** How to lay out a photo. The picture scales to the height that the text leaves free. */
 function CameraIntro(): ReactElement {
@@ -37,19 +38,20 @@ function CameraIntro(): ReactElement {
           className="absolute"
           style={{ width, aspectRatio: PICTURE_ASPECT_RATIO }}
         >
-          {FOOD_PLACEMENTS.map(({ name, x, y, size, rotate }) => (
-            <View
-              key={name}
-              className="absolute"
-              style={{
-                left: x * width,
-                top: y * width,
-                transform: [{ rotate }],
-              }}
-            >
-              <EmojiIcon name={name} size={size * width} />
-            </View>
-          ))}
+          {width >= MIN_PICTURE_WIDTH &&
+            FOOD_PLACEMENTS.map(({ name, x, y, size, rotate }) => (
+              <View
+                key={name}
+                className="absolute"
+                style={{
+                  left: x * width,
+                  top: y * width,
+                  transform: [{ rotate }],
+                }}
+              >
+                <EmojiIcon name={name} size={size * width} />
+              </View>
+            ))}
         </View>
       </View>
       <Typography variant="heading" className="text-center">

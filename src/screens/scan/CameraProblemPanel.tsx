@@ -1,9 +1,10 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageIcon from 'lucide-react-native/icons/image';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
+import { useIsNarrowScreen } from '../../components/layout/useIsNarrowScreen';
 import type { PressHandler } from '../../components/PressTarget';
 import { useToast } from '../../components/toast/ToastContext';
 import Typography from '../../components/Typography';
@@ -26,6 +27,7 @@ const PROBLEM_TEXTS: Record<CameraProblem, { title: string; message: string }> =
 
 interface CameraProblemPanelProps {
   problem: CameraProblem;
+  errorNotice: ReactNode;
   onRetry: PressHandler;
   onChoosePhoto: PressHandler;
   onType: PressHandler;
@@ -33,12 +35,17 @@ interface CameraProblemPanelProps {
 
 export default function CameraProblemPanel({
   problem,
+  errorNotice,
   onRetry,
   onChoosePhoto,
   onType,
 }: CameraProblemPanelProps): ReactElement {
   const { device } = useServices();
   const showToast = useToast();
+  const isNarrow = useIsNarrowScreen();
+  const pictureSize = isNarrow ? 72 : 108;
+  // On a narrow screen, `errorNotice` needs the height of the picture and message.
+  const hasDetails = !(isNarrow && errorNotice);
   const { title, message } = PROBLEM_TEXTS[problem];
 
   function openSettings(): Promise<void> {
@@ -58,19 +65,34 @@ export default function CameraProblemPanel({
           aria-live="polite"
           className="grow items-center justify-center gap-1"
         >
-          <View className="mb-2 h-[72px] w-[72px] items-center justify-center rounded-full border-8 border-surfaceMuted bg-accentSurface">
-            <Icon icon={CameraOff} size={28} color="accent" />
-          </View>
-          <Typography role="heading" variant="heading" className="text-center">
+          {hasDetails && (
+            <View
+              className="mb-2 items-center justify-center rounded-full border-surfaceMuted bg-accentSurface"
+              style={{
+                width: pictureSize,
+                height: pictureSize,
+                borderWidth: pictureSize / 9,
+              }}
+            >
+              <Icon icon={CameraOff} size={pictureSize * 0.4} color="accent" />
+            </View>
+          )}
+          <Typography
+            role="heading"
+            variant={isNarrow ? 'heading' : 'title'}
+            className="text-center"
+          >
             {title}
           </Typography>
-          <Typography
-            variant="caption"
-            color="textSecondary"
-            className="max-w-[240px] text-center"
-          >
-            {message}
-          </Typography>
+          {hasDetails && (
+            <Typography
+              variant={isNarrow ? 'caption' : 'body'}
+              color="textSecondary"
+              className="max-w-[264px] text-center"
+            >
+              {message}
+            </Typography>
+          )}
           {problem === 'denied' ? (
             <Button
               label="Open Settings"
@@ -81,6 +103,7 @@ export default function CameraProblemPanel({
             <Button label="Try again" variant="text" onPress={onRetry} />
           )}
         </View>
+        {errorNotice}
       </PhotoFrame>
       <View className="gap-2">
         <Button label="Add ingredients manually" onPress={onType} />

@@ -14,6 +14,7 @@ import CameraProblemPanel from './CameraProblemPanel';
 import CaptureControls from './CaptureControls';
 import CurrentListCard from './CurrentListCard';
 import FrameNote from './FrameNote';
+import PhotoErrorNotice from './PhotoErrorNotice';
 import { useCamera } from './useCamera';
 import { usePhotoAnalysis } from './usePhotoAnalysis';
 import { useSaveDetection } from './useSaveDetection';
@@ -35,15 +36,15 @@ export default function ScanScreen({
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const shouldAppend = route.params?.shouldAppend ?? false;
   const cameraState = useCamera();
-  const { status, startCamera } = cameraState;
+  const { status } = cameraState;
   const saveDetection = useSaveDetection(shouldAppend);
-  const { photoUri, analysePhoto, cancelAnalysis } = usePhotoAnalysis(
-    (uri, result) => {
+  const { photoUri, errorText, analysePhoto, cancelAnalysis } =
+    usePhotoAnalysis((uri, result) => {
       saveDetection(uri, result);
       openConfirm();
-    },
-  );
+    });
   const isAnalysing = photoUri !== null;
+  const errorNotice = errorText && <PhotoErrorNotice {...errorText} />;
 
   useScreenPreload([{ name: 'Confirm' }]);
   useEffect(
@@ -58,6 +59,11 @@ export default function ScanScreen({
 
   function openConfirm(): void {
     navigation.navigate('Confirm');
+  }
+
+  function startCamera(): Promise<void> {
+    cancelAnalysis();
+    return cameraState.startCamera();
   }
 
   function takePhoto(): Promise<void> {
@@ -84,6 +90,7 @@ export default function ScanScreen({
         {!isAnalysing && (status === 'denied' || status === 'unavailable') ? (
           <CameraProblemPanel
             problem={status}
+            errorNotice={errorNotice}
             onRetry={startCamera}
             onChoosePhoto={choosePhoto}
             onType={openConfirm}
@@ -94,6 +101,7 @@ export default function ScanScreen({
               cameraState={cameraState}
               viewfinderRef={viewfinderRef}
               photoUri={photoUri}
+              errorNotice={errorNotice}
             />
             {status === 'ready' && !isAnalysing ? (
               <FrameNote icon={Lightbulb} text="Spread it out, labels up" />

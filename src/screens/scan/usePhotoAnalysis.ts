@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { useToast } from '../../components/toast/ToastContext';
 import type { DetectionResult } from '../../domain/detection/applyDetection';
 import { detectFoods } from '../../domain/detection/detectFoods';
 import type { Detector } from '../../domain/detection/types';
@@ -9,16 +8,23 @@ import { useServices } from '../../services/ServicesContext';
 
 const DETECTION_TIMEOUT_MS = 10_000;
 
+export interface PhotoErrorText {
+  message: string;
+  detail: string;
+}
+
 interface PhotoSource {
   /** Resolves with the URI of a temporary file, or null if the user cancels. */
   getPhoto(): Promise<string | null>;
-  /** The toast to display if `getPhoto` rejects. */
-  errorText: { message: string; detail: string };
+  /** The text to display if `getPhoto` rejects. */
+  errorText: PhotoErrorText;
 }
 
 interface PhotoAnalysis {
   /** The photo being analysed, or null while idle. */
   photoUri: string | null;
+  /** The last failure, until the next attempt or `cancelAnalysis`. */
+  errorText: PhotoErrorText | null;
   analysePhoto(source: PhotoSource): Promise<void>;
   cancelAnalysis(): void;
 }
@@ -48,26 +54,26 @@ export function usePhotoAnalysis(
   onResult: (photoUri: string, result: DetectionResult) => void,
 ): PhotoAnalysis {
   const { detector, photos } = useServices();
-  const showToast = useToast();
   const [photoUri, setPhotoUri] = useState<string | null>(null);
+  const [errorText, setErrorText] = useState<PhotoErrorText | null>(null);
   const abortController = useRef<AbortController>(null);
 
   const cancelAnalysis = useCallback(() => {
     abortController.current?.abort();
     setPhotoUri(null);
+    setErrorText(null);
   }, []);
   useFocusEffect(useCallback(() => cancelAnalysis, [cancelAnalysis]));
 
-  function reportError(errorText: PhotoSource['errorText']): null {
-    showToast({ kind: 'error', ...errorText });
+  function reportError(text: PhotoErrorText): null {
+    setErrorText(text);
     return null;
   }
 
-  async function acquirePhoto({
-    getPhoto,
-    errorText,
-  }: PhotoSource): Promise<string | null> {
-    const temporaryUri = await getPhoto().catch(() => reportError(errorText));
+  async function acquirePhoto(source: PhotoSource): Promise<string | null> {
+    const temporaryUri = await source
+      .getPhoto()
+      .catch(() => reportError(source.errorText));
     return temporaryUri === null
       ? null
       : photos
@@ -97,5 +103,5 @@ export function usePhotoAnalysis(
     await photos.deleteCachedPhoto(uri).catch(() => {});
   }
 
-  return { photoUri, analysePhoto, cancelAnalysis };
+  return { photoUri, errorText, analysePhoto, cancelAnalysis };
 }
