@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import DishIllustration from '../../components/illustration/DishIllustration';
 import type { PicturedDish } from '../../components/illustration/drawDish';
@@ -27,17 +27,29 @@ function createHeroDishes(): PicturedDish[] {
   ];
 }
 
+/** Three dishes, which shrink to the height that the rest of the screen leaves free. */
 export default function PaywallHero(): ReactElement {
   // Module constants would load the food catalog on import.
   const [salad, friedRice, curry] = useMemo(() => createHeroDishes(), []);
   const [sideSize, centreSize] = useIsNarrowScreen() ? [64, 88] : [102, 152];
+  const [scale, setScale] = useState(1);
 
   return (
-    <View className="grow justify-center bg-accentSurface pb-2">
-      <View className="flex-row items-end justify-center">
-        <DishIllustration dish={salad} size={sideSize} />
-        <DishIllustration dish={friedRice} size={centreSize} />
-        <DishIllustration dish={curry} size={sideSize} />
+    <View className="grow bg-accentSurface pb-2">
+      <View
+        className="min-h-[88px] grow items-center justify-center"
+        onLayout={({ nativeEvent: { layout } }) =>
+          setScale(Math.min(1, layout.height / centreSize))
+        }
+      >
+        <View
+          className="absolute flex-row items-end"
+          style={{ transform: [{ scale }] }}
+        >
+          <DishIllustration dish={salad} size={sideSize} />
+          <DishIllustration dish={friedRice} size={centreSize} />
+          <DishIllustration dish={curry} size={sideSize} />
+        </View>
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import IconButton from '../../components/IconButton';
 import { useScreenInsets } from '../../components/layout/useScreenInsets';
@@ -14,8 +14,8 @@ import CheckoutCard from './CheckoutCard';
 import PaywallHero from './PaywallHero';
 import { useCheckout } from './useCheckout';
 
-/** A card that starts taller than this fraction of the window, as with large text, scrolls with the content. */
-const MAX_FIXED_CARD_FRACTION = 0.5;
+/** Above this font scale a fixed card would hide the benefits, so it scrolls with them. */
+const MAX_FIXED_CARD_FONT_SCALE = 1.3;
 const MIN_REGULAR_HEIGHT = 780;
 
 export default function PaywallScreen({
@@ -23,12 +23,12 @@ export default function PaywallScreen({
 }: StackRouteProps<'Paywall'>): ReactElement {
   const { top, bottom } = useScreenInsets();
   const windowHeight = useSafeAreaFrame().height;
+  const { fontScale } = useWindowDimensions();
   const showToast = useToast();
   const checkout = useCheckout();
   const isFocused = useIsFocused();
   const isPro = useIsPro();
   const hasBeenLocked = useRef(false);
-  const [initialCardHeight, setInitialCardHeight] = useState(0);
 
   useEffect(() => {
     if (!isPro) {
@@ -40,18 +40,9 @@ export default function PaywallScreen({
   }, [isFocused, isPro, navigation, showToast]);
 
   const isCompact = windowHeight < MIN_REGULAR_HEIGHT;
-  const isCardFixed =
-    initialCardHeight <= windowHeight * MAX_FIXED_CARD_FRACTION;
+  const isCardFixed = fontScale <= MAX_FIXED_CARD_FONT_SCALE;
   const card = (
-    <View
-      className="px-3"
-      style={{ paddingBottom: bottom }}
-      onLayout={event =>
-        setInitialCardHeight(
-          initialCardHeight || event.nativeEvent.layout.height,
-        )
-      }
-    >
+    <View className="px-3" style={{ paddingBottom: bottom }}>
       <CheckoutCard checkout={checkout} isSubscribed={isPro} />
     </View>
   );
