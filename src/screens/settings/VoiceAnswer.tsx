@@ -7,7 +7,8 @@ import Typography from '../../components/Typography';
 
 interface VoiceAnswerProps {
   question: string;
-  answer: string;
+  /** Null until the plan has been read. */
+  answer: string | null;
 }
 
 export default function VoiceAnswer({
@@ -21,19 +22,21 @@ export default function VoiceAnswer({
           {question}
         </Typography>
       </View>
-      <View className="max-w-[92%] gap-1 self-start rounded-card rounded-bl-md bg-surfaceMuted px-4 py-3">
-        <View className="flex-row items-center gap-1.5">
-          <Icon icon={Volume2} size={16} color="textSecondary" />
-          <Typography
-            variant="overline"
-            color="textSecondary"
-            className="shrink"
-          >
-            Today’s answer
-          </Typography>
+      {answer !== null && (
+        <View className="max-w-[92%] gap-1 self-start rounded-card rounded-bl-md bg-surfaceMuted px-4 py-3">
+          <View className="flex-row items-center gap-1.5">
+            <Icon icon={Volume2} size={16} color="textSecondary" />
+            <Typography
+              variant="overline"
+              color="textSecondary"
+              className="shrink"
+            >
+              Today’s answer
+            </Typography>
+          </View>
+          <Typography variant="heading">{answer}</Typography>
         </View>
-        <Typography variant="heading">{answer}</Typography>
-      </View>
+      )}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import ScrollContent from '../../components/layout/ScrollContent';
 import StackScreenLayout from '../../components/layout/StackScreenLayout';
 import QueryBoundary from '../../components/QueryBoundary';
@@ -16,32 +17,29 @@ export default function VoiceSetupScreen(): ReactElement {
   const guide = SETUP_GUIDES[useServices().device.platform];
   const today = useToday();
   const snapshotQuery = useWidgetSnapshot();
+  const answer = snapshotQuery.isSuccess
+    ? getWidgetContent(snapshotQuery.data, today).tonight.spokenText
+    : null;
 
   return (
     <StackScreenLayout title="Widget and voice">
       <ScrollContent>
-        <QueryBoundary query={snapshotQuery} subject="your plan">
-          {snapshot => {
-            const content = getWidgetContent(snapshot, today);
-            return (
-              <>
-                <WidgetPreview {...content} />
-                <Typography role="heading" variant="heading" className="mt-2">
-                  Add the widget
-                </Typography>
-                <SetupSteps steps={guide.widgetSteps} />
-                <Typography role="heading" variant="heading" className="mt-2">
-                  {guide.voiceTitle}
-                </Typography>
-                <VoiceAnswer
-                  question={guide.question}
-                  answer={content.tonight.spokenText}
-                />
-                <SetupSteps steps={guide.voiceSteps} />
-              </>
-            );
-          }}
-        </QueryBoundary>
+        <View>
+          <QueryBoundary query={snapshotQuery} subject="your plan">
+            {snapshot => (
+              <WidgetPreview {...getWidgetContent(snapshot, today)} />
+            )}
+          </QueryBoundary>
+        </View>
+        <Typography role="heading" variant="heading" className="mt-2">
+          Add the widget
+        </Typography>
+        <SetupSteps steps={guide.widgetSteps} />
+        <Typography role="heading" variant="heading" className="mt-2">
+          {guide.voiceTitle}
+        </Typography>
+        <VoiceAnswer question={guide.question} answer={answer} />
+        <SetupSteps steps={guide.voiceSteps} />
       </ScrollContent>
     </StackScreenLayout>
   );
