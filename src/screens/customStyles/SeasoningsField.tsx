@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -36,6 +37,7 @@ export default function SeasoningsField({
   onChange,
 }: SeasoningsFieldProps): ReactElement {
   const seasonings = seasoningsTextSchema.safeParse(text).data;
+  const isAtLimit = seasonings?.length === MAX_SEASONING_COUNT;
   const normalizedText = normalizeText(text);
 
   function appendSeasoning(seasoning: string): void {
@@ -65,7 +67,12 @@ export default function SeasoningsField({
         keyboardShouldPersistTaps="handled"
         className="-mx-gutter grow-0"
       >
-        <View className="flex-row gap-2 px-gutter">
+        <View
+          className={clsx(
+            'flex-row gap-2 px-gutter',
+            isAtLimit && 'opacity-40',
+          )}
+        >
           {SUGGESTED_SEASONINGS.filter(
             seasoning => !normalizedText.includes(seasoning),
           ).map(seasoning => (
@@ -73,6 +80,7 @@ export default function SeasoningsField({
               key={seasoning}
               label={capitalizeText(seasoning)}
               icon={Plus}
+              isDisabled={isAtLimit}
               onPress={() => appendSeasoning(seasoning)}
             />
           ))}
