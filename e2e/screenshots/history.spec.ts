@@ -30,6 +30,7 @@ test('past weeks', async ({ page }) => {
 test('copy', async ({ page }) => {
   await openHistory(page, 'data=sample');
   await page.getByRole('button', { name: 'Copy to week…' }).first().click();
+  await page.getByRole('dialog').waitFor();
   await captureScreen(page, 'history-copy-target');
   await pressButton(page, /^This week/);
   await captureScreen(page, 'history-copy-conflict');

@@ -47,6 +47,7 @@ for (const textSize of ['100', '200']) {
 
     test('restore', async ({ page }) => {
       await chooseBackupFile(page, 'Restore from a backup', 'Shopping list');
+      await page.getByText('Choose another file').waitFor();
       await captureScreen(page, `settings-restore-foreign-${textSize}`);
       await chooseBackupFile(page, 'Choose another file', BACKUP_JSON);
       await captureScreen(page, `settings-restore-summary-${textSize}`);

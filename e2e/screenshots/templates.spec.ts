@@ -33,6 +33,7 @@ test('list', async ({ page }) => {
 test('save', async ({ page }) => {
   await openPreview(page, 'billing=pro&data=sample');
   await chooseWeekTool(page, 'Save as template');
+  await page.getByText('Template name').waitFor();
   await captureScreen(page, 'templates-save');
   await setPreviewQuery(page, 'billing=pro&database=full');
   await fillField(page, 'Template name', 'January');

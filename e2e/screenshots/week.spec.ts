@@ -48,6 +48,7 @@ test('longest text', async ({ page }) => {
   await fillField(page, 'Meal', LONGEST_MEAL_NAME);
   await fillField(page, 'Backup', LONGEST_MEAL_NAME);
   await pressButton(page, 'Save');
+  await page.getByRole('button', { name: 'Options for Monday' }).waitFor();
   await captureScreen(page, 'week-longest-text');
 });
 
