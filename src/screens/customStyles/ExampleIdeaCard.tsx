@@ -1,5 +1,6 @@
+import clsx from 'clsx';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import { createPicturedIdea } from '../../components/illustration/mealArtwork';
@@ -13,12 +14,16 @@ import {
 import { formatBasicAmount } from '../../domain/ideas/labels';
 import { generateExampleIdea } from './exampleIdea';
 
+/** Above this font scale the text needs the card's full width. */
+const MAX_ROW_FONT_SCALE = 1.4;
+
 /** A real idea in the style that is being edited. */
 function ExampleIdeaCard({
   seasonings: seasoningsText,
   method,
 }: Omit<CustomStyleFields, 'name'>): ReactElement | null {
   const thumbnailSize = useIsNarrowScreen() ? 72 : 96;
+  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
   const seasonings = seasoningsTextSchema.safeParse(seasoningsText).data ?? [];
   const idea = generateExampleIdea({ seasonings, method });
   const seasoningBasic = idea?.basics.find(({ name }) => name === 'seasoning');
@@ -29,9 +34,11 @@ function ExampleIdeaCard({
   const seasoningLabel =
     seasonings.length > 0 ? idea.seasoningLabel : 'Your seasonings';
   return (
-    <Card className="flex-row items-center gap-3.5 p-2.5">
+    <Card
+      className={clsx('gap-3.5', isRow ? 'flex-row items-center p-2.5' : 'p-4')}
+    >
       <MealThumbnail meal={createPicturedIdea(idea)} size={thumbnailSize} />
-      <View className="flex-1 items-start gap-1">
+      <View className={clsx('items-start gap-1', isRow && 'flex-1')}>
         <Typography variant="overline" color="accent">
           For example
         </Typography>
