@@ -52,7 +52,7 @@ export default function DataGroup(): ReactElement {
       <LinkRow
         icon={Archive}
         title="Back up"
-        detail="Your plans live only on this phone"
+        detail="Plans are only on this phone"
         onPress={exportBackup}
       />
       <LinkRow

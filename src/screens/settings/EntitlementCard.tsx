@@ -23,7 +23,7 @@ const STATUS_CONTENT: Record<
   { emojiName: EmojiName; title: string; detail: string }
 > = {
   free: {
-    emojiName: 'shallow-pan-of-food',
+    emojiName: 'green-salad',
     title: 'Free plan',
     detail: 'Pro adds smart fill, templates, history and more.',
   },

@@ -32,7 +32,7 @@ export default function PreferencesGroup(): ReactElement {
       <SwitchRow
         icon={Leaf}
         title="Vegetarian by default"
-        detail="Ideas leave out meat and fish"
+        detail="No meat or fish in ideas"
         isChecked={vegetarianDefault}
         onChange={isChecked =>
           settings.setState(state => applyVegetarianDefault(state, isChecked))
@@ -51,7 +51,7 @@ export default function PreferencesGroup(): ReactElement {
       <LinkRow
         icon={Mic}
         title="Widget and voice"
-        detail="Dinner without opening the app"
+        detail="See or hear tonight’s plan"
         onPress={() => navigation.navigate('VoiceSetup')}
       />
     </ListGroup>

@@ -32,7 +32,7 @@ export default function SettingsScreen({
             <LinkRow
               icon={ShieldCheck}
               title="Privacy"
-              detail="No account, adverts or tracking"
+              detail="No account, ads or tracking"
               onPress={() => navigation.navigate('Privacy')}
             />
             <LinkRow
