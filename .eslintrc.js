@@ -72,6 +72,14 @@ module.exports = {
       // The rules that React Compiler relies on.
       extends: 'plugin:react-hooks/recommended',
       rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'JSXElement[openingElement.name.name!="Typography"] > :matches(JSXText[value=/\\S/], [expression.type="Literal"])',
+            message: 'A phone renders strings only inside Typography.',
+          },
+        ],
         'no-restricted-globals': [
           'error',
           ...NETWORK_GLOBALS,

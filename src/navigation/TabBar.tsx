@@ -23,9 +23,14 @@ export default function TabBar({
   const { bottom } = useScreenInsets();
   const showToast = useToast();
   const frame = useSafeAreaFrame();
-  const tabWidth = Math.min(
+  // The longest label needs MAX_TAB_WIDTH, so only the other tabs shrink.
+  const flexibleTabWidth = Math.min(
     MAX_TAB_WIDTH,
-    (frame.width - MIN_HORIZONTAL_INSET) / state.routes.length,
+    (frame.width - MIN_HORIZONTAL_INSET - MAX_TAB_WIDTH) /
+      (state.routes.length - 1),
+  );
+  const tabWidths = state.routeNames.map(routeName =>
+    routeName === 'Favourites' ? MAX_TAB_WIDTH : flexibleTabWidth,
   );
 
   function openTab(routeName: string, routeKey: string): void {
@@ -53,7 +58,7 @@ export default function TabBar({
                 routeName={route.name}
                 routeKey={route.key}
                 isSelected={index === state.index}
-                width={tabWidth}
+                width={tabWidths[index]}
                 onSelect={openTab}
               />
             ))}
@@ -61,9 +66,9 @@ export default function TabBar({
           <TabIndicator
             routeNames={state.routeNames}
             selectedIndex={state.index}
-            tabWidth={tabWidth}
+            tabWidths={tabWidths}
           />
-        </View>{' '}
+        </View>
       </View>
     </>
   );

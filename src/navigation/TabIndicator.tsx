@@ -14,16 +14,20 @@ const SPRING = { duration: 320, dampingRatio: 0.85 };
 interface TabIndicatorProps {
   routeNames: string[];
   selectedIndex: number;
-  tabWidth: number;
+  tabWidths: number[];
+}
+
+function sumWidths(widths: number[]): number {
+  return widths.reduce((sum, width) => sum + width, 0);
 }
 
 /** Slides over the selected tab. It clips a second row of labels, so every label stays legible while it moves. */
 export default function TabIndicator({
   routeNames,
   selectedIndex,
-  tabWidth,
+  tabWidths,
 }: TabIndicatorProps): ReactElement {
-  const targetOffset = selectedIndex * tabWidth - OUTSET;
+  const targetOffset = sumWidths(tabWidths.slice(0, selectedIndex)) - OUTSET;
   const offset = useSharedValue(targetOffset);
   const indicatorStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
@@ -42,18 +46,16 @@ export default function TabIndicator({
       <Animated.View style={indicatorStyle}>
         <View
           className="overflow-hidden rounded-full bg-accent"
-          style={{ width: tabWidth + 2 * OUTSET }}
+          style={{ width: tabWidths[selectedIndex] + 2 * OUTSET }}
         >
-          <Animated.View
-            style={[labelsStyle, { width: routeNames.length * tabWidth }]}
-          >
+          <Animated.View style={[labelsStyle, { width: sumWidths(tabWidths) }]}>
             <View className="flex-row">
-              {routeNames.map(routeName => (
+              {routeNames.map((routeName, index) => (
                 <TabLabel
                   key={routeName}
                   routeName={routeName}
                   color="onAccent"
-                  width={tabWidth}
+                  width={tabWidths[index]}
                 />
               ))}
             </View>
