@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { Keyboard, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
-import { useToast } from '../toast/ToastContext';
+import { type ShowToast, ToastContext, useToast } from '../toast/ToastContext';
 import Sheet from './Sheet';
 import { type OpenSheet, SheetContext } from './SheetContext';
 
@@ -46,10 +46,19 @@ export default function SheetProvider({
     [showToast],
   );
 
+  // A toast at the bottom would cover the controls of an open sheet.
+  const showPositionedToast = useCallback<ShowToast>(
+    options =>
+      showToast(
+        options && isOpen.current ? { ...options, position: 'top' } : options,
+      ),
+    [showToast],
+  );
+
   return (
     <SheetContext value={openSheet}>
       <View collapsable={false} aria-hidden={sheet !== null} className="flex-1">
-        {children}
+        <ToastContext value={showPositionedToast}>{children}</ToastContext>
       </View>
       {sheet}
     </SheetContext>

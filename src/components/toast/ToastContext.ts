@@ -6,6 +6,8 @@ export interface ToastOptions {
   detail?: string;
   /** Defaults to `success`. */
   kind?: 'success' | 'info' | 'error';
+  /** Defaults to `bottom`. */
+  position?: 'top' | 'bottom';
   action?: { label: string; onPress(): void };
 }
 
