@@ -64,7 +64,7 @@ export default function FoodRowCard({ row }: { row: FoodRow }): ReactElement {
           />
         </View>
       </View>
-      <View className="-mx-0.5 flex-row flex-wrap gap-1.5">
+      <View className="-mx-1 flex-row flex-wrap gap-1.5">
         <PieceStepper
           item={item}
           onChange={pieces => setItem(row.id, { ...item, pieces })}

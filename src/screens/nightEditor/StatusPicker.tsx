@@ -64,7 +64,7 @@ export default function StatusPicker(): ReactElement {
           className={clsx(
             'grow items-center rounded-card border-2',
             isNarrowScreen
-              ? 'min-w-[48%] flex-row gap-2 px-3 py-2'
+              ? 'min-w-[48.5%] flex-row gap-2 px-3 py-2'
               : 'min-w-[23%] gap-2 px-0.5 py-3',
             status === field.value
               ? 'border-accent bg-accentSurface'
