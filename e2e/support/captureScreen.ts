@@ -21,6 +21,13 @@ async function findSeriousViolations(page: Page) {
 /** Saves `build/screenshots/<width>-<scheme>/<name>.png` and checks that state with axe. */
 export async function captureScreen(page: Page, name: string) {
   await page.waitForTimeout(ANIMATION_MS);
+  // On a busy machine, a sheet can still be opening after ANIMATION_MS.
+  const closeButton = page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Close' });
+  if (await closeButton.isVisible()) {
+    await closeButton.click({ trial: true });
+  }
   const outputDirectory = `build/${test.info().project.name.replace('-', '/')}`;
   await page.screenshot({ path: `${outputDirectory}/${name}.png` });
   expect
