@@ -33,7 +33,6 @@
   width: 100%;
   height: 100%;
   overflow: clip;
-  user-select: none;
 }
 
 /* On a phone, a hidden screen keeps its layout. The navigators' `display: none` would discard it. */
