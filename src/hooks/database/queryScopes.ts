@@ -8,3 +8,6 @@ export const QUERY_SCOPES = {
 } as const;
 
 export type QueryScope = keyof typeof QUERY_SCOPES;
+
+/** The `meta` of a query whose result is not on screen after a write, so the write does not wait for it. */
+export const BACKGROUND_QUERY_META = { isBackground: true };

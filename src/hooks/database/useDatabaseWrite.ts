@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useToast } from '../../components/toast/ToastContext';
 import type { DatabaseTask } from '../../database/Database';
 import { useDatabase } from '../../database/DatabaseContext';
-import type { QueryScope } from './queryScopes';
+import { BACKGROUND_QUERY_META, type QueryScope } from './queryScopes';
 
 /** Resolves with whether the transaction was committed. */
 type WriteDatabase = (task: DatabaseTask<void>) => Promise<boolean>;
@@ -25,7 +25,14 @@ export function useDatabaseWrite(scope: QueryScope): WriteDatabase {
       });
       return false;
     }
-    await queryClient.invalidateQueries({ queryKey: [scope] });
+    await queryClient.invalidateQueries({
+      queryKey: [scope],
+      predicate: query => query.meta !== BACKGROUND_QUERY_META,
+    });
+    queryClient.invalidateQueries({
+      queryKey: [scope],
+      predicate: query => query.meta === BACKGROUND_QUERY_META,
+    });
     return true;
   };
 }

@@ -8,7 +8,7 @@ import {
   type HistoryPage,
 } from '../../database/historyRepository';
 import type { LocalDate, NightWithIdeas } from '../../domain/planning/types';
-import { QUERY_SCOPES } from '../database/queryScopes';
+import { BACKGROUND_QUERY_META, QUERY_SCOPES } from '../database/queryScopes';
 import { useSetting } from '../useSetting';
 
 /** Declared here because TanStack Query reruns a `select` whose identity changes. */
@@ -31,6 +31,7 @@ export function useHistoryWeeks(
     initialPageParam: beforeDate,
     getNextPageParam: page => page.nextBeforeDate,
     select: selectWeeks,
+    meta: BACKGROUND_QUERY_META,
     // A cached query would reload all of its pages on the next visit.
     gcTime: 0,
   });

@@ -7,7 +7,7 @@ import {
   buildWidgetSnapshot,
   type WidgetSnapshot,
 } from '../../domain/planning/widgetSnapshot';
-import { QUERY_SCOPES } from '../database/queryScopes';
+import { BACKGROUND_QUERY_META, QUERY_SCOPES } from '../database/queryScopes';
 import { useToday } from '../useToday';
 
 export function useWidgetSnapshot(): UseQueryResult<WidgetSnapshot> {
@@ -20,6 +20,7 @@ export function useWidgetSnapshot(): UseQueryResult<WidgetSnapshot> {
       database
         .runExclusive(connection => listNightsFrom(connection, firstDate))
         .then(nights => buildWidgetSnapshot(nights, today)),
+    meta: BACKGROUND_QUERY_META,
     // Every fetch yields a new object, so that a refetch makes `useWidgetSync` write again.
     structuralSharing: false,
   });

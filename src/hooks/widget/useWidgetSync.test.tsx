@@ -43,6 +43,21 @@ it('writes the snapshot after Undo', async () => {
   expect(readWidget(services).tonight.title).toBe('Nothing planned tonight');
 });
 
+it('does not delay a save while the snapshot is read', async () => {
+  const { connection } = await renderApp();
+  const { executeSql } = connection;
+  const readSnapshot = jest.fn(() => new Promise(() => {}));
+  connection.executeSql = (sql, parameters) =>
+    sql.startsWith('SELECT * FROM nights WHERE date >=')
+      ? readSnapshot()
+      : executeSql(sql, parameters);
+
+  await planTonight('Fish pie');
+
+  expect(readSnapshot).toHaveBeenCalled();
+  expect(screen.getByText('Saved for tonight')).toBeOnTheScreen();
+});
+
 it('provides Wednesday’s meal on Wednesday if the app was last opened on Monday', async () => {
   const services = await renderApp({
     now: '2027-01-11T09:00',
