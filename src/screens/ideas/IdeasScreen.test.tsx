@@ -8,7 +8,12 @@ import {
   renderIdeas,
 } from '../../../test/ideaActions';
 import { restartApp } from '../../../test/renderApp';
-import { pressButton, pressControl } from '../../../test/userActions';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+} from '../../../test/userActions';
+import { generateIdeas } from '../../domain/ideas/generateIdeas';
 
 const CHICKEN_AND_RICE = [
   buildItem('chicken', 2, 'raw'),
@@ -38,6 +43,25 @@ it('persists the filters across a restart', async () => {
     .getAllByRole('radio', { checked: true })
     .map(radio => radio.props.accessibilityLabel);
   expect(checkedLabels).toEqual(['Mexican', '45 min']);
+});
+
+it('displays the ideas of a filter that was prefetched', async () => {
+  const [expectedIdea] = generateIdeas(CHICKEN_AND_RICE, {
+    style: 'mexican',
+    maxMinutes: 60,
+    vegetarian: false,
+  });
+  await renderIdeas({ items: CHICKEN_AND_RICE });
+  await advanceTime(1000);
+  expect(getIdeaCards()[0]).not.toHaveTextContent(expectedIdea.title, {
+    exact: false,
+  });
+
+  await pressControl('radio', 'Mexican');
+
+  expect(getIdeaCards()[0]).toHaveTextContent(expectedIdea.title, {
+    exact: false,
+  });
 });
 
 it('starts as vegetarian with vegetarianDefault', async () => {
