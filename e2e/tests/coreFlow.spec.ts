@@ -59,3 +59,21 @@ test('keeps the focus in the field after adding a food', async ({ page }) => {
   await expect(page.getByRole('checkbox', { name: 'Eggs' })).toBeChecked();
   await expect(page.getByRole('textbox', { name: 'Add a food' })).toBeFocused();
 });
+
+test('opens no idea after a double tap on Get ideas', async ({ page }) => {
+  // At this height, an idea card opens under the button.
+  await page.setViewportSize({ width: 390, height: 460 });
+  await openPreview(page);
+  await openConfirm(page);
+  await addFoods(page, '2 chicken, leftover rice, broccoli, 2 carrots');
+  const getIdeasButton = page.getByRole('button', { name: 'Get ideas' });
+  await getIdeasButton.hover();
+  // A paused clock keeps the two taps close together on a busy machine.
+  await page.clock.pauseAt(new Date('2027-01-12T18:00:00Z'));
+
+  await getIdeasButton.dblclick({ delay: 50 });
+
+  await expect(
+    page.getByRole('heading', { name: 'Dinner ideas' }),
+  ).toBeVisible();
+});

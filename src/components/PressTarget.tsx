@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import { type ReactElement, useRef } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
-const DOUBLE_TAP_MS = 300;
+export const DOUBLE_TAP_MS = 300;
 
 /** A handler that returns a promise runs once for a double tap, and never concurrently. */
 export type PressHandler = () => unknown;

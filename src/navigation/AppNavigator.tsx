@@ -21,7 +21,7 @@ import TemplatesScreen from '../screens/templates/TemplatesScreen';
 import { useTheme } from '../theme/useTheme';
 import MainTabs from './MainTabs';
 import { preventScreenReordering } from './preventScreenReordering';
-import { renderScreenLayout } from './renderScreenLayout';
+import { renderStackScreenLayout } from './renderScreenLayout';
 import type { StackRoutes } from './routes';
 import { useTonightLink } from './useTonightLink';
 
@@ -47,7 +47,7 @@ export default function AppNavigator(): ReactElement {
     >
       <Stack.Navigator
         UNSTABLE_router={preventScreenReordering}
-        screenLayout={renderScreenLayout}
+        screenLayout={renderStackScreenLayout}
         screenOptions={{ headerShown: false }}
       >
         <Stack.Screen name="Tabs" component={MainTabs} />
