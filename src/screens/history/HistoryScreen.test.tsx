@@ -127,6 +127,20 @@ it('keeps the loaded weeks when a later page fails', async () => {
   expect(screen.getByText('4 – 10 January')).toBeOnTheScreen();
 });
 
+it('loads a failed later page on retry', async () => {
+  const { connection } = await renderHistory({ nights: THREE_YEARS_OF_NIGHTS });
+  const firstPageLength = screen.UNSAFE_getByType(FlatList).props.data.length;
+  connection.failingSql = /ORDER BY date DESC/;
+  await scrollToEnd();
+  connection.failingSql = null;
+
+  await pressButton('Try again');
+
+  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(
+    2 * firstPageLength,
+  );
+});
+
 it('loads the history on retry after a failed read', async () => {
   const { connection } = await renderHistory({
     failingSql: /ORDER BY date DESC/,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import Button from '../../components/Button';
 import ScrollContent from '../../components/layout/ScrollContent';
@@ -23,14 +23,25 @@ export default function PastWeekList({
 }: PastWeekListProps): ReactElement {
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
+  const {
+    data: weeks,
+    hasNextPage,
+    isFetching,
+    isError,
+    fetchNextPage,
+  } = query;
+  // `onEndReached` is called once for each length, possibly while the query is reloading.
+  const [weekCountAtEnd, setWeekCountAtEnd] = useState(0);
+  const shouldFetchNextPage =
+    weekCountAtEnd === weeks?.length && hasNextPage && !isFetching && !isError;
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      query.fetchNextPage();
+  useEffect(() => {
+    if (shouldFetchNextPage) {
+      fetchNextPage();
     }
-  }
+  }, [fetchNextPage, shouldFetchNextPage]);
 
-  if (!query.data?.length) {
+  if (!weeks?.length) {
     return (
       <ScrollContent>
         <QueryBoundary query={query} subject="your history">
@@ -75,7 +86,7 @@ export default function PastWeekList({
 
   return (
     <FlatList
-      data={query.data}
+      data={weeks}
       keyExtractor={([firstNight]) => firstNight.date}
       renderItem={({ item }) => (
         <View className="pb-3">
@@ -90,7 +101,7 @@ export default function PastWeekList({
       windowSize={5}
       contentContainerStyle={contentStyle}
       ListFooterComponent={footer}
-      onEndReached={loadNextPage}
+      onEndReached={() => setWeekCountAtEnd(weeks.length)}
     />
   );
 }
