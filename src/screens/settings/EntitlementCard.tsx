@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
-import { isFuture } from 'date-fns/isFuture';
+import { isAfter } from 'date-fns/isAfter';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,8 +8,10 @@ import {
   getSubscriptionStatus,
   type SubscriptionStatus,
 } from '../../domain/billing/entitlement';
+import { parseLocalDate } from '../../domain/planning/localDate';
 import { useEntitlement } from '../../hooks/billing/useEntitlement';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useToday } from '../../hooks/useToday';
 import { useServices } from '../../services/ServicesContext';
 import ThemeScope from '../../theme/ThemeScope';
 import Button from '../../components/Button';
@@ -48,6 +50,7 @@ export default function EntitlementCard(): ReactElement {
   const navigation = useNavigation();
   const { billing, device } = useServices();
   const openUrl = useOpenUrl();
+  const today = useToday();
   const entitlement = useEntitlement();
   const status = getSubscriptionStatus(entitlement);
   const { emojiName, title, detail } = STATUS_CONTENT[status];
@@ -55,7 +58,9 @@ export default function EntitlementCard(): ReactElement {
   // On Android, `expiresAt` is only an estimate.
   const expiresAt = device.platform === 'ios' ? entitlement?.expiresAt : null;
   const shouldShowExpiry =
-    status === 'active' && expiresAt && isFuture(expiresAt);
+    status === 'active' &&
+    expiresAt &&
+    isAfter(expiresAt, parseLocalDate(today));
 
   return (
     <ThemeScope colorScheme="dark">
