@@ -46,12 +46,14 @@ export default function SheetProvider({
     [showToast],
   );
 
-  // A toast at the bottom would cover the controls of an open sheet.
+  // A sheet stays open after a problem, and a toast at the bottom would cover its controls.
   const showPositionedToast = useCallback<ShowToast>(
-    options =>
+    options => {
+      const isProblem = options?.kind === 'error' || options?.kind === 'info';
       showToast(
-        options && isOpen.current ? { ...options, position: 'top' } : options,
-      ),
+        isProblem && isOpen.current ? { ...options, position: 'top' } : options,
+      );
+    },
     [showToast],
   );
 
