@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { CONSTRAINED_FONT_SCALES } from '../../theme/tokens';
 import Typography from '../Typography';
 import { useScreenInsets } from './useScreenInsets';
 
@@ -24,7 +25,12 @@ export default function TabScreenLayout({
     <View className="flex-1 bg-background" style={{ paddingTop: top }}>
       <View className="flex-row flex-wrap items-end justify-between gap-2 px-gutter pb-2.5">
         <View className="shrink">
-          <Typography color="textSecondary">{subtitle}</Typography>
+          <Typography
+            color="textSecondary"
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALES.compactText}
+          >
+            {subtitle}
+          </Typography>
           <Typography role="heading" variant="display">
             {title}
           </Typography>
