@@ -41,7 +41,7 @@ export default function ScanScreen({
   const { photoUri, errorText, analysePhoto, cancelAnalysis } =
     usePhotoAnalysis((uri, result) => {
       saveDetection(uri, result);
-      openConfirm();
+      navigation.navigate('Confirm');
     });
   const isAnalysing = photoUri !== null;
   const errorNotice = errorText && <PhotoErrorNotice {...errorText} />;
