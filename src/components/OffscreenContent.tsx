@@ -1,5 +1,5 @@
-import { type ReactNode, useDeferredValue } from 'react';
-import { useIsPreloaded } from '../hooks/preloading/useIsPreloaded';
+import type { ReactNode } from 'react';
+import { useHasOpened } from '../hooks/preloading/useHasOpened';
 
 /** Content of a stack screen that starts outside the viewport. It mounts after the screen has opened. */
 export default function OffscreenContent({
@@ -7,5 +7,5 @@ export default function OffscreenContent({
 }: {
   children: ReactNode;
 }): ReactNode {
-  return useDeferredValue(!useIsPreloaded(), false) && children;
+  return useHasOpened() && children;
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import BackgroundMount from '../../components/BackgroundMount';
 import Button from '../../components/Button';
 import ScrollContent from '../../components/layout/ScrollContent';
 import { useContentStyle } from '../../components/layout/useContentStyle';
@@ -11,6 +12,7 @@ import StatusPanel from '../../components/StatusPanel';
 import Typography from '../../components/Typography';
 import type { LocalDate, NightWithIdeas } from '../../domain/planning/types';
 import PastWeekCard from './PastWeekCard';
+import { useHasOpened } from '../../hooks/preloading/useHasOpened';
 
 interface PastWeekListProps {
   query: UseInfiniteQueryResult<NightWithIdeas[][]>;
@@ -23,6 +25,7 @@ export default function PastWeekList({
 }: PastWeekListProps): ReactElement {
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
+  const hasOpened = useHasOpened();
   const {
     data: weeks,
     hasNextPage,
@@ -85,23 +88,26 @@ export default function PastWeekList({
   );
 
   return (
-    <FlatList
-      data={weeks}
-      keyExtractor={([firstNight]) => firstNight.date}
-      renderItem={({ item }) => (
-        <View className="pb-3">
-          <PastWeekCard
-            nights={item}
-            currentWeekStartDate={currentWeekStartDate}
-          />
-        </View>
-      )}
-      initialNumToRender={3}
-      maxToRenderPerBatch={1}
-      windowSize={5}
-      contentContainerStyle={contentStyle}
-      ListFooterComponent={footer}
-      onEndReached={() => setWeekCountAtEnd(weeks.length)}
-    />
+    // A query result renders synchronously, which would block Week while it preloads this screen.
+    <BackgroundMount>
+      <FlatList
+        data={weeks}
+        keyExtractor={([firstNight]) => firstNight.date}
+        renderItem={({ item }) => (
+          <View className="pb-3">
+            <PastWeekCard
+              nights={item}
+              currentWeekStartDate={currentWeekStartDate}
+            />
+          </View>
+        )}
+        initialNumToRender={3}
+        maxToRenderPerBatch={1}
+        windowSize={hasOpened ? 5 : 1}
+        contentContainerStyle={contentStyle}
+        ListFooterComponent={footer}
+        onEndReached={() => setWeekCountAtEnd(weeks.length)}
+      />
+    </BackgroundMount>
   );
 }
