@@ -40,6 +40,7 @@ export default function Chip({
         isSelected
           ? 'border-textPrimary bg-textPrimary'
           : 'border-border bg-surface',
+        isDisabled && !isSelected && 'opacity-40',
       )}
     >
       {leading}

@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -67,12 +66,7 @@ export default function SeasoningsField({
         keyboardShouldPersistTaps="handled"
         className="-mx-gutter grow-0"
       >
-        <View
-          className={clsx(
-            'flex-row gap-2 px-gutter',
-            isAtLimit && 'opacity-40',
-          )}
-        >
+        <View className="flex-row gap-2 px-gutter">
           {SUGGESTED_SEASONINGS.filter(
             seasoning => !normalizedText.includes(seasoning),
           ).map(seasoning => (
