@@ -32,6 +32,10 @@ export default function ScanScreen({
   navigation,
   route,
 }: TabRouteProps<'Scan'>): ReactElement {
+  function openConfirm(): void {
+    navigation.navigate('Confirm');
+  }
+
   const { photos } = useServices();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const shouldAppend = route.params?.shouldAppend ?? false;
@@ -41,7 +45,7 @@ export default function ScanScreen({
   const { photoUri, errorText, analysePhoto, cancelAnalysis } =
     usePhotoAnalysis((uri, result) => {
       saveDetection(uri, result);
-      navigation.navigate('Confirm');
+      openConfirm();
     });
   const isAnalysing = photoUri !== null;
   const errorNotice = errorText && <PhotoErrorNotice {...errorText} />;
@@ -56,10 +60,6 @@ export default function ScanScreen({
       }),
     [navigation, shouldAppend],
   );
-
-  function openConfirm(): void {
-    navigation.navigate('Confirm');
-  }
 
   function startCamera(): Promise<void> {
     cancelAnalysis();
